@@ -1,0 +1,32 @@
+import { fileURLToPath } from 'node:url';
+import { runner } from 'node-pg-migrate';
+import { PgBoss } from 'pg-boss';
+
+const MIGRATIONS_DIRECTORY = fileURLToPath(
+  new URL('../../migrations', import.meta.url),
+);
+
+/** Brings the database up to date and returns the names of the applied migrations. */
+export async function migrateDatabase(databaseUrl: string): Promise<string[]> {
+  // pg-boss installs its schema first because the migrations grant access to it.
+  const boss = new PgBoss({
+    connectionString: databaseUrl,
+    supervise: false,
+    schedule: false,
+  });
+  await boss.start();
+  await boss.stop();
+
+  const migrations = await runner({
+    databaseUrl,
+    dir: MIGRATIONS_DIRECTORY,
+    direction: 'up',
+    migrationsSchema: 'migrations',
+    createMigrationsSchema: true,
+    migrationsTable: 'applied',
+    singleTransaction: true,
+    // Failures are thrown, and the caller reports the applied names.
+    log: () => undefined,
+  });
+  return migrations.map(migration => migration.name);
+}
