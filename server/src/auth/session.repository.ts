@@ -1,0 +1,69 @@
+import { Injectable } from '@nestjs/common';
+import { sql } from 'kysely';
+import type { Actor } from '../common/actor.js';
+import { Database } from '../database/database.js';
+import type { Profile } from './auth.dto.js';
+
+interface Credentials {
+  userId: string;
+  passwordHash: string;
+  canSignIn: boolean;
+}
+
+export type Identity =
+  (Actor & { hasExpiredOrders: boolean }) | { userId: string; role: null };
+
+@Injectable()
+export class SessionRepository {
+  constructor(private readonly database: Database) {}
+
+  async findCredentials(email: string): Promise<Credentials | undefined> {
+    const { rows } =
+      await sql<Credentials>`select * from find_credentials(${email})`.execute(
+        this.database.query,
+      );
+    return rows[0];
+  }
+
+  async createSession(
+    tokenHash: Buffer,
+    userId: string,
+    now: string,
+  ): Promise<void> {
+    await sql`select create_session(${tokenHash}, ${userId}, ${now})`.execute(
+      this.database.query,
+    );
+  }
+
+  async deleteSession(tokenHash: Buffer): Promise<void> {
+    await sql`select delete_session(${tokenHash})`.execute(this.database.query);
+  }
+
+  async getProfile(tokenHash: Buffer): Promise<Profile> {
+    const { rows } = await sql<{
+      profile: Profile;
+    }>`select get_session_profile(${tokenHash}) as profile`.execute(
+      this.database.query,
+    );
+    return rows[0].profile;
+  }
+
+  /** Validates the session and membership, and binds the current transaction to them. */
+  async authenticateTransaction(
+    tokenHash: Buffer,
+    membershipId: string | null,
+    now: string,
+  ): Promise<Identity | undefined> {
+    const { rows } = await sql<Identity>`
+      select identity.*,
+        set_config('dawnrun.user_id', user_id::text, true),
+        set_config('dawnrun.membership_id', coalesce(membership_id::text, ''), true),
+        set_config('dawnrun.supplier_id', coalesce(supplier_id::text, ''), true),
+        set_config('dawnrun.customer_id', coalesce(customer_id::text, ''), true),
+        set_config('role', 'dawnrun_' || coalesce(role::text, 'anonymous'), true)
+      from authenticate_request(${tokenHash}, ${membershipId}, ${now}) as identity`.execute(
+      this.database.query,
+    );
+    return rows[0];
+  }
+}

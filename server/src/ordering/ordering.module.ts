@@ -1,0 +1,21 @@
+import { Module } from '@nestjs/common';
+import { OrdersModule } from '../orders/orders.module.js';
+import { PricingModule } from '../pricing/pricing.module.js';
+import { LineResolver } from './line-resolver.js';
+import { OrderEditService } from './order-edit.service.js';
+import { OrderPlacementService } from './order-placement.service.js';
+import { OrderingController } from './ordering.controller.js';
+import { OrderingRepository } from './ordering.repository.js';
+
+@Module({
+  imports: [OrdersModule, PricingModule],
+  controllers: [OrderingController],
+  providers: [
+    LineResolver,
+    OrderEditService,
+    OrderingRepository,
+    OrderPlacementService,
+  ],
+  exports: [OrderPlacementService],
+})
+export class OrderingModule {}

@@ -1,0 +1,97 @@
+import { randomUUID } from 'node:crypto';
+import { ApiError } from '../common/api-error.js';
+import { MAX_AMOUNT_MINOR } from '../common/limits.js';
+import { calculateLineAmounts, getBilledQty } from '../pricing/line-amounts.js';
+import type { PricedProduct } from '../pricing/price.repository.js';
+import type { DraftLine, OrderContent } from './order.model.js';
+
+/** Snapshots `product` and its price into a new line. */
+export function createDraftLine(
+  product: PricedProduct,
+  position: number,
+  orderedQty: number,
+): DraftLine {
+  return {
+    id: randomUUID(),
+    productId: product.id,
+    position,
+    name: product.name,
+    sku: product.sku,
+    unit: product.unit,
+    packSize: product.packSize,
+    categoryIcon: product.categoryIcon,
+    soldByWeight: product.soldByWeight,
+    nominalWeightKg: product.nominalWeightKg,
+    vatRate: product.vatRate,
+    unitPriceMinor: product.unitPriceMinor,
+    orderedQty,
+    approvedQty: null,
+    actualWeightKg: null,
+    deliveredQty: null,
+    note: '',
+    batchReference: '',
+    substitutesProductId: null,
+  };
+}
+
+/** Loose goods are counted in kilograms, so their weight is also their quantity. */
+export function isLooseGoods(
+  line: Pick<DraftLine, 'soldByWeight' | 'unit'>,
+): boolean {
+  return line.soldByWeight && line.unit === 'kg';
+}
+
+/** Loose goods that weigh a little under the ordered amount are not short. */
+export function isLineShort(line: DraftLine): boolean {
+  const expectedQty =
+    isLooseGoods(line) && line.approvedQty
+      ? line.approvedQty
+      : Math.max(line.orderedQty, line.approvedQty ?? 0);
+  return getBilledQty(line) < expectedQty;
+}
+
+export function assertWholeQuantities(lines: DraftLine[]): void {
+  const invalidLines = lines.filter(
+    line => !line.soldByWeight && !Number.isInteger(getBilledQty(line)),
+  );
+  if (invalidLines.length > 0) {
+    throw new ApiError(
+      'WHOLE_QUANTITY_REQUIRED',
+      'Quantity must be an integer unless soldByWeight is true',
+      {
+        products: invalidLines.map(({ productId, name }) => ({
+          productId,
+          name,
+        })),
+      },
+    );
+  }
+}
+
+/** Validates the lines, and calculates their amounts and the order's totals. */
+export function calculateOrderContent(draftLines: DraftLine[]): OrderContent {
+  assertWholeQuantities(draftLines);
+  const lines = draftLines.map(line => ({
+    ...line,
+    ...calculateLineAmounts(line),
+  }));
+  const netMinor = lines.reduce((sum, line) => sum + line.lineTotalMinor, 0);
+  const vatMinor = lines.reduce((sum, line) => sum + line.vatMinor, 0);
+  if (netMinor + vatMinor > MAX_AMOUNT_MINOR) {
+    const message = `Order total ${netMinor + vatMinor} exceeds ${MAX_AMOUNT_MINOR} pence`;
+    throw new ApiError('ORDER_TOTAL_TOO_LARGE', message, {
+      fields: [{ path: 'lines', message }],
+      amountMinor: MAX_AMOUNT_MINOR,
+    });
+  }
+  return {
+    lines,
+    totals: {
+      netMinor,
+      vatMinor,
+      isEstimate: lines.some(line => line.isEstimate),
+      lineCount: lines.length,
+      shortLineCount: lines.filter(isLineShort).length,
+    },
+  };
+}

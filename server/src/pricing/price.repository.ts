@@ -1,0 +1,100 @@
+import { Injectable } from '@nestjs/common';
+import { sql } from 'kysely';
+import type { SupplierContext } from '../common/actor.js';
+import { Clock } from '../common/clock.js';
+import { Database } from '../database/database.js';
+import { matchAnyId } from '../database/expressions.js';
+import type { CategoryIcon } from '../database/tables.generated.js';
+
+/** A product as one customer can order it today. */
+export interface PricedProduct {
+  id: string;
+  name: string;
+  sku: string;
+  unit: string;
+  packSize: string;
+  categoryId: string | null;
+  categoryIcon: CategoryIcon;
+  photoStoragePath: string | null;
+  soldByWeight: boolean;
+  nominalWeightKg: number | null;
+  /** Zero when the supplier has no VAT number. */
+  vatRate: number;
+  /** The lowest active offer, or else the price list's price. */
+  unitPriceMinor: number;
+  listPriceMinor: number | null;
+  isOffer: boolean;
+}
+
+@Injectable()
+export class PriceRepository {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+  ) {}
+
+  /** Returns the active products that have a price for the customer, optionally only `productIds`. */
+  findPricedProducts(
+    { supplierId, timezone }: SupplierContext,
+    customerId: string,
+    productIds?: string[],
+  ): Promise<PricedProduct[]> {
+    const today = this.clock.getToday(timezone);
+    const { query } = this.database;
+    const priceListId = query
+      .selectFrom('customers')
+      .select('priceListId')
+      .where('id', '=', customerId);
+    const vatNumber = query
+      .selectFrom('suppliers')
+      .select('vatNumber')
+      .where('id', '=', supplierId);
+    const activeOffers = query
+      .selectFrom('offers')
+      .select(eb => ['productId', eb.fn.min('priceMinor').as('priceMinor')])
+      .where('supplierId', '=', supplierId)
+      .where('startsOn', '<=', today)
+      .where('endsOn', '>=', today)
+      .where(
+        sql<boolean>`(customer_ids is null or ${customerId} = any(customer_ids))`,
+      )
+      .groupBy('productId');
+    const unitPrice = sql<number>`coalesce(offer.price_minor, item.unit_price_minor)`;
+
+    return query
+      .selectFrom('products')
+      .leftJoin('categories', 'categories.id', 'products.categoryId')
+      .leftJoin(activeOffers.as('offer'), 'offer.productId', 'products.id')
+      .leftJoin('priceListItems as item', join =>
+        join
+          .on('item.supplierId', '=', supplierId)
+          .on('item.priceListId', '=', priceListId)
+          .onRef('item.productId', '=', 'products.id'),
+      )
+      .select([
+        'products.id',
+        'products.name',
+        'sku',
+        'unit',
+        'packSize',
+        'categoryId',
+        'photoStoragePath',
+        'soldByWeight',
+        'nominalWeightKg',
+        'item.unitPriceMinor as listPriceMinor',
+        unitPrice.as('unitPriceMinor'),
+        sql<boolean>`offer.price_minor is not null`.as('isOffer'),
+        sql<CategoryIcon>`coalesce(categories.icon, 'other')`.as(
+          'categoryIcon',
+        ),
+        sql<number>`case when ${vatNumber} is null then 0 else vat_rate end`.as(
+          'vatRate',
+        ),
+      ])
+      .where('products.supplierId', '=', supplierId)
+      .where('products.active', '=', true)
+      .where(unitPrice, 'is not', null)
+      .where(productIds ? matchAnyId('products.id', productIds) : sql.lit(true))
+      .execute();
+  }
+}

@@ -1,0 +1,6 @@
+import type { RouteCases } from '../route-case.js';
+
+export const cases: RouteCases = {
+  checkLiveness: { access: 'public' },
+  checkReadiness: { access: 'public' },
+};

@@ -1,0 +1,20 @@
+import type { TestProject } from 'vitest/node';
+import {
+  createTemporaryDatabase,
+  dropDatabase,
+} from '../../dev/local-database.js';
+import { migrateDatabase } from '../../src/database/migrations.js';
+
+declare module 'vitest' {
+  interface ProvidedContext {
+    templateDatabaseUrl: string;
+  }
+}
+
+/** Migrates one template database, which each test file copies. */
+export default async function createTemplateDatabase(project: TestProject) {
+  const databaseUrl = await createTemporaryDatabase();
+  await migrateDatabase(databaseUrl);
+  project.provide('templateDatabaseUrl', databaseUrl);
+  return () => dropDatabase(databaseUrl);
+}
