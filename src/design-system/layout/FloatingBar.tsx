@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { Column, type FlexProps, Row } from '../components/Flex';
+import { Text } from '../components/Text';
+import { createStylesHook } from '../theme';
+import { radius, shadows, spacing } from '../tokens/layout';
+
+/** The rounded, raised surface of headers, action bars and the tab bar. */
+export function FloatingBar({ style, ...props }: FlexProps): ReactNode {
+  return <Row style={[useStyles().bar, style]} {...props} />;
+}
+
+interface ActionBarProps {
+  /** A total or a count beside the buttons. */
+  summary?: { label: string; value: string };
+  children: ReactNode;
+}
+
+/** A Screen's footer, which holds its main buttons. */
+export function ActionBar({ summary, children }: ActionBarProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <FloatingBar style={styles.actionBar}>
+      {summary && (
+        <Column accessible style={styles.summary}>
+          <Text variant="caption" maxFontSizeMultiplier={1.4}>
+            {summary.label}
+          </Text>
+          <Text variant="title" maxFontSizeMultiplier={1.4}>
+            {summary.value}
+          </Text>
+        </Column>
+      )}
+      {children}
+    </FloatingBar>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  bar: {
+    borderRadius: radius.bar,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    boxShadow: shadows.floating,
+  },
+  actionBar: { padding: 10 },
+  summary: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
+}));

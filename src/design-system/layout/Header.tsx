@@ -1,0 +1,60 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { type ReactNode, useContext } from 'react';
+import { StyleSheet } from 'react-native';
+import { IconButton } from '../components/Button';
+import { Column } from '../components/Flex';
+import { Text } from '../components/Text';
+import { spacing } from '../tokens/layout';
+import { FloatingBar } from './FloatingBar';
+import { BackActionContext } from './layoutContexts';
+
+interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  trailing?: ReactNode;
+}
+
+/** The bar of a header with custom content. It has a back button wherever there is a way back. */
+export function HeaderBar({ children }: { children: ReactNode }): ReactNode {
+  const goBack = useContext(BackActionContext);
+  return (
+    <FloatingBar style={styles.bar}>
+      {goBack && (
+        <IconButton icon={ChevronLeft} label="Back" onPress={goBack} />
+      )}
+      {children}
+    </FloatingBar>
+  );
+}
+
+export function Header({ title, subtitle, trailing }: HeaderProps): ReactNode {
+  return (
+    <HeaderBar>
+      <Column fill style={styles.text}>
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      {trailing}
+    </HeaderBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: 60,
+    paddingHorizontal: 10,
+    paddingVertical: 7,
+  },
+  text: { paddingHorizontal: spacing.xs },
+});

@@ -1,0 +1,111 @@
+import { type ReactNode, useContext, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Column } from '../components/Flex';
+import { createStylesHook } from '../theme';
+import { MAX_CONTENT_WIDTH, spacing } from '../tokens/layout';
+import { ScreenContentContext, TabBarContext } from './layoutContexts';
+
+const PINNED_HEADER_MIN_HEIGHT = 480;
+const PINNED_TOOLBAR_MIN_HEIGHT = 700;
+
+interface ScreenProps {
+  header?: ReactNode;
+  /** Keeps the header in view even in a short window. */
+  isHeaderAlwaysPinned?: boolean;
+  /** Search, filters or a summary under the header. */
+  toolbar?: ReactNode;
+  /** Floats above the tab bar and the keyboard; usually an ActionBar. */
+  footer?: ReactNode;
+  isFullWidth?: boolean;
+  /** A ScreenList or a ScreenScroll. */
+  children: ReactNode;
+}
+
+/** The frame of a screen or pane. In a short window, the toolbar and then the header scroll away. */
+export function Screen({
+  header,
+  isHeaderAlwaysPinned,
+  toolbar,
+  footer,
+  isFullWidth,
+  children,
+}: ScreenProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const tabBar = useContext(TabBarContext);
+  const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
+
+  const isHeaderPinned =
+    isHeaderAlwaysPinned || height >= PINNED_HEADER_MIN_HEIGHT;
+  const isToolbarPinned = height >= PINNED_TOOLBAR_MIN_HEIGHT;
+  const footerBottom =
+    Math.max(insets.bottom, spacing.md) +
+    (tabBar ? tabBar.height + spacing.sm : 0);
+  const footerHeight = footer ? measuredFooterHeight : 0;
+  const headerBlock = header ? (
+    <Column style={styles.block}>{header}</Column>
+  ) : null;
+  const toolbarBlock = toolbar ? (
+    <Column gap="md" style={styles.block}>
+      {toolbar}
+    </Column>
+  ) : null;
+  const content = {
+    scrollingHeader: (
+      <>
+        {!isHeaderPinned && headerBlock}
+        {!isToolbarPinned && toolbarBlock}
+      </>
+    ),
+    footerHeight,
+    bottomPadding: footerBottom + footerHeight + spacing.md,
+  };
+
+  return (
+    <View
+      style={[
+        styles.screen,
+        {
+          paddingTop: insets.top + spacing.md,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
+    >
+      <View style={[styles.column, !isFullWidth && styles.limitedWidth]}>
+        <View style={styles.pinned}>
+          {isHeaderPinned && headerBlock}
+          {isToolbarPinned && toolbarBlock}
+        </View>
+        <ScreenContentContext value={content}>{children}</ScreenContentContext>
+        {footer ? (
+          <KeyboardStickyView
+            offset={{ opened: footerBottom - spacing.sm }}
+            style={[styles.footer, { bottom: footerBottom }]}
+          >
+            <Column
+              gap="sm"
+              onLayout={event =>
+                setMeasuredFooterHeight(event.nativeEvent.layout.height)
+              }
+            >
+              {footer}
+            </Column>
+          </KeyboardStickyView>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  screen: { flex: 1, alignItems: 'center', backgroundColor: colors.background },
+  column: { flex: 1, width: '100%' },
+  limitedWidth: { maxWidth: MAX_CONTENT_WIDTH },
+  pinned: { zIndex: 1, paddingHorizontal: spacing.lg },
+  block: { marginBottom: spacing.md },
+  footer: { position: 'absolute', left: spacing.md, right: spacing.md },
+}));

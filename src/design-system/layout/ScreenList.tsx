@@ -1,0 +1,142 @@
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import { type ReactNode, type Ref, useContext } from 'react';
+import { ActivityIndicator, type ScrollViewProps, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { Column } from '../components/Flex';
+import { createStylesHook, useColors } from '../theme';
+import { radius, spacing } from '../tokens/layout';
+import { ScreenContentContext } from './layoutContexts';
+import { useRefreshControl } from './useRefreshControl';
+
+const HALF_GAP = spacing.md / 2;
+
+export interface ScreenListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  'numColumns' | 'getItemType' | 'onEndReached'
+> {
+  ref?: Ref<FlashListRef<Item>>;
+  items: readonly Item[];
+  getKey: (item: Item) => string;
+  renderItem: (item: Item, index: number) => ReactNode;
+  /** 'grouped' joins the rows into one card; 'cards' spaces items that draw their own. */
+  variant?: 'grouped' | 'cards';
+  header?: ReactNode;
+  footer?: ReactNode;
+  empty?: ReactNode;
+  isLoadingMore?: boolean;
+  onRefresh?: () => unknown;
+}
+
+function ListScrollView(props: ScrollViewProps): ReactNode {
+  const { footerHeight } = useContext(ScreenContentContext);
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={footerHeight + spacing.xxl}
+      {...props}
+    />
+  );
+}
+
+function renderScrollComponent(props: ScrollViewProps): ReactNode {
+  return <ListScrollView {...props} />;
+}
+
+/** A Screen's virtualised list. Rows are recycled, so they must not keep state of their own. */
+export function ScreenList<Item>({
+  items,
+  getKey,
+  renderItem,
+  variant = 'grouped',
+  header,
+  footer,
+  empty,
+  isLoadingMore,
+  onRefresh,
+  ...listProps
+}: ScreenListProps<Item>): ReactNode {
+  const colors = useColors();
+  const styles = useStyles();
+  const { scrollingHeader, bottomPadding } = useContext(ScreenContentContext);
+  const refreshControl = useRefreshControl(onRefresh);
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={getKey}
+      renderItem={({ item, index }) => (
+        <View
+          style={
+            variant === 'cards'
+              ? styles.spaced
+              : [
+                  styles.row,
+                  index === 0 && styles.firstRow,
+                  index === items.length - 1 && styles.lastRow,
+                ]
+          }
+        >
+          {renderItem(item, index)}
+        </View>
+      )}
+      ListHeaderComponent={
+        <View style={styles.inset}>
+          {scrollingHeader}
+          {header ? (
+            <Column gap="md" style={styles.header}>
+              {header}
+            </Column>
+          ) : null}
+        </View>
+      }
+      ListEmptyComponent={<View style={styles.inset}>{empty}</View>}
+      ListFooterComponent={
+        <Column
+          gap="md"
+          style={[styles.inset, variant === 'grouped' && styles.footer]}
+        >
+          {isLoadingMore && (
+            <ActivityIndicator aria-label="Loading more" color={colors.brand} />
+          )}
+          {footer}
+        </Column>
+      }
+      renderScrollComponent={renderScrollComponent}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{
+        paddingHorizontal: spacing.lg - HALF_GAP,
+        paddingBottom: bottomPadding,
+      }}
+      {...listProps}
+    />
+  );
+}
+
+// Each item carries half of the gap between columns on both sides.
+const useStyles = createStylesHook(colors => ({
+  inset: { marginHorizontal: HALF_GAP },
+  spaced: { paddingHorizontal: HALF_GAP, paddingBottom: spacing.md },
+  header: { marginBottom: spacing.md },
+  footer: { marginTop: spacing.md },
+  row: {
+    marginHorizontal: HALF_GAP,
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  firstRow: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  lastRow: {
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+}));

@@ -1,0 +1,160 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, type IconComponent } from '../components/Icon';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { createStylesHook } from '../theme';
+import { radius, spacing } from '../tokens/layout';
+import { motion } from '../tokens/motion';
+import { FloatingBar } from './FloatingBar';
+import { useIsWide } from './useIsWide';
+
+export const TAB_BAR_HEIGHT = 64;
+const MIN_LABELLED_TAB_WIDTH = 64;
+
+export interface TabBarItem {
+  key: string;
+  label: string;
+  icon: IconComponent;
+  badgeCount?: number;
+}
+
+interface TabBarProps {
+  items: TabBarItem[];
+  selectedKey: string;
+  onSelect: (key: string) => void;
+}
+
+export function TabBar({
+  items,
+  selectedKey,
+  onSelect,
+}: TabBarProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const isMotionReduced = useReducedMotion();
+  const [width, setWidth] = useState<number>();
+  // Equal widths would cut the labels short on a narrow phone, so there each tab fits its label.
+  const hasEqualTabs =
+    width === undefined || width / items.length >= MIN_LABELLED_TAB_WIDTH;
+  const indicatorStyle = {
+    width: `${100 / items.length}%`,
+    left: `${(100 * items.findIndex(item => item.key === selectedKey)) / items.length}%`,
+    transitionProperty: 'left',
+    transitionDuration: isMotionReduced ? 0 : motion.transitionDurationMs,
+  } as const;
+
+  return (
+    <View
+      style={[
+        styles.container,
+        { paddingBottom: Math.max(insets.bottom, spacing.md) },
+      ]}
+    >
+      <View style={[styles.underlay, isWide && styles.wideUnderlay]} />
+      <FloatingBar style={styles.bar}>
+        <View
+          role="tablist"
+          style={styles.tabs}
+          onLayout={event => setWidth(event.nativeEvent.layout.width)}
+        >
+          {hasEqualTabs && (
+            <Animated.View
+              style={[styles.indicator, styles.highlight, indicatorStyle]}
+            />
+          )}
+          {items.map(({ key, label, icon, badgeCount }) => {
+            const isSelected = key === selectedKey;
+            const color = isSelected ? 'brand' : 'textSecondary';
+            return (
+              <Touchable
+                key={key}
+                role="tab"
+                aria-selected={isSelected}
+                label={badgeCount ? `${label}, ${badgeCount}` : label}
+                onPress={() => onSelect(key)}
+                style={[
+                  styles.tab,
+                  hasEqualTabs
+                    ? styles.equalTab
+                    : isSelected && styles.highlight,
+                ]}
+              >
+                <View>
+                  <Icon icon={icon} color={color} size={22} />
+                  {badgeCount ? (
+                    <View style={styles.badge}>
+                      <Text
+                        variant="badge"
+                        color="night"
+                        allowFontScaling={false}
+                      >
+                        {Math.min(badgeCount, 99)}
+                      </Text>
+                    </View>
+                  ) : null}
+                </View>
+                <Text
+                  variant={isSelected ? 'badge' : 'small'}
+                  color={color}
+                  numberOfLines={1}
+                  allowFontScaling={false}
+                  style={styles.label}
+                >
+                  {label}
+                </Text>
+              </Touchable>
+            );
+          })}
+        </View>
+      </FloatingBar>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  container: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    alignItems: 'center',
+    paddingHorizontal: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  underlay: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    top: TAB_BAR_HEIGHT / 2,
+    backgroundColor: colors.background,
+  },
+  wideUnderlay: { top: -spacing.xs },
+  bar: {
+    width: '100%',
+    maxWidth: 520,
+    height: TAB_BAR_HEIGHT,
+    padding: spacing.xs,
+  },
+  tabs: { flex: 1, flexDirection: 'row', alignSelf: 'stretch' },
+  indicator: { position: 'absolute', top: 0, bottom: 0 },
+  highlight: { borderRadius: radius.card, backgroundColor: colors.brandTint },
+  tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  equalTab: { flexBasis: 0 },
+  label: { letterSpacing: -0.2 },
+  badge: {
+    position: 'absolute',
+    top: -5,
+    left: 15,
+    width: 22,
+    height: 18,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+    backgroundColor: colors.gold,
+  },
+}));

@@ -1,0 +1,97 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../components/Button';
+import { Row } from '../components/Flex';
+import { Text } from '../components/Text';
+import { createStylesHook } from '../theme';
+import { radius, spacing } from '../tokens/layout';
+
+interface DialogProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  /** False when the content has a list that scrolls by itself. */
+  isScrollable?: boolean;
+}
+
+/** A centred modal card, open for as long as it is mounted. */
+export function Dialog({
+  title,
+  onClose,
+  children,
+  isScrollable = true,
+}: DialogProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <View
+          style={[
+            styles.card,
+            {
+              marginTop: insets.top + spacing.md,
+              marginBottom: insets.bottom + spacing.md,
+            },
+          ]}
+        >
+          <Row style={styles.header}>
+            <Text role="heading" variant="title" fill>
+              {title}
+            </Text>
+            <IconButton icon={X} label="Close" onPress={onClose} />
+          </Row>
+          {isScrollable ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              bounces={false}
+              style={styles.scroll}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.content, styles.shrink]}>{children}</View>
+          )}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  backdrop: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    backgroundColor: colors.backdrop,
+  },
+  card: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 440,
+    overflow: 'hidden',
+    borderRadius: radius.bar,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  header: { padding: spacing.lg, paddingBottom: spacing.sm },
+  content: { gap: spacing.md, padding: spacing.lg, paddingTop: 0 },
+  scroll: { flexGrow: 0 },
+  shrink: { flexShrink: 1 },
+}));

@@ -1,0 +1,100 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../components/Button';
+import { Divider } from '../components/Card';
+import { ChoiceRow } from '../components/ChoiceRows';
+import { Text } from '../components/Text';
+import { SearchField } from '../fields/SearchField';
+import { spacing } from '../tokens/layout';
+import { Dialog } from './Dialog';
+
+const MAX_VISIBLE_OPTION_COUNT = 7;
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  description?: string;
+  leading?: ReactNode;
+}
+
+interface OptionDialogProps<Value> {
+  title: string;
+  options: readonly Option<Value>[];
+  selectedValues?: Value[];
+  /** Keeps the dialog open after a selection. */
+  isMultiple?: boolean;
+  onSelect: (value: Value) => void;
+  onClose: () => void;
+}
+
+export function OptionDialog<Value>({
+  title,
+  options,
+  selectedValues = [],
+  isMultiple,
+  onSelect,
+  onClose,
+}: OptionDialogProps<Value>): ReactNode {
+  const [searchText, setSearchText] = useState('');
+  const matches = options.filter(({ label, description = '' }) =>
+    `${label} ${description}`
+      .toLowerCase()
+      .includes(searchText.trim().toLowerCase()),
+  );
+  const rowHeight = options.some(option => option.description || option.leading)
+    ? 69
+    : 57;
+  const listHeight =
+    Math.min(Math.max(options.length, 1), MAX_VISIBLE_OPTION_COUNT) * rowHeight;
+
+  function selectOption(value: Value): void {
+    if (!isMultiple) {
+      onClose();
+    }
+    onSelect(value);
+  }
+
+  return (
+    <Dialog title={title} onClose={onClose} isScrollable={false}>
+      {options.length > MAX_VISIBLE_OPTION_COUNT && (
+        <SearchField
+          placeholder="Search"
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      )}
+      <View style={[styles.list, { height: listHeight }]}>
+        <FlashList
+          data={matches}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          ItemSeparatorComponent={Divider}
+          ListEmptyComponent={
+            <Text color="textSecondary" align="center" style={styles.empty}>
+              {searchText
+                ? 'Nothing matches your search.'
+                : 'Nothing to choose yet.'}
+            </Text>
+          }
+          renderItem={({ item }) => (
+            <ChoiceRow
+              role={isMultiple ? 'checkbox' : 'radio'}
+              title={item.label}
+              subtitle={item.description}
+              leading={item.leading}
+              isChecked={selectedValues.includes(item.value)}
+              onPress={() => selectOption(item.value)}
+            />
+          )}
+        />
+      </View>
+      {isMultiple && <Button label="Done" onPress={onClose} />}
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexShrink: 1, marginHorizontal: -spacing.md },
+  empty: { padding: spacing.lg },
+});

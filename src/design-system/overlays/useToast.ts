@@ -1,0 +1,34 @@
+import { useCallback } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-root-toast';
+import { useColors } from '../theme';
+import { radius, spacing } from '../tokens/layout';
+import { typography } from '../tokens/typography';
+
+/** Clears both the tab bar and an action bar. */
+const BOTTOM_OFFSET = 170;
+
+/** Returns a function that briefly confirms a completed action. Errors belong in a Banner. */
+export function useToast(): (message: string) => void {
+  const colors = useColors();
+  return useCallback(
+    message => {
+      AccessibilityInfo.announceForAccessibility(message);
+      Toast.show(message, {
+        position: -BOTTOM_OFFSET,
+        duration: 2500,
+        opacity: 1,
+        shadow: false,
+        backgroundColor: colors.text,
+        textColor: colors.background,
+        textStyle: typography.label,
+        containerStyle: {
+          borderRadius: radius.button,
+          paddingHorizontal: spacing.lg,
+          paddingVertical: spacing.md,
+        },
+      });
+    },
+    [colors],
+  );
+}

@@ -1,0 +1,5 @@
+export const motion = {
+  pressDurationMs: 120,
+  transitionDurationMs: 240,
+  pressedScale: 0.97,
+} as const;
