@@ -1,0 +1,382 @@
+import { baseApi as api } from "./baseApi";
+const injectedRtkApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    logIn: build.mutation<LogInApiResponse, LogInApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/login`,
+        method: "POST",
+        body: queryArg.loginRequest,
+      }),
+    }),
+    logOut: build.mutation<LogOutApiResponse, LogOutApiArg>({
+      query: () => ({ url: `/auth/logout`, method: "POST" }),
+    }),
+    getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
+      query: () => ({ url: `/me` }),
+    }),
+    listOrders: build.query<ListOrdersApiResponse, ListOrdersApiArg>({
+      query: (queryArg) => ({
+        url: `/orders`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          filter: queryArg.filter,
+          customerId: queryArg.customerId,
+          siteId: queryArg.siteId,
+          deliveryDate: queryArg.deliveryDate,
+          search: queryArg.search,
+        },
+      }),
+    }),
+    placeOrder: build.mutation<PlaceOrderApiResponse, PlaceOrderApiArg>({
+      query: (queryArg) => ({
+        url: `/orders`,
+        method: "POST",
+        body: queryArg.placeOrderRequest,
+      }),
+    }),
+    getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
+      query: (queryArg) => ({
+        url: `/orders/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    updateOrder: build.mutation<UpdateOrderApiResponse, UpdateOrderApiArg>({
+      query: (queryArg) => ({
+        url: `/orders/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PUT",
+        body: queryArg.updateOrderRequest,
+      }),
+    }),
+    cancelOrder: build.mutation<CancelOrderApiResponse, CancelOrderApiArg>({
+      query: (queryArg) => ({
+        url: `/orders/${encodeURIComponent(String(queryArg.id))}/cancel`,
+        method: "POST",
+        body: queryArg.cancelOrderRequest,
+      }),
+    }),
+    checkLiveness: build.query<CheckLivenessApiResponse, CheckLivenessApiArg>({
+      query: () => ({ url: `/health/live` }),
+    }),
+    checkReadiness: build.query<
+      CheckReadinessApiResponse,
+      CheckReadinessApiArg
+    >({
+      query: () => ({ url: `/health/ready` }),
+    }),
+  }),
+  overrideExisting: false,
+});
+export { injectedRtkApi as generatedApi };
+export type LogInApiResponse = /** status 200 Success */ LoginResponse;
+export type LogInApiArg = {
+  loginRequest: LoginRequest;
+};
+export type LogOutApiResponse = unknown;
+export type LogOutApiArg = void;
+export type GetProfileApiResponse = /** status 200 Success */ Profile;
+export type GetProfileApiArg = void;
+export type ListOrdersApiResponse = /** status 200 Success */ OrderPage;
+export type ListOrdersApiArg = {
+  cursor?: string;
+  limit?: number;
+  filter?: "all" | "upcoming" | "open" | "delivered" | "cancelled";
+  customerId?: string;
+  siteId?: string;
+  deliveryDate?: string;
+  /** Part of an order number, PO reference or product name */
+  search?: string;
+};
+export type PlaceOrderApiResponse = /** status 200 Success */ Order;
+export type PlaceOrderApiArg = {
+  placeOrderRequest: PlaceOrderRequest;
+};
+export type GetOrderApiResponse = /** status 200 Success */ Order;
+export type GetOrderApiArg = {
+  id: string;
+};
+export type UpdateOrderApiResponse = /** status 200 Success */ Order;
+export type UpdateOrderApiArg = {
+  id: string;
+  updateOrderRequest: UpdateOrderRequest;
+};
+export type CancelOrderApiResponse = /** status 200 Success */ Order;
+export type CancelOrderApiArg = {
+  id: string;
+  cancelOrderRequest: CancelOrderRequest;
+};
+export type CheckLivenessApiResponse = unknown;
+export type CheckLivenessApiArg = void;
+export type CheckReadinessApiResponse = unknown;
+export type CheckReadinessApiArg = void;
+export type User = {
+  id: string;
+  email: string;
+  displayName: string;
+};
+export type Role = "customer" | "staff" | "driver";
+export type MembershipSite = {
+  id: string;
+  name: string;
+  addressLines: string[];
+  postcode: string;
+};
+export type Membership = {
+  id: string;
+  role: Role;
+  customerId: string | null;
+  customerName: string | null;
+  supplier: {
+    id: string;
+    name: string;
+    timezone: string;
+    contactEmail: string;
+    contactPhone: string;
+    isVatRegistered: boolean;
+  };
+  sites: MembershipSite[];
+};
+export type LoginResponse = {
+  user: User;
+  memberships: Membership[];
+  token: string;
+};
+export type ErrorCode =
+  | "VALIDATION_FAILED"
+  | "UNAUTHENTICATED"
+  | "FORBIDDEN"
+  | "MEMBERSHIP_INVALID"
+  | "NOT_FOUND"
+  | "NAME_TAKEN"
+  | "RESOURCE_IN_USE"
+  | "PAYLOAD_TOO_LARGE"
+  | "UNSUPPORTED_MEDIA_TYPE"
+  | "TOO_MANY_REQUESTS"
+  | "INTERNAL_ERROR"
+  | "SERVICE_UNAVAILABLE"
+  | "CODE_INVALID"
+  | "PASSWORD_INCORRECT"
+  | "INVALID_CREDENTIALS"
+  | "ACCOUNT_DISABLED"
+  | "ALREADY_MEMBER"
+  | "LAST_STAFF_MEMBERSHIP"
+  | "ORDER_TOTAL_TOO_LARGE"
+  | "WHOLE_QUANTITY_REQUIRED"
+  | "ACCOUNT_ON_HOLD"
+  | "BELOW_MINIMUM_ORDER"
+  | "CUTOFF_PASSED"
+  | "DELIVERY_DATE_UNAVAILABLE"
+  | "INVALID_TRANSITION"
+  | "ORDER_EXISTS"
+  | "PRICE_CHANGED"
+  | "PRODUCT_UNAVAILABLE"
+  | "VERSION_CONFLICT"
+  | "NOTHING_TO_APPROVE"
+  | "WEIGHT_REQUIRED"
+  | "ORDER_ALREADY_ON_RUN"
+  | "ORDER_NOT_APPROVED"
+  | "RUN_CHANGED"
+  | "FILE_UNREADABLE"
+  | "TOO_MANY_ROWS"
+  | "DELIVERY_DATE_HAS_ORDERS"
+  | "INVOICE_NUMBER_LOCKED"
+  | "SKU_TAKEN"
+  | "ALREADY_RESOLVED"
+  | "CREDIT_EXCEEDS_INVOICE";
+export type ErrorDetails = {
+  fields?: {
+    path: string;
+    message: string;
+  }[];
+  products?: {
+    productId: string;
+    name: string;
+    unitPriceMinor?: number;
+  }[];
+  orderId?: string;
+  amountMinor?: number;
+  count?: number;
+};
+export type ErrorResponse = {
+  statusCode: number;
+  code: ErrorCode;
+  message: string;
+  details?: ErrorDetails;
+};
+export type LoginRequest = {
+  email: string;
+  password: string;
+};
+export type Profile = {
+  user: User;
+  memberships: Membership[];
+};
+export type OrderStatus =
+  | "open"
+  | "closed"
+  | "approved"
+  | "cancelled"
+  | "out_for_delivery"
+  | "delivered";
+export type OrderAction = "edit" | "cancel" | "approve" | "reopen" | "repeat";
+export type OrderSummary = {
+  id: string;
+  number: number;
+  version: number;
+  status: OrderStatus;
+  customerId: string;
+  customerName: string;
+  siteId: string;
+  siteName: string;
+  deliveryDate: string;
+  netMinor: number;
+  vatMinor: number;
+  isEstimate: boolean;
+  lineCount: number;
+  shortLineCount: number;
+  allowedActions: OrderAction[];
+};
+export type OrderPage = {
+  items: OrderSummary[];
+  nextCursor?: string;
+};
+export type CategoryIcon =
+  | "meat"
+  | "poultry"
+  | "fish"
+  | "dairy"
+  | "eggs"
+  | "vegetables"
+  | "fruit"
+  | "herbs"
+  | "bakery"
+  | "pantry"
+  | "frozen"
+  | "drinks"
+  | "coffee"
+  | "sweets"
+  | "cleaning"
+  | "other";
+export type OrderLine = {
+  id: string;
+  productId: string;
+  name: string;
+  sku: string;
+  unit: string;
+  packSize: string;
+  categoryIcon: CategoryIcon;
+  soldByWeight: boolean;
+  nominalWeightKg: number | null;
+  vatRate: number;
+  unitPriceMinor: number;
+  orderedQty: number;
+  approvedQty: number | null;
+  actualWeightKg: number | null;
+  deliveredQty: number | null;
+  lineTotalMinor: number;
+  vatMinor: number;
+  isEstimate: boolean;
+  isShort: boolean;
+  note: string;
+  batchReference: string;
+  substitutesProductId: string | null;
+};
+export type OrderEvent = {
+  kind:
+    | "placed"
+    | "changed"
+    | "rescheduled"
+    | "closed"
+    | "approved"
+    | "reopened"
+    | "cancelled"
+    | "dispatched"
+    | "returned"
+    | "delivered";
+  occurredAt: string;
+  actorName: string | null;
+  actorRole: Role | null;
+  reason: string | null;
+};
+export type DocumentKind = "delivery_note" | "invoice" | "credit_note";
+export type OrderDocument = {
+  id: string;
+  kind: DocumentKind;
+  reference: string;
+};
+export type RunPosition = {
+  stopNumber: number;
+  driverStopNumber: number;
+};
+export type DeliveryAttempt = {
+  isDelivered: boolean;
+  comment: string;
+  recipientName: string;
+  signaturePath: string | null;
+};
+export type Order = {
+  id: string;
+  number: number;
+  version: number;
+  status: OrderStatus;
+  customerId: string;
+  customerName: string;
+  siteId: string;
+  siteName: string;
+  deliveryDate: string;
+  netMinor: number;
+  vatMinor: number;
+  isEstimate: boolean;
+  lineCount: number;
+  shortLineCount: number;
+  allowedActions: OrderAction[];
+  cutoffAt: string;
+  note: string;
+  poReference: string;
+  cancelReason: string | null;
+  repeatedFromId: string | null;
+  lines: OrderLine[];
+  events: OrderEvent[];
+  documents: OrderDocument[];
+  runPosition: RunPosition | null;
+  lastDeliveryAttempt: DeliveryAttempt | null;
+};
+export type RequestedLine = {
+  productId: string;
+  orderedQty: number;
+  /** The price that the user was shown */
+  unitPriceMinor: number;
+  note?: string;
+};
+export type PlaceOrderRequest = {
+  note?: string;
+  poReference?: string;
+  lines: RequestedLine[];
+  /** Idempotency key: a retry returns the same order */
+  clientId: string;
+  siteId: string;
+  deliveryDate: string;
+  repeatedFromId?: string;
+};
+export type UpdateOrderRequest = {
+  note?: string;
+  poReference?: string;
+  lines: RequestedLine[];
+  version: number;
+};
+export type CancelOrderRequest = {
+  version: number;
+  /** Required for staff */
+  reason?: string;
+};
+export const {
+  useLogInMutation,
+  useLogOutMutation,
+  useGetProfileQuery,
+  useListOrdersQuery,
+  usePlaceOrderMutation,
+  useGetOrderQuery,
+  useUpdateOrderMutation,
+  useCancelOrderMutation,
+  useCheckLivenessQuery,
+  useCheckReadinessQuery,
+} = injectedRtkApi;

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import type { OrderSummary } from '../../api/api.generated';
+import { Column, ListRow, type ListRowProps, Text } from '../../design-system';
+import { formatAmount } from '../../domain/money';
+import { formatCount } from '../../domain/quantities';
+import { OrderStatusChip } from './OrderStatusChip';
+import { ORDER_STATUSES } from './orderStatuses';
+
+type OrderFacts = Pick<
+  OrderSummary,
+  | 'number'
+  | 'status'
+  | 'lineCount'
+  | 'shortLineCount'
+  | 'netMinor'
+  | 'vatMinor'
+  | 'isEstimate'
+>;
+
+/** Returns "Order 968 · 9 products · 1 short". */
+export function describeOrder({
+  number,
+  lineCount,
+  shortLineCount,
+}: OrderFacts): string {
+  return [
+    `Order ${number}`,
+    formatCount(lineCount, 'product'),
+    shortLineCount > 0 && `${shortLineCount} short`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function formatOrderTotal({
+  netMinor,
+  vatMinor,
+  isEstimate,
+}: Pick<OrderFacts, 'netMinor' | 'vatMinor' | 'isEstimate'>): string {
+  return formatAmount(netMinor + vatMinor, isEstimate);
+}
+
+/** One order in a staff list; `title` is its site or its date. */
+export function OrderSummaryRow({
+  order,
+  ...rowProps
+}: ListRowProps & { order: OrderFacts }): ReactNode {
+  return (
+    <ListRow
+      subtitle={describeOrder(order)}
+      accessibilityLabel={[
+        rowProps.title,
+        describeOrder(order),
+        ORDER_STATUSES[order.status].label,
+        formatOrderTotal(order),
+      ].join(', ')}
+      trailing={
+        <Column align="flex-end" gap="xs">
+          <OrderStatusChip status={order.status} />
+          <Text variant="label" color="brand">
+            {formatOrderTotal(order)}
+          </Text>
+        </Column>
+      }
+      {...rowProps}
+    />
+  );
+}

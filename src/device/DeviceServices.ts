@@ -1,0 +1,28 @@
+import { createContext, useContext } from 'react';
+import type { Connectivity } from './Connectivity';
+import type { Files } from './Files';
+import type { Keychain } from './Keychain';
+import type { KeyValueStorage } from './KeyValueStorage';
+import type { Links } from './Links';
+import type { Pickers } from './Pickers';
+
+/** Everything that the app needs from the device. The entry point supplies the implementations. */
+export interface DeviceServices {
+  storage: KeyValueStorage;
+  keychain: Keychain;
+  connectivity: Connectivity;
+  files: Files;
+  links: Links;
+  pickers: Pickers;
+  clipboard: { setString(text: string): void };
+}
+
+export const DeviceContext = createContext<DeviceServices | null>(null);
+
+export function useDevice(): DeviceServices {
+  const device = useContext(DeviceContext);
+  if (!device) {
+    throw new Error('useDevice requires a DeviceContext ancestor');
+  }
+  return device;
+}

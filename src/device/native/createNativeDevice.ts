@@ -1,0 +1,20 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import Clipboard from '@react-native-clipboard/clipboard';
+import type { DeviceServices } from '../DeviceServices';
+import { createNativeConnectivity } from './nativeConnectivity';
+import { nativeFiles } from './nativeFiles';
+import { nativeKeychain } from './nativeKeychain';
+import { nativeLinks } from './nativeLinks';
+import { nativePickers } from './nativePickers';
+
+export function createNativeDevice(apiUrl: string): DeviceServices {
+  return {
+    storage: createAsyncStorage('dawnrun'),
+    keychain: nativeKeychain,
+    connectivity: createNativeConnectivity(apiUrl),
+    files: nativeFiles,
+    links: nativeLinks,
+    pickers: nativePickers,
+    clipboard: Clipboard,
+  };
+}

@@ -1,0 +1,32 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import type { QueryState } from '../api/QueryState';
+import { useAppSelector } from '../store/storeHooks';
+
+/**
+ * Refetches a query when its screen regains focus and, while it has focus, after any mutation,
+ * reconnection or return to the foreground. Tag invalidation would instead drop unused entries,
+ * which the offline views need.
+ */
+export function useRevalidation({
+  isFetching,
+  isUninitialized,
+  refetch,
+}: QueryState<unknown>): void {
+  const isFocused = useIsFocused();
+  const dataRevision = useAppSelector(state => state.connection.dataRevision);
+  const fetchedRevision = useRef<number | null>(dataRevision);
+
+  useEffect(() => {
+    if (!isFocused) {
+      fetchedRevision.current = null;
+    } else if (
+      fetchedRevision.current !== dataRevision &&
+      !isFetching &&
+      !isUninitialized
+    ) {
+      fetchedRevision.current = dataRevision;
+      refetch();
+    }
+  }, [dataRevision, isFetching, isFocused, isUninitialized, refetch]);
+}

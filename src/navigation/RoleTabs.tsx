@@ -1,0 +1,65 @@
+import {
+  type BottomTabBarProps,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import {
+  BackActionContext,
+  TAB_BAR_HEIGHT,
+  TabBar,
+  TabBarContext,
+  useIsWide,
+} from '../design-system';
+import { useActiveContext } from '../hooks/useActiveContext';
+import type { TabRoutes } from './routeParams';
+import { TABS_BY_ROLE } from './tabsByRole';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+function RoleTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+  const { membership } = useActiveContext();
+  const selectedName = state.routes[state.index].name;
+  // A wide window shows the basket as a panel of the catalogue.
+  const hasBasketPanel = useIsWide();
+
+  useEffect(() => {
+    if (hasBasketPanel && selectedName === 'Basket') {
+      navigation.navigate('Catalogue');
+    }
+  }, [hasBasketPanel, navigation, selectedName]);
+
+  const items = TABS_BY_ROLE[membership.role]
+    .filter(({ name }) => !(hasBasketPanel && name === 'Basket'))
+    .map(({ name, label, icon }) => ({ key: name, label, icon }));
+  return (
+    <TabBar
+      items={items}
+      selectedKey={selectedName}
+      onSelect={name => navigation.navigate(name)}
+    />
+  );
+}
+
+function renderTabBar(props: BottomTabBarProps): ReactNode {
+  return <RoleTabBar {...props} />;
+}
+
+export function RoleTabs(): ReactNode {
+  const { membership } = useActiveContext();
+  const [isHidden, setIsHidden] = useState(false);
+  const tabBar = useMemo(() => ({ height: TAB_BAR_HEIGHT, setIsHidden }), []);
+  return (
+    <BackActionContext value={undefined}>
+      <TabBarContext value={tabBar}>
+        <Tabs.Navigator
+          screenOptions={{ headerShown: false }}
+          tabBar={isHidden ? () => null : renderTabBar}
+        >
+          {TABS_BY_ROLE[membership.role].map(({ name, component }) => (
+            <Tabs.Screen key={name} name={name} component={component} />
+          ))}
+        </Tabs.Navigator>
+      </TabBarContext>
+    </BackActionContext>
+  );
+}

@@ -1,0 +1,13 @@
+import { OrderEditScreen } from '../../screens/customer/orderEdit/OrderEditScreen';
+import { PhoneOrderScreen } from '../../screens/staff/phoneOrder/PhoneOrderScreen';
+import type { ScreenMap } from './ScreenMap';
+
+export type OrderingRoutes = {
+  OrderEdit: { orderId: string };
+  PhoneOrder: { customerId: string; siteId: string; siteName: string };
+};
+
+export const orderingScreens: ScreenMap<OrderingRoutes> = {
+  OrderEdit: OrderEditScreen,
+  PhoneOrder: PhoneOrderScreen,
+};

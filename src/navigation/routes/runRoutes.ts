@@ -1,0 +1,10 @@
+import { RunsScreen } from '../../screens/staff/runs/RunsScreen';
+import type { ScreenMap } from './ScreenMap';
+
+export type RunRoutes = {
+  Runs: { date: string } | undefined;
+};
+
+export const runScreens: ScreenMap<RunRoutes> = {
+  Runs: RunsScreen,
+};

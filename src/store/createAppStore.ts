@@ -1,0 +1,38 @@
+import {
+  configureStore,
+  createListenerMiddleware,
+  type Store,
+} from '@reduxjs/toolkit';
+import { persistStore } from 'redux-persist';
+import { generatedApi } from '../api/api.generated';
+import { addQueryCacheListeners } from './queryCache/queryCacheListeners';
+import { createRootReducer } from './rootReducer';
+import { restoreSession } from './session/sessionThunks';
+import type { AppDispatch, RootState, StoreDependencies } from './storeTypes';
+
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+/** Creates the store, loads its persisted state and then restores the session. */
+export function createAppStore(dependencies: StoreDependencies): AppStore {
+  const listeners = createListenerMiddleware<
+    RootState,
+    AppDispatch,
+    StoreDependencies
+  >({ extra: dependencies });
+  addQueryCacheListeners(listeners.startListening, dependencies.device.storage);
+
+  const store = configureStore({
+    reducer: createRootReducer(dependencies.device.storage),
+    // Both checks walk the whole state on each action, which is too slow with a large catalogue.
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: dependencies },
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(listeners.middleware)
+        .concat(generatedApi.middleware),
+  });
+  persistStore(store, null, () => store.dispatch(restoreSession()));
+  return store;
+}

@@ -1,0 +1,14 @@
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+const startTime = Date.now();
+
+beforeEach(() => {
+  jest.clearAllTimers();
+  jest.setSystemTime(startTime);
+});
