@@ -1,21 +1,27 @@
 import { Module } from '@nestjs/common';
 import { AuthModule } from './auth/auth.module.js';
 import { CoreModule } from './core.module.js';
+import { DayViewModule } from './day-view/day-view.module.js';
 import { DeliveryDaysModule } from './delivery-days/delivery-days.module.js';
 import { HealthModule } from './health/health.module.js';
 import { OrderingModule } from './ordering/ordering.module.js';
 import { OrdersModule } from './orders/orders.module.js';
+import { ReportsModule } from './reports/reports.module.js';
 import { RequestModule } from './request/request.module.js';
+import { ReviewModule } from './review/review.module.js';
 
 @Module({
   imports: [
     CoreModule,
     RequestModule,
     AuthModule,
+    DayViewModule,
     DeliveryDaysModule,
     HealthModule,
     OrderingModule,
     OrdersModule,
+    ReportsModule,
+    ReviewModule,
   ],
 })
 export class AppModule {}

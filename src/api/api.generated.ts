@@ -63,6 +63,20 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: () => ({ url: `/health/ready` }),
     }),
+    approveOrder: build.mutation<ApproveOrderApiResponse, ApproveOrderApiArg>({
+      query: (queryArg) => ({
+        url: `/orders/${encodeURIComponent(String(queryArg.id))}/approve`,
+        method: "POST",
+        body: queryArg.reviewOrderRequest,
+      }),
+    }),
+    reopenOrder: build.mutation<ReopenOrderApiResponse, ReopenOrderApiArg>({
+      query: (queryArg) => ({
+        url: `/orders/${encodeURIComponent(String(queryArg.id))}/reopen`,
+        method: "POST",
+        body: queryArg.reopenOrderRequest,
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -108,6 +122,16 @@ export type CheckLivenessApiResponse = unknown;
 export type CheckLivenessApiArg = void;
 export type CheckReadinessApiResponse = unknown;
 export type CheckReadinessApiArg = void;
+export type ApproveOrderApiResponse = /** status 200 Success */ Order;
+export type ApproveOrderApiArg = {
+  id: string;
+  reviewOrderRequest: ReviewOrderRequest;
+};
+export type ReopenOrderApiResponse = /** status 200 Success */ Order;
+export type ReopenOrderApiArg = {
+  id: string;
+  reopenOrderRequest: ReopenOrderRequest;
+};
 export type User = {
   id: string;
   email: string;
@@ -368,6 +392,19 @@ export type CancelOrderRequest = {
   /** Required for staff */
   reason?: string;
 };
+export type LineEdit = {
+  productId: string;
+  approvedQty?: number;
+  actualWeightKg?: number | null;
+  batchReference?: string;
+};
+export type ReviewOrderRequest = {
+  version: number;
+  lines?: LineEdit[];
+};
+export type ReopenOrderRequest = {
+  version: number;
+};
 export const {
   useLogInMutation,
   useLogOutMutation,
@@ -379,4 +416,6 @@ export const {
   useCancelOrderMutation,
   useCheckLivenessQuery,
   useCheckReadinessQuery,
+  useApproveOrderMutation,
+  useReopenOrderMutation,
 } = injectedRtkApi;

@@ -1,0 +1,36 @@
+import { Body, Controller, Post } from '@nestjs/common';
+import type { Actor } from '../common/actor.js';
+import { CurrentActor, Endpoint, IdParam } from '../common/decorators.js';
+import { type Order, orderSchema } from '../orders/orders.dto.js';
+import { OrderReviewService } from './order-review.service.js';
+import {
+  type ReopenOrderRequest,
+  reopenOrderRequestSchema,
+  type ReviewOrderRequest,
+  reviewOrderRequestSchema,
+} from './review.dto.js';
+
+@Controller()
+export class ReviewController {
+  constructor(private readonly reviews: OrderReviewService) {}
+
+  @Post('orders/:id/approve')
+  @Endpoint({ access: ['staff'], response: orderSchema })
+  approveOrder(
+    @CurrentActor() actor: Actor,
+    @IdParam() id: string,
+    @Body({ schema: reviewOrderRequestSchema }) request: ReviewOrderRequest,
+  ): Promise<Order> {
+    return this.reviews.approveOrder(actor, id, request);
+  }
+
+  @Post('orders/:id/reopen')
+  @Endpoint({ access: ['staff'], response: orderSchema })
+  reopenOrder(
+    @CurrentActor() actor: Actor,
+    @IdParam() id: string,
+    @Body({ schema: reopenOrderRequestSchema }) request: ReopenOrderRequest,
+  ): Promise<Order> {
+    return this.reviews.reopenOrder(actor, id, request);
+  }
+}
