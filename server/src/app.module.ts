@@ -1,11 +1,15 @@
 import { Module } from '@nestjs/common';
 import { AuthModule } from './auth/auth.module.js';
+import { CategoriesModule } from './categories/categories.module.js';
 import { CoreModule } from './core.module.js';
 import { DayViewModule } from './day-view/day-view.module.js';
 import { DeliveryDaysModule } from './delivery-days/delivery-days.module.js';
 import { HealthModule } from './health/health.module.js';
+import { OffersModule } from './offers/offers.module.js';
 import { OrderingModule } from './ordering/ordering.module.js';
 import { OrdersModule } from './orders/orders.module.js';
+import { PriceListsModule } from './price-lists/price-lists.module.js';
+import { ProductsModule } from './products/products.module.js';
 import { ReportsModule } from './reports/reports.module.js';
 import { RequestModule } from './request/request.module.js';
 import { ReviewModule } from './review/review.module.js';
@@ -15,11 +19,15 @@ import { ReviewModule } from './review/review.module.js';
     CoreModule,
     RequestModule,
     AuthModule,
+    CategoriesModule,
     DayViewModule,
     DeliveryDaysModule,
     HealthModule,
+    OffersModule,
     OrderingModule,
     OrdersModule,
+    PriceListsModule,
+    ProductsModule,
     ReportsModule,
     ReviewModule,
   ],

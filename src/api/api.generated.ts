@@ -63,6 +63,63 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: () => ({ url: `/health/ready` }),
     }),
+    listPriceLists: build.query<
+      ListPriceListsApiResponse,
+      ListPriceListsApiArg
+    >({
+      query: () => ({ url: `/price-lists` }),
+    }),
+    createPriceList: build.mutation<
+      CreatePriceListApiResponse,
+      CreatePriceListApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/price-lists`,
+        method: "POST",
+        body: queryArg.createPriceListRequest,
+      }),
+    }),
+    getPriceList: build.query<GetPriceListApiResponse, GetPriceListApiArg>({
+      query: (queryArg) => ({
+        url: `/price-lists/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    renamePriceList: build.mutation<
+      RenamePriceListApiResponse,
+      RenamePriceListApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/price-lists/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PUT",
+        body: queryArg.renamePriceListRequest,
+      }),
+    }),
+    deletePriceList: build.mutation<
+      DeletePriceListApiResponse,
+      DeletePriceListApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/price-lists/${encodeURIComponent(String(queryArg.id))}`,
+        method: "DELETE",
+      }),
+    }),
+    updatePrices: build.mutation<UpdatePricesApiResponse, UpdatePricesApiArg>({
+      query: (queryArg) => ({
+        url: `/price-lists/${encodeURIComponent(String(queryArg.id))}/prices`,
+        method: "POST",
+        body: queryArg.updatePricesRequest,
+      }),
+    }),
+    assignPriceListCustomers: build.mutation<
+      AssignPriceListCustomersApiResponse,
+      AssignPriceListCustomersApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/price-lists/${encodeURIComponent(String(queryArg.id))}/customers`,
+        method: "POST",
+        body: queryArg.assignCustomersRequest,
+      }),
+    }),
     approveOrder: build.mutation<ApproveOrderApiResponse, ApproveOrderApiArg>({
       query: (queryArg) => ({
         url: `/orders/${encodeURIComponent(String(queryArg.id))}/approve`,
@@ -122,6 +179,38 @@ export type CheckLivenessApiResponse = unknown;
 export type CheckLivenessApiArg = void;
 export type CheckReadinessApiResponse = unknown;
 export type CheckReadinessApiArg = void;
+export type ListPriceListsApiResponse =
+  /** status 200 Success */ PriceListCollection;
+export type ListPriceListsApiArg = void;
+export type CreatePriceListApiResponse =
+  /** status 200 Success */ PriceListSummary;
+export type CreatePriceListApiArg = {
+  createPriceListRequest: CreatePriceListRequest;
+};
+export type GetPriceListApiResponse = /** status 200 Success */ PriceList;
+export type GetPriceListApiArg = {
+  id: string;
+};
+export type RenamePriceListApiResponse =
+  /** status 200 Success */ PriceListSummary;
+export type RenamePriceListApiArg = {
+  id: string;
+  renamePriceListRequest: RenamePriceListRequest;
+};
+export type DeletePriceListApiResponse = unknown;
+export type DeletePriceListApiArg = {
+  id: string;
+};
+export type UpdatePricesApiResponse = /** status 200 Success */ PriceList;
+export type UpdatePricesApiArg = {
+  id: string;
+  updatePricesRequest: UpdatePricesRequest;
+};
+export type AssignPriceListCustomersApiResponse = unknown;
+export type AssignPriceListCustomersApiArg = {
+  id: string;
+  assignCustomersRequest: AssignCustomersRequest;
+};
 export type ApproveOrderApiResponse = /** status 200 Success */ Order;
 export type ApproveOrderApiArg = {
   id: string;
@@ -392,6 +481,42 @@ export type CancelOrderRequest = {
   /** Required for staff */
   reason?: string;
 };
+export type PriceListSummary = {
+  id: string;
+  name: string;
+  customerCount: number;
+  pricedProductCount: number;
+  unpricedProductCount: number;
+};
+export type PriceListCollection = {
+  items: PriceListSummary[];
+};
+export type CreatePriceListRequest = {
+  name: string;
+  copyFromId?: string;
+};
+export type PriceList = {
+  id: string;
+  name: string;
+  customerCount: number;
+  pricedProductCount: number;
+  unpricedProductCount: number;
+  priceMinorByProductId: {
+    [key: string]: number;
+  };
+};
+export type RenamePriceListRequest = {
+  name: string;
+};
+export type UpdatePricesRequest = {
+  prices: {
+    productId: string;
+    unitPriceMinor: number | null;
+  }[];
+};
+export type AssignCustomersRequest = {
+  customerIds: string[];
+};
 export type LineEdit = {
   productId: string;
   approvedQty?: number;
@@ -416,6 +541,13 @@ export const {
   useCancelOrderMutation,
   useCheckLivenessQuery,
   useCheckReadinessQuery,
+  useListPriceListsQuery,
+  useCreatePriceListMutation,
+  useGetPriceListQuery,
+  useRenamePriceListMutation,
+  useDeletePriceListMutation,
+  useUpdatePricesMutation,
+  useAssignPriceListCustomersMutation,
   useApproveOrderMutation,
   useReopenOrderMutation,
 } = injectedRtkApi;

@@ -8,3 +8,13 @@ export function isConstraintViolation(
     error instanceof pg.DatabaseError && error.constraint === constraintName
   );
 }
+
+/** Returns a rejection handler that replaces a violation of `constraintName` and rethrows any other error. */
+export function mapConstraintViolation(
+  constraintName: string,
+  createError: () => Error,
+): (error: unknown) => never {
+  return error => {
+    throw isConstraintViolation(error, constraintName) ? createError() : error;
+  };
+}
