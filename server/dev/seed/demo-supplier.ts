@@ -1,0 +1,49 @@
+import type { Insertable } from 'kysely';
+import type {
+  CategoryIcon,
+  Customers,
+  MembershipRole,
+  Sites,
+  Suppliers,
+} from '../../src/database/tables.generated.js';
+import type { WeekdayRule } from '../../src/delivery-days/weekly-pattern.js';
+import type { DemoProduct } from './demo-products.js';
+
+export type DemoSite = Omit<Insertable<Sites>, 'supplierId' | 'customerId'>;
+
+export interface DemoCustomer extends Omit<
+  Insertable<Customers>,
+  'supplierId' | 'priceListId'
+> {
+  priceListName: string;
+  sites: DemoSite[];
+}
+
+export interface DemoMember {
+  email: string;
+  displayName: string;
+  role: MembershipRole;
+  customerName?: string;
+}
+
+export interface DemoOffer {
+  sku: string;
+  priceMinor: number;
+  /** The first and last day, relative to today. */
+  dayOffsets: [start: number, end: number];
+  customerNames?: string[];
+}
+
+export interface DemoSupplier {
+  id: string;
+  details: Insertable<Suppliers>;
+  weeklyPattern: WeekdayRule[];
+  categories: { name: string; icon: CategoryIcon }[];
+  products: DemoProduct[];
+  priceLists: { name: string; percentOfBasePrice: number }[];
+  offers: DemoOffer[];
+  customers: DemoCustomer[];
+  members: DemoMember[];
+}
+
+export const DEMO_TIMEZONE = 'Europe/London';
