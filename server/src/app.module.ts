@@ -5,14 +5,18 @@ import { CoreModule } from './core.module.js';
 import { DayViewModule } from './day-view/day-view.module.js';
 import { DeliveryDaysModule } from './delivery-days/delivery-days.module.js';
 import { HealthModule } from './health/health.module.js';
+import { InvitationsModule } from './invitations/invitations.module.js';
+import { NoticesModule } from './notices/notices.module.js';
 import { OffersModule } from './offers/offers.module.js';
 import { OrderingModule } from './ordering/ordering.module.js';
 import { OrdersModule } from './orders/orders.module.js';
 import { PriceListsModule } from './price-lists/price-lists.module.js';
+import { PrivacyModule } from './privacy/privacy.module.js';
 import { ProductsModule } from './products/products.module.js';
 import { ReportsModule } from './reports/reports.module.js';
 import { RequestModule } from './request/request.module.js';
 import { ReviewModule } from './review/review.module.js';
+import { UsersModule } from './users/users.module.js';
 
 @Module({
   imports: [
@@ -23,13 +27,17 @@ import { ReviewModule } from './review/review.module.js';
     DayViewModule,
     DeliveryDaysModule,
     HealthModule,
+    InvitationsModule,
+    NoticesModule,
     OffersModule,
     OrderingModule,
     OrdersModule,
     PriceListsModule,
+    PrivacyModule,
     ProductsModule,
     ReportsModule,
     ReviewModule,
+    UsersModule,
   ],
 })
 export class AppModule {}

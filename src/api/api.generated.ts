@@ -63,6 +63,22 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: () => ({ url: `/health/ready` }),
     }),
+    getNoticePreferences: build.query<
+      GetNoticePreferencesApiResponse,
+      GetNoticePreferencesApiArg
+    >({
+      query: () => ({ url: `/notice-preferences` }),
+    }),
+    updateNoticePreferences: build.mutation<
+      UpdateNoticePreferencesApiResponse,
+      UpdateNoticePreferencesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/notice-preferences`,
+        method: "PUT",
+        body: queryArg.noticePreferencesRequest,
+      }),
+    }),
     listPriceLists: build.query<
       ListPriceListsApiResponse,
       ListPriceListsApiArg
@@ -179,6 +195,14 @@ export type CheckLivenessApiResponse = unknown;
 export type CheckLivenessApiArg = void;
 export type CheckReadinessApiResponse = unknown;
 export type CheckReadinessApiArg = void;
+export type GetNoticePreferencesApiResponse =
+  /** status 200 Success */ NoticePreferences;
+export type GetNoticePreferencesApiArg = void;
+export type UpdateNoticePreferencesApiResponse =
+  /** status 200 Success */ NoticePreferences;
+export type UpdateNoticePreferencesApiArg = {
+  noticePreferencesRequest: NoticePreferencesRequest;
+};
 export type ListPriceListsApiResponse =
   /** status 200 Success */ PriceListCollection;
 export type ListPriceListsApiArg = void;
@@ -481,6 +505,19 @@ export type CancelOrderRequest = {
   /** Required for staff */
   reason?: string;
 };
+export type NoticeKind =
+  | "order_confirmed"
+  | "order_adjusted"
+  | "order_cancelled"
+  | "not_delivered"
+  | "invoice"
+  | "standing_order";
+export type NoticePreferences = {
+  disabledKinds: NoticeKind[];
+};
+export type NoticePreferencesRequest = {
+  disabledKinds: NoticeKind[];
+};
 export type PriceListSummary = {
   id: string;
   name: string;
@@ -541,6 +578,8 @@ export const {
   useCancelOrderMutation,
   useCheckLivenessQuery,
   useCheckReadinessQuery,
+  useGetNoticePreferencesQuery,
+  useUpdateNoticePreferencesMutation,
   useListPriceListsQuery,
   useCreatePriceListMutation,
   useGetPriceListQuery,
