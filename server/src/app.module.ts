@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { AuthModule } from './auth/auth.module.js';
 import { CategoriesModule } from './categories/categories.module.js';
 import { CoreModule } from './core.module.js';
+import { CustomersModule } from './customers/customers.module.js';
 import { DayViewModule } from './day-view/day-view.module.js';
 import { DeliveryDaysModule } from './delivery-days/delivery-days.module.js';
 import { HealthModule } from './health/health.module.js';
@@ -16,6 +17,7 @@ import { ProductsModule } from './products/products.module.js';
 import { ReportsModule } from './reports/reports.module.js';
 import { RequestModule } from './request/request.module.js';
 import { ReviewModule } from './review/review.module.js';
+import { SuppliersModule } from './suppliers/suppliers.module.js';
 import { UsersModule } from './users/users.module.js';
 
 @Module({
@@ -24,6 +26,7 @@ import { UsersModule } from './users/users.module.js';
     RequestModule,
     AuthModule,
     CategoriesModule,
+    CustomersModule,
     DayViewModule,
     DeliveryDaysModule,
     HealthModule,
@@ -37,6 +40,7 @@ import { UsersModule } from './users/users.module.js';
     ProductsModule,
     ReportsModule,
     ReviewModule,
+    SuppliersModule,
     UsersModule,
   ],
 })

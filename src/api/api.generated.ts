@@ -54,6 +54,98 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.cancelOrderRequest,
       }),
     }),
+    listCustomers: build.query<ListCustomersApiResponse, ListCustomersApiArg>({
+      query: (queryArg) => ({
+        url: `/customers`,
+        params: {
+          filter: queryArg.filter,
+        },
+      }),
+    }),
+    createCustomer: build.mutation<
+      CreateCustomerApiResponse,
+      CreateCustomerApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/customers`,
+        method: "POST",
+        body: queryArg.newCustomerInput,
+      }),
+    }),
+    getCustomer: build.query<GetCustomerApiResponse, GetCustomerApiArg>({
+      query: (queryArg) => ({
+        url: `/customers/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    updateCustomer: build.mutation<
+      UpdateCustomerApiResponse,
+      UpdateCustomerApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/customers/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PUT",
+        body: queryArg.customerInput,
+      }),
+    }),
+    deleteCustomer: build.mutation<
+      DeleteCustomerApiResponse,
+      DeleteCustomerApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/customers/${encodeURIComponent(String(queryArg.id))}`,
+        method: "DELETE",
+      }),
+    }),
+    updateTradingTerms: build.mutation<
+      UpdateTradingTermsApiResponse,
+      UpdateTradingTermsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/customers/${encodeURIComponent(String(queryArg.id))}/trading-terms`,
+        method: "PUT",
+        body: queryArg.tradingTermsInput,
+      }),
+    }),
+    setCustomerArchived: build.mutation<
+      SetCustomerArchivedApiResponse,
+      SetCustomerArchivedApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/customers/${encodeURIComponent(String(queryArg.id))}/archived`,
+        method: "PUT",
+        body: queryArg.archiveInput,
+      }),
+    }),
+    createSite: build.mutation<CreateSiteApiResponse, CreateSiteApiArg>({
+      query: (queryArg) => ({
+        url: `/customers/${encodeURIComponent(String(queryArg.id))}/sites`,
+        method: "POST",
+        body: queryArg.siteInput,
+      }),
+    }),
+    updateSite: build.mutation<UpdateSiteApiResponse, UpdateSiteApiArg>({
+      query: (queryArg) => ({
+        url: `/sites/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PUT",
+        body: queryArg.siteInput,
+      }),
+    }),
+    deleteSite: build.mutation<DeleteSiteApiResponse, DeleteSiteApiArg>({
+      query: (queryArg) => ({
+        url: `/sites/${encodeURIComponent(String(queryArg.id))}`,
+        method: "DELETE",
+      }),
+    }),
+    setSiteArchived: build.mutation<
+      SetSiteArchivedApiResponse,
+      SetSiteArchivedApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/sites/${encodeURIComponent(String(queryArg.id))}/archived`,
+        method: "PUT",
+        body: queryArg.archiveInput,
+      }),
+    }),
     checkLiveness: build.query<CheckLivenessApiResponse, CheckLivenessApiArg>({
       query: () => ({ url: `/health/live` }),
     }),
@@ -190,6 +282,57 @@ export type CancelOrderApiResponse = /** status 200 Success */ Order;
 export type CancelOrderApiArg = {
   id: string;
   cancelOrderRequest: CancelOrderRequest;
+};
+export type ListCustomersApiResponse = /** status 200 Success */ CustomerList;
+export type ListCustomersApiArg = {
+  /** "all" includes archived customers */
+  filter?: "active" | "all";
+};
+export type CreateCustomerApiResponse = /** status 200 Success */ Customer;
+export type CreateCustomerApiArg = {
+  newCustomerInput: NewCustomerInput;
+};
+export type GetCustomerApiResponse = /** status 200 Success */ Customer;
+export type GetCustomerApiArg = {
+  id: string;
+};
+export type UpdateCustomerApiResponse = /** status 200 Success */ Customer;
+export type UpdateCustomerApiArg = {
+  id: string;
+  customerInput: CustomerInput;
+};
+export type DeleteCustomerApiResponse = unknown;
+export type DeleteCustomerApiArg = {
+  id: string;
+};
+export type UpdateTradingTermsApiResponse = /** status 200 Success */ Customer;
+export type UpdateTradingTermsApiArg = {
+  id: string;
+  tradingTermsInput: TradingTermsInput;
+};
+export type SetCustomerArchivedApiResponse = /** status 200 Success */ Customer;
+export type SetCustomerArchivedApiArg = {
+  id: string;
+  archiveInput: ArchiveInput;
+};
+export type CreateSiteApiResponse = /** status 200 Success */ Customer;
+export type CreateSiteApiArg = {
+  id: string;
+  siteInput: SiteInput;
+};
+export type UpdateSiteApiResponse = /** status 200 Success */ Customer;
+export type UpdateSiteApiArg = {
+  id: string;
+  siteInput: SiteInput;
+};
+export type DeleteSiteApiResponse = unknown;
+export type DeleteSiteApiArg = {
+  id: string;
+};
+export type SetSiteArchivedApiResponse = /** status 200 Success */ Customer;
+export type SetSiteArchivedApiArg = {
+  id: string;
+  archiveInput: ArchiveInput;
 };
 export type CheckLivenessApiResponse = unknown;
 export type CheckLivenessApiArg = void;
@@ -505,6 +648,105 @@ export type CancelOrderRequest = {
   /** Required for staff */
   reason?: string;
 };
+export type CustomerSummary = {
+  id: string;
+  name: string;
+  contactName: string;
+  contactEmail: string;
+  priceListId: string;
+  priceListName: string;
+  onHold: boolean;
+  archived: boolean;
+  /** Excludes archived sites */
+  siteCount: number;
+};
+export type CustomerList = {
+  items: CustomerSummary[];
+};
+export type CustomerSite = {
+  id: string;
+  name: string;
+  addressLines: string[];
+  postcode: string;
+  phone: string;
+  deliveryInstructions: string;
+  lat: number | null;
+  lng: number | null;
+  archived: boolean;
+  hasOrders: boolean;
+};
+export type Customer = {
+  id: string;
+  name: string;
+  contactName: string;
+  contactEmail: string;
+  priceListId: string;
+  priceListName: string;
+  onHold: boolean;
+  archived: boolean;
+  /** Excludes archived sites */
+  siteCount: number;
+  contactPhone: string;
+  notes: string;
+  billingAddressLines: string[];
+  billingPostcode: string;
+  paymentTermsDays: number | null;
+  defaultPaymentTermsDays: number;
+  minimumOrderMinor: number;
+  deliveryWeekdays: number[] | null;
+  /** Excludes cancelled orders */
+  orderCount: number;
+  lastDeliveryDate: string | null;
+  sites: CustomerSite[];
+  /** Users with an active membership of the customer */
+  users: {
+    displayName: string;
+    email: string;
+  }[];
+};
+export type SiteInput = {
+  name: string;
+  addressLines: string[];
+  postcode: string;
+  phone?: string;
+  deliveryInstructions?: string;
+  lat?: number | null;
+  lng?: number | null;
+};
+export type NewCustomerInput = {
+  name: string;
+  priceListId: string;
+  contactName?: string;
+  contactEmail?: string;
+  contactPhone?: string;
+  notes?: string;
+  billingAddressLines?: string[];
+  billingPostcode?: string;
+  /** Null means the supplier's default */
+  paymentTermsDays?: number | null;
+  site: SiteInput;
+};
+export type CustomerInput = {
+  name: string;
+  priceListId: string;
+  contactName?: string;
+  contactEmail?: string;
+  contactPhone?: string;
+  notes?: string;
+  billingAddressLines?: string[];
+  billingPostcode?: string;
+  /** Null means the supplier's default */
+  paymentTermsDays?: number | null;
+};
+export type TradingTermsInput = {
+  minimumOrderMinor: number;
+  /** Null means every delivery day */
+  deliveryWeekdays: number[] | null;
+  onHold: boolean;
+};
+export type ArchiveInput = {
+  archived: boolean;
+};
 export type NoticeKind =
   | "order_confirmed"
   | "order_adjusted"
@@ -576,6 +818,17 @@ export const {
   useGetOrderQuery,
   useUpdateOrderMutation,
   useCancelOrderMutation,
+  useListCustomersQuery,
+  useCreateCustomerMutation,
+  useGetCustomerQuery,
+  useUpdateCustomerMutation,
+  useDeleteCustomerMutation,
+  useUpdateTradingTermsMutation,
+  useSetCustomerArchivedMutation,
+  useCreateSiteMutation,
+  useUpdateSiteMutation,
+  useDeleteSiteMutation,
+  useSetSiteArchivedMutation,
   useCheckLivenessQuery,
   useCheckReadinessQuery,
   useGetNoticePreferencesQuery,

@@ -31,6 +31,10 @@ export const emailSchema = z
   .check(z.email());
 export const moneySchema = z.int().min(0).max(MAX_AMOUNT_MINOR);
 export const versionSchema = z.int32().positive();
+export const paymentTermsDaysSchema = z.int().min(0).max(365);
+
+/** An ISO weekday: 1 is Monday. */
+export const weekdaySchema = z.int().min(1).max(7);
 
 export const dateSchema = z.iso
   .date()

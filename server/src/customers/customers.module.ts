@@ -1,0 +1,18 @@
+import { Module } from '@nestjs/common';
+import { CustomerRepository } from './customer.repository.js';
+import { CustomersController } from './customers.controller.js';
+import { CustomersService } from './customers.service.js';
+import { SiteRepository } from './site.repository.js';
+import { SitesController } from './sites.controller.js';
+import { SitesService } from './sites.service.js';
+
+@Module({
+  controllers: [CustomersController, SitesController],
+  providers: [
+    CustomerRepository,
+    CustomersService,
+    SiteRepository,
+    SitesService,
+  ],
+})
+export class CustomersModule {}

@@ -1,0 +1,103 @@
+import { Injectable } from '@nestjs/common';
+import type { Actor } from '../common/actor.js';
+import { ApiError, NotFoundError } from '../common/api-error.js';
+import {
+  rethrowDeletionError,
+  rethrowPriceListError,
+} from './customer-errors.js';
+import { CustomerRepository } from './customer.repository.js';
+import type {
+  ArchiveInput,
+  Customer,
+  CustomerInput,
+  CustomerList,
+  CustomerListQuery,
+  CustomerSummary,
+  NewCustomerInput,
+  TradingTermsInput,
+} from './customers.dto.js';
+import { SiteRepository } from './site.repository.js';
+
+@Injectable()
+export class CustomersService {
+  constructor(
+    private readonly customers: CustomerRepository,
+    private readonly sites: SiteRepository,
+  ) {}
+
+  async listCustomers(
+    { supplierId }: Actor,
+    query: CustomerListQuery,
+  ): Promise<CustomerList> {
+    return { items: await this.customers.findSummaries(supplierId, query) };
+  }
+
+  async getCustomer({ supplierId }: Actor, id: string): Promise<Customer> {
+    const customer = await this.customers.findDetail(supplierId, id);
+    if (!customer) {
+      throw new NotFoundError('Customer', id);
+    }
+    return customer;
+  }
+
+  async getSummary(
+    { supplierId }: Actor,
+    id: string,
+  ): Promise<CustomerSummary> {
+    const customer = await this.customers.findSummary(supplierId, id);
+    if (!customer) {
+      throw new NotFoundError('Customer', id);
+    }
+    return customer;
+  }
+
+  async createCustomer(
+    actor: Actor,
+    { site, ...customer }: NewCustomerInput,
+  ): Promise<Customer> {
+    await this.assertNameAvailable(actor, customer.name);
+    const id = await this.customers
+      .insertCustomer(actor.supplierId, customer)
+      .catch(rethrowPriceListError);
+    await this.sites.insertSite(actor.supplierId, id, site);
+    return this.getCustomer(actor, id);
+  }
+
+  async updateCustomer(
+    actor: Actor,
+    id: string,
+    changes: CustomerInput | TradingTermsInput | ArchiveInput,
+  ): Promise<Customer> {
+    const { name } = await this.getSummary(actor, id);
+    if (
+      'name' in changes &&
+      changes.name.toLowerCase() !== name.toLowerCase()
+    ) {
+      await this.assertNameAvailable(actor, changes.name);
+    }
+    await this.customers
+      .updateCustomer(actor.supplierId, id, changes)
+      .catch(rethrowPriceListError);
+    return this.getCustomer(actor, id);
+  }
+
+  async deleteCustomer(actor: Actor, id: string): Promise<void> {
+    await this.getSummary(actor, id);
+    // offers.customer_ids is an array, which no foreign key protects.
+    if (await this.customers.isNamedInOffer(actor.supplierId, id)) {
+      throw new ApiError('RESOURCE_IN_USE', `An offer names customerId=${id}`);
+    }
+    await this.customers
+      .deleteCustomerWithSites(actor.supplierId, id)
+      .catch((error: unknown) => rethrowDeletionError(error, id));
+  }
+
+  private async assertNameAvailable(
+    { supplierId }: Actor,
+    name: string,
+  ): Promise<void> {
+    if (await this.customers.isNameTaken(supplierId, name)) {
+      throw new ApiError('NAME_TAKEN', `Another customer has name=${name}`);
+    }
+  }
+}

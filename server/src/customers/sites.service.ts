@@ -1,0 +1,72 @@
+import { Injectable } from '@nestjs/common';
+import type { Actor } from '../common/actor.js';
+import { ApiError, NotFoundError } from '../common/api-error.js';
+import { rethrowDeletionError } from './customer-errors.js';
+import type { ArchiveInput, Customer } from './customers.dto.js';
+import { CustomersService } from './customers.service.js';
+import { SiteRepository, type SiteRow } from './site.repository.js';
+import type { SiteInput } from './sites.dto.js';
+
+/** Creating or updating a site returns its customer, with all of the customer's sites. */
+@Injectable()
+export class SitesService {
+  constructor(
+    private readonly sites: SiteRepository,
+    private readonly customers: CustomersService,
+  ) {}
+
+  async createSite(
+    actor: Actor,
+    customerId: string,
+    site: SiteInput,
+  ): Promise<Customer> {
+    await this.customers.getSummary(actor, customerId);
+    await this.assertNameAvailable(actor, customerId, site.name);
+    await this.sites.insertSite(actor.supplierId, customerId, site);
+    return this.customers.getCustomer(actor, customerId);
+  }
+
+  async updateSite(
+    actor: Actor,
+    id: string,
+    changes: SiteInput | ArchiveInput,
+  ): Promise<Customer> {
+    const { customerId, name } = await this.getSite(actor, id);
+    if (
+      'name' in changes &&
+      changes.name.toLowerCase() !== name.toLowerCase()
+    ) {
+      await this.assertNameAvailable(actor, customerId, changes.name);
+    }
+    await this.sites.updateSite(actor.supplierId, id, changes);
+    return this.customers.getCustomer(actor, customerId);
+  }
+
+  async deleteSite(actor: Actor, id: string): Promise<void> {
+    await this.getSite(actor, id);
+    await this.sites
+      .deleteSite(actor.supplierId, id)
+      .catch((error: unknown) => rethrowDeletionError(error, id));
+  }
+
+  private async getSite({ supplierId }: Actor, id: string): Promise<SiteRow> {
+    const site = await this.sites.findSite(supplierId, id);
+    if (!site) {
+      throw new NotFoundError('Site', id);
+    }
+    return site;
+  }
+
+  private async assertNameAvailable(
+    { supplierId }: Actor,
+    customerId: string,
+    name: string,
+  ): Promise<void> {
+    if (await this.sites.isNameTaken(supplierId, customerId, name)) {
+      throw new ApiError(
+        'NAME_TAKEN',
+        `Another site of customerId=${customerId} has name=${name}`,
+      );
+    }
+  }
+}
