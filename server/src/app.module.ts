@@ -6,6 +6,7 @@ import { CustomersModule } from './customers/customers.module.js';
 import { DayViewModule } from './day-view/day-view.module.js';
 import { DeliveryDaysModule } from './delivery-days/delivery-days.module.js';
 import { HealthModule } from './health/health.module.js';
+import { ImportsModule } from './imports/imports.module.js';
 import { InvitationsModule } from './invitations/invitations.module.js';
 import { NoticesModule } from './notices/notices.module.js';
 import { OffersModule } from './offers/offers.module.js';
@@ -30,6 +31,7 @@ import { UsersModule } from './users/users.module.js';
     DayViewModule,
     DeliveryDaysModule,
     HealthModule,
+    ImportsModule,
     InvitationsModule,
     NoticesModule,
     OffersModule,

@@ -33,4 +33,8 @@ export async function configureApplication(
     reply.header('Cache-Control', 'no-store');
     done();
   });
+  // Nest passes @BodyLimit as route configuration, which Fastify does not interpret.
+  fastify.addHook('onRoute', route => {
+    route.bodyLimit = route.config?.bodyLimit;
+  });
 }

@@ -7,6 +7,7 @@ import {
   SerializeOptions,
 } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
+import { RouteConfig } from '@nestjs/platform-fastify';
 import { ApiResponse, ApiSecurity } from '@nestjs/swagger';
 import type { FastifyRequest } from 'fastify';
 import type { z } from 'zod';
@@ -85,6 +86,17 @@ function createResponseDecorators({
     HttpCode(HttpStatus.NO_CONTENT),
     ApiResponse({ ...success, status: HttpStatus.NO_CONTENT }),
   ];
+}
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    bodyLimit?: number;
+  }
+}
+
+/** Replaces MAX_JSON_BODY_BYTES for one route. */
+export function BodyLimit(maxBytes: number): MethodDecorator {
+  return RouteConfig({ bodyLimit: maxBytes });
 }
 
 export const CurrentActor = createParamDecorator(

@@ -5,6 +5,24 @@ function toSnakeCase(name: string): string {
   return name.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
 }
 
+/** Returns `rows` as JSON with column names as keys. Every row must have the keys of the first. */
+export function serializeRecords<Row extends object>(rows: Row[]): string {
+  const keys = Object.keys(rows[0] ?? {}) as (keyof Row & string)[];
+  const columns = keys.map(toSnakeCase);
+  const records = rows.map(row =>
+    Object.fromEntries(keys.map((key, index) => [columns[index], row[key]])),
+  );
+  return JSON.stringify(records);
+}
+
+/** Passes the result of `serializeRecords` as one parameter, typed as rows of `table`. */
+export function parseRecordSet<Row>(
+  table: keyof DB,
+  json: string,
+): RawBuilder<Row> {
+  return sql<Row>`json_populate_recordset(null::${sql.table(table)}, ${json})`;
+}
+
 /**
  * Passes `rows` as one JSON parameter, typed as rows of `table`. A VALUES list would reach
  * PostgreSQL's limit of 65,535 parameters. Every row must have the keys of the first.
@@ -13,10 +31,5 @@ export function toRecordSet<Row extends object>(
   table: keyof DB,
   rows: Row[],
 ): RawBuilder<Row> {
-  const keys = Object.keys(rows[0] ?? {}) as (keyof Row & string)[];
-  const columns = keys.map(toSnakeCase);
-  const records = rows.map(row =>
-    Object.fromEntries(keys.map((key, index) => [columns[index], row[key]])),
-  );
-  return sql<Row>`json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})`;
+  return parseRecordSet(table, serializeRecords(rows));
 }
