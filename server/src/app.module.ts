@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { AuthModule } from './auth/auth.module.js';
 import { CategoriesModule } from './categories/categories.module.js';
+import { CatalogueModule } from './catalogue/catalogue.module.js';
 import { CoreModule } from './core.module.js';
 import { CustomersModule } from './customers/customers.module.js';
 import { DayViewModule } from './day-view/day-view.module.js';
@@ -26,6 +27,7 @@ import { UsersModule } from './users/users.module.js';
     CoreModule,
     RequestModule,
     AuthModule,
+    CatalogueModule,
     CategoriesModule,
     CustomersModule,
     DayViewModule,

@@ -4,6 +4,7 @@ import {
   createRequestedLine,
 } from './support/order-factories.js';
 import { createTestProduct } from './support/product-factories.js';
+import { updateRows } from './support/row-updates.js';
 import { createTestTenant } from './support/tenant-factories.js';
 import { AFTER_CUTOFF, CUTOFF } from './support/test-dates.js';
 import { useTestServer } from './support/test-server.js';
@@ -177,4 +178,29 @@ describe('close-expired-orders job', () => {
       .execute();
     expect(orders).toEqual([{ status: 'closed' }, { status: 'open' }]);
   });
+});
+
+it('keeps a line added during review when staff edit the order', async () => {
+  const tenant = await createTestTenant(server);
+  const orderedLine = createRequestedLine(await createTestProduct(tenant));
+  const substitute = await createTestProduct(tenant, { name: 'Oat milk' });
+  const { id, version } = await createClosedOrder(tenant, {
+    lines: [orderedLine, createRequestedLine(substitute)],
+  });
+  await updateRows(
+    tenant,
+    'orderLines',
+    { orderedQty: 0, approvedQty: 1 },
+    { productId: substitute.id },
+  );
+
+  const response = await tenant.staff.put(`/orders/${id}`, {
+    version,
+    lines: [orderedLine],
+  });
+
+  expect(response.body.lines).toMatchObject([
+    { name: 'Whole milk' },
+    { name: 'Oat milk', approvedQty: 1 },
+  ]);
 });

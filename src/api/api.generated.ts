@@ -54,6 +54,44 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.cancelOrderRequest,
       }),
     }),
+    getCatalogue: build.query<GetCatalogueApiResponse, GetCatalogueApiArg>({
+      query: (queryArg) => ({
+        url: `/catalogue`,
+        params: {
+          customerId: queryArg.customerId,
+        },
+      }),
+    }),
+    listUsualProducts: build.query<
+      ListUsualProductsApiResponse,
+      ListUsualProductsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/catalogue/usuals`,
+        params: {
+          siteId: queryArg.siteId,
+        },
+      }),
+    }),
+    getProductInformation: build.query<
+      GetProductInformationApiResponse,
+      GetProductInformationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/catalogue/products/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    getOrderingTerms: build.query<
+      GetOrderingTermsApiResponse,
+      GetOrderingTermsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/ordering-terms`,
+        params: {
+          siteId: queryArg.siteId,
+        },
+      }),
+    }),
     listCustomers: build.query<ListCustomersApiResponse, ListCustomersApiArg>({
       query: (queryArg) => ({
         url: `/customers`,
@@ -282,6 +320,26 @@ export type CancelOrderApiResponse = /** status 200 Success */ Order;
 export type CancelOrderApiArg = {
   id: string;
   cancelOrderRequest: CancelOrderRequest;
+};
+export type GetCatalogueApiResponse = /** status 200 Success */ Catalogue;
+export type GetCatalogueApiArg = {
+  /** Required for staff */
+  customerId?: string;
+};
+export type ListUsualProductsApiResponse =
+  /** status 200 Success */ UsualProductList;
+export type ListUsualProductsApiArg = {
+  siteId: string;
+};
+export type GetProductInformationApiResponse =
+  /** status 200 Success */ ProductInformation;
+export type GetProductInformationApiArg = {
+  id: string;
+};
+export type GetOrderingTermsApiResponse =
+  /** status 200 Success */ OrderingTerms;
+export type GetOrderingTermsApiArg = {
+  siteId: string;
 };
 export type ListCustomersApiResponse = /** status 200 Success */ CustomerList;
 export type ListCustomersApiArg = {
@@ -648,6 +706,74 @@ export type CancelOrderRequest = {
   /** Required for staff */
   reason?: string;
 };
+export type CatalogueCategory = {
+  id: string;
+  name: string;
+  icon: CategoryIcon;
+};
+export type CatalogueProduct = {
+  id: string;
+  name: string;
+  sku: string;
+  unit: string;
+  packSize: string;
+  categoryId: string | null;
+  categoryIcon: CategoryIcon;
+  photoStoragePath: string | null;
+  soldByWeight: boolean;
+  nominalWeightKg: number | null;
+  vatRate: number;
+  unitPriceMinor: number;
+  listPriceMinor: number | null;
+  isOffer: boolean;
+};
+export type Catalogue = {
+  /** Send as If-None-Match to receive 304 while nothing changed */
+  etag: string;
+  categories: CatalogueCategory[];
+  products: CatalogueProduct[];
+};
+export type UsualProduct = {
+  productId: string;
+  lastOrderedQty: number;
+};
+export type UsualProductList = {
+  items: UsualProduct[];
+};
+export type Allergen =
+  | "celery"
+  | "gluten"
+  | "crustaceans"
+  | "eggs"
+  | "fish"
+  | "lupin"
+  | "milk"
+  | "molluscs"
+  | "mustard"
+  | "nuts"
+  | "peanuts"
+  | "sesame"
+  | "soya"
+  | "sulphites";
+export type ProductInformation = {
+  description: string;
+  /** Null when the supplier has not stated them */
+  allergens: Allergen[] | null;
+};
+export type OrderableDate = {
+  date: string;
+  cutoffAt: string;
+  openOrder: {
+    id: string;
+    number: number;
+  } | null;
+};
+export type OrderingTerms = {
+  minimumOrderMinor: number;
+  onHold: boolean;
+  /** Earliest first. For staff, includes dates past their cut-off */
+  deliveryDates: OrderableDate[];
+};
 export type CustomerSummary = {
   id: string;
   name: string;
@@ -818,6 +944,10 @@ export const {
   useGetOrderQuery,
   useUpdateOrderMutation,
   useCancelOrderMutation,
+  useGetCatalogueQuery,
+  useListUsualProductsQuery,
+  useGetProductInformationQuery,
+  useGetOrderingTermsQuery,
   useListCustomersQuery,
   useCreateCustomerMutation,
   useGetCustomerQuery,

@@ -18,6 +18,11 @@ import {
   OrderingRepository,
   type PlacementContext,
 } from './ordering.repository.js';
+import {
+  assertMinimumReached,
+  assertNotOnHold,
+  isDatePermitted,
+} from './trading-terms.js';
 
 @Injectable()
 export class OrderPlacementService {
@@ -82,14 +87,16 @@ export class OrderPlacementService {
 
   private async createOrder(
     actor: Actor | SystemActor,
-    { customerId, cutoffAt }: PlacementContext,
+    context: PlacementContext,
     request: PlaceOrderRequest,
   ): Promise<string | undefined> {
     const { lines: requestedLines, ...fields } = request;
-    if (!cutoffAt) {
+    const { customerId, cutoffAt } = context;
+    assertNotOnHold(context);
+    if (!cutoffAt || !isDatePermitted(context, request.deliveryDate)) {
       throw new ApiError(
         'DELIVERY_DATE_UNAVAILABLE',
-        `Not an open delivery day: deliveryDate=${request.deliveryDate}`,
+        `Not an open delivery day for customerId=${customerId}: deliveryDate=${request.deliveryDate}`,
       );
     }
     const now = this.clock.getNow();
@@ -107,6 +114,9 @@ export class OrderPlacementService {
     const { lines, totals } = calculateOrderContent(
       await this.lineResolver.resolveLines(actor, customerId, requestedLines),
     );
+    if (actor.role === 'customer') {
+      assertMinimumReached(totals.netMinor, context.minimumOrderMinor);
+    }
     const order = await this.orders.insertOrder({
       ...fields,
       ...totals,

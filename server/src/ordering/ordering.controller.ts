@@ -1,24 +1,39 @@
-import { Body, Controller, Post, Put } from '@nestjs/common';
+import { Body, Controller, Get, Post, Put, Query } from '@nestjs/common';
 import type { Actor } from '../common/actor.js';
 import { CurrentActor, Endpoint, IdParam } from '../common/decorators.js';
 import { type Order, orderSchema } from '../orders/orders.dto.js';
 import { OrderEditService } from './order-edit.service.js';
 import { OrderPlacementService } from './order-placement.service.js';
 import {
+  type OrderingTerms,
+  orderingTermsSchema,
   type PlaceOrderRequest,
   placeOrderRequestSchema,
+  type SiteQuery,
+  siteQuerySchema,
   type UpdateOrderRequest,
   updateOrderRequestSchema,
 } from './ordering.dto.js';
+import { TradingTermsService } from './trading-terms.service.js';
 
-@Controller('orders')
+@Controller()
 export class OrderingController {
   constructor(
     private readonly placement: OrderPlacementService,
     private readonly edits: OrderEditService,
+    private readonly tradingTerms: TradingTermsService,
   ) {}
 
-  @Post()
+  @Get('ordering-terms')
+  @Endpoint({ access: ['customer', 'staff'], response: orderingTermsSchema })
+  getOrderingTerms(
+    @CurrentActor() actor: Actor,
+    @Query({ schema: siteQuerySchema }) query: SiteQuery,
+  ): Promise<OrderingTerms> {
+    return this.tradingTerms.getOrderingTerms(actor, query.siteId);
+  }
+
+  @Post('orders')
   @Endpoint({ access: ['customer', 'staff'], response: orderSchema })
   placeOrder(
     @CurrentActor() actor: Actor,
@@ -27,7 +42,7 @@ export class OrderingController {
     return this.placement.placeOrder(actor, request);
   }
 
-  @Put(':id')
+  @Put('orders/:id')
   @Endpoint({ access: ['customer', 'staff'], response: orderSchema })
   updateOrder(
     @CurrentActor() actor: Actor,

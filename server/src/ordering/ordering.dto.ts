@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { MAX_ORDER_LINE_COUNT } from '../common/limits.js';
+import { zonedInstantSchema } from '../common/response-timezone.js';
 import {
   dateSchema,
   idSchema,
@@ -19,7 +20,7 @@ const requestedLineSchema = z
   })
   .meta({ id: 'RequestedLine' });
 
-const orderContentSchema = z.object({
+export const orderContentSchema = z.object({
   note: noteSchema.default(''),
   poReference: shortTextSchema.default(''),
   lines: z
@@ -47,6 +48,29 @@ export const updateOrderRequestSchema = orderContentSchema
   .extend({ version: versionSchema })
   .meta({ id: 'UpdateOrderRequest' });
 
+export const siteQuerySchema = z.object({ siteId: idSchema });
+
+const orderableDateSchema = z
+  .object({
+    date: z.iso.date(),
+    cutoffAt: zonedInstantSchema,
+    openOrder: z.object({ id: z.uuid(), number: z.int() }).nullable(),
+  })
+  .meta({ id: 'OrderableDate' });
+
+export const orderingTermsSchema = z
+  .object({
+    minimumOrderMinor: z.int(),
+    onHold: z.boolean(),
+    deliveryDates: z
+      .array(orderableDateSchema)
+      .describe('Earliest first. For staff, includes dates past their cut-off'),
+  })
+  .meta({ id: 'OrderingTerms' });
+
+export type OrderableDate = z.infer<typeof orderableDateSchema>;
+export type OrderingTerms = z.infer<typeof orderingTermsSchema>;
 export type PlaceOrderRequest = z.infer<typeof placeOrderRequestSchema>;
 export type RequestedLine = z.infer<typeof requestedLineSchema>;
+export type SiteQuery = z.infer<typeof siteQuerySchema>;
 export type UpdateOrderRequest = z.infer<typeof updateOrderRequestSchema>;

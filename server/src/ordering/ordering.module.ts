@@ -6,6 +6,7 @@ import { OrderEditService } from './order-edit.service.js';
 import { OrderPlacementService } from './order-placement.service.js';
 import { OrderingController } from './ordering.controller.js';
 import { OrderingRepository } from './ordering.repository.js';
+import { TradingTermsService } from './trading-terms.service.js';
 
 @Module({
   imports: [OrdersModule, PricingModule],
@@ -15,7 +16,8 @@ import { OrderingRepository } from './ordering.repository.js';
     OrderEditService,
     OrderingRepository,
     OrderPlacementService,
+    TradingTermsService,
   ],
-  exports: [OrderPlacementService],
+  exports: [LineResolver, OrderPlacementService, TradingTermsService],
 })
 export class OrderingModule {}

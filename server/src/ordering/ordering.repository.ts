@@ -1,12 +1,13 @@
 import { Injectable } from '@nestjs/common';
-import { sql } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { Database } from '../database/database.js';
 import { matchAnyId } from '../database/expressions.js';
-import type { PlaceOrderRequest } from './ordering.dto.js';
+import type { DB } from '../database/tables.generated.js';
+import type { OrderableDate, PlaceOrderRequest } from './ordering.dto.js';
+import type { TradingTerms } from './trading-terms.js';
 
-export interface PlacementContext {
-  customerId: string;
+export interface PlacementContext extends TradingTerms {
   /** Null when the date is not an open delivery day. */
   cutoffAt: string | null;
   /** The order that an earlier request with the same clientId created. */
@@ -23,11 +24,8 @@ export class OrderingRepository {
     supplierId: string,
     { siteId, deliveryDate, clientId }: PlaceOrderRequest,
   ): Promise<PlacementContext | undefined> {
-    return this.database.query
-      .selectFrom('sites')
-      .innerJoin('customers', 'customers.id', 'sites.customerId')
+    return this.selectTradingTerms(supplierId, siteId)
       .select(({ selectFrom }) => [
-        'sites.customerId',
         selectFrom('deliveryDays')
           .select('cutoffAt')
           .where(eb => eb.and({ supplierId, date: deliveryDate, open: true }))
@@ -50,8 +48,6 @@ export class OrderingRepository {
           )
           .as('openOrderId'),
       ])
-      .where('sites.supplierId', '=', supplierId)
-      .where('sites.id', '=', siteId)
       .where('sites.archived', '=', false)
       .where('customers.archived', '=', false)
       .executeTakeFirst();
@@ -67,5 +63,55 @@ export class OrderingRepository {
       .where('supplierId', '=', supplierId)
       .where(matchAnyId('id', productIds))
       .execute();
+  }
+
+  findTradingTerms(
+    supplierId: string,
+    siteId: string,
+  ): Promise<TradingTerms | undefined> {
+    return this.selectTradingTerms(supplierId, siteId).executeTakeFirst();
+  }
+
+  /** Returns the supplier's open dates from `startDate`, each with the site's open order. */
+  findOpenDates(
+    supplierId: string,
+    siteId: string,
+    startDate: string,
+  ): Promise<OrderableDate[]> {
+    return this.database.query
+      .selectFrom('deliveryDays')
+      .select(({ selectFrom }) => [
+        'date',
+        'cutoffAt',
+        jsonObjectFrom(
+          selectFrom('orders')
+            .select(['id', 'number'])
+            .where(eb =>
+              eb.and({ supplierId, siteId, status: sql.lit('open' as const) }),
+            )
+            .whereRef('deliveryDate', '=', 'date'),
+        ).as('openOrder'),
+      ])
+      .where(eb => eb.and({ supplierId, open: true }))
+      .where('date', '>=', startDate)
+      .orderBy('date')
+      .execute();
+  }
+
+  private selectTradingTerms(
+    supplierId: string,
+    siteId: string,
+  ): SelectQueryBuilder<DB, 'sites' | 'customers', TradingTerms> {
+    return this.database.query
+      .selectFrom('sites')
+      .innerJoin('customers', 'customers.id', 'sites.customerId')
+      .select([
+        'sites.customerId',
+        'minimumOrderMinor',
+        'deliveryWeekdays',
+        'onHold',
+      ])
+      .where('sites.supplierId', '=', supplierId)
+      .where('sites.id', '=', siteId);
   }
 }

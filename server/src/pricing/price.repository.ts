@@ -1,10 +1,11 @@
+import { hash } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
-import { sql } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 import type { SupplierContext } from '../common/actor.js';
 import { Clock } from '../common/clock.js';
 import { Database } from '../database/database.js';
 import { matchAnyId } from '../database/expressions.js';
-import type { CategoryIcon } from '../database/tables.generated.js';
+import type { CategoryIcon, DB } from '../database/tables.generated.js';
 
 /** A product as one customer can order it today. */
 export interface PricedProduct {
@@ -35,11 +36,11 @@ export class PriceRepository {
 
   /** Returns the active products that have a price for the customer, optionally only `productIds`. */
   findPricedProducts(
-    { supplierId, timezone }: SupplierContext,
+    context: SupplierContext,
     customerId: string,
     productIds?: string[],
   ): Promise<PricedProduct[]> {
-    const today = this.clock.getToday(timezone);
+    const { supplierId } = context;
     const { query } = this.database;
     const priceListId = query
       .selectFrom('customers')
@@ -49,16 +50,7 @@ export class PriceRepository {
       .selectFrom('suppliers')
       .select('vatNumber')
       .where('id', '=', supplierId);
-    const activeOffers = query
-      .selectFrom('offers')
-      .select(eb => ['productId', eb.fn.min('priceMinor').as('priceMinor')])
-      .where('supplierId', '=', supplierId)
-      .where('startsOn', '<=', today)
-      .where('endsOn', '>=', today)
-      .where(
-        sql<boolean>`(customer_ids is null or ${customerId} = any(customer_ids))`,
-      )
-      .groupBy('productId');
+    const activeOffers = this.selectActiveOffers(context, customerId);
     const unitPrice = sql<number>`coalesce(offer.price_minor, item.unit_price_minor)`;
 
     return query
@@ -96,5 +88,57 @@ export class PriceRepository {
       .where(unitPrice, 'is not', null)
       .where(productIds ? matchAnyId('products.id', productIds) : sql.lit(true))
       .execute();
+  }
+
+  /**
+   * Returns a hash that changes whenever the result of `findPricedProducts` can, without reading
+   * the products. Returns undefined when the customer is unknown to the actor.
+   */
+  async findPricingHash(
+    context: SupplierContext,
+    customerId: string,
+  ): Promise<string | undefined> {
+    const inputs = await this.database.query
+      .selectFrom('customers')
+      .innerJoin('suppliers', 'suppliers.id', 'customers.supplierId')
+      .select(({ selectFrom }) => [
+        'priceListId',
+        'vatNumber',
+        selectFrom('catalogueRevisions')
+          .select(sql`string_agg(id::text, ',' order by id)`.as('ids'))
+          .where('supplierId', '=', context.supplierId)
+          .as('revisions'),
+        selectFrom(this.selectActiveOffers(context, customerId).as('offer'))
+          .select(
+            sql`string_agg(offer::text, ',' order by product_id)`.as('prices'),
+          )
+          .as('offers'),
+      ])
+      .where('customers.supplierId', '=', context.supplierId)
+      .where('customers.id', '=', customerId)
+      .executeTakeFirst();
+    return inputs && hash('sha256', JSON.stringify(inputs), 'base64url');
+  }
+
+  /** Selects each product's lowest offer price for the customer today. */
+  private selectActiveOffers(
+    { supplierId, timezone }: SupplierContext,
+    customerId: string,
+  ): SelectQueryBuilder<
+    DB,
+    'offers',
+    { productId: string; priceMinor: number }
+  > {
+    const today = this.clock.getToday(timezone);
+    return this.database.query
+      .selectFrom('offers')
+      .select(eb => ['productId', eb.fn.min('priceMinor').as('priceMinor')])
+      .where('supplierId', '=', supplierId)
+      .where('startsOn', '<=', today)
+      .where('endsOn', '>=', today)
+      .where(
+        sql<boolean>`(customer_ids is null or ${customerId} = any(customer_ids))`,
+      )
+      .groupBy('productId');
   }
 }

@@ -28,6 +28,13 @@ async function createLines(tenant) {
 }
 
 export const cases: RouteCases = {
+  getOrderingTerms: {
+    access: ['customer', 'staff'],
+    target: 'resource',
+    createRequest: ({ siteId }) => ({
+      url: `/ordering-terms?siteId=${siteId}`,
+    }),
+  },
   placeOrder: {
     access: ['customer', 'staff'],
     target: 'resource',

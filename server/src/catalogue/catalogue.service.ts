@@ -1,0 +1,124 @@
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+import { Injectable } from '@nestjs/common';
+import { LRUCache } from 'lru-cache';
+import type { Actor } from '../common/actor.js';
+import { NotFoundError, ValidationError } from '../common/api-error.js';
+import { Clock } from '../common/clock.js';
+import { addDays } from '../common/dates.js';
+import { TradingTermsService } from '../ordering/trading-terms.service.js';
+import { PriceRepository } from '../pricing/price.repository.js';
+import type { ConditionalResponse } from '../common/conditional-response.js';
+import {
+  type Catalogue,
+  type CatalogueQuery,
+  catalogueSchema,
+  type ProductInformation,
+  type UsualProductList,
+} from './catalogue.dto.js';
+import { CatalogueRepository } from './catalogue.repository.js';
+
+/** Part of the ETag. Increment it when `catalogueSchema` changes. */
+const FORMAT_VERSION = 1;
+const MAX_CACHE_BYTES = 64 * 1024 * 1024;
+const USUALS_PERIOD_DAYS = 90;
+
+const compress = promisify(gzip);
+const nameCollator = new Intl.Collator('en-GB', { numeric: true });
+
+@Injectable()
+export class CatalogueService {
+  /** Customers with the same price list and offers share an entry. */
+  private readonly gzippedBodyByEtag = new LRUCache<string, Buffer>({
+    maxSize: MAX_CACHE_BYTES,
+    sizeCalculation: body => body.length,
+  });
+
+  constructor(
+    private readonly catalogue: CatalogueRepository,
+    private readonly prices: PriceRepository,
+    private readonly tradingTerms: TradingTermsService,
+    private readonly clock: Clock,
+  ) {}
+
+  async getCatalogue(
+    actor: Actor,
+    query: CatalogueQuery,
+    ifNoneMatch = '',
+  ): Promise<ConditionalResponse> {
+    const customerId = query.customerId ?? actor.customerId;
+    if (!customerId) {
+      throw ValidationError.forField('customerId', 'Required for role=staff');
+    }
+    const etag = await this.getEtag(actor, customerId);
+    if (ifNoneMatch.includes(etag)) {
+      return { etag };
+    }
+    const gzippedBody =
+      this.gzippedBodyByEtag.get(etag) ??
+      (await this.buildGzippedBody(actor, customerId, etag));
+    return { etag, gzippedBody };
+  }
+
+  async getProductInformation(
+    { supplierId }: Actor,
+    productId: string,
+  ): Promise<ProductInformation> {
+    const information = await this.catalogue.findProductInformation(
+      supplierId,
+      productId,
+    );
+    if (!information) {
+      throw new NotFoundError('Product', productId);
+    }
+    return information;
+  }
+
+  async listUsualProducts(
+    { supplierId, timezone }: Actor,
+    siteId: string,
+  ): Promise<UsualProductList> {
+    const { customerId } = await this.tradingTerms.getSiteTerms(
+      supplierId,
+      siteId,
+    );
+    const items = await this.catalogue.findUsualProducts(
+      { supplierId, customerId, siteId },
+      addDays(this.clock.getToday(timezone), -USUALS_PERIOD_DAYS),
+    );
+    return { items };
+  }
+
+  private async getEtag(actor: Actor, customerId: string): Promise<string> {
+    const pricingHash = await this.prices.findPricingHash(actor, customerId);
+    if (!pricingHash) {
+      throw new NotFoundError('Customer', customerId);
+    }
+    return `W/"${FORMAT_VERSION}-${pricingHash}"`;
+  }
+
+  private async buildGzippedBody(
+    actor: Actor,
+    customerId: string,
+    etag: string,
+  ): Promise<Buffer> {
+    const products = await this.prices.findPricedProducts(actor, customerId);
+    const categories = await this.catalogue.findCategories(actor.supplierId);
+    const usedCategoryIds = new Set(products.map(item => item.categoryId));
+    const catalogue = catalogueSchema.parse({
+      etag,
+      categories: categories.filter(({ id }) => usedCategoryIds.has(id)),
+      products: products.toSorted(
+        (first, second) =>
+          nameCollator.compare(first.name, second.name) ||
+          nameCollator.compare(first.sku, second.sku),
+      ),
+    } satisfies Catalogue);
+    const gzippedBody = await compress(JSON.stringify(catalogue));
+    // After a concurrent change the body may not match `etag`, so it must not be shared.
+    if (etag === (await this.getEtag(actor, customerId))) {
+      this.gzippedBodyByEtag.set(etag, gzippedBody);
+    }
+    return gzippedBody;
+  }
+}
