@@ -15,6 +15,7 @@ interface QuantityStepperProps {
   onChange: (quantity: number) => void;
   max?: number;
   variant?: 'primary' | 'neutral';
+  disabled?: boolean;
 }
 
 /** Steps from 0 to `max`. Tapping the number types a quantity, with decimals only when sold by weight. */
@@ -24,6 +25,7 @@ export function QuantityStepper({
   onChange,
   max = MAX_QUANTITY,
   variant,
+  disabled,
 }: QuantityStepperProps): ReactNode {
   const dialogs = useDialogs();
 
@@ -62,6 +64,7 @@ export function QuantityStepper({
       name={product.name}
       valueText={formatQuantity(value)}
       variant={variant}
+      disabled={disabled}
       onDecrement={
         value > 0
           ? () => onChange(Math.max(0, Big(value).minus(1).toNumber()))

@@ -6,6 +6,7 @@ import {
 import { persistReducer } from 'redux-persist';
 import { generatedApi } from '../api/api.generated';
 import type { KeyValueStorage } from '../device/KeyValueStorage';
+import { basketsSlice } from './baskets/basketsSlice';
 import { connectionSlice } from './connectionSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { PERSISTED_SESSION_KEYS, sessionSlice } from './session/sessionSlice';
@@ -15,6 +16,7 @@ const FORMAT_VERSION = 1;
 
 const reducers = {
   api: generatedApi.reducer,
+  baskets: basketsSlice.reducer,
   connection: connectionSlice.reducer,
   preferences: preferencesSlice.reducer,
   session: sessionSlice.reducer,
@@ -38,6 +40,7 @@ export function createRootReducer(
 
   return combineReducers({
     ...reducers,
+    baskets: persistSlice('baskets'),
     connection: persistSlice('connection', ['serverClock']),
     preferences: persistSlice('preferences'),
     session: persistSlice('session', PERSISTED_SESSION_KEYS),

@@ -17,13 +17,18 @@ interface StepperProps {
   onDecrement?: () => void;
   onIncrement?: () => void;
   onPressValue: () => void;
+  disabled?: boolean;
 }
 
-function StepperButton({ onPress, ...props }: PressableProps): ReactNode {
+function StepperButton({
+  onPress,
+  disabled,
+  ...props
+}: PressableProps): ReactNode {
   return (
     <Pressable
       role="button"
-      disabled={!onPress}
+      disabled={disabled || !onPress}
       onPress={onPress}
       style={({ pressed }) => [
         styles.button,
@@ -41,6 +46,7 @@ export function Stepper({
   onDecrement,
   onIncrement,
   onPressValue,
+  disabled,
 }: StepperProps): ReactNode {
   const colors = useColors();
   const foreground = variant === 'primary' ? 'onPrimary' : 'text';
@@ -55,19 +61,26 @@ export function Stepper({
         },
       ]}
     >
-      <StepperButton aria-label={`Decrease ${name}`} onPress={onDecrement}>
+      <StepperButton
+        aria-label={`Decrease ${name}`}
+        onPress={disabled ? undefined : onDecrement}
+      >
         <Icon icon={Minus} color={foreground} size={18} />
       </StepperButton>
       <StepperButton
         aria-label={`Quantity of ${name}: ${valueText}`}
         accessibilityHint="Type a quantity"
+        disabled={disabled}
         onPress={onPressValue}
       >
         <Text variant="heading" color={foreground} maxFontSizeMultiplier={1.4}>
           {valueText}
         </Text>
       </StepperButton>
-      <StepperButton aria-label={`Increase ${name}`} onPress={onIncrement}>
+      <StepperButton
+        aria-label={`Increase ${name}`}
+        onPress={disabled ? undefined : onIncrement}
+      >
         <Icon icon={Plus} color={foreground} size={18} />
       </StepperButton>
     </Row>

@@ -4,7 +4,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '../components/Flex';
 import { createStylesHook } from '../theme';
-import { MAX_CONTENT_WIDTH, spacing } from '../tokens/layout';
+import { MAX_CONTENT_WIDTH, radius, spacing } from '../tokens/layout';
 import { ScreenContentContext, TabBarContext } from './layoutContexts';
 
 const PINNED_HEADER_MIN_HEIGHT = 480;
@@ -19,6 +19,8 @@ interface ScreenProps {
   /** Floats above the tab bar and the keyboard; usually an ActionBar. */
   footer?: ReactNode;
   isFullWidth?: boolean;
+  /** Draws the pane as a tinted, rounded side panel that ends above the tab bar. */
+  isPanel?: boolean;
   /** A ScreenList or a ScreenScroll. */
   children: ReactNode;
 }
@@ -30,6 +32,7 @@ export function Screen({
   toolbar,
   footer,
   isFullWidth,
+  isPanel,
   children,
 }: ScreenProps): ReactNode {
   const styles = useStyles();
@@ -41,9 +44,11 @@ export function Screen({
   const isHeaderPinned =
     isHeaderAlwaysPinned || height >= PINNED_HEADER_MIN_HEIGHT;
   const isToolbarPinned = height >= PINNED_TOOLBAR_MIN_HEIGHT;
-  const footerBottom =
+  const bottomInset =
     Math.max(insets.bottom, spacing.md) +
     (tabBar ? tabBar.height + spacing.sm : 0);
+  const marginBottom = isPanel ? bottomInset : 0;
+  const footerBottom = isPanel ? spacing.md : bottomInset;
   const footerHeight = footer ? measuredFooterHeight : 0;
   const headerBlock = header ? (
     <Column style={styles.block}>{header}</Column>
@@ -75,7 +80,14 @@ export function Screen({
         },
       ]}
     >
-      <View style={[styles.column, !isFullWidth && styles.limitedWidth]}>
+      <View
+        style={[
+          styles.column,
+          !isFullWidth && styles.limitedWidth,
+          isPanel && styles.panel,
+          { marginBottom },
+        ]}
+      >
         <View style={styles.pinned}>
           {isHeaderPinned && headerBlock}
           {isToolbarPinned && toolbarBlock}
@@ -83,7 +95,7 @@ export function Screen({
         <ScreenContentContext value={content}>{children}</ScreenContentContext>
         {footer ? (
           <KeyboardStickyView
-            offset={{ opened: footerBottom - spacing.sm }}
+            offset={{ opened: marginBottom + footerBottom - spacing.sm }}
             style={[styles.footer, { bottom: footerBottom }]}
           >
             <Column
@@ -105,6 +117,12 @@ const useStyles = createStylesHook(colors => ({
   screen: { flex: 1, alignItems: 'center', backgroundColor: colors.background },
   column: { flex: 1, width: '100%' },
   limitedWidth: { maxWidth: MAX_CONTENT_WIDTH },
+  panel: {
+    overflow: 'hidden',
+    paddingTop: spacing.lg,
+    borderRadius: radius.bar,
+    backgroundColor: colors.muted,
+  },
   pinned: { zIndex: 1, paddingHorizontal: spacing.lg },
   block: { marginBottom: spacing.md },
   footer: { position: 'absolute', left: spacing.md, right: spacing.md },

@@ -4,7 +4,12 @@ import type { ScreenMap } from './ScreenMap';
 
 export type OrderingRoutes = {
   OrderEdit: { orderId: string };
-  PhoneOrder: { customerId: string; siteId: string; siteName: string };
+  PhoneOrder: {
+    customerId: string;
+    siteId: string;
+    siteName: string;
+    opensBasket?: boolean;
+  };
 };
 
 export const orderingScreens: ScreenMap<OrderingRoutes> = {
