@@ -1,0 +1,118 @@
+import { buffer } from 'node:stream/consumers';
+import PDFDocument from 'pdfkit';
+import type {
+  PdfBlock,
+  PdfDescription,
+  PdfSection,
+} from '../pdf-description.js';
+import { drawBlock } from './draw-block.ts';
+import { type Column, createParagraphs, PageWriter } from './page-writer.ts';
+import { BLOCK_GAP, COLORS, PAGE, TEXT_STYLES } from './theme.ts';
+
+const STRIPE_HEIGHT = 8;
+const STRIPE_ACCENT_WIDTH = 120;
+const LETTERHEAD_BOUNDS: Column = { x: PAGE.left, width: 275 };
+const TITLE_BOUNDS: Column = { x: PAGE.left + 285, width: 230, align: 'right' };
+const FOOTER_BOUNDS: Column = { x: PAGE.left, width: 425 };
+const PAGE_NUMBER_BOUNDS: Column = {
+  x: PAGE.left + 435,
+  width: 80,
+  align: 'right',
+};
+
+/** The entry point of PdfRenderer's worker threads. */
+export default function drawPdf({
+  title,
+  createdAt,
+  sections,
+}: PdfDescription): Promise<Buffer> {
+  const document = new PDFDocument({
+    autoFirstPage: false,
+    bufferPages: true,
+    displayTitle: true,
+    lang: 'en-GB',
+    info: {
+      Title: title,
+      Creator: 'Dawnrun',
+      CreationDate: new Date(createdAt),
+    },
+  });
+  const writer = new PageWriter(document);
+  for (const section of sections) {
+    drawSection(writer, section);
+  }
+  document.end();
+  return buffer(document);
+}
+
+function drawSection(writer: PageWriter, section: PdfSection): void {
+  writer.addPage();
+  drawLetterhead(writer, section);
+  for (const block of section.blocks.filter(hasContent)) {
+    writer.y += BLOCK_GAP;
+    drawBlock(writer, block);
+  }
+  // The page count is known only now. Flushing makes the next section's range start afresh.
+  const { start, count } = writer.document.bufferedPageRange();
+  for (let index = 0; index < count; index++) {
+    writer.document.switchToPage(start + index);
+    drawStripe(writer);
+    drawFooter(writer, section, `Page ${index + 1} of ${count}`);
+  }
+  writer.document.flushPages();
+}
+
+function hasContent(block: PdfBlock): boolean {
+  return block.type !== 'note' || block.text.trim() !== '';
+}
+
+function drawLetterhead(
+  writer: PageWriter,
+  { letterhead, title, subtitle }: PdfSection,
+): void {
+  const letterheadBottom = writer.drawText(
+    [
+      ...createParagraphs(TEXT_STYLES.letterhead, letterhead.name),
+      ...createParagraphs(TEXT_STYLES.secondary, ...letterhead.lines),
+    ],
+    LETTERHEAD_BOUNDS,
+    // Aligns the name's baseline with the title's.
+    writer.y + TEXT_STYLES.title.size - TEXT_STYLES.letterhead.size,
+  );
+  const titleBottom = writer.drawText(
+    [
+      ...createParagraphs(TEXT_STYLES.title, title),
+      ...createParagraphs(TEXT_STYLES.subtitle, subtitle),
+    ],
+    TITLE_BOUNDS,
+  );
+  writer.y = Math.max(letterheadBottom, titleBottom);
+}
+
+function drawStripe({ document }: PageWriter): void {
+  const accentX = PAGE.width - STRIPE_ACCENT_WIDTH;
+  document.rect(0, 0, PAGE.width, STRIPE_HEIGHT).fill(COLORS.brand);
+  document
+    .rect(accentX, 0, STRIPE_ACCENT_WIDTH, STRIPE_HEIGHT)
+    .fill(COLORS.accent);
+}
+
+function drawFooter(
+  writer: PageWriter,
+  { letterhead, title, subtitle }: PdfSection,
+  pageLabel: string,
+): void {
+  const identity = [letterhead.name, title, subtitle]
+    .filter(Boolean)
+    .join(' · ');
+  writer.drawText(
+    createParagraphs(TEXT_STYLES.caption, identity),
+    FOOTER_BOUNDS,
+    PAGE.footerTop,
+  );
+  writer.drawText(
+    createParagraphs(TEXT_STYLES.caption, pageLabel),
+    PAGE_NUMBER_BOUNDS,
+    PAGE.footerTop,
+  );
+}

@@ -1,0 +1,209 @@
+import type {
+  PdfBoxCell,
+  PdfCell,
+  PdfColumn,
+  PdfTableBlock,
+} from '../pdf-description.js';
+import {
+  type Column,
+  createParagraphs,
+  FULL_WIDTH,
+  insetColumn,
+  type PageWriter,
+  type Paragraph,
+} from './page-writer.ts';
+import { COLORS, TEXT_STYLES } from './theme.ts';
+
+const HORIZONTAL_PADDING = 6;
+const VERTICAL_PADDING = 5;
+const CHECKBOX_SIZE = 12;
+const FIELD_HEIGHT = 16;
+const MAX_FITTED_WIDTH = 96;
+
+type Table = Omit<PdfTableBlock, 'type'>;
+type CellContent = Paragraph[] | PdfBoxCell;
+
+interface RowLayout {
+  cells: CellContent[];
+  height: number;
+  isHeading: boolean;
+}
+
+interface TableLayout {
+  bounds: Column;
+  columns: Column[];
+  header: RowLayout;
+  rows: RowLayout[];
+}
+
+export function measureTable(
+  writer: PageWriter,
+  table: Table,
+  bounds: Column,
+): number {
+  const { header, rows } = layOutTable(writer, table, bounds);
+  return rows.reduce((height, row) => height + row.height, header.height);
+}
+
+export function drawTable(
+  writer: PageWriter,
+  table: Table,
+  bounds: Column = FULL_WIDTH,
+): void {
+  const layout = layOutTable(writer, table, bounds);
+  const { header, rows } = layout;
+  writer.reserveSpace(header.height + measureUnbreakableRows(rows, 0));
+  drawHeader(writer, layout);
+  rows.forEach((row, index) => {
+    if (index > 0 && !writer.hasSpace(measureUnbreakableRows(rows, index))) {
+      writer.addPage();
+      drawHeader(writer, layout);
+    }
+    drawRow(writer, layout, row);
+    writer.drawRule(bounds, COLORS.divider);
+  });
+}
+
+/** Returns the height of the row at `index`, plus that of the next row if it is a heading. */
+function measureUnbreakableRows(rows: RowLayout[], index: number): number {
+  const rowCount = rows[index]?.isHeading ? 2 : 1;
+  return rows
+    .slice(index, index + rowCount)
+    .reduce((height, row) => height + row.height, 0);
+}
+
+function layOutTable(
+  writer: PageWriter,
+  table: Table,
+  bounds: Column,
+): TableLayout {
+  const rows = table.rows.map(({ cells, isHeading = false }) => ({
+    cells: cells.map(cell => createCellContent(cell, isHeading)),
+    isHeading,
+  }));
+  const columns = layOutColumns(
+    table.columns.map((column, index) =>
+      fitColumn(
+        writer,
+        column,
+        rows.map(row => row.cells[index]),
+      ),
+    ),
+    bounds,
+  );
+  const layOutRow = (cells: CellContent[], isHeading = false): RowLayout => {
+    const heights = cells.map((cell, index) =>
+      Array.isArray(cell)
+        ? writer.measureHeight(cell, columns[index])
+        : getBoxHeight(cell),
+    );
+    return {
+      cells,
+      isHeading,
+      height: Math.max(...heights) + 2 * VERTICAL_PADDING,
+    };
+  };
+  return {
+    bounds,
+    columns,
+    header: layOutRow(
+      table.columns.map(({ header }) =>
+        createParagraphs(TEXT_STYLES.label, header),
+      ),
+    ),
+    rows: rows.map(({ cells, isHeading }) => layOutRow(cells, isHeading)),
+  };
+}
+
+/** Widens a right-aligned column to its longest figure, which would be misread if it wrapped. */
+function fitColumn(
+  writer: PageWriter,
+  column: PdfColumn,
+  cells: CellContent[],
+): PdfColumn {
+  if (column.align !== 'right' || column.width === undefined) {
+    return column;
+  }
+  const figureWidth = cells
+    .flatMap(cell => (Array.isArray(cell) ? cell.slice(0, 1) : []))
+    .reduce((width, figure) => Math.max(width, writer.measureWidth(figure)), 0);
+  const requiredWidth = Math.ceil(figureWidth) + 2 * HORIZONTAL_PADDING;
+  return {
+    ...column,
+    width: Math.max(column.width, Math.min(requiredWidth, MAX_FITTED_WIDTH)),
+  };
+}
+
+function layOutColumns(columns: PdfColumn[], bounds: Column): Column[] {
+  const fixedWidth = columns.reduce((sum, { width = 0 }) => sum + width, 0);
+  const flexibleCount = columns.filter(
+    ({ width }) => width === undefined,
+  ).length;
+  const flexibleWidth = (bounds.width - fixedWidth) / flexibleCount;
+  let nextX = bounds.x;
+  return columns.map(({ width = flexibleWidth, align }) => {
+    const column = { x: nextX, width, align };
+    nextX += width;
+    return insetColumn(column, HORIZONTAL_PADDING);
+  });
+}
+
+function createCellContent(cell: PdfCell, isHeading: boolean): CellContent {
+  if (typeof cell === 'string') {
+    return createCellContent({ text: cell }, isHeading);
+  }
+  if ('box' in cell) {
+    return cell;
+  }
+  const { text, details = [], isBold = isHeading } = cell;
+  return [
+    ...createParagraphs(isBold ? TEXT_STYLES.bold : TEXT_STYLES.body, text),
+    ...createParagraphs(TEXT_STYLES.caption, ...details),
+  ];
+}
+
+function drawHeader(writer: PageWriter, layout: TableLayout): void {
+  drawRow(writer, layout, layout.header);
+  writer.drawRule(layout.bounds, COLORS.brand, 1);
+}
+
+function drawRow(
+  writer: PageWriter,
+  { bounds, columns }: TableLayout,
+  row: RowLayout,
+): void {
+  if (row.isHeading) {
+    // The offset leaves the rule above the row uncovered.
+    writer.document
+      .rect(bounds.x, writer.y + 0.5, bounds.width, row.height - 0.5)
+      .fill(COLORS.shading);
+  }
+  const top = writer.y + VERTICAL_PADDING;
+  row.cells.forEach((cell, index) => {
+    if (Array.isArray(cell)) {
+      writer.drawText(cell, columns[index], top);
+    } else {
+      drawBox(writer, cell, columns[index], top);
+    }
+  });
+  writer.y += row.height;
+}
+
+function getBoxHeight({ box }: PdfBoxCell): number {
+  return box === 'checkbox' ? CHECKBOX_SIZE : FIELD_HEIGHT;
+}
+
+function drawBox(
+  writer: PageWriter,
+  cell: PdfBoxCell,
+  column: Column,
+  top: number,
+): void {
+  const width = cell.box === 'checkbox' ? CHECKBOX_SIZE : column.width;
+  const x =
+    column.align === 'right' ? column.x + column.width - width : column.x;
+  writer.document
+    .roundedRect(x, top, width, getBoxHeight(cell), 2)
+    .lineWidth(0.75)
+    .stroke(COLORS.outline);
+}
