@@ -6,6 +6,7 @@ import { CoreModule } from './core.module.js';
 import { CustomersModule } from './customers/customers.module.js';
 import { DayViewModule } from './day-view/day-view.module.js';
 import { DeliveryDaysModule } from './delivery-days/delivery-days.module.js';
+import { DocumentsModule } from './documents/documents.module.js';
 import { HealthModule } from './health/health.module.js';
 import { ImportsModule } from './imports/imports.module.js';
 import { InvitationsModule } from './invitations/invitations.module.js';
@@ -32,6 +33,7 @@ import { UsersModule } from './users/users.module.js';
     CustomersModule,
     DayViewModule,
     DeliveryDaysModule,
+    DocumentsModule,
     HealthModule,
     ImportsModule,
     InvitationsModule,

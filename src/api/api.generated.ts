@@ -184,6 +184,27 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.archiveInput,
       }),
     }),
+    listDocuments: build.query<ListDocumentsApiResponse, ListDocumentsApiArg>({
+      query: (queryArg) => ({
+        url: `/documents`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          kind: queryArg.kind,
+          customerId: queryArg.customerId,
+          siteId: queryArg.siteId,
+          search: queryArg.search,
+        },
+      }),
+    }),
+    downloadDocument: build.query<
+      DownloadDocumentApiResponse,
+      DownloadDocumentApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/documents/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
     checkLiveness: build.query<CheckLivenessApiResponse, CheckLivenessApiArg>({
       query: () => ({ url: `/health/live` }),
     }),
@@ -391,6 +412,20 @@ export type SetSiteArchivedApiResponse = /** status 200 Success */ Customer;
 export type SetSiteArchivedApiArg = {
   id: string;
   archiveInput: ArchiveInput;
+};
+export type ListDocumentsApiResponse = /** status 200 Success */ DocumentPage;
+export type ListDocumentsApiArg = {
+  cursor?: string;
+  limit?: number;
+  kind?: "delivery_note" | "invoice" | "credit_note";
+  customerId?: string;
+  siteId?: string;
+  /** Part of a document reference, order number or PO reference */
+  search?: string;
+};
+export type DownloadDocumentApiResponse = /** status 200 Success */ Blob;
+export type DownloadDocumentApiArg = {
+  id: string;
 };
 export type CheckLivenessApiResponse = unknown;
 export type CheckLivenessApiArg = void;
@@ -873,6 +908,24 @@ export type TradingTermsInput = {
 export type ArchiveInput = {
   archived: boolean;
 };
+export type DocumentSummary = {
+  id: string;
+  kind: DocumentKind;
+  reference: string;
+  orderId: string;
+  orderNumber: number;
+  deliveryDate: string;
+  siteName: string;
+  issueDate: string;
+  dueDate: string | null;
+  /** Includes VAT. Negative for a credit note, null for a delivery note */
+  totalMinor: number | null;
+  createdAt: string;
+};
+export type DocumentPage = {
+  items: DocumentSummary[];
+  nextCursor?: string;
+};
 export type NoticeKind =
   | "order_confirmed"
   | "order_adjusted"
@@ -959,6 +1012,8 @@ export const {
   useUpdateSiteMutation,
   useDeleteSiteMutation,
   useSetSiteArchivedMutation,
+  useListDocumentsQuery,
+  useDownloadDocumentQuery,
   useCheckLivenessQuery,
   useCheckReadinessQuery,
   useGetNoticePreferencesQuery,
