@@ -31,6 +31,7 @@ export class DeliveryDayGenerator implements OnModuleInit {
     supplierId,
     timezone,
   }: SupplierContext): Promise<void> {
+    await this.deliveryDays.lockScheduleForShare(supplierId);
     const rules = await this.deliveryDays.findWeeklyPattern(supplierId);
     if (rules.length > 0) {
       const days = expandWeeklyPattern(

@@ -1,4 +1,12 @@
 import { Module } from '@nestjs/common';
+import { DeliveryDaysModule } from '../delivery-days/delivery-days.module.js';
+import { SupplierRepository } from './supplier.repository.js';
+import { SuppliersController } from './suppliers.controller.js';
+import { SuppliersService } from './suppliers.service.js';
 
-@Module({})
+@Module({
+  imports: [DeliveryDaysModule],
+  controllers: [SuppliersController],
+  providers: [SupplierRepository, SuppliersService],
+})
 export class SuppliersModule {}
