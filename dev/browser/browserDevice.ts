@@ -4,6 +4,7 @@ import { browserKeychain } from './browserKeychain';
 import { browserLinks } from './browserLinks';
 import { browserPickers } from './browserPickers';
 import { browserStorage } from './browserStorage';
+import { BrowserTimePicker } from './BrowserTimePicker';
 
 export const browserDevice: DeviceServices = {
   storage: browserStorage,
@@ -11,6 +12,7 @@ export const browserDevice: DeviceServices = {
   files: browserFiles,
   links: browserLinks,
   pickers: browserPickers,
+  TimePicker: BrowserTimePicker,
   clipboard: { setString: text => navigator.clipboard.writeText(text) },
   connectivity: {
     addListener(listener) {

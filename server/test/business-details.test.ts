@@ -1,7 +1,14 @@
 import { createOpenOrder } from './support/order-factories.js';
 import { createTestProduct } from './support/product-factories.js';
-import { findScheduledDay, openDate, readOrder } from './support/schedule-actions.js';
-import { createBusinessDetailsInput, createPatternInput } from './support/supplier-inputs.js';
+import {
+  findScheduledDay,
+  openDate,
+  readOrder,
+} from './support/schedule-actions.js';
+import {
+  createBusinessDetailsInput,
+  createPatternInput,
+} from './support/supplier-inputs.js';
 import { createTestTenant } from './support/tenant-factories.js';
 import { AFTER_CUTOFF, DELIVERY_DATE } from './support/test-dates.js';
 import { useTestServer } from './support/test-server.js';
@@ -46,7 +53,10 @@ it.each([
 
   const { body } = await saveDetails(tenant, { [path]: value });
 
-  expect(body).toMatchObject({ statusCode: 400, details: { fields: [{ path }] } });
+  expect(body).toMatchObject({
+    statusCode: 400,
+    details: { fields: [{ path }] },
+  });
 });
 
 describe('changing the time zone', () => {
@@ -58,7 +68,9 @@ describe('changing the time zone', () => {
 
     await saveDetails(tenant, { timezone });
 
-    expect((await readOrder(tenant, order)).cutoffAt).toBe('2027-01-11T22:00:00.000-05:00');
+    expect((await readOrder(tenant, order)).cutoffAt).toBe(
+      '2027-01-11T22:00:00.000-05:00',
+    );
   });
 
   it('keeps the wall-clock time of an override', async () => {
@@ -67,7 +79,9 @@ describe('changing the time zone', () => {
 
     await saveDetails(tenant, { timezone });
 
-    expect((await findScheduledDay(tenant, '2027-07-01')).cutoffAt).toBe('2027-06-30T15:00:00.000-04:00');
+    expect((await findScheduledDay(tenant, '2027-07-01')).cutoffAt).toBe(
+      '2027-06-30T15:00:00.000-04:00',
+    );
   });
 
   it('keeps the instant of a passed cut-off', async () => {
@@ -76,15 +90,22 @@ describe('changing the time zone', () => {
 
     await saveDetails(tenant, { timezone });
 
-    expect((await findScheduledDay(tenant, DELIVERY_DATE)).cutoffAt).toBe('2027-01-11T17:00:00.000-05:00');
+    expect((await findScheduledDay(tenant, DELIVERY_DATE)).cutoffAt).toBe(
+      '2027-01-11T17:00:00.000-05:00',
+    );
   });
 
   it('converts cut-offs once for two concurrent requests', async () => {
     const tenant = await createTestTenant(server);
 
-    await Promise.all([saveDetails(tenant, { timezone }), saveDetails(tenant, { timezone })]);
+    await Promise.all([
+      saveDetails(tenant, { timezone }),
+      saveDetails(tenant, { timezone }),
+    ]);
 
-    expect((await findScheduledDay(tenant, DELIVERY_DATE)).cutoffAt).toBe('2027-01-11T22:00:00.000-05:00');
+    expect((await findScheduledDay(tenant, DELIVERY_DATE)).cutoffAt).toBe(
+      '2027-01-11T22:00:00.000-05:00',
+    );
   });
 });
 
@@ -111,7 +132,10 @@ describe('the set-up status', () => {
 
   it('reports no delivery days for an empty pattern', async () => {
     const tenant = await createTestTenant(server);
-    await tenant.staff.put('/delivery-schedule/pattern', createPatternInput([]));
+    await tenant.staff.put(
+      '/delivery-schedule/pattern',
+      createPatternInput([]),
+    );
 
     const { body } = await tenant.staff.get('/supplier/setup');
 

@@ -1,13 +1,26 @@
 import { createCustomerInput } from './support/customer-inputs.js';
-import { createOpenOrder, createOrderRequest, sendOrderRequest } from './support/order-factories.js';
-import { createTestOffer, createTestProduct } from './support/product-factories.js';
-import { createTestCustomer, createTestTenant } from './support/tenant-factories.js';
+import {
+  createOpenOrder,
+  createOrderRequest,
+  sendOrderRequest,
+} from './support/order-factories.js';
+import {
+  createTestOffer,
+  createTestProduct,
+} from './support/product-factories.js';
+import {
+  createTestCustomer,
+  createTestTenant,
+} from './support/tenant-factories.js';
 import { useTestServer } from './support/test-server.js';
 
 const server = useTestServer();
 
 function postCustomer(tenant, overrides = {}) {
-  return tenant.staff.post('/customers', createCustomerInput(tenant, overrides));
+  return tenant.staff.post(
+    '/customers',
+    createCustomerInput(tenant, overrides),
+  );
 }
 
 function setArchived({ staff, customerId }, archived: boolean) {
@@ -37,7 +50,13 @@ describe('reading customers', () => {
     expect(body).toMatchObject({
       priceListName: 'Standard',
       orderCount: 1,
-      sites: [{ id: tenant.siteId, addressLines: ['3 Quay Street', 'Bristol'], hasOrders: true }],
+      sites: [
+        {
+          id: tenant.siteId,
+          addressLines: ['3 Quay Street', 'Bristol'],
+          hasOrders: true,
+        },
+      ],
       users: [{ email: tenant.customer.user.email }],
     });
   });
@@ -49,7 +68,10 @@ describe('saving a customer', () => {
 
     const { body } = await postCustomer(tenant);
 
-    expect(body).toMatchObject({ name: 'Café Lumière', sites: [{ name: 'Clifton kitchen', hasOrders: false }] });
+    expect(body).toMatchObject({
+      name: 'Café Lumière',
+      sites: [{ name: 'Clifton kitchen', hasOrders: false }],
+    });
   });
 
   it('rejects the name of another customer in any case', async () => {
@@ -62,9 +84,17 @@ describe('saving a customer', () => {
 
   it('updates the details of a customer that keeps its name', async () => {
     const tenant = await createTestTenant(server);
-    const changes = { name: 'The Anchor', billingAddressLines: ['PO Box 4'], billingPostcode: 'BS99 1AA', paymentTermsDays: 7 };
+    const changes = {
+      name: 'The Anchor',
+      billingAddressLines: ['PO Box 4'],
+      billingPostcode: 'BS99 1AA',
+      paymentTermsDays: 7,
+    };
 
-    const { body } = await tenant.staff.put(`/customers/${tenant.customerId}`, createCustomerInput(tenant, changes));
+    const { body } = await tenant.staff.put(
+      `/customers/${tenant.customerId}`,
+      createCustomerInput(tenant, changes),
+    );
 
     expect(body).toMatchObject(changes);
   });
@@ -79,17 +109,27 @@ describe('saving a customer', () => {
 
     const { body } = await postCustomer(tenant, { [path]: value });
 
-    expect(body).toMatchObject({ statusCode: 400, details: { fields: [{ path }] } });
+    expect(body).toMatchObject({
+      statusCode: 400,
+      details: { fields: [{ path }] },
+    });
   });
 });
 
 describe('trading terms', () => {
-  const terms = { minimumOrderMinor: 5000, deliveryWeekdays: [2, 5], onHold: true };
+  const terms = {
+    minimumOrderMinor: 5000,
+    deliveryWeekdays: [2, 5],
+    onHold: true,
+  };
 
   it('saves the terms', async () => {
     const { staff, customerId } = await createTestTenant(server);
 
-    const { body } = await staff.put(`/customers/${customerId}/trading-terms`, terms);
+    const { body } = await staff.put(
+      `/customers/${customerId}/trading-terms`,
+      terms,
+    );
 
     expect(body).toMatchObject(terms);
   });
@@ -97,7 +137,10 @@ describe('trading terms', () => {
   it('returns 400 for an empty list of weekdays', async () => {
     const { staff, customerId } = await createTestTenant(server);
 
-    const response = await staff.put(`/customers/${customerId}/trading-terms`, { ...terms, deliveryWeekdays: [] });
+    const response = await staff.put(`/customers/${customerId}/trading-terms`, {
+      ...terms,
+      deliveryWeekdays: [],
+    });
 
     expect(response.status).toBe(400);
   });
@@ -139,13 +182,18 @@ describe('deleting a customer', () => {
 
     await tenant.staff.delete(`/customers/${customer.id}`);
 
-    expect((await tenant.staff.get(`/customers/${customer.id}`)).status).toBe(404);
+    expect((await tenant.staff.get(`/customers/${customer.id}`)).status).toBe(
+      404,
+    );
   });
 
   it('returns 409 when the customer has an order', async () => {
     const tenant = await createTestTenant(server);
     const { body: customer } = await postCustomer(tenant);
-    await tenant.staff.post('/orders', await createOrderRequest(tenant, { siteId: customer.sites[0].id }));
+    await tenant.staff.post(
+      '/orders',
+      await createOrderRequest(tenant, { siteId: customer.sites[0].id }),
+    );
 
     const { body } = await tenant.staff.delete(`/customers/${customer.id}`);
 
@@ -156,7 +204,11 @@ describe('deleting a customer', () => {
     const tenant = await createTestTenant(server);
     const { body: customer } = await postCustomer(tenant);
     const product = await createTestProduct(tenant);
-    await createTestOffer(tenant, { productId: product.id, priceMinor: 100, customerIds: [customer.id] });
+    await createTestOffer(tenant, {
+      productId: product.id,
+      priceMinor: 100,
+      customerIds: [customer.id],
+    });
 
     const { body } = await tenant.staff.delete(`/customers/${customer.id}`);
 

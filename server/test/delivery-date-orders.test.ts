@@ -1,6 +1,12 @@
-import { createClosedOrder, createOpenOrder } from './support/order-factories.js';
+import {
+  createClosedOrder,
+  createOpenOrder,
+} from './support/order-factories.js';
 import { closeDate, readOrder } from './support/schedule-actions.js';
-import { createTestSite, createTestTenant } from './support/tenant-factories.js';
+import {
+  createTestSite,
+  createTestTenant,
+} from './support/tenant-factories.js';
 import { DELIVERY_DATE, TODAY } from './support/test-dates.js';
 import { useTestServer } from './support/test-server.js';
 
@@ -10,11 +16,17 @@ const NEXT_DATE = '2027-01-13';
 const server = useTestServer();
 
 function moveOrders(tenant, orders, newDate = NEXT_DATE) {
-  return tenant.staff.post(`${ORDERS_URL}/move`, { orderIds: orders.map(order => order.id), newDate });
+  return tenant.staff.post(`${ORDERS_URL}/move`, {
+    orderIds: orders.map(order => order.id),
+    newDate,
+  });
 }
 
 function cancelOrders(tenant, orders, reason = 'Bank holiday') {
-  return tenant.staff.post(`${ORDERS_URL}/cancel`, { orderIds: orders.map(order => order.id), reason });
+  return tenant.staff.post(`${ORDERS_URL}/cancel`, {
+    orderIds: orders.map(order => order.id),
+    reason,
+  });
 }
 
 it("lists only the date's undelivered orders", async () => {
@@ -48,7 +60,10 @@ describe('moving orders', () => {
 
     await moveOrders(tenant, [order]);
 
-    expect((await readOrder(tenant, order)).events.at(-1)).toMatchObject({ kind: 'rescheduled', actorName: 'Test staff' });
+    expect((await readOrder(tenant, order)).events.at(-1)).toMatchObject({
+      kind: 'rescheduled',
+      actorName: 'Test staff',
+    });
   });
 
   it('keeps a closed order closed', async () => {
@@ -57,7 +72,10 @@ describe('moving orders', () => {
 
     await moveOrders(tenant, [order]);
 
-    expect(await readOrder(tenant, order)).toMatchObject({ status: 'closed', deliveryDate: NEXT_DATE });
+    expect(await readOrder(tenant, order)).toMatchObject({
+      status: 'closed',
+      deliveryDate: NEXT_DATE,
+    });
   });
 
   it('allows the date to close afterwards', async () => {
@@ -75,18 +93,25 @@ describe('moving orders', () => {
 
     const { body } = await moveOrders(tenant, [order]);
 
-    expect(body).toMatchObject({ code: 'ORDER_EXISTS', details: { orderId: order.id } });
+    expect(body).toMatchObject({
+      code: 'ORDER_EXISTS',
+      details: { orderId: order.id },
+    });
   });
 
   it('moves no order when one is rejected', async () => {
     const tenant = await createTestTenant(server);
-    const movableOrder = await createOpenOrder(tenant, { siteId: await createTestSite(tenant) });
+    const movableOrder = await createOpenOrder(tenant, {
+      siteId: await createTestSite(tenant),
+    });
     const blockedOrder = await createOpenOrder(tenant);
     await createOpenOrder(tenant, { deliveryDate: NEXT_DATE });
 
     await moveOrders(tenant, [movableOrder, blockedOrder]);
 
-    expect((await readOrder(tenant, movableOrder)).deliveryDate).toBe(DELIVERY_DATE);
+    expect((await readOrder(tenant, movableOrder)).deliveryDate).toBe(
+      DELIVERY_DATE,
+    );
   });
 
   it('rejects a closed new date', async () => {
@@ -112,7 +137,9 @@ describe('moving orders', () => {
     const order = await createOpenOrder(tenant);
     await cancelOrders(tenant, [order]);
 
-    expect((await moveOrders(tenant, [order])).body.code).toBe('INVALID_TRANSITION');
+    expect((await moveOrders(tenant, [order])).body.code).toBe(
+      'INVALID_TRANSITION',
+    );
   });
 });
 
@@ -123,7 +150,10 @@ describe('cancelling orders', () => {
 
     await cancelOrders(tenant, [order], 'Snow');
 
-    expect(await readOrder(tenant, order)).toMatchObject({ status: 'cancelled', cancelReason: 'Snow' });
+    expect(await readOrder(tenant, order)).toMatchObject({
+      status: 'cancelled',
+      cancelReason: 'Snow',
+    });
   });
 
   it('returns 400 for a blank reason', async () => {
@@ -138,6 +168,8 @@ describe('cancelling orders', () => {
     const order = await createOpenOrder(tenant);
     await moveOrders(tenant, [order]);
 
-    expect((await cancelOrders(tenant, [order])).body.code).toBe('INVALID_TRANSITION');
+    expect((await cancelOrders(tenant, [order])).body.code).toBe(
+      'INVALID_TRANSITION',
+    );
   });
 });

@@ -1,5 +1,14 @@
-import { createOpenOrder, createOrderRequest, sendOrderRequest } from './support/order-factories.js';
-import { closeDate, findScheduledDay, openDate, readOrder } from './support/schedule-actions.js';
+import {
+  createOpenOrder,
+  createOrderRequest,
+  sendOrderRequest,
+} from './support/order-factories.js';
+import {
+  closeDate,
+  findScheduledDay,
+  openDate,
+  readOrder,
+} from './support/schedule-actions.js';
 import { createPatternInput } from './support/supplier-inputs.js';
 import { createTestTenant } from './support/tenant-factories.js';
 import { AFTER_CUTOFF, DELIVERY_DATE } from './support/test-dates.js';
@@ -13,7 +22,9 @@ describe('closing a date', () => {
 
     await closeDate(tenant, DELIVERY_DATE);
 
-    expect((await sendOrderRequest(tenant)).body.code).toBe('DELIVERY_DATE_UNAVAILABLE');
+    expect((await sendOrderRequest(tenant)).body.code).toBe(
+      'DELIVERY_DATE_UNAVAILABLE',
+    );
   });
 
   it('returns 409 with the order count while the date has orders', async () => {
@@ -22,7 +33,11 @@ describe('closing a date', () => {
 
     const { body } = await closeDate(tenant, DELIVERY_DATE);
 
-    expect(body).toMatchObject({ statusCode: 409, code: 'DELIVERY_DATE_HAS_ORDERS', details: { count: 1 } });
+    expect(body).toMatchObject({
+      statusCode: 409,
+      code: 'DELIVERY_DATE_HAS_ORDERS',
+      details: { count: 1 },
+    });
   });
 
   it('ignores cancelled orders', async () => {
@@ -55,17 +70,23 @@ describe('closing a date', () => {
     expect(responses.filter(({ status }) => status === 409)).toHaveLength(1);
   });
 
-  it.each(['2027-01-10', '2028-06-01', '2027-02-30'])('returns 400 for date %s', async date => {
-    const tenant = await createTestTenant(server);
+  it.each(['2027-01-10', '2028-06-01', '2027-02-30'])(
+    'returns 400 for date %s',
+    async date => {
+      const tenant = await createTestTenant(server);
 
-    expect((await closeDate(tenant, date)).status).toBe(400);
-  });
+      expect((await closeDate(tenant, date)).status).toBe(400);
+    },
+  );
 });
 
 describe('opening a date', () => {
   it('accepts orders for a date outside the pattern', async () => {
     const tenant = await createTestTenant(server);
-    await tenant.staff.put('/delivery-schedule/pattern', createPatternInput([]));
+    await tenant.staff.put(
+      '/delivery-schedule/pattern',
+      createPatternInput([]),
+    );
 
     await openDate(tenant, DELIVERY_DATE, '22:00');
 
@@ -78,7 +99,10 @@ describe('opening a date', () => {
 
     await openDate(tenant, DELIVERY_DATE, '22:00');
 
-    expect(await findScheduledDay(tenant, DELIVERY_DATE)).toMatchObject({ open: true, isOverride: false });
+    expect(await findScheduledDay(tenant, DELIVERY_DATE)).toMatchObject({
+      open: true,
+      isOverride: false,
+    });
   });
 });
 

@@ -1,12 +1,18 @@
 import { createSiteInput } from './support/customer-inputs.js';
-import { createOpenOrder, sendOrderRequest } from './support/order-factories.js';
+import {
+  createOpenOrder,
+  sendOrderRequest,
+} from './support/order-factories.js';
 import { createTestTenant } from './support/tenant-factories.js';
 import { useTestServer } from './support/test-server.js';
 
 const server = useTestServer();
 
 function postSite({ staff, customerId }, overrides = {}) {
-  return staff.post(`/customers/${customerId}/sites`, createSiteInput(overrides));
+  return staff.post(
+    `/customers/${customerId}/sites`,
+    createSiteInput(overrides),
+  );
 }
 
 function putSite({ staff, siteId }, overrides = {}) {
@@ -68,7 +74,9 @@ it.each([
 it('rejects orders for an archived site', async () => {
   const tenant = await createTestTenant(server);
 
-  await tenant.staff.put(`/sites/${tenant.siteId}/archived`, { archived: true });
+  await tenant.staff.put(`/sites/${tenant.siteId}/archived`, {
+    archived: true,
+  });
 
   expect((await sendOrderRequest(tenant)).status).toBe(404);
 });

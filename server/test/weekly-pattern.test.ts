@@ -1,5 +1,13 @@
-import { createOpenOrder, sendOrderRequest } from './support/order-factories.js';
-import { closeDate, findScheduledDay, openDate, readOrder } from './support/schedule-actions.js';
+import {
+  createOpenOrder,
+  sendOrderRequest,
+} from './support/order-factories.js';
+import {
+  closeDate,
+  findScheduledDay,
+  openDate,
+  readOrder,
+} from './support/schedule-actions.js';
 import { createPatternInput } from './support/supplier-inputs.js';
 import { createTestTenant } from './support/tenant-factories.js';
 import { DELIVERY_DATE } from './support/test-dates.js';
@@ -11,7 +19,10 @@ const FRIDAY = 5;
 const server = useTestServer();
 
 function savePattern(tenant, weekdays: number[], cutoffTime?: string) {
-  return tenant.staff.put('/delivery-schedule/pattern', createPatternInput(weekdays, cutoffTime));
+  return tenant.staff.put(
+    '/delivery-schedule/pattern',
+    createPatternInput(weekdays, cutoffTime),
+  );
 }
 
 it('returns the saved pattern', async () => {
@@ -37,7 +48,9 @@ it('rejects orders for a removed weekday', async () => {
 
   await savePattern(tenant, [FRIDAY]);
 
-  expect((await sendOrderRequest(tenant)).body.code).toBe('DELIVERY_DATE_UNAVAILABLE');
+  expect((await sendOrderRequest(tenant)).body.code).toBe(
+    'DELIVERY_DATE_UNAVAILABLE',
+  );
 });
 
 it('applies a new cut-off to open orders', async () => {
@@ -46,7 +59,9 @@ it('applies a new cut-off to open orders', async () => {
 
   await savePattern(tenant, [TUESDAY], '23:30');
 
-  expect((await readOrder(tenant, order)).cutoffAt).toBe('2027-01-11T23:30:00.000+00:00');
+  expect((await readOrder(tenant, order)).cutoffAt).toBe(
+    '2027-01-11T23:30:00.000+00:00',
+  );
 });
 
 it('keeps a date with orders open when its weekday is removed', async () => {
@@ -56,7 +71,11 @@ it('keeps a date with orders open when its weekday is removed', async () => {
   const { body } = await savePattern(tenant, [FRIDAY]);
 
   expect(body.keptDates).toEqual([DELIVERY_DATE]);
-  expect(await findScheduledDay(tenant, DELIVERY_DATE)).toMatchObject({ open: true, isOverride: true, orderCount: 1 });
+  expect(await findScheduledDay(tenant, DELIVERY_DATE)).toMatchObject({
+    open: true,
+    isOverride: true,
+    orderCount: 1,
+  });
 });
 
 it('keeps a closed date closed', async () => {
@@ -65,7 +84,9 @@ it('keeps a closed date closed', async () => {
 
   await savePattern(tenant, [TUESDAY], '23:30');
 
-  expect(await findScheduledDay(tenant, DELIVERY_DATE)).toMatchObject({ open: false });
+  expect(await findScheduledDay(tenant, DELIVERY_DATE)).toMatchObject({
+    open: false,
+  });
 });
 
 it("keeps a date's own cut-off", async () => {
@@ -74,13 +95,18 @@ it("keeps a date's own cut-off", async () => {
 
   await savePattern(tenant, [TUESDAY], '23:30');
 
-  expect((await findScheduledDay(tenant, DELIVERY_DATE)).cutoffAt).toBe('2027-01-11T21:30:00.000+00:00');
+  expect((await findScheduledDay(tenant, DELIVERY_DATE)).cutoffAt).toBe(
+    '2027-01-11T21:30:00.000+00:00',
+  );
 });
 
 it('projects the pattern beyond the generated dates', async () => {
   const tenant = await createTestTenant(server);
 
-  expect(await findScheduledDay(tenant, '2027-07-01')).toMatchObject({ open: true, cutoffAt: '2027-06-30T22:00:00.000+01:00' });
+  expect(await findScheduledDay(tenant, '2027-07-01')).toMatchObject({
+    open: true,
+    cutoffAt: '2027-06-30T22:00:00.000+01:00',
+  });
 });
 
 it.each([

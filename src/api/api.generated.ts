@@ -184,6 +184,69 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.archiveInput,
       }),
     }),
+    getDeliverySchedule: build.query<
+      GetDeliveryScheduleApiResponse,
+      GetDeliveryScheduleApiArg
+    >({
+      query: () => ({ url: `/delivery-schedule` }),
+    }),
+    updateWeeklyPattern: build.mutation<
+      UpdateWeeklyPatternApiResponse,
+      UpdateWeeklyPatternApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/delivery-schedule/pattern`,
+        method: "PUT",
+        body: queryArg.weeklyPatternInput,
+      }),
+    }),
+    openDeliveryDate: build.mutation<
+      OpenDeliveryDateApiResponse,
+      OpenDeliveryDateApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/delivery-schedule/dates/${encodeURIComponent(String(queryArg.date))}/open`,
+        method: "POST",
+        body: queryArg.cutoffRule,
+      }),
+    }),
+    closeDeliveryDate: build.mutation<
+      CloseDeliveryDateApiResponse,
+      CloseDeliveryDateApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/delivery-schedule/dates/${encodeURIComponent(String(queryArg.date))}/close`,
+        method: "POST",
+      }),
+    }),
+    listUndeliveredOrders: build.query<
+      ListUndeliveredOrdersApiResponse,
+      ListUndeliveredOrdersApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/delivery-schedule/dates/${encodeURIComponent(String(queryArg.date))}/orders`,
+      }),
+    }),
+    moveDateOrders: build.mutation<
+      MoveDateOrdersApiResponse,
+      MoveDateOrdersApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/delivery-schedule/dates/${encodeURIComponent(String(queryArg.date))}/orders/move`,
+        method: "POST",
+        body: queryArg.moveOrdersInput,
+      }),
+    }),
+    cancelDateOrders: build.mutation<
+      CancelDateOrdersApiResponse,
+      CancelDateOrdersApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/delivery-schedule/dates/${encodeURIComponent(String(queryArg.date))}/orders/cancel`,
+        method: "POST",
+        body: queryArg.cancelOrdersInput,
+      }),
+    }),
     listDocuments: build.query<ListDocumentsApiResponse, ListDocumentsApiArg>({
       query: (queryArg) => ({
         url: `/documents`,
@@ -301,6 +364,28 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.reopenOrderRequest,
       }),
     }),
+    getBusinessDetails: build.query<
+      GetBusinessDetailsApiResponse,
+      GetBusinessDetailsApiArg
+    >({
+      query: () => ({ url: `/supplier` }),
+    }),
+    updateBusinessDetails: build.mutation<
+      UpdateBusinessDetailsApiResponse,
+      UpdateBusinessDetailsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/supplier`,
+        method: "PUT",
+        body: queryArg.businessDetailsInput,
+      }),
+    }),
+    getSetupStatus: build.query<
+      GetSetupStatusApiResponse,
+      GetSetupStatusApiArg
+    >({
+      query: () => ({ url: `/supplier/setup` }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -413,6 +498,38 @@ export type SetSiteArchivedApiArg = {
   id: string;
   archiveInput: ArchiveInput;
 };
+export type GetDeliveryScheduleApiResponse =
+  /** status 200 Success */ DeliverySchedule;
+export type GetDeliveryScheduleApiArg = void;
+export type UpdateWeeklyPatternApiResponse =
+  /** status 200 Success */ PatternUpdate;
+export type UpdateWeeklyPatternApiArg = {
+  weeklyPatternInput: WeeklyPatternInput;
+};
+export type OpenDeliveryDateApiResponse = unknown;
+export type OpenDeliveryDateApiArg = {
+  date: string;
+  cutoffRule: CutoffRule;
+};
+export type CloseDeliveryDateApiResponse = unknown;
+export type CloseDeliveryDateApiArg = {
+  date: string;
+};
+export type ListUndeliveredOrdersApiResponse =
+  /** status 200 Success */ UndeliveredOrderList;
+export type ListUndeliveredOrdersApiArg = {
+  date: string;
+};
+export type MoveDateOrdersApiResponse = unknown;
+export type MoveDateOrdersApiArg = {
+  date: string;
+  moveOrdersInput: MoveOrdersInput;
+};
+export type CancelDateOrdersApiResponse = unknown;
+export type CancelDateOrdersApiArg = {
+  date: string;
+  cancelOrdersInput: CancelOrdersInput;
+};
 export type ListDocumentsApiResponse = /** status 200 Success */ DocumentPage;
 export type ListDocumentsApiArg = {
   cursor?: string;
@@ -481,6 +598,16 @@ export type ReopenOrderApiArg = {
   id: string;
   reopenOrderRequest: ReopenOrderRequest;
 };
+export type GetBusinessDetailsApiResponse =
+  /** status 200 Success */ BusinessDetails;
+export type GetBusinessDetailsApiArg = void;
+export type UpdateBusinessDetailsApiResponse =
+  /** status 200 Success */ BusinessDetails;
+export type UpdateBusinessDetailsApiArg = {
+  businessDetailsInput: BusinessDetailsInput;
+};
+export type GetSetupStatusApiResponse = /** status 200 Success */ SetupStatus;
+export type GetSetupStatusApiArg = void;
 export type User = {
   id: string;
   email: string;
@@ -908,6 +1035,54 @@ export type TradingTermsInput = {
 export type ArchiveInput = {
   archived: boolean;
 };
+export type WeekdayRule = {
+  weekday: number;
+  cutoffTime: string;
+  cutoffDaysBefore: number;
+};
+export type ScheduledDay = {
+  date: string;
+  open: boolean;
+  cutoffAt: string;
+  isOverride: boolean;
+  /** Orders that are still to be delivered */
+  orderCount: number;
+};
+export type DeliverySchedule = {
+  defaultCutoffTime: string;
+  weekdays: WeekdayRule[];
+  /** The last date that staff can change */
+  lastDate: string;
+  /** From today to lastDate; an absent date has no delivery */
+  days: ScheduledDay[];
+};
+export type PatternUpdate = {
+  /** Dates outside the new pattern that stay open for their orders */
+  keptDates: string[];
+};
+export type WeeklyPatternInput = {
+  defaultCutoffTime: string;
+  weekdays: {
+    weekday: number;
+    cutoffTime: string;
+    cutoffDaysBefore: number;
+  }[];
+};
+export type CutoffRule = {
+  cutoffTime: string;
+  cutoffDaysBefore: number;
+};
+export type UndeliveredOrderList = {
+  items: OrderSummary[];
+};
+export type MoveOrdersInput = {
+  orderIds: string[];
+  newDate: string;
+};
+export type CancelOrdersInput = {
+  orderIds: string[];
+  reason: string;
+};
 export type DocumentSummary = {
   id: string;
   kind: DocumentKind;
@@ -988,6 +1163,44 @@ export type ReviewOrderRequest = {
 export type ReopenOrderRequest = {
   version: number;
 };
+export type BusinessDetails = {
+  name: string;
+  addressLines: string[];
+  postcode: string;
+  contactEmail: string;
+  contactPhone: string;
+  vatNumber: string | null;
+  paymentDetails: string;
+  defaultPaymentTermsDays: number;
+  timezone: string;
+  invoicePrefix: string;
+  nextInvoiceNumber: number;
+  hasInvoices: boolean;
+  availableTimezones: string[];
+};
+export type BusinessDetailsInput = {
+  name: string;
+  addressLines: string[];
+  postcode: string;
+  contactEmail: string;
+  contactPhone: string;
+  vatNumber: string | null;
+  paymentDetails: string;
+  defaultPaymentTermsDays: number;
+  timezone: string;
+  invoicePrefix: string;
+  /** Rejected once an invoice exists */
+  firstInvoiceNumber?: number;
+};
+export type SetupStatus = {
+  hasBusinessDetails: boolean;
+  hasProducts: boolean;
+  hasPrices: boolean;
+  hasDeliveryDays: boolean;
+  hasCustomers: boolean;
+  /** Whether a customer or driver is a member or has an invitation */
+  hasUsers: boolean;
+};
 export const {
   useLogInMutation,
   useLogOutMutation,
@@ -1012,6 +1225,13 @@ export const {
   useUpdateSiteMutation,
   useDeleteSiteMutation,
   useSetSiteArchivedMutation,
+  useGetDeliveryScheduleQuery,
+  useUpdateWeeklyPatternMutation,
+  useOpenDeliveryDateMutation,
+  useCloseDeliveryDateMutation,
+  useListUndeliveredOrdersQuery,
+  useMoveDateOrdersMutation,
+  useCancelDateOrdersMutation,
   useListDocumentsQuery,
   useDownloadDocumentQuery,
   useCheckLivenessQuery,
@@ -1027,4 +1247,7 @@ export const {
   useAssignPriceListCustomersMutation,
   useApproveOrderMutation,
   useReopenOrderMutation,
+  useGetBusinessDetailsQuery,
+  useUpdateBusinessDetailsMutation,
+  useGetSetupStatusQuery,
 } = injectedRtkApi;

@@ -1,10 +1,11 @@
-import { createContext, useContext } from 'react';
+import { type ComponentType, createContext, useContext } from 'react';
 import type { Connectivity } from './Connectivity';
 import type { Files } from './Files';
 import type { Keychain } from './Keychain';
 import type { KeyValueStorage } from './KeyValueStorage';
 import type { Links } from './Links';
 import type { Pickers } from './Pickers';
+import type { TimePickerProps } from './TimePicker';
 
 /** Everything that the app needs from the device. The entry point supplies the implementations. */
 export interface DeviceServices {
@@ -14,6 +15,7 @@ export interface DeviceServices {
   files: Files;
   links: Links;
   pickers: Pickers;
+  TimePicker: ComponentType<TimePickerProps>;
   clipboard: { setString(text: string): void };
 }
 

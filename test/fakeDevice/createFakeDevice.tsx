@@ -1,4 +1,4 @@
-import { Text } from 'react-native';
+import { Text, TextInput } from 'react-native';
 import type { DeviceServices } from '../../src/device/DeviceServices';
 import { createFakeKeychain } from './createFakeKeychain';
 import { createFakeStorage } from './createFakeStorage';
@@ -43,6 +43,9 @@ export function createFakeDevice() {
       pickPhoto: jest.fn(async () => null),
       pickSpreadsheet: jest.fn(async () => null),
     },
+    TimePicker: ({ onConfirm }) => (
+      <TextInput aria-label="Time" onChangeText={onConfirm} />
+    ),
     clipboard: { setString: jest.fn() },
   } satisfies DeviceServices;
 }

@@ -9,7 +9,11 @@ import type { OrderRow } from '../orders/order.model.js';
 import { OrderRepository } from '../orders/order.repository.js';
 import { DateOrdersRepository } from './date-orders.repository.js';
 import { DeliveryDayRepository } from './delivery-day.repository.js';
-import type { CancelOrdersInput, MoveOrdersInput, UndeliveredOrderList } from './delivery-schedule.dto.js';
+import type {
+  CancelOrdersInput,
+  MoveOrdersInput,
+  UndeliveredOrderList,
+} from './delivery-schedule.dto.js';
 
 /** Moves or cancels a date's orders, so that staff can close it. Each call changes all or none. */
 @Injectable()
@@ -24,37 +28,67 @@ export class DateOrdersService {
   ) {}
 
   async listOrders(actor: Actor, date: string): Promise<UndeliveredOrderList> {
-    const rows = await this.dateOrders.findUndeliveredOrders(actor.supplierId, date);
+    const rows = await this.dateOrders.findUndeliveredOrders(
+      actor.supplierId,
+      date,
+    );
     return {
-      items: rows.map(row => ({ ...row, allowedActions: getAllowedActions(row.status, actor.role) })),
+      items: rows.map(row => ({
+        ...row,
+        allowedActions: getAllowedActions(row.status, actor.role),
+      })),
     };
   }
 
   /** Each order keeps its status and takes the cut-off of `newDate`. */
-  async moveOrders(actor: Actor, date: string, { orderIds, newDate }: MoveOrdersInput): Promise<void> {
+  async moveOrders(
+    actor: Actor,
+    date: string,
+    { orderIds, newDate }: MoveOrdersInput,
+  ): Promise<void> {
     await this.days.lockScheduleForUpdate(actor.supplierId);
     const orders = await this.lockOrdersOfDate(actor, date, orderIds);
     const newDay = await this.days.findDay(actor.supplierId, newDate);
-    if (!newDay?.open || newDate === date || newDate < this.clock.getToday(actor.timezone)) {
-      throw new ApiError('DELIVERY_DATE_UNAVAILABLE', `Not another open delivery day: newDate=${newDate}`);
+    if (
+      !newDay?.open ||
+      newDate === date ||
+      newDate < this.clock.getToday(actor.timezone)
+    ) {
+      throw new ApiError(
+        'DELIVERY_DATE_UNAVAILABLE',
+        `Not another open delivery day: newDate=${newDate}`,
+      );
     }
     await this.assertNoOpenOrders(actor, orders, newDate);
 
     await this.events.recordEvent({
       kind: 'rescheduled',
-      orders: await this.orders.updateOrders(orderIds, { deliveryDate: newDate, cutoffAt: newDay.cutoffAt }),
+      orders: await this.orders.updateOrders(orderIds, {
+        deliveryDate: newDate,
+        cutoffAt: newDay.cutoffAt,
+      }),
       actor,
       occurredAt: this.clock.getNow(),
     });
   }
 
-  async cancelOrders(actor: Actor, date: string, { orderIds, reason }: CancelOrdersInput): Promise<void> {
+  async cancelOrders(
+    actor: Actor,
+    date: string,
+    { orderIds, reason }: CancelOrdersInput,
+  ): Promise<void> {
     const orders = await this.lockOrdersOfDate(actor, date, orderIds);
-    await this.mutations.transitionOrders(actor, orders, 'cancelled', { reason });
+    await this.mutations.transitionOrders(actor, orders, 'cancelled', {
+      reason,
+    });
   }
 
   /** Throws unless each order is for `date` and has not left the depot or been cancelled. */
-  private async lockOrdersOfDate(actor: Actor, date: string, orderIds: string[]): Promise<OrderRow[]> {
+  private async lockOrdersOfDate(
+    actor: Actor,
+    date: string,
+    orderIds: string[],
+  ): Promise<OrderRow[]> {
     const orders = await this.orders.lockOrders(actor.supplierId, orderIds);
     const foundIds = new Set(orders.map(order => order.id));
     const missingId = orderIds.find(id => !foundIds.has(id));
@@ -63,7 +97,8 @@ export class DateOrdersService {
     }
     const changedOrder = orders.find(
       ({ deliveryDate, status }) =>
-        deliveryDate !== date || !getAllowedActions(status, actor.role).includes('cancel'),
+        deliveryDate !== date ||
+        !getAllowedActions(status, actor.role).includes('cancel'),
     );
     if (changedOrder) {
       const { id, status, deliveryDate } = changedOrder;
@@ -76,12 +111,23 @@ export class DateOrdersService {
   }
 
   /** The error's `orderId` is the order that cannot move. */
-  private async assertNoOpenOrders({ supplierId }: Actor, orders: OrderRow[], newDate: string): Promise<void> {
-    const existingOrders = await this.dateOrders.findUndeliveredOrders(supplierId, newDate);
-    const occupiedSiteIds = new Set(
-      existingOrders.filter(order => order.status === 'open').map(order => order.siteId),
+  private async assertNoOpenOrders(
+    { supplierId }: Actor,
+    orders: OrderRow[],
+    newDate: string,
+  ): Promise<void> {
+    const existingOrders = await this.dateOrders.findUndeliveredOrders(
+      supplierId,
+      newDate,
     );
-    const blockedOrder = orders.find(order => occupiedSiteIds.has(order.siteId));
+    const occupiedSiteIds = new Set(
+      existingOrders
+        .filter(order => order.status === 'open')
+        .map(order => order.siteId),
+    );
+    const blockedOrder = orders.find(order =>
+      occupiedSiteIds.has(order.siteId),
+    );
     if (blockedOrder) {
       throw new ApiError(
         'ORDER_EXISTS',

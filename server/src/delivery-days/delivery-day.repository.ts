@@ -3,7 +3,10 @@ import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import { Database } from '../database/database.js';
 import type { DB } from '../database/tables.generated.js';
 import { UNDELIVERED_STATUSES } from '../orders/order.model.js';
-import type { ScheduledDay, WeeklyPatternInput } from './delivery-schedule.dto.js';
+import type {
+  ScheduledDay,
+  WeeklyPatternInput,
+} from './delivery-schedule.dto.js';
 import type { DeliveryDate, WeekdayRule } from './weekly-pattern.js';
 
 function createLockKey(supplierId: string): RawBuilder<number> {
@@ -23,18 +26,26 @@ export class DeliveryDayRepository {
    * because the customer role cannot lock delivery_days rows.
    */
   async lockScheduleForShare(supplierId: string): Promise<void> {
-    await sql`select pg_advisory_xact_lock_shared(${createLockKey(supplierId)})`.execute(this.database.query);
+    await sql`select pg_advisory_xact_lock_shared(${createLockKey(supplierId)})`.execute(
+      this.database.query,
+    );
   }
 
   /** Waits for order placements in progress, and blocks new ones until the transaction ends. */
   async lockScheduleForUpdate(supplierId: string): Promise<void> {
-    await sql`select pg_advisory_xact_lock(${createLockKey(supplierId)})`.execute(this.database.query);
+    await sql`select pg_advisory_xact_lock(${createLockKey(supplierId)})`.execute(
+      this.database.query,
+    );
   }
 
   findWeeklyPattern(supplierId: string): Promise<WeekdayRule[]> {
     return this.database.query
       .selectFrom('deliveryWeekdays')
-      .select(['weekday', 'cutoffDaysBefore', formatTimeColumn('cutoffTime').as('cutoffTime')])
+      .select([
+        'weekday',
+        'cutoffDaysBefore',
+        formatTimeColumn('cutoffTime').as('cutoffTime'),
+      ])
       .where('supplierId', '=', supplierId)
       .orderBy('weekday')
       .execute();
@@ -54,8 +65,15 @@ export class DeliveryDayRepository {
     { defaultCutoffTime, weekdays }: WeeklyPatternInput,
   ): Promise<void> {
     const { query } = this.database;
-    await query.updateTable('suppliers').set({ defaultCutoffTime }).where('id', '=', supplierId).execute();
-    await query.deleteFrom('deliveryWeekdays').where('supplierId', '=', supplierId).execute();
+    await query
+      .updateTable('suppliers')
+      .set({ defaultCutoffTime })
+      .where('id', '=', supplierId)
+      .execute();
+    await query
+      .deleteFrom('deliveryWeekdays')
+      .where('supplierId', '=', supplierId)
+      .execute();
     if (weekdays.length > 0) {
       await query
         .insertInto('deliveryWeekdays')
@@ -65,14 +83,22 @@ export class DeliveryDayRepository {
   }
 
   findDaysFrom(supplierId: string, startDate: string): Promise<ScheduledDay[]> {
-    return this.selectDays(supplierId).where('date', '>=', startDate).orderBy('date').execute();
+    return this.selectDays(supplierId)
+      .where('date', '>=', startDate)
+      .orderBy('date')
+      .execute();
   }
 
   findDay(supplierId: string, date: string): Promise<ScheduledDay | undefined> {
-    return this.selectDays(supplierId).where('date', '=', date).executeTakeFirst();
+    return this.selectDays(supplierId)
+      .where('date', '=', date)
+      .executeTakeFirst();
   }
 
-  async insertMissingDays(supplierId: string, days: DeliveryDate[]): Promise<void> {
+  async insertMissingDays(
+    supplierId: string,
+    days: DeliveryDate[],
+  ): Promise<void> {
     await this.database.query
       .insertInto('deliveryDays')
       .values(days.map(day => ({ supplierId, ...day })))
@@ -81,14 +107,23 @@ export class DeliveryDayRepository {
   }
 
   /** A trigger copies each cut-off to the date's open orders. */
-  async upsertDays(supplierId: string, days: Omit<ScheduledDay, 'orderCount'>[]): Promise<void> {
+  async upsertDays(
+    supplierId: string,
+    days: Omit<ScheduledDay, 'orderCount'>[],
+  ): Promise<void> {
     if (days.length === 0) {
       return;
     }
     await this.database.query
       .insertInto('deliveryDays')
       .values(
-        days.map(({ date, open, cutoffAt, isOverride }) => ({ supplierId, date, open, cutoffAt, isOverride })),
+        days.map(({ date, open, cutoffAt, isOverride }) => ({
+          supplierId,
+          date,
+          open,
+          cutoffAt,
+          isOverride,
+        })),
       )
       .onConflict(conflict =>
         conflict.columns(['supplierId', 'date']).doUpdateSet(eb => ({
@@ -108,7 +143,9 @@ export class DeliveryDayRepository {
       .execute();
   }
 
-  private selectDays(supplierId: string): SelectQueryBuilder<DB, 'deliveryDays', ScheduledDay> {
+  private selectDays(
+    supplierId: string,
+  ): SelectQueryBuilder<DB, 'deliveryDays', ScheduledDay> {
     return this.database.query
       .selectFrom('deliveryDays')
       .select(eb => [

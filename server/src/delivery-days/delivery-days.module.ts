@@ -10,7 +10,13 @@ import { DeliveryScheduleService } from './delivery-schedule.service.js';
 @Module({
   imports: [OrdersModule],
   controllers: [DeliveryScheduleController],
-  providers: [DateOrdersRepository, DateOrdersService, DeliveryDayGenerator, DeliveryDayRepository, DeliveryScheduleService],
+  providers: [
+    DateOrdersRepository,
+    DateOrdersService,
+    DeliveryDayGenerator,
+    DeliveryDayRepository,
+    DeliveryScheduleService,
+  ],
   exports: [DeliveryDayRepository, DeliveryScheduleService],
 })
 export class DeliveryDaysModule {}

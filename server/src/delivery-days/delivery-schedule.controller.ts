@@ -4,10 +4,20 @@ import { CurrentActor, Endpoint } from '../common/decorators.js';
 import { dateSchema } from '../common/schemas.js';
 import { DateOrdersService } from './date-orders.service.js';
 import {
-  type CancelOrdersInput, cancelOrdersInputSchema, type CutoffRule, cutoffRuleSchema,
-  type DeliverySchedule, deliveryScheduleSchema, type MoveOrdersInput, moveOrdersInputSchema,
-  type PatternUpdate, patternUpdateSchema, type UndeliveredOrderList, undeliveredOrderListSchema,
-  type WeeklyPatternInput, weeklyPatternInputSchema,
+  type CancelOrdersInput,
+  cancelOrdersInputSchema,
+  type CutoffRule,
+  cutoffRuleSchema,
+  type DeliverySchedule,
+  deliveryScheduleSchema,
+  type MoveOrdersInput,
+  moveOrdersInputSchema,
+  type PatternUpdate,
+  patternUpdateSchema,
+  type UndeliveredOrderList,
+  undeliveredOrderListSchema,
+  type WeeklyPatternInput,
+  weeklyPatternInputSchema,
 } from './delivery-schedule.dto.js';
 import { DeliveryScheduleService } from './delivery-schedule.service.js';
 
@@ -49,13 +59,19 @@ export class DeliveryScheduleController {
 
   @Post('dates/:date/close')
   @Endpoint({ access: ['staff'] })
-  closeDeliveryDate(@CurrentActor() actor: Actor, @DateParam() date: string): Promise<void> {
+  closeDeliveryDate(
+    @CurrentActor() actor: Actor,
+    @DateParam() date: string,
+  ): Promise<void> {
     return this.schedule.closeDate(actor, date);
   }
 
   @Get('dates/:date/orders')
   @Endpoint({ access: ['staff'], response: undeliveredOrderListSchema })
-  listUndeliveredOrders(@CurrentActor() actor: Actor, @DateParam() date: string): Promise<UndeliveredOrderList> {
+  listUndeliveredOrders(
+    @CurrentActor() actor: Actor,
+    @DateParam() date: string,
+  ): Promise<UndeliveredOrderList> {
     return this.dateOrders.listOrders(actor, date);
   }
 

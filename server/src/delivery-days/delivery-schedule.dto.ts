@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { zonedInstantSchema } from '../common/response-timezone.js';
-import { dateSchema, idSchema, noteSchema, weekdaySchema } from '../common/schemas.js';
+import {
+  dateSchema,
+  idSchema,
+  noteSchema,
+  weekdaySchema,
+} from '../common/schemas.js';
 import { orderSummarySchema } from '../orders/orders.dto.js';
 
 const MAX_CUTOFF_DAYS_BEFORE = 14;
@@ -13,11 +18,16 @@ const cutoffRuleShape = {
   cutoffDaysBefore: z.int().min(0).max(MAX_CUTOFF_DAYS_BEFORE),
 };
 
-const weekdayRuleSchema = z.object({ weekday: weekdaySchema, ...cutoffRuleShape });
+const weekdayRuleSchema = z.object({
+  weekday: weekdaySchema,
+  ...cutoffRuleShape,
+});
 
 const orderIdsSchema = z.array(idSchema).min(1).max(MAX_SELECTED_ORDER_COUNT);
 
-export const cutoffRuleSchema = z.object(cutoffRuleShape).meta({ id: 'CutoffRule' });
+export const cutoffRuleSchema = z
+  .object(cutoffRuleShape)
+  .meta({ id: 'CutoffRule' });
 
 export const weeklyPatternInputSchema = z
   .object({
@@ -64,7 +74,9 @@ export const patternUpdateSchema = z
   .object({
     keptDates: z
       .array(z.iso.date())
-      .describe('Dates outside the new pattern that stay open for their orders'),
+      .describe(
+        'Dates outside the new pattern that stay open for their orders',
+      ),
   })
   .meta({ id: 'PatternUpdate' });
 

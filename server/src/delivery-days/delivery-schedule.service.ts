@@ -7,9 +7,19 @@ import { Database } from '../database/database.js';
 import { CutoffService } from '../orders/cutoff.service.js';
 import { DeliveryDayGenerator } from './delivery-day-generator.js';
 import { DeliveryDayRepository } from './delivery-day.repository.js';
-import type { CutoffRule, DeliverySchedule, PatternUpdate, WeeklyPatternInput } from './delivery-schedule.dto.js';
+import type {
+  CutoffRule,
+  DeliverySchedule,
+  PatternUpdate,
+  WeeklyPatternInput,
+} from './delivery-schedule.dto.js';
 import { planPatternChange } from './pattern-change.js';
-import { calculateCutoff, convertCutoff, expandWeeklyPattern, findPatternCutoff } from './weekly-pattern.js';
+import {
+  calculateCutoff,
+  convertCutoff,
+  expandWeeklyPattern,
+  findPatternCutoff,
+} from './weekly-pattern.js';
 
 /** How far ahead staff can see and change dates. */
 const SCHEDULE_DAY_COUNT = 366;
@@ -25,30 +35,50 @@ export class DeliveryScheduleService {
   ) {}
 
   /** Dates beyond the generated rows are projected from the weekly pattern. */
-  async getSchedule({ supplierId, timezone }: Actor): Promise<DeliverySchedule> {
+  async getSchedule({
+    supplierId,
+    timezone,
+  }: Actor): Promise<DeliverySchedule> {
     const today = this.clock.getToday(timezone);
     const weekdays = await this.days.findWeeklyPattern(supplierId);
     const storedDays = await this.days.findDaysFrom(supplierId, today);
     const storedDates = new Set(storedDays.map(day => day.date));
-    const projectedDays = expandWeeklyPattern(weekdays, today, timezone, SCHEDULE_DAY_COUNT)
+    const projectedDays = expandWeeklyPattern(
+      weekdays,
+      today,
+      timezone,
+      SCHEDULE_DAY_COUNT,
+    )
       .filter(day => !storedDates.has(day.date))
       .map(day => ({ ...day, open: true, isOverride: false, orderCount: 0 }));
     return {
       defaultCutoffTime: await this.days.getDefaultCutoffTime(supplierId),
       weekdays,
       lastDate: addDays(today, SCHEDULE_DAY_COUNT),
-      days: [...storedDays, ...projectedDays].toSorted((a, b) => a.date.localeCompare(b.date)),
+      days: [...storedDays, ...projectedDays].toSorted((a, b) =>
+        a.date.localeCompare(b.date),
+      ),
     };
   }
 
   /** Overrides are kept. A date that leaves the pattern but has orders becomes an open override. */
-  async updateWeeklyPattern(actor: Actor, pattern: WeeklyPatternInput): Promise<PatternUpdate> {
+  async updateWeeklyPattern(
+    actor: Actor,
+    pattern: WeeklyPatternInput,
+  ): Promise<PatternUpdate> {
     const { supplierId, timezone } = actor;
     await this.beginScheduleChange(actor);
     await this.days.replaceWeeklyPattern(supplierId, pattern);
 
-    const storedDays = await this.days.findDaysFrom(supplierId, this.clock.getToday(timezone));
-    const { updatedDays, keptDays, removedDates } = planPatternChange(storedDays, pattern.weekdays, timezone);
+    const storedDays = await this.days.findDaysFrom(
+      supplierId,
+      this.clock.getToday(timezone),
+    );
+    const { updatedDays, keptDays, removedDates } = planPatternChange(
+      storedDays,
+      pattern.weekdays,
+      timezone,
+    );
     await this.days.upsertDays(supplierId, [...updatedDays, ...keptDays]);
     await this.days.deleteDays(supplierId, removedDates);
     await this.generator.generateDeliveryDays(actor);
@@ -63,7 +93,9 @@ export class DeliveryScheduleService {
     const weekdays = await this.days.findWeeklyPattern(supplierId);
     const cutoffAt = calculateCutoff(date, rule, timezone);
     const isOverride = cutoffAt !== findPatternCutoff(date, weekdays, timezone);
-    await this.days.upsertDays(supplierId, [{ date, open: true, cutoffAt, isOverride }]);
+    await this.days.upsertDays(supplierId, [
+      { date, open: true, cutoffAt, isOverride },
+    ]);
   }
 
   async closeDate(actor: Actor, date: string): Promise<void> {
@@ -80,34 +112,50 @@ export class DeliveryScheduleService {
     }
     // cutoff_at is NOT NULL, but has no effect on a closed date.
     const cutoffAt = day?.cutoffAt ?? toInstant(date, '00:00', timezone);
-    await this.days.upsertDays(supplierId, [{ date, open: false, cutoffAt, isOverride: true }]);
+    await this.days.upsertDays(supplierId, [
+      { date, open: false, cutoffAt, isOverride: true },
+    ]);
   }
 
   /**
    * Gives each cut-off that has not passed the same wall-clock time in `newTimezone`.
    * Call `beginScheduleChange` first.
    */
-  async convertFutureCutoffs({ supplierId, timezone }: SupplierContext, newTimezone: string): Promise<void> {
-    const storedDays = await this.days.findDaysFrom(supplierId, this.clock.getToday(timezone));
+  async convertFutureCutoffs(
+    { supplierId, timezone }: SupplierContext,
+    newTimezone: string,
+  ): Promise<void> {
+    const storedDays = await this.days.findDaysFrom(
+      supplierId,
+      this.clock.getToday(timezone),
+    );
     await this.days.upsertDays(
       supplierId,
       storedDays
         .filter(day => !this.clock.hasPassed(day.cutoffAt))
-        .map(day => ({ ...day, cutoffAt: convertCutoff(day.cutoffAt, timezone, newTimezone) })),
+        .map(day => ({
+          ...day,
+          cutoffAt: convertCutoff(day.cutoffAt, timezone, newTimezone),
+        })),
     );
   }
 
   /** Closes expired orders under the lock, so that moving a passed cut-off never reopens one. */
   async beginScheduleChange(actor: Actor): Promise<void> {
     await this.days.lockScheduleForUpdate(actor.supplierId);
-    await this.database.elevateToSystem(() => this.cutoff.closeExpiredOrders(actor));
+    await this.database.elevateToSystem(() =>
+      this.cutoff.closeExpiredOrders(actor),
+    );
   }
 
   private assertDateEditable({ timezone }: Actor, date: string): void {
     const today = this.clock.getToday(timezone);
     const lastDate = addDays(today, SCHEDULE_DAY_COUNT);
     if (date < today || date > lastDate) {
-      throw ValidationError.forField('date', `Expected a date from ${today} to ${lastDate}`);
+      throw ValidationError.forField(
+        'date',
+        `Expected a date from ${today} to ${lastDate}`,
+      );
     }
   }
 }

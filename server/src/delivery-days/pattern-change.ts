@@ -15,7 +15,11 @@ export function planPatternChange(
   rules: WeekdayRule[],
   timezone: string,
 ): PatternChange {
-  const change: PatternChange = { updatedDays: [], keptDays: [], removedDates: [] };
+  const change: PatternChange = {
+    updatedDays: [],
+    keptDays: [],
+    removedDates: [],
+  };
   for (const day of storedDays.filter(({ isOverride }) => !isOverride)) {
     const cutoffAt = findPatternCutoff(day.date, rules, timezone);
     if (cutoffAt) {

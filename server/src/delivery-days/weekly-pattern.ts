@@ -27,14 +27,22 @@ export function calculateCutoff(
 }
 
 /** Returns undefined when `rules` have no delivery on the weekday of `date`. */
-export function findPatternCutoff(date: string, rules: WeekdayRule[], timezone: string): string | undefined {
+export function findPatternCutoff(
+  date: string,
+  rules: WeekdayRule[],
+  timezone: string,
+): string | undefined {
   const weekday = getIsoWeekday(date);
   const rule = rules.find(candidate => candidate.weekday === weekday);
   return rule && calculateCutoff(date, rule, timezone);
 }
 
 /** Returns the instant at which `newTimezone` shows the wall-clock time of `cutoffAt` in `timezone`. */
-export function convertCutoff(cutoffAt: string, timezone: string, newTimezone: string): string {
+export function convertCutoff(
+  cutoffAt: string,
+  timezone: string,
+  newTimezone: string,
+): string {
   return DateTime.fromISO(cutoffAt, { zone: timezone })
     .setZone(newTimezone, { keepLocalTime: true })
     .toUTC()
@@ -48,7 +56,9 @@ export function expandWeeklyPattern(
   timezone: string,
   dayCount = GENERATED_DAY_COUNT,
 ): DeliveryDate[] {
-  const dates = Array.from({ length: dayCount + 1 }, (_, offset) => addDays(startDate, offset));
+  const dates = Array.from({ length: dayCount + 1 }, (_, offset) =>
+    addDays(startDate, offset),
+  );
   return dates.flatMap(date => {
     const cutoffAt = findPatternCutoff(date, rules, timezone);
     return cutoffAt ? [{ date, cutoffAt }] : [];

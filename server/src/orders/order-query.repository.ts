@@ -7,7 +7,11 @@ import { dateSchema } from '../common/schemas.js';
 import { Database } from '../database/database.js';
 import { matchSubstring } from '../database/expressions.js';
 import type { DB, OrderStatus } from '../database/tables.generated.js';
-import { ORDER_LINE_COLUMNS, type OrderLine } from './order.model.js';
+import {
+  ORDER_LINE_COLUMNS,
+  type OrderLine,
+  UNDELIVERED_STATUSES,
+} from './order.model.js';
 import type { Order, OrderListQuery, OrderSummary } from './orders.dto.js';
 
 export type OrderSummaryRow = Omit<OrderSummary, 'allowedActions'>;
@@ -19,7 +23,7 @@ const STATUSES_BY_FILTER: Record<
   Exclude<OrderListQuery['filter'], 'all'>,
   OrderStatus[]
 > = {
-  upcoming: ['open', 'closed', 'approved', 'out_for_delivery'],
+  upcoming: UNDELIVERED_STATUSES,
   open: ['open'],
   delivered: ['delivered'],
   cancelled: ['cancelled'],

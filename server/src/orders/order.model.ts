@@ -1,5 +1,9 @@
 import type { Selectable } from 'kysely';
-import type { OrderLines, Orders } from '../database/tables.generated.js';
+import type {
+  OrderLines,
+  Orders,
+  OrderStatus,
+} from '../database/tables.generated.js';
 import type { LineAmounts } from '../pricing/line-amounts.js';
 
 export type OrderRow = Selectable<Orders>;
@@ -22,6 +26,13 @@ export interface OrderContent {
   lines: OrderLine[];
   totals: OrderTotals;
 }
+
+export const UNDELIVERED_STATUSES: OrderStatus[] = [
+  'open',
+  'closed',
+  'approved',
+  'out_for_delivery',
+];
 
 export const ORDER_LINE_COLUMNS = [
   'id',

@@ -8,16 +8,32 @@ import type { BusinessDetails, SetupStatus } from './suppliers.dto.js';
 export class SupplierRepository {
   constructor(private readonly database: Database) {}
 
-  getDetails(supplierId: string): Promise<Omit<BusinessDetails, 'availableTimezones'>> {
+  getDetails(
+    supplierId: string,
+  ): Promise<Omit<BusinessDetails, 'availableTimezones'>> {
     const { query } = this.database;
     const invoiceKey = { supplierId, kind: 'invoice' } as const;
-    const nextNumber = query.selectFrom('documentCounters').select('nextNumber').where(eb => eb.and(invoiceKey));
-    const invoices = query.selectFrom('documents').select('id').where(eb => eb.and(invoiceKey));
+    const nextNumber = query
+      .selectFrom('documentCounters')
+      .select('nextNumber')
+      .where(eb => eb.and(invoiceKey));
+    const invoices = query
+      .selectFrom('documents')
+      .select('id')
+      .where(eb => eb.and(invoiceKey));
     return query
       .selectFrom('suppliers')
       .select(eb => [
-        'name', 'addressLines', 'postcode', 'contactEmail', 'contactPhone', 'vatNumber',
-        'paymentDetails', 'defaultPaymentTermsDays', 'timezone', 'invoicePrefix',
+        'name',
+        'addressLines',
+        'postcode',
+        'contactEmail',
+        'contactPhone',
+        'vatNumber',
+        'paymentDetails',
+        'defaultPaymentTermsDays',
+        'timezone',
+        'invoicePrefix',
         eb.fn.coalesce(nextNumber, eb.lit(1)).as('nextInvoiceNumber'),
         eb.exists(invoices).$castTo<boolean>().as('hasInvoices'),
       ])
@@ -25,7 +41,10 @@ export class SupplierRepository {
       .executeTakeFirstOrThrow();
   }
 
-  async getSetupStatus(supplierId: string, today: string): Promise<SetupStatus> {
+  async getSetupStatus(
+    supplierId: string,
+    today: string,
+  ): Promise<SetupStatus> {
     const { rows } = await sql<SetupStatus>`
       select
         postcode <> '' and contact_email <> '' as has_business_details,
@@ -41,15 +60,27 @@ export class SupplierRepository {
     return rows[0];
   }
 
-  async updateSupplier(supplierId: string, changes: Updateable<Suppliers>): Promise<void> {
-    await this.database.query.updateTable('suppliers').set(changes).where('id', '=', supplierId).execute();
+  async updateSupplier(
+    supplierId: string,
+    changes: Updateable<Suppliers>,
+  ): Promise<void> {
+    await this.database.query
+      .updateTable('suppliers')
+      .set(changes)
+      .where('id', '=', supplierId)
+      .execute();
   }
 
-  async setNextInvoiceNumber(supplierId: string, nextNumber: number): Promise<void> {
+  async setNextInvoiceNumber(
+    supplierId: string,
+    nextNumber: number,
+  ): Promise<void> {
     await this.database.query
       .insertInto('documentCounters')
       .values({ supplierId, kind: 'invoice', nextNumber })
-      .onConflict(conflict => conflict.columns(['supplierId', 'kind']).doUpdateSet({ nextNumber }))
+      .onConflict(conflict =>
+        conflict.columns(['supplierId', 'kind']).doUpdateSet({ nextNumber }),
+      )
       .execute();
   }
 }

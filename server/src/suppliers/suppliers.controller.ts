@@ -2,8 +2,12 @@ import { Body, Controller, Get, Put } from '@nestjs/common';
 import type { Actor } from '../common/actor.js';
 import { CurrentActor, Endpoint } from '../common/decorators.js';
 import {
-  type BusinessDetails, type BusinessDetailsInput, businessDetailsInputSchema, businessDetailsSchema,
-  type SetupStatus, setupStatusSchema,
+  type BusinessDetails,
+  type BusinessDetailsInput,
+  businessDetailsInputSchema,
+  businessDetailsSchema,
+  type SetupStatus,
+  setupStatusSchema,
 } from './suppliers.dto.js';
 import { SuppliersService } from './suppliers.service.js';
 

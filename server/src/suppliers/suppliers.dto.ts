@@ -1,14 +1,28 @@
 import { IANAZone } from 'luxon';
 import { z } from 'zod';
-import { addressLinesSchema, phoneSchema, postcodeSchema } from '../common/contact-schemas.js';
-import { emailSchema, nameSchema, noteSchema, paymentTermsDaysSchema } from '../common/schemas.js';
+import {
+  addressLinesSchema,
+  phoneSchema,
+  postcodeSchema,
+} from '../common/contact-schemas.js';
+import {
+  emailSchema,
+  nameSchema,
+  noteSchema,
+  paymentTermsDaysSchema,
+} from '../common/schemas.js';
 
 const UK_VAT_NUMBER_PATTERN = /^(GB|XI)(\d{9}|\d{12})$/;
 
 /** Accepts any case and spacing, with or without the GB prefix. */
 const vatNumberSchema = z
   .string()
-  .overwrite(text => text.replaceAll(/\s/g, '').toUpperCase().replace(/^(?=\d)/, 'GB'))
+  .overwrite(text =>
+    text
+      .replaceAll(/\s/g, '')
+      .toUpperCase()
+      .replace(/^(?=\d)/, 'GB'),
+  )
   .refine(text => UK_VAT_NUMBER_PATTERN.test(text), 'Expected a UK VAT number');
 
 // Intl also accepts offsets such as "+01:00", which have no daylight saving rules.
@@ -63,7 +77,11 @@ export const setupStatusSchema = z
     hasPrices: z.boolean(),
     hasDeliveryDays: z.boolean(),
     hasCustomers: z.boolean(),
-    hasUsers: z.boolean().describe('Whether a customer or driver is a member or has an invitation'),
+    hasUsers: z
+      .boolean()
+      .describe(
+        'Whether a customer or driver is a member or has an invitation',
+      ),
   })
   .meta({ id: 'SetupStatus' });
 

@@ -4,7 +4,11 @@ import { ApiError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
 import { DeliveryScheduleService } from '../delivery-days/delivery-schedule.service.js';
 import { SupplierRepository } from './supplier.repository.js';
-import type { BusinessDetails, BusinessDetailsInput, SetupStatus } from './suppliers.dto.js';
+import type {
+  BusinessDetails,
+  BusinessDetailsInput,
+  SetupStatus,
+} from './suppliers.dto.js';
 
 const TIMEZONES = Intl.supportedValuesOf('timeZone');
 
@@ -18,7 +22,10 @@ export class SuppliersService {
 
   async getBusinessDetails({ supplierId }: Actor): Promise<BusinessDetails> {
     const details = await this.suppliers.getDetails(supplierId);
-    return { ...details, availableTimezones: [...new Set([details.timezone, ...TIMEZONES])] };
+    return {
+      ...details,
+      availableTimezones: [...new Set([details.timezone, ...TIMEZONES])],
+    };
   }
 
   async updateBusinessDetails(
@@ -30,7 +37,10 @@ export class SuppliersService {
     // Read under the lock: actor.timezone is stale if a concurrent request changed it.
     const { timezone } = await this.suppliers.getDetails(supplierId);
     if (changes.timezone !== timezone) {
-      await this.schedule.convertFutureCutoffs({ supplierId, timezone }, changes.timezone);
+      await this.schedule.convertFutureCutoffs(
+        { supplierId, timezone },
+        changes.timezone,
+      );
     }
     await this.suppliers.updateSupplier(supplierId, changes);
     if (firstInvoiceNumber !== undefined) {
@@ -40,15 +50,24 @@ export class SuppliersService {
   }
 
   getSetupStatus({ supplierId, timezone }: Actor): Promise<SetupStatus> {
-    return this.suppliers.getSetupStatus(supplierId, this.clock.getToday(timezone));
+    return this.suppliers.getSetupStatus(
+      supplierId,
+      this.clock.getToday(timezone),
+    );
   }
 
   /** Writes before it checks: the counter's row lock waits for an invoice that is being issued. */
-  private async setFirstInvoiceNumber({ supplierId }: Actor, firstInvoiceNumber: number): Promise<void> {
+  private async setFirstInvoiceNumber(
+    { supplierId }: Actor,
+    firstInvoiceNumber: number,
+  ): Promise<void> {
     await this.suppliers.setNextInvoiceNumber(supplierId, firstInvoiceNumber);
     const { hasInvoices } = await this.suppliers.getDetails(supplierId);
     if (hasInvoices) {
-      throw new ApiError('INVOICE_NUMBER_LOCKED', 'firstInvoiceNumber cannot change once an invoice exists');
+      throw new ApiError(
+        'INVOICE_NUMBER_LOCKED',
+        'firstInvoiceNumber cannot change once an invoice exists',
+      );
     }
   }
 }

@@ -2,8 +2,15 @@ import type { TestTenant } from './tenant-factories.js';
 import { getSuccessBody } from './test-client.js';
 
 /** Opens `date` with its cut-off at `cutoffTime` on the day before. */
-export function openDate({ staff }: TestTenant, date: string, cutoffTime: string) {
-  return staff.post(`/delivery-schedule/dates/${date}/open`, { cutoffTime, cutoffDaysBefore: 1 });
+export function openDate(
+  { staff }: TestTenant,
+  date: string,
+  cutoffTime: string,
+) {
+  return staff.post(`/delivery-schedule/dates/${date}/open`, {
+    cutoffTime,
+    cutoffDaysBefore: 1,
+  });
 }
 
 export function closeDate({ staff }: TestTenant, date: string) {

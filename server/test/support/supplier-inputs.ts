@@ -18,6 +18,10 @@ export function createBusinessDetailsInput(overrides: object = {}) {
 export function createPatternInput(weekdays: number[], cutoffTime = '22:00') {
   return {
     defaultCutoffTime: cutoffTime,
-    weekdays: weekdays.map(weekday => ({ weekday, cutoffTime, cutoffDaysBefore: 1 })),
+    weekdays: weekdays.map(weekday => ({
+      weekday,
+      cutoffTime,
+      cutoffDaysBefore: 1,
+    })),
   };
 }

@@ -6,6 +6,7 @@ import { nativeFiles } from './nativeFiles';
 import { nativeKeychain } from './nativeKeychain';
 import { nativeLinks } from './nativeLinks';
 import { nativePickers } from './nativePickers';
+import { NativeTimePicker } from './NativeTimePicker';
 
 export function createNativeDevice(apiUrl: string): DeviceServices {
   return {
@@ -15,6 +16,7 @@ export function createNativeDevice(apiUrl: string): DeviceServices {
     files: nativeFiles,
     links: nativeLinks,
     pickers: nativePickers,
+    TimePicker: NativeTimePicker,
     clipboard: Clipboard,
   };
 }

@@ -1,0 +1,95 @@
+import Check from 'lucide-react-native/icons/check';
+import Minus from 'lucide-react-native/icons/minus';
+import type { ReactNode } from 'react';
+import {
+  Column,
+  createStylesHook,
+  Field,
+  type FieldProps,
+  Icon,
+  MIN_TOUCH_SIZE,
+  radius,
+  Row,
+  spacing,
+  Text,
+  Touchable,
+} from '../design-system';
+import {
+  getShortWeekdayName,
+  getWeekdayName,
+  WEEKDAYS,
+} from '../domain/weekdays';
+
+const TILE_MARGIN = 2;
+
+interface WeekdayPickerProps extends FieldProps {
+  /** ISO weekdays in ascending order. */
+  value: number[];
+  onChange: (weekdays: number[]) => void;
+  isWeekdayEnabled?: (weekday: number) => boolean;
+}
+
+export function WeekdayPicker({
+  value,
+  onChange,
+  isWeekdayEnabled,
+  ...fieldProps
+}: WeekdayPickerProps): ReactNode {
+  const styles = useStyles();
+
+  function toggleWeekday(weekday: number): void {
+    onChange(
+      value.includes(weekday)
+        ? value.filter(selected => selected !== weekday)
+        : [...value, weekday].sort((a, b) => a - b),
+    );
+  }
+
+  return (
+    <Field {...fieldProps}>
+      <Row gap="none" wrap style={styles.row}>
+        {WEEKDAYS.map(weekday => {
+          const isSelected = value.includes(weekday);
+          const color = isSelected ? 'onPrimary' : 'textSecondary';
+          return (
+            <Touchable
+              key={weekday}
+              role="checkbox"
+              aria-checked={isSelected}
+              label={getWeekdayName(weekday)}
+              disabled={!isSelected && isWeekdayEnabled?.(weekday) === false}
+              onPress={() => toggleWeekday(weekday)}
+              style={styles.target}
+            >
+              <Column
+                align="center"
+                style={[styles.tile, isSelected && styles.selected]}
+              >
+                <Text variant="badge" color={color} maxFontSizeMultiplier={1.3}>
+                  {getShortWeekdayName(weekday)}
+                </Text>
+                <Icon
+                  icon={isSelected ? Check : Minus}
+                  color={color}
+                  size={16}
+                />
+              </Column>
+            </Touchable>
+          );
+        })}
+      </Row>
+    </Field>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  row: { margin: -TILE_MARGIN },
+  target: { width: '14.28%', minWidth: MIN_TOUCH_SIZE, padding: TILE_MARGIN },
+  tile: {
+    gap: 2,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.control,
+    backgroundColor: colors.muted,
+  },
+  selected: { backgroundColor: colors.primary },
+}));
