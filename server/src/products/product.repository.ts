@@ -1,0 +1,84 @@
+import { Injectable } from '@nestjs/common';
+import { sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { Database } from '../database/database.js';
+import { matchAnyId } from '../database/expressions.js';
+import type { CategoryIcon } from '../database/tables.generated.js';
+import type { ProductInput } from './product-input.js';
+import type { CustomerPrice, Product, ProductSummary } from './products.dto.js';
+
+@Injectable()
+export class ProductRepository {
+  constructor(private readonly database: Database) {}
+
+  /** Returns the supplier's products by name, optionally only those with `ids`. */
+  findSummaries(supplierId: string, ids?: string[]): Promise<ProductSummary[]> {
+    return this.selectSummaries(supplierId)
+      .where(ids ? matchAnyId('products.id', ids) : sql.lit(true))
+      .orderBy(sql`lower(products.name)`)
+      .orderBy('sku')
+      .execute();
+  }
+
+  findProduct(supplierId: string, id: string): Promise<Product | undefined> {
+    const prices = this.database.query
+      .selectFrom('priceListItems')
+      .select(['priceListId', 'unitPriceMinor'])
+      .where('supplierId', '=', supplierId)
+      .where('productId', '=', id);
+    return this.selectSummaries(supplierId)
+      .select([
+        'vatRate',
+        'description',
+        sql<Product['allergens']>`allergens`.as('allergens'),
+        jsonArrayFrom(prices).as('prices'),
+      ])
+      .where('products.id', '=', id)
+      .executeTakeFirst();
+  }
+
+  findCustomerPrices(supplierId: string, productId: string): Promise<CustomerPrice[]> {
+    return this.database.query
+      .selectFrom('customers')
+      .leftJoin('priceListItems as item', join =>
+        join
+          .on('item.supplierId', '=', supplierId)
+          .onRef('item.priceListId', '=', 'customers.priceListId')
+          .on('item.productId', '=', productId),
+      )
+      .select(['customers.id as customerId', 'customers.name as customerName', 'item.unitPriceMinor'])
+      .where('customers.supplierId', '=', supplierId)
+      .where('archived', '=', false)
+      .orderBy(sql`lower(customers.name)`)
+      .execute();
+  }
+
+  async insertProduct(supplierId: string, input: ProductInput): Promise<string> {
+    const { id } = await this.database.query
+      .insertInto('products')
+      .values({ ...input, supplierId })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    return id;
+  }
+
+  async updateProduct(supplierId: string, id: string, values: ProductInput | Pick<Product, 'photoStoragePath'>): Promise<void> {
+    await this.database.query
+      .updateTable('products')
+      .set(values)
+      .where('supplierId', '=', supplierId)
+      .where('id', '=', id)
+      .execute();
+  }
+
+  private selectSummaries(supplierId: string) {
+    return this.database.query
+      .selectFrom('products')
+      .leftJoin('categories', 'categories.id', 'products.categoryId')
+      .select([
+        'products.id', 'products.name', 'sku', 'unit', 'packSize', 'soldByWeight', 'nominalWeightKg', 'categoryId', 'photoStoragePath', 'active',
+        sql<CategoryIcon>`coalesce(categories.icon, 'other')`.as('categoryIcon'),
+      ])
+      .where('products.supplierId', '=', supplierId);
+  }
+}
