@@ -11,9 +11,13 @@ export const categorySchema = z
   })
   .meta({ id: 'Category' });
 
-export const categoryCollectionSchema = z.object({ items: z.array(categorySchema) }).meta({ id: 'CategoryCollection' });
+export const categoryCollectionSchema = z
+  .object({ items: z.array(categorySchema) })
+  .meta({ id: 'CategoryCollection' });
 
-export const categoryRequestSchema = z.object({ name: nameSchema, icon: categoryIconSchema }).meta({ id: 'CategoryRequest' });
+export const categoryRequestSchema = z
+  .object({ name: nameSchema, icon: categoryIconSchema })
+  .meta({ id: 'CategoryRequest' });
 
 export const reorderCategoriesRequestSchema = z
   .object({
@@ -25,4 +29,6 @@ export const reorderCategoriesRequestSchema = z
 export type Category = z.infer<typeof categorySchema>;
 export type CategoryCollection = z.infer<typeof categoryCollectionSchema>;
 export type CategoryRequest = z.infer<typeof categoryRequestSchema>;
-export type ReorderCategoriesRequest = z.infer<typeof reorderCategoriesRequestSchema>;
+export type ReorderCategoriesRequest = z.infer<
+  typeof reorderCategoriesRequestSchema
+>;

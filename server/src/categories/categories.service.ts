@@ -4,7 +4,12 @@ import { ApiError, NotFoundError } from '../common/api-error.js';
 import { mapConstraintViolation } from '../database/constraint-errors.js';
 import { Database } from '../database/database.js';
 import { assertRowsExist } from '../database/supplier-rows.js';
-import type { Category, CategoryCollection, CategoryRequest, ReorderCategoriesRequest } from './categories.dto.js';
+import type {
+  Category,
+  CategoryCollection,
+  CategoryRequest,
+  ReorderCategoriesRequest,
+} from './categories.dto.js';
 import { CategoryRepository } from './category.repository.js';
 
 const rejectDuplicateName = mapConstraintViolation(
@@ -19,30 +24,57 @@ export class CategoriesService {
     private readonly categories: CategoryRepository,
   ) {}
 
-  async listCategories({ supplierId }: SupplierContext): Promise<CategoryCollection> {
+  async listCategories({
+    supplierId,
+  }: SupplierContext): Promise<CategoryCollection> {
     return { items: await this.categories.findCategories(supplierId) };
   }
 
-  async createCategory({ supplierId }: SupplierContext, request: CategoryRequest): Promise<Category> {
-    const id = await this.categories.appendCategory(supplierId, request).catch(rejectDuplicateName);
+  async createCategory(
+    { supplierId }: SupplierContext,
+    request: CategoryRequest,
+  ): Promise<Category> {
+    const id = await this.categories
+      .appendCategory(supplierId, request)
+      .catch(rejectDuplicateName);
     return this.getCategory(supplierId, id);
   }
 
-  async updateCategory({ supplierId }: SupplierContext, id: string, request: CategoryRequest): Promise<Category> {
-    await this.categories.updateCategory(supplierId, id, request).catch(rejectDuplicateName);
+  async updateCategory(
+    { supplierId }: SupplierContext,
+    id: string,
+    request: CategoryRequest,
+  ): Promise<Category> {
+    await this.categories
+      .updateCategory(supplierId, id, request)
+      .catch(rejectDuplicateName);
     return this.getCategory(supplierId, id);
   }
 
-  async reorderCategories(context: SupplierContext, { categoryIds }: ReorderCategoriesRequest): Promise<CategoryCollection> {
+  async reorderCategories(
+    context: SupplierContext,
+    { categoryIds }: ReorderCategoriesRequest,
+  ): Promise<CategoryCollection> {
     const { supplierId } = context;
-    await assertRowsExist(this.database.query, { table: 'categories', supplierId, ids: categoryIds });
+    await assertRowsExist(this.database.query, {
+      table: 'categories',
+      supplierId,
+      ids: categoryIds,
+    });
     await this.categories.updatePositions(supplierId, categoryIds);
     return this.listCategories(context);
   }
 
   /** The category's products remain, without a category. */
-  async deleteCategory({ supplierId }: SupplierContext, id: string): Promise<void> {
-    await assertRowsExist(this.database.query, { table: 'categories', supplierId, ids: [id] });
+  async deleteCategory(
+    { supplierId }: SupplierContext,
+    id: string,
+  ): Promise<void> {
+    await assertRowsExist(this.database.query, {
+      table: 'categories',
+      supplierId,
+      ids: [id],
+    });
     await this.categories.deleteCategory(supplierId, id);
   }
 

@@ -12,9 +12,16 @@ export class CategoryRepository {
     return this.database.query
       .selectFrom('categories')
       .leftJoin('products', join =>
-        join.on('products.supplierId', '=', supplierId).onRef('products.categoryId', '=', 'categories.id'),
+        join
+          .on('products.supplierId', '=', supplierId)
+          .onRef('products.categoryId', '=', 'categories.id'),
       )
-      .select(eb => ['categories.id', 'categories.name', 'icon', eb.fn.count<number>('products.id').as('productCount')])
+      .select(eb => [
+        'categories.id',
+        'categories.name',
+        'icon',
+        eb.fn.count<number>('products.id').as('productCount'),
+      ])
       .where('categories.supplierId', '=', supplierId)
       .where(eb => (id ? eb('categories.id', '=', id) : eb.lit(true)))
       .groupBy('categories.id')
@@ -23,7 +30,10 @@ export class CategoryRepository {
       .execute();
   }
 
-  async appendCategory(supplierId: string, request: CategoryRequest): Promise<string> {
+  async appendCategory(
+    supplierId: string,
+    request: CategoryRequest,
+  ): Promise<string> {
     const position = sql<number>`(
       select coalesce(max(position), 0) + 1 from categories where supplier_id = ${supplierId})`;
     const { id } = await this.database.query
@@ -34,17 +44,37 @@ export class CategoryRepository {
     return id;
   }
 
-  async updateCategory(supplierId: string, id: string, request: CategoryRequest): Promise<void> {
-    await this.database.query.updateTable('categories').set(request).where('supplierId', '=', supplierId).where('id', '=', id).execute();
+  async updateCategory(
+    supplierId: string,
+    id: string,
+    request: CategoryRequest,
+  ): Promise<void> {
+    await this.database.query
+      .updateTable('categories')
+      .set(request)
+      .where('supplierId', '=', supplierId)
+      .where('id', '=', id)
+      .execute();
   }
 
-  async updatePositions(supplierId: string, categoryIds: string[]): Promise<void> {
+  async updatePositions(
+    supplierId: string,
+    categoryIds: string[],
+  ): Promise<void> {
     const position = sql<number>`coalesce(
       array_position(${categoryIds}::uuid[], id), ${categoryIds.length + 1})`;
-    await this.database.query.updateTable('categories').set({ position }).where('supplierId', '=', supplierId).execute();
+    await this.database.query
+      .updateTable('categories')
+      .set({ position })
+      .where('supplierId', '=', supplierId)
+      .execute();
   }
 
   async deleteCategory(supplierId: string, id: string): Promise<void> {
-    await this.database.query.deleteFrom('categories').where('supplierId', '=', supplierId).where('id', '=', id).execute();
+    await this.database.query
+      .deleteFrom('categories')
+      .where('supplierId', '=', supplierId)
+      .where('id', '=', id)
+      .execute();
   }
 }

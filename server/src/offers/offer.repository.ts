@@ -7,7 +7,12 @@ import { createPage, type Page, parseCursor } from '../common/pagination.js';
 import { dateSchema, idSchema } from '../common/schemas.js';
 import { Database } from '../database/database.js';
 import { matchSubstring } from '../database/expressions.js';
-import type { Offer, OfferListQuery, OfferRequest, OfferStatus } from './offers.dto.js';
+import type {
+  Offer,
+  OfferListQuery,
+  OfferRequest,
+  OfferStatus,
+} from './offers.dto.js';
 
 export type OfferRow = Omit<Offer, 'product'> & { productId: string };
 
@@ -27,30 +32,58 @@ export class OfferRepository {
     private readonly clock: Clock,
   ) {}
 
-  async findOfferPage(context: SupplierContext, { status, search, cursor, limit }: OfferListQuery): Promise<Page<OfferRow>> {
+  async findOfferPage(
+    context: SupplierContext,
+    { status, search, cursor, limit }: OfferListQuery,
+  ): Promise<Page<OfferRow>> {
     const { column, direction } = SORT_BY_STATUS[status];
-    let offers = this.selectOffers(context).where(this.createStatusExpression(context), '=', status);
+    let offers = this.selectOffers(context).where(
+      this.createStatusExpression(context),
+      '=',
+      status,
+    );
     if (search) {
       const productIds = this.database.query
         .selectFrom('products')
         .select('id')
         .where('supplierId', '=', context.supplierId)
-        .where(eb => eb.or([matchSubstring('name', search), matchSubstring('sku', search)]));
+        .where(eb =>
+          eb.or([
+            matchSubstring('name', search),
+            matchSubstring('sku', search),
+          ]),
+        );
       offers = offers.where('productId', 'in', productIds);
     }
     if (cursor) {
       const [date, id] = parseCursor(cursor, sortKeySchema);
-      offers = offers.where(eb => eb(eb.refTuple(column, 'id'), direction === 'asc' ? '>' : '<', eb.tuple(date, id)));
+      offers = offers.where(eb =>
+        eb(
+          eb.refTuple(column, 'id'),
+          direction === 'asc' ? '>' : '<',
+          eb.tuple(date, id),
+        ),
+      );
     }
-    const rows = await offers.orderBy(column, direction).orderBy('id', direction).limit(limit + 1).execute();
+    const rows = await offers
+      .orderBy(column, direction)
+      .orderBy('id', direction)
+      .limit(limit + 1)
+      .execute();
     return createPage(rows, limit, offer => [offer[column], offer.id]);
   }
 
-  findOffer(context: SupplierContext, id: string): Promise<OfferRow | undefined> {
+  findOffer(
+    context: SupplierContext,
+    id: string,
+  ): Promise<OfferRow | undefined> {
     return this.selectOffers(context).where('id', '=', id).executeTakeFirst();
   }
 
-  async insertOffer(supplierId: string, request: OfferRequest): Promise<string> {
+  async insertOffer(
+    supplierId: string,
+    request: OfferRequest,
+  ): Promise<string> {
     const { id } = await this.database.query
       .insertInto('offers')
       .values({ ...request, supplierId })
@@ -59,22 +92,45 @@ export class OfferRepository {
     return id;
   }
 
-  async updateOffer(supplierId: string, id: string, request: OfferRequest): Promise<void> {
-    await this.database.query.updateTable('offers').set(request).where('supplierId', '=', supplierId).where('id', '=', id).execute();
+  async updateOffer(
+    supplierId: string,
+    id: string,
+    request: OfferRequest,
+  ): Promise<void> {
+    await this.database.query
+      .updateTable('offers')
+      .set(request)
+      .where('supplierId', '=', supplierId)
+      .where('id', '=', id)
+      .execute();
   }
 
   async deleteOffer(supplierId: string, id: string): Promise<void> {
-    await this.database.query.deleteFrom('offers').where('supplierId', '=', supplierId).where('id', '=', id).execute();
+    await this.database.query
+      .deleteFrom('offers')
+      .where('supplierId', '=', supplierId)
+      .where('id', '=', id)
+      .execute();
   }
 
   private selectOffers(context: SupplierContext) {
     return this.database.query
       .selectFrom('offers')
-      .select(['id', 'productId', 'priceMinor', 'startsOn', 'endsOn', 'customerIds', this.createStatusExpression(context).as('status')])
+      .select([
+        'id',
+        'productId',
+        'priceMinor',
+        'startsOn',
+        'endsOn',
+        'customerIds',
+        this.createStatusExpression(context).as('status'),
+      ])
       .where('supplierId', '=', context.supplierId);
   }
 
-  private createStatusExpression({ timezone }: SupplierContext): RawBuilder<OfferStatus> {
+  private createStatusExpression({
+    timezone,
+  }: SupplierContext): RawBuilder<OfferStatus> {
     const today = this.clock.getToday(timezone);
     return sql`case
       when ends_on < ${today} then 'ended'

@@ -1,8 +1,24 @@
-import { Body, Controller, Delete, Get, Post, Put, Query } from '@nestjs/common';
+import {
+  Body,
+  Controller,
+  Delete,
+  Get,
+  Post,
+  Put,
+  Query,
+} from '@nestjs/common';
 import type { Actor } from '../common/actor.js';
 import { CurrentActor, Endpoint, IdParam } from '../common/decorators.js';
 import type { Page } from '../common/pagination.js';
-import { type Offer, type OfferListQuery, offerListQuerySchema, offerPageSchema, type OfferRequest, offerRequestSchema, offerSchema } from './offers.dto.js';
+import {
+  type Offer,
+  type OfferListQuery,
+  offerListQuerySchema,
+  offerPageSchema,
+  type OfferRequest,
+  offerRequestSchema,
+  offerSchema,
+} from './offers.dto.js';
 import { OffersService } from './offers.service.js';
 
 @Controller('offers')
@@ -11,31 +27,47 @@ export class OffersController {
 
   @Get()
   @Endpoint({ access: ['staff'], response: offerPageSchema })
-  listOffers(@CurrentActor() actor: Actor, @Query({ schema: offerListQuerySchema }) query: OfferListQuery): Promise<Page<Offer>> {
+  listOffers(
+    @CurrentActor() actor: Actor,
+    @Query({ schema: offerListQuerySchema }) query: OfferListQuery,
+  ): Promise<Page<Offer>> {
     return this.offers.listOffers(actor, query);
   }
 
   @Get(':id')
   @Endpoint({ access: ['staff'], response: offerSchema })
-  getOffer(@CurrentActor() actor: Actor, @IdParam() id: string): Promise<Offer> {
+  getOffer(
+    @CurrentActor() actor: Actor,
+    @IdParam() id: string,
+  ): Promise<Offer> {
     return this.offers.getOffer(actor, id);
   }
 
   @Post()
   @Endpoint({ access: ['staff'], response: offerSchema })
-  createOffer(@CurrentActor() actor: Actor, @Body({ schema: offerRequestSchema }) request: OfferRequest): Promise<Offer> {
+  createOffer(
+    @CurrentActor() actor: Actor,
+    @Body({ schema: offerRequestSchema }) request: OfferRequest,
+  ): Promise<Offer> {
     return this.offers.createOffer(actor, request);
   }
 
   @Put(':id')
   @Endpoint({ access: ['staff'], response: offerSchema })
-  updateOffer(@CurrentActor() actor: Actor, @IdParam() id: string, @Body({ schema: offerRequestSchema }) request: OfferRequest): Promise<Offer> {
+  updateOffer(
+    @CurrentActor() actor: Actor,
+    @IdParam() id: string,
+    @Body({ schema: offerRequestSchema }) request: OfferRequest,
+  ): Promise<Offer> {
     return this.offers.updateOffer(actor, id, request);
   }
 
   @Delete(':id')
   @Endpoint({ access: ['staff'] })
-  deleteOffer(@CurrentActor() actor: Actor, @IdParam() id: string): Promise<void> {
+  deleteOffer(
+    @CurrentActor() actor: Actor,
+    @IdParam() id: string,
+  ): Promise<void> {
     return this.offers.deleteOffer(actor, id);
   }
 }

@@ -1,9 +1,16 @@
 import { z } from 'zod';
 import { createPageSchema, pageQuerySchema } from '../common/pagination.js';
-import { dateSchema, idSchema, moneySchema, shortTextSchema } from '../common/schemas.js';
+import {
+  dateSchema,
+  idSchema,
+  moneySchema,
+  shortTextSchema,
+} from '../common/schemas.js';
 import { productSummarySchema } from '../products/products.dto.js';
 
-const offerStatusSchema = z.enum(['current', 'upcoming', 'ended']).meta({ id: 'OfferStatus' });
+const offerStatusSchema = z
+  .enum(['current', 'upcoming', 'ended'])
+  .meta({ id: 'OfferStatus' });
 
 export const offerSchema = z
   .object({
@@ -18,7 +25,9 @@ export const offerSchema = z
   })
   .meta({ id: 'Offer' });
 
-export const offerPageSchema = createPageSchema(offerSchema).meta({ id: 'OfferPage' });
+export const offerPageSchema = createPageSchema(offerSchema).meta({
+  id: 'OfferPage',
+});
 
 export const offerListQuerySchema = pageQuerySchema.extend({
   status: z.enum(offerStatusSchema.options).default('current'),
@@ -32,9 +41,16 @@ export const offerRequestSchema = z
     priceMinor: moneySchema,
     startsOn: dateSchema,
     endsOn: dateSchema,
-    customerIds: z.array(idSchema).min(1).overwrite(ids => [...new Set(ids)]).nullable(),
+    customerIds: z
+      .array(idSchema)
+      .min(1)
+      .overwrite(ids => [...new Set(ids)])
+      .nullable(),
   })
-  .refine(offer => offer.startsOn <= offer.endsOn, { path: ['endsOn'], error: 'Expected a date on or after startsOn' })
+  .refine(offer => offer.startsOn <= offer.endsOn, {
+    path: ['endsOn'],
+    error: 'Expected a date on or after startsOn',
+  })
   .meta({ id: 'OfferRequest' });
 
 export type OfferStatus = z.infer<typeof offerStatusSchema>;

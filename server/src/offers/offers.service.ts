@@ -16,7 +16,10 @@ export class OffersService {
     private readonly products: ProductRepository,
   ) {}
 
-  async listOffers(context: SupplierContext, query: OfferListQuery): Promise<Page<Offer>> {
+  async listOffers(
+    context: SupplierContext,
+    query: OfferListQuery,
+  ): Promise<Page<Offer>> {
     const page = await this.offers.findOfferPage(context, query);
     return { ...page, items: await this.attachProducts(context, page.items) };
   }
@@ -30,32 +33,68 @@ export class OffersService {
     return offer;
   }
 
-  async createOffer(context: SupplierContext, request: OfferRequest): Promise<Offer> {
+  async createOffer(
+    context: SupplierContext,
+    request: OfferRequest,
+  ): Promise<Offer> {
     await this.assertReferencesExist(context, request);
     const id = await this.offers.insertOffer(context.supplierId, request);
     return this.getOffer(context, id);
   }
 
-  async updateOffer(context: SupplierContext, id: string, request: OfferRequest): Promise<Offer> {
+  async updateOffer(
+    context: SupplierContext,
+    id: string,
+    request: OfferRequest,
+  ): Promise<Offer> {
     await this.assertReferencesExist(context, request);
     await this.offers.updateOffer(context.supplierId, id, request);
     return this.getOffer(context, id);
   }
 
-  async deleteOffer({ supplierId }: SupplierContext, id: string): Promise<void> {
-    await assertRowsExist(this.database.query, { table: 'offers', supplierId, ids: [id] });
+  async deleteOffer(
+    { supplierId }: SupplierContext,
+    id: string,
+  ): Promise<void> {
+    await assertRowsExist(this.database.query, {
+      table: 'offers',
+      supplierId,
+      ids: [id],
+    });
     await this.offers.deleteOffer(supplierId, id);
   }
 
-  private async assertReferencesExist({ supplierId }: SupplierContext, { productId, customerIds }: OfferRequest): Promise<void> {
+  private async assertReferencesExist(
+    { supplierId }: SupplierContext,
+    { productId, customerIds }: OfferRequest,
+  ): Promise<void> {
     const { query } = this.database;
-    await assertRowsExist(query, { table: 'products', supplierId, ids: [productId] });
-    await assertRowsExist(query, { table: 'customers', supplierId, ids: customerIds ?? [] });
+    await assertRowsExist(query, {
+      table: 'products',
+      supplierId,
+      ids: [productId],
+    });
+    await assertRowsExist(query, {
+      table: 'customers',
+      supplierId,
+      ids: customerIds ?? [],
+    });
   }
 
-  private async attachProducts({ supplierId }: SupplierContext, rows: OfferRow[]): Promise<Offer[]> {
-    const products = await this.products.findSummaries(supplierId, rows.map(row => row.productId));
-    const productsById = new Map(products.map(product => [product.id, product]));
-    return rows.map(row => ({ ...row, product: productsById.get(row.productId)! }));
+  private async attachProducts(
+    { supplierId }: SupplierContext,
+    rows: OfferRow[],
+  ): Promise<Offer[]> {
+    const products = await this.products.findSummaries(
+      supplierId,
+      rows.map(row => row.productId),
+    );
+    const productsById = new Map(
+      products.map(product => [product.id, product]),
+    );
+    return rows.map(row => ({
+      ...row,
+      product: productsById.get(row.productId)!,
+    }));
   }
 }

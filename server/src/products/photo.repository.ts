@@ -6,7 +6,10 @@ import type { PhotoFile } from './photo-processing.js';
 export class PhotoRepository {
   constructor(private readonly database: Database) {}
 
-  findPhoto(supplierId: string, storagePath: string): Promise<PhotoFile | undefined> {
+  findPhoto(
+    supplierId: string,
+    storagePath: string,
+  ): Promise<PhotoFile | undefined> {
     return this.database.query
       .selectFrom('files')
       .select(['storagePath', 'contentType', 'content'])
@@ -16,11 +19,17 @@ export class PhotoRepository {
   }
 
   async insertPhoto(supplierId: string, photo: PhotoFile): Promise<void> {
-    await this.database.query.insertInto('files').values({ ...photo, supplierId }).execute();
+    await this.database.query
+      .insertInto('files')
+      .values({ ...photo, supplierId })
+      .execute();
   }
 
   /** Deletes the photo unless a product still shows it. */
-  async deleteUnusedPhoto(supplierId: string, storagePath: string): Promise<void> {
+  async deleteUnusedPhoto(
+    supplierId: string,
+    storagePath: string,
+  ): Promise<void> {
     const { query } = this.database;
     const productsWithPhoto = query
       .selectFrom('products')

@@ -37,7 +37,10 @@ export class ProductRepository {
       .executeTakeFirst();
   }
 
-  findCustomerPrices(supplierId: string, productId: string): Promise<CustomerPrice[]> {
+  findCustomerPrices(
+    supplierId: string,
+    productId: string,
+  ): Promise<CustomerPrice[]> {
     return this.database.query
       .selectFrom('customers')
       .leftJoin('priceListItems as item', join =>
@@ -46,14 +49,21 @@ export class ProductRepository {
           .onRef('item.priceListId', '=', 'customers.priceListId')
           .on('item.productId', '=', productId),
       )
-      .select(['customers.id as customerId', 'customers.name as customerName', 'item.unitPriceMinor'])
+      .select([
+        'customers.id as customerId',
+        'customers.name as customerName',
+        'item.unitPriceMinor',
+      ])
       .where('customers.supplierId', '=', supplierId)
       .where('archived', '=', false)
       .orderBy(sql`lower(customers.name)`)
       .execute();
   }
 
-  async insertProduct(supplierId: string, input: ProductInput): Promise<string> {
+  async insertProduct(
+    supplierId: string,
+    input: ProductInput,
+  ): Promise<string> {
     const { id } = await this.database.query
       .insertInto('products')
       .values({ ...input, supplierId })
@@ -62,7 +72,11 @@ export class ProductRepository {
     return id;
   }
 
-  async updateProduct(supplierId: string, id: string, values: ProductInput | Pick<Product, 'photoStoragePath'>): Promise<void> {
+  async updateProduct(
+    supplierId: string,
+    id: string,
+    values: ProductInput | Pick<Product, 'photoStoragePath'>,
+  ): Promise<void> {
     await this.database.query
       .updateTable('products')
       .set(values)
@@ -76,8 +90,19 @@ export class ProductRepository {
       .selectFrom('products')
       .leftJoin('categories', 'categories.id', 'products.categoryId')
       .select([
-        'products.id', 'products.name', 'sku', 'unit', 'packSize', 'soldByWeight', 'nominalWeightKg', 'categoryId', 'photoStoragePath', 'active',
-        sql<CategoryIcon>`coalesce(categories.icon, 'other')`.as('categoryIcon'),
+        'products.id',
+        'products.name',
+        'sku',
+        'unit',
+        'packSize',
+        'soldByWeight',
+        'nominalWeightKg',
+        'categoryId',
+        'photoStoragePath',
+        'active',
+        sql<CategoryIcon>`coalesce(categories.icon, 'other')`.as(
+          'categoryIcon',
+        ),
       ])
       .where('products.supplierId', '=', supplierId);
   }

@@ -1,8 +1,27 @@
-import { Body, Controller, Get, Post, Put, Query, type StreamableFile } from '@nestjs/common';
+import {
+  Body,
+  Controller,
+  Get,
+  Post,
+  Put,
+  Query,
+  type StreamableFile,
+} from '@nestjs/common';
 import type { Actor } from '../common/actor.js';
 import { CurrentActor, Endpoint, IdParam } from '../common/decorators.js';
 import { PHOTO_CONTENT_TYPE } from './photo-processing.js';
-import { type CustomerPriceCollection, customerPriceCollectionSchema, type PhotoQuery, photoQuerySchema, type Product, type ProductCollection, productCollectionSchema, type ProductRequest, productRequestSchema, productSchema } from './products.dto.js';
+import {
+  type CustomerPriceCollection,
+  customerPriceCollectionSchema,
+  type PhotoQuery,
+  photoQuerySchema,
+  type Product,
+  type ProductCollection,
+  productCollectionSchema,
+  type ProductRequest,
+  productRequestSchema,
+  productSchema,
+} from './products.dto.js';
 import { ProductsService } from './products.service.js';
 
 @Controller()
@@ -17,31 +36,47 @@ export class ProductsController {
 
   @Get('products/:id')
   @Endpoint({ access: ['staff'], response: productSchema })
-  getProduct(@CurrentActor() actor: Actor, @IdParam() id: string): Promise<Product> {
+  getProduct(
+    @CurrentActor() actor: Actor,
+    @IdParam() id: string,
+  ): Promise<Product> {
     return this.products.getProduct(actor, id);
   }
 
   @Get('products/:id/customer-prices')
   @Endpoint({ access: ['staff'], response: customerPriceCollectionSchema })
-  listCustomerPrices(@CurrentActor() actor: Actor, @IdParam() id: string): Promise<CustomerPriceCollection> {
+  listCustomerPrices(
+    @CurrentActor() actor: Actor,
+    @IdParam() id: string,
+  ): Promise<CustomerPriceCollection> {
     return this.products.listCustomerPrices(actor, id);
   }
 
   @Post('products')
   @Endpoint({ access: ['staff'], response: productSchema })
-  createProduct(@CurrentActor() actor: Actor, @Body({ schema: productRequestSchema }) request: ProductRequest): Promise<Product> {
+  createProduct(
+    @CurrentActor() actor: Actor,
+    @Body({ schema: productRequestSchema }) request: ProductRequest,
+  ): Promise<Product> {
     return this.products.createProduct(actor, request);
   }
 
   @Put('products/:id')
   @Endpoint({ access: ['staff'], response: productSchema })
-  updateProduct(@CurrentActor() actor: Actor, @IdParam() id: string, @Body({ schema: productRequestSchema }) request: ProductRequest): Promise<Product> {
+  updateProduct(
+    @CurrentActor() actor: Actor,
+    @IdParam() id: string,
+    @Body({ schema: productRequestSchema }) request: ProductRequest,
+  ): Promise<Product> {
     return this.products.updateProduct(actor, id, request);
   }
 
   @Get('product-photos')
   @Endpoint({ access: ['customer', 'staff'], contentType: PHOTO_CONTENT_TYPE })
-  getProductPhoto(@CurrentActor() actor: Actor, @Query({ schema: photoQuerySchema }) query: PhotoQuery): Promise<StreamableFile> {
+  getProductPhoto(
+    @CurrentActor() actor: Actor,
+    @Query({ schema: photoQuerySchema }) query: PhotoQuery,
+  ): Promise<StreamableFile> {
     return this.products.getPhoto(actor, query);
   }
 }

@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { categoryIconSchema, idSchema, moneySchema, shortTextSchema } from '../common/schemas.js';
+import {
+  categoryIconSchema,
+  idSchema,
+  moneySchema,
+  shortTextSchema,
+} from '../common/schemas.js';
 import { allergenSchema } from './allergens.js';
 import { PHOTO_PATH_PREFIX } from './photo-processing.js';
 import { productInputSchema } from './product-input.js';
@@ -29,7 +34,9 @@ export const productSchema = productSummarySchema
     vatRate: z.int(),
     description: z.string(),
     allergens: z.array(allergenSchema).nullable(),
-    prices: z.array(z.object({ priceListId: z.uuid(), unitPriceMinor: z.int() })),
+    prices: z.array(
+      z.object({ priceListId: z.uuid(), unitPriceMinor: z.int() }),
+    ),
   })
   .meta({ id: 'Product' });
 
@@ -49,7 +56,14 @@ export const customerPriceCollectionSchema = z
 export const productRequestSchema = productInputSchema
   .safeExtend({
     /** Only the prices that change. Null takes the product off the list. */
-    prices: z.array(z.object({ priceListId: idSchema, unitPriceMinor: moneySchema.nullable() })).default([]),
+    prices: z
+      .array(
+        z.object({
+          priceListId: idSchema,
+          unitPriceMinor: moneySchema.nullable(),
+        }),
+      )
+      .default([]),
     /** Null removes the photo; absent keeps it. */
     photoBase64: z.string().nullish(),
   })
@@ -63,6 +77,8 @@ export type ProductSummary = z.infer<typeof productSummarySchema>;
 export type ProductCollection = z.infer<typeof productCollectionSchema>;
 export type Product = z.infer<typeof productSchema>;
 export type CustomerPrice = z.infer<typeof customerPriceSchema>;
-export type CustomerPriceCollection = z.infer<typeof customerPriceCollectionSchema>;
+export type CustomerPriceCollection = z.infer<
+  typeof customerPriceCollectionSchema
+>;
 export type ProductRequest = z.infer<typeof productRequestSchema>;
 export type PhotoQuery = z.infer<typeof photoQuerySchema>;

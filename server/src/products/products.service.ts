@@ -8,7 +8,13 @@ import { PriceListsService } from '../price-lists/price-lists.service.js';
 import { createPhotoFile } from './photo-processing.js';
 import { PhotoRepository } from './photo.repository.js';
 import { ProductRepository } from './product.repository.js';
-import type { CustomerPriceCollection, PhotoQuery, Product, ProductCollection, ProductRequest } from './products.dto.js';
+import type {
+  CustomerPriceCollection,
+  PhotoQuery,
+  Product,
+  ProductCollection,
+  ProductRequest,
+} from './products.dto.js';
 
 const rejectDuplicateSku = mapConstraintViolation(
   'products_sku_key',
@@ -17,7 +23,8 @@ const rejectDuplicateSku = mapConstraintViolation(
 
 const rejectUnknownCategory = mapConstraintViolation(
   'products_supplier_id_category_id_fkey',
-  () => new ApiError('NOT_FOUND', 'categoryId is not a category of the supplier'),
+  () =>
+    new ApiError('NOT_FOUND', 'categoryId is not a category of the supplier'),
 );
 
 @Injectable()
@@ -29,11 +36,16 @@ export class ProductsService {
     private readonly priceLists: PriceListsService,
   ) {}
 
-  async listProducts({ supplierId }: SupplierContext): Promise<ProductCollection> {
+  async listProducts({
+    supplierId,
+  }: SupplierContext): Promise<ProductCollection> {
     return { items: await this.products.findSummaries(supplierId) };
   }
 
-  async getProduct({ supplierId }: SupplierContext, id: string): Promise<Product> {
+  async getProduct(
+    { supplierId }: SupplierContext,
+    id: string,
+  ): Promise<Product> {
     const product = await this.products.findProduct(supplierId, id);
     if (!product) {
       throw new NotFoundError('Product', id);
@@ -41,12 +53,22 @@ export class ProductsService {
     return product;
   }
 
-  async listCustomerPrices({ supplierId }: SupplierContext, id: string): Promise<CustomerPriceCollection> {
-    await assertRowsExist(this.database.query, { table: 'products', supplierId, ids: [id] });
+  async listCustomerPrices(
+    { supplierId }: SupplierContext,
+    id: string,
+  ): Promise<CustomerPriceCollection> {
+    await assertRowsExist(this.database.query, {
+      table: 'products',
+      supplierId,
+      ids: [id],
+    });
     return { items: await this.products.findCustomerPrices(supplierId, id) };
   }
 
-  async getPhoto({ supplierId }: SupplierContext, { storagePath }: PhotoQuery): Promise<StreamableFile> {
+  async getPhoto(
+    { supplierId }: SupplierContext,
+    { storagePath }: PhotoQuery,
+  ): Promise<StreamableFile> {
     const photo = await this.photos.findPhoto(supplierId, storagePath);
     if (!photo) {
       throw new NotFoundError('Photo', storagePath);
@@ -54,7 +76,10 @@ export class ProductsService {
     return new StreamableFile(photo.content, { type: photo.contentType });
   }
 
-  async createProduct(context: SupplierContext, { prices, photoBase64, ...input }: ProductRequest): Promise<Product> {
+  async createProduct(
+    context: SupplierContext,
+    { prices, photoBase64, ...input }: ProductRequest,
+  ): Promise<Product> {
     const id = await this.products
       .insertProduct(context.supplierId, input)
       .catch(rejectDuplicateSku)
@@ -63,7 +88,11 @@ export class ProductsService {
     return this.getProduct(context, id);
   }
 
-  async updateProduct(context: SupplierContext, id: string, { prices, photoBase64, ...input }: ProductRequest): Promise<Product> {
+  async updateProduct(
+    context: SupplierContext,
+    id: string,
+    { prices, photoBase64, ...input }: ProductRequest,
+  ): Promise<Product> {
     await this.products
       .updateProduct(context.supplierId, id, input)
       .catch(rejectDuplicateSku)
@@ -77,21 +106,36 @@ export class ProductsService {
     productId: string,
     { prices, photoBase64 }: Pick<ProductRequest, 'prices' | 'photoBase64'>,
   ): Promise<void> {
-    await this.priceLists.savePrices(context, prices.map(price => ({ ...price, productId })));
+    await this.priceLists.savePrices(
+      context,
+      prices.map(price => ({ ...price, productId })),
+    );
     if (photoBase64 !== undefined) {
       await this.replacePhoto(context, productId, photoBase64);
     }
   }
 
   /** The caller has written the product's row, so its lock serialises concurrent replacements. */
-  private async replacePhoto(context: SupplierContext, productId: string, photoBase64: string | null): Promise<void> {
+  private async replacePhoto(
+    context: SupplierContext,
+    productId: string,
+    photoBase64: string | null,
+  ): Promise<void> {
     const { supplierId } = context;
-    const { photoStoragePath: previousPath } = await this.getProduct(context, productId);
-    const photo = photoBase64 === null ? null : await createPhotoFile(Buffer.from(photoBase64, 'base64'));
+    const { photoStoragePath: previousPath } = await this.getProduct(
+      context,
+      productId,
+    );
+    const photo =
+      photoBase64 === null
+        ? null
+        : await createPhotoFile(Buffer.from(photoBase64, 'base64'));
     if (photo) {
       await this.photos.insertPhoto(supplierId, photo);
     }
-    await this.products.updateProduct(supplierId, productId, { photoStoragePath: photo?.storagePath ?? null });
+    await this.products.updateProduct(supplierId, productId, {
+      photoStoragePath: photo?.storagePath ?? null,
+    });
     if (previousPath) {
       await this.photos.deleteUnusedPhoto(supplierId, previousPath);
     }
