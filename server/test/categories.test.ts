@@ -1,6 +1,9 @@
 import { createTestCategory } from './support/product-admin-factories.js';
 import { createTestProduct } from './support/product-factories.js';
-import { createTestTenant, type TestTenant } from './support/tenant-factories.js';
+import {
+  createTestTenant,
+  type TestTenant,
+} from './support/tenant-factories.js';
 import { useTestServer } from './support/test-server.js';
 
 const server = useTestServer();
@@ -36,7 +39,10 @@ it('counts the products of a category', async () => {
 it('changes the name and icon', async () => {
   const { id } = await createTestCategory(tenant);
 
-  const { body } = await tenant.staff.put(`/categories/${id}`, { name: 'Eggs', icon: 'eggs' });
+  const { body } = await tenant.staff.put(`/categories/${id}`, {
+    name: 'Eggs',
+    icon: 'eggs',
+  });
 
   expect(body).toMatchObject({ id, name: 'Eggs', icon: 'eggs' });
 });
@@ -44,7 +50,10 @@ it('changes the name and icon', async () => {
 it('returns 409 for a name that differs from another only in case', async () => {
   await createTestCategory(tenant, 'Dairy');
 
-  const { body } = await tenant.staff.post('/categories', { name: 'DAIRY', icon: 'dairy' });
+  const { body } = await tenant.staff.post('/categories', {
+    name: 'DAIRY',
+    icon: 'dairy',
+  });
 
   expect(body).toMatchObject({ statusCode: 409, code: 'NAME_TAKEN' });
 });
@@ -54,7 +63,9 @@ it('saves a new order, with unlisted categories last', async () => {
   const fish = await createTestCategory(tenant, 'Fish');
   const meat = await createTestCategory(tenant, 'Meat');
 
-  await tenant.staff.put('/categories/order', { categoryIds: [meat.id, fish.id] });
+  await tenant.staff.put('/categories/order', {
+    categoryIds: [meat.id, fish.id],
+  });
 
   expect(await listCategoryNames()).toEqual(['Meat', 'Fish', 'Bakery']);
 });

@@ -1,7 +1,10 @@
 import { createOpenOrder } from './support/order-factories.js';
 import { createOfferRequest } from './support/product-admin-factories.js';
 import { createTestProduct } from './support/product-factories.js';
-import { createTestTenant, type TestTenant } from './support/tenant-factories.js';
+import {
+  createTestTenant,
+  type TestTenant,
+} from './support/tenant-factories.js';
 import { getSuccessBody } from './support/test-client.js';
 import { useTestServer } from './support/test-server.js';
 
@@ -13,7 +16,10 @@ beforeEach(async () => {
 });
 
 async function postOffer(overrides: Record<string, unknown> = {}) {
-  return tenant.staff.post('/offers', await createOfferRequest(tenant, overrides));
+  return tenant.staff.post(
+    '/offers',
+    await createOfferRequest(tenant, overrides),
+  );
 }
 
 function listOffers(query: string) {
@@ -23,7 +29,11 @@ function listOffers(query: string) {
 it('applies a new offer to the next order', async () => {
   const { body: offer } = await postOffer({ priceMinor: 150 });
 
-  const order = await createOpenOrder(tenant, { lines: [{ productId: offer.product.id, orderedQty: 2, unitPriceMinor: 150 }] });
+  const order = await createOpenOrder(tenant, {
+    lines: [
+      { productId: offer.product.id, orderedQty: 2, unitPriceMinor: 150 },
+    ],
+  });
 
   expect(order.lines[0].lineTotalMinor).toBe(300);
 });
@@ -33,13 +43,16 @@ it.each([
   ['current', '2027-01-04', '2027-01-11'],
   ['current', '2027-01-11', '2027-01-18'],
   ['upcoming', '2027-01-12', '2027-01-18'],
-])('lists as %s on 2027-01-11 an offer from %s to %s', async (status, startsOn, endsOn) => {
-  await postOffer({ startsOn, endsOn });
+])(
+  'lists as %s on 2027-01-11 an offer from %s to %s',
+  async (status, startsOn, endsOn) => {
+    await postOffer({ startsOn, endsOn });
 
-  const { items } = await listOffers(`status=${status}`);
+    const { items } = await listOffers(`status=${status}`);
 
-  expect(items).toMatchObject([{ status, startsOn, endsOn }]);
-});
+    expect(items).toMatchObject([{ status, startsOn, endsOn }]);
+  },
+);
 
 it('ends an offer at midnight in the time zone of the supplier', async () => {
   server.clock.setNow('2027-03-31T23:00:00.000Z');
@@ -52,19 +65,26 @@ it('ends an offer at midnight in the time zone of the supplier', async () => {
 it.each([
   ['current', ['2027-01-12', '2027-01-13']],
   ['ended', ['2027-01-09', '2027-01-08']],
-])('pages %s offers from the end date nearest to today', async (status, [nearDate, farDate]) => {
-  await postOffer({ startsOn: '2027-01-01', endsOn: farDate });
-  await postOffer({ startsOn: '2027-01-01', endsOn: nearDate });
+])(
+  'pages %s offers from the end date nearest to today',
+  async (status, [nearDate, farDate]) => {
+    await postOffer({ startsOn: '2027-01-01', endsOn: farDate });
+    await postOffer({ startsOn: '2027-01-01', endsOn: nearDate });
 
-  const firstPage = await listOffers(`status=${status}&limit=1`);
-  const secondPage = await listOffers(`status=${status}&cursor=${firstPage.nextCursor}`);
+    const firstPage = await listOffers(`status=${status}&limit=1`);
+    const secondPage = await listOffers(
+      `status=${status}&cursor=${firstPage.nextCursor}`,
+    );
 
-  expect(firstPage.items).toMatchObject([{ endsOn: nearDate }]);
-  expect(secondPage.items).toMatchObject([{ endsOn: farDate }]);
-});
+    expect(firstPage.items).toMatchObject([{ endsOn: nearDate }]);
+    expect(secondPage.items).toMatchObject([{ endsOn: farDate }]);
+  },
+);
 
 it('searches offers by product name', async () => {
-  const { id: productId } = await createTestProduct(tenant, { name: 'Salmon side' });
+  const { id: productId } = await createTestProduct(tenant, {
+    name: 'Salmon side',
+  });
   await postOffer({ productId });
   await postOffer();
 
@@ -80,14 +100,23 @@ it.each([
 ])('returns 400 naming %s for %o', async (path, overrides) => {
   const { body } = await postOffer(overrides);
 
-  expect(body).toMatchObject({ statusCode: 400, details: { fields: [{ path }] } });
+  expect(body).toMatchObject({
+    statusCode: 400,
+    details: { fields: [{ path }] },
+  });
 });
 
 it('limits an existing offer to chosen customers', async () => {
   const { body: offer } = await postOffer();
   const customerIds = [tenant.customerId];
 
-  const { body } = await tenant.staff.put(`/offers/${offer.id}`, await createOfferRequest(tenant, { productId: offer.product.id, customerIds }));
+  const { body } = await tenant.staff.put(
+    `/offers/${offer.id}`,
+    await createOfferRequest(tenant, {
+      productId: offer.product.id,
+      customerIds,
+    }),
+  );
 
   expect(body).toEqual({ ...offer, customerIds });
 });

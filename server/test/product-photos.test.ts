@@ -1,8 +1,17 @@
 import sharp, { type Sharp } from 'sharp';
 import { MAX_PHOTO_BYTES } from '../src/products/photo-processing.js';
-import { createProductRequest, createProductWithPhoto, createTestImage, getPhotoUrl, sendPhotoUpload } from './support/product-admin-factories.js';
+import {
+  createProductRequest,
+  createProductWithPhoto,
+  createTestImage,
+  getPhotoUrl,
+  sendPhotoUpload,
+} from './support/product-admin-factories.js';
 import { createTestProduct } from './support/product-factories.js';
-import { createTestTenant, type TestTenant } from './support/tenant-factories.js';
+import {
+  createTestTenant,
+  type TestTenant,
+} from './support/tenant-factories.js';
 import { getSuccessBody } from './support/test-client.js';
 import { useTestServer } from './support/test-server.js';
 
@@ -20,23 +29,43 @@ async function roundTripPhoto(image: Sharp) {
 }
 
 function putPhoto(productId: string, photoBase64?: string | null) {
-  return getSuccessBody(tenant.staff.put(`/products/${productId}`, createProductRequest({ photoBase64 })));
+  return getSuccessBody(
+    tenant.staff.put(
+      `/products/${productId}`,
+      createProductRequest({ photoBase64 }),
+    ),
+  );
 }
 
 async function listStoragePaths() {
-  const files = await server.database.selectFrom('files').select('storagePath').where('supplierId', '=', tenant.supplierId).execute();
+  const files = await server.database
+    .selectFrom('files')
+    .select('storagePath')
+    .where('supplierId', '=', tenant.supplierId)
+    .execute();
   return files.map(file => file.storagePath);
 }
 
 describe('processing', () => {
-  it.each(['jpeg', 'png', 'webp'] as const)('converts %s to a WebP of 480 by 480 pixels', async format => {
-    const photo = await roundTripPhoto(createTestImage(1600, 1200).toFormat(format));
+  it.each(['jpeg', 'png', 'webp'] as const)(
+    'converts %s to a WebP of 480 by 480 pixels',
+    async format => {
+      const photo = await roundTripPhoto(
+        createTestImage(1600, 1200).toFormat(format),
+      );
 
-    expect(await photo.metadata()).toMatchObject({ format: 'webp', width: 480, height: 480 });
-  });
+      expect(await photo.metadata()).toMatchObject({
+        format: 'webp',
+        width: 480,
+        height: 480,
+      });
+    },
+  );
 
   it('strips EXIF metadata', async () => {
-    const image = createTestImage().withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 27/1 0/1' } }).jpeg();
+    const image = createTestImage()
+      .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 27/1 0/1' } })
+      .jpeg();
 
     const photo = await roundTripPhoto(image);
 
@@ -44,7 +73,10 @@ describe('processing', () => {
   });
 
   it('applies the EXIF orientation to the pixels', async () => {
-    const upsideDownImage = createTestImage(40, 20).extend({ bottom: 20, background: 'black' }).withMetadata({ orientation: 3 }).jpeg();
+    const upsideDownImage = createTestImage(40, 20)
+      .extend({ bottom: 20, background: 'black' })
+      .withMetadata({ orientation: 3 })
+      .jpeg();
 
     const photo = await roundTripPhoto(upsideDownImage);
 
@@ -81,13 +113,19 @@ describe('validation', () => {
   it.each([
     [200, MAX_PHOTO_BYTES],
     [413, MAX_PHOTO_BYTES + 1],
-  ])('returns %i for a photo of %i bytes', async (expectedStatus, byteCount) => {
-    const jpeg = await createTestImage().jpeg().toBuffer();
+  ])(
+    'returns %i for a photo of %i bytes',
+    async (expectedStatus, byteCount) => {
+      const jpeg = await createTestImage().jpeg().toBuffer();
 
-    const { status } = await sendPhotoUpload(tenant, Buffer.concat([jpeg], byteCount));
+      const { status } = await sendPhotoUpload(
+        tenant,
+        Buffer.concat([jpeg], byteCount),
+      );
 
-    expect(status).toBe(expectedStatus);
-  });
+      expect(status).toBe(expectedStatus);
+    },
+  );
 
   it('creates no product when its photo is rejected', async () => {
     await sendPhotoUpload(tenant, Buffer.from('plain text'));
@@ -133,7 +171,9 @@ describe('storage', () => {
   });
 
   it('returns 400 for a storagePath that is not a product photo', async () => {
-    const { status } = await tenant.staff.get('/product-photos?storagePath=documents/invoice.pdf');
+    const { status } = await tenant.staff.get(
+      '/product-photos?storagePath=documents/invoice.pdf',
+    );
 
     expect(status).toBe(400);
   });

@@ -1,7 +1,19 @@
-import { createOpenOrder, createRequestedLine, sendOrderRequest } from './support/order-factories.js';
-import { createEmptyPriceList, createProductRequest, createTestCategory } from './support/product-admin-factories.js';
+import {
+  createOpenOrder,
+  createRequestedLine,
+  sendOrderRequest,
+} from './support/order-factories.js';
+import {
+  createEmptyPriceList,
+  createProductRequest,
+  createTestCategory,
+} from './support/product-admin-factories.js';
 import { createTestProduct } from './support/product-factories.js';
-import { createTestCustomer, createTestTenant, type TestTenant } from './support/tenant-factories.js';
+import {
+  createTestCustomer,
+  createTestTenant,
+  type TestTenant,
+} from './support/tenant-factories.js';
 import { useTestServer } from './support/test-server.js';
 
 const server = useTestServer();
@@ -48,7 +60,11 @@ describe('POST /products', () => {
   });
 
   it('stores the unit KG as kg', async () => {
-    const { body } = await postProduct({ unit: 'KG', soldByWeight: true, nominalWeightKg: 1 });
+    const { body } = await postProduct({
+      unit: 'KG',
+      soldByWeight: true,
+      nominalWeightKg: 1,
+    });
 
     expect(body.unit).toBe('kg');
   });
@@ -64,7 +80,10 @@ describe('POST /products', () => {
   ])('returns 400 naming %s for %o', async (path, overrides) => {
     const { body } = await postProduct(overrides);
 
-    expect(body).toMatchObject({ statusCode: 400, details: { fields: [{ path }] } });
+    expect(body).toMatchObject({
+      statusCode: 400,
+      details: { fields: [{ path }] },
+    });
   });
 });
 
@@ -80,7 +99,9 @@ describe('PUT /products/:id', () => {
   it('removes a price that is null', async () => {
     const { id } = await createTestProduct(tenant);
 
-    const { body } = await putProduct(id, { prices: [{ priceListId: tenant.priceListId, unitPriceMinor: null }] });
+    const { body } = await putProduct(id, {
+      prices: [{ priceListId: tenant.priceListId, unitPriceMinor: null }],
+    });
 
     expect(body.prices).toEqual([]);
   });
@@ -90,17 +111,24 @@ describe('PUT /products/:id', () => {
 
     await putProduct(product.id, { active: false });
 
-    const { body } = await sendOrderRequest(tenant, { lines: [createRequestedLine(product)] });
+    const { body } = await sendOrderRequest(tenant, {
+      lines: [createRequestedLine(product)],
+    });
     expect(body.code).toBe('PRODUCT_UNAVAILABLE');
   });
 
   it('leaves the lines of a placed order unchanged', async () => {
     const order = await createOpenOrder(tenant);
 
-    await putProduct(order.lines[0].productId, { name: 'Skimmed milk', prices: [{ priceListId: tenant.priceListId, unitPriceMinor: 999 }] });
+    await putProduct(order.lines[0].productId, {
+      name: 'Skimmed milk',
+      prices: [{ priceListId: tenant.priceListId, unitPriceMinor: 999 }],
+    });
 
     const { body } = await tenant.customer.get(`/orders/${order.id}`);
-    expect(body.lines).toMatchObject([{ name: 'Whole milk', unitPriceMinor: 168 }]);
+    expect(body.lines).toMatchObject([
+      { name: 'Whole milk', unitPriceMinor: 168 },
+    ]);
   });
 });
 
@@ -111,7 +139,10 @@ describe('GET /products', () => {
 
     const { body } = await tenant.staff.get('/products');
 
-    expect(body.items).toMatchObject([{ name: 'asparagus' }, { name: 'Butter' }]);
+    expect(body.items).toMatchObject([
+      { name: 'asparagus' },
+      { name: 'Butter' },
+    ]);
   });
 });
 

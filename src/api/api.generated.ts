@@ -92,6 +92,51 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    listCategories: build.query<
+      ListCategoriesApiResponse,
+      ListCategoriesApiArg
+    >({
+      query: () => ({ url: `/categories` }),
+    }),
+    createCategory: build.mutation<
+      CreateCategoryApiResponse,
+      CreateCategoryApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/categories`,
+        method: "POST",
+        body: queryArg.categoryRequest,
+      }),
+    }),
+    reorderCategories: build.mutation<
+      ReorderCategoriesApiResponse,
+      ReorderCategoriesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/categories/order`,
+        method: "PUT",
+        body: queryArg.reorderCategoriesRequest,
+      }),
+    }),
+    updateCategory: build.mutation<
+      UpdateCategoryApiResponse,
+      UpdateCategoryApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/categories/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PUT",
+        body: queryArg.categoryRequest,
+      }),
+    }),
+    deleteCategory: build.mutation<
+      DeleteCategoryApiResponse,
+      DeleteCategoryApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/categories/${encodeURIComponent(String(queryArg.id))}`,
+        method: "DELETE",
+      }),
+    }),
     listCustomers: build.query<ListCustomersApiResponse, ListCustomersApiArg>({
       query: (queryArg) => ({
         url: `/customers`,
@@ -293,6 +338,89 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.noticePreferencesRequest,
       }),
     }),
+    listOffers: build.query<ListOffersApiResponse, ListOffersApiArg>({
+      query: (queryArg) => ({
+        url: `/offers`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          status: queryArg.status,
+          search: queryArg.search,
+        },
+      }),
+    }),
+    createOffer: build.mutation<CreateOfferApiResponse, CreateOfferApiArg>({
+      query: (queryArg) => ({
+        url: `/offers`,
+        method: "POST",
+        body: queryArg.offerRequest,
+      }),
+    }),
+    getOffer: build.query<GetOfferApiResponse, GetOfferApiArg>({
+      query: (queryArg) => ({
+        url: `/offers/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    updateOffer: build.mutation<UpdateOfferApiResponse, UpdateOfferApiArg>({
+      query: (queryArg) => ({
+        url: `/offers/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PUT",
+        body: queryArg.offerRequest,
+      }),
+    }),
+    deleteOffer: build.mutation<DeleteOfferApiResponse, DeleteOfferApiArg>({
+      query: (queryArg) => ({
+        url: `/offers/${encodeURIComponent(String(queryArg.id))}`,
+        method: "DELETE",
+      }),
+    }),
+    listProducts: build.query<ListProductsApiResponse, ListProductsApiArg>({
+      query: () => ({ url: `/products` }),
+    }),
+    createProduct: build.mutation<
+      CreateProductApiResponse,
+      CreateProductApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/products`,
+        method: "POST",
+        body: queryArg.productRequest,
+      }),
+    }),
+    getProduct: build.query<GetProductApiResponse, GetProductApiArg>({
+      query: (queryArg) => ({
+        url: `/products/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    updateProduct: build.mutation<
+      UpdateProductApiResponse,
+      UpdateProductApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/products/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PUT",
+        body: queryArg.productRequest,
+      }),
+    }),
+    listCustomerPrices: build.query<
+      ListCustomerPricesApiResponse,
+      ListCustomerPricesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/products/${encodeURIComponent(String(queryArg.id))}/customer-prices`,
+      }),
+    }),
+    getProductPhoto: build.query<
+      GetProductPhotoApiResponse,
+      GetProductPhotoApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/product-photos`,
+        params: {
+          storagePath: queryArg.storagePath,
+        },
+      }),
+    }),
     listPriceLists: build.query<
       ListPriceListsApiResponse,
       ListPriceListsApiArg
@@ -447,6 +575,27 @@ export type GetOrderingTermsApiResponse =
 export type GetOrderingTermsApiArg = {
   siteId: string;
 };
+export type ListCategoriesApiResponse =
+  /** status 200 Success */ CategoryCollection;
+export type ListCategoriesApiArg = void;
+export type CreateCategoryApiResponse = /** status 200 Success */ Category;
+export type CreateCategoryApiArg = {
+  categoryRequest: CategoryRequest;
+};
+export type ReorderCategoriesApiResponse =
+  /** status 200 Success */ CategoryCollection;
+export type ReorderCategoriesApiArg = {
+  reorderCategoriesRequest: ReorderCategoriesRequest;
+};
+export type UpdateCategoryApiResponse = /** status 200 Success */ Category;
+export type UpdateCategoryApiArg = {
+  id: string;
+  categoryRequest: CategoryRequest;
+};
+export type DeleteCategoryApiResponse = unknown;
+export type DeleteCategoryApiArg = {
+  id: string;
+};
 export type ListCustomersApiResponse = /** status 200 Success */ CustomerList;
 export type ListCustomersApiArg = {
   /** "all" includes archived customers */
@@ -555,6 +704,55 @@ export type UpdateNoticePreferencesApiResponse =
   /** status 200 Success */ NoticePreferences;
 export type UpdateNoticePreferencesApiArg = {
   noticePreferencesRequest: NoticePreferencesRequest;
+};
+export type ListOffersApiResponse = /** status 200 Success */ OfferPage;
+export type ListOffersApiArg = {
+  cursor?: string;
+  limit?: number;
+  status?: "current" | "upcoming" | "ended";
+  search?: string;
+};
+export type CreateOfferApiResponse = /** status 200 Success */ Offer;
+export type CreateOfferApiArg = {
+  offerRequest: OfferRequest;
+};
+export type GetOfferApiResponse = /** status 200 Success */ Offer;
+export type GetOfferApiArg = {
+  id: string;
+};
+export type UpdateOfferApiResponse = /** status 200 Success */ Offer;
+export type UpdateOfferApiArg = {
+  id: string;
+  offerRequest: OfferRequest;
+};
+export type DeleteOfferApiResponse = unknown;
+export type DeleteOfferApiArg = {
+  id: string;
+};
+export type ListProductsApiResponse =
+  /** status 200 Success */ ProductCollection;
+export type ListProductsApiArg = void;
+export type CreateProductApiResponse = /** status 200 Success */ Product;
+export type CreateProductApiArg = {
+  productRequest: ProductRequest;
+};
+export type GetProductApiResponse = /** status 200 Success */ Product;
+export type GetProductApiArg = {
+  id: string;
+};
+export type UpdateProductApiResponse = /** status 200 Success */ Product;
+export type UpdateProductApiArg = {
+  id: string;
+  productRequest: ProductRequest;
+};
+export type ListCustomerPricesApiResponse =
+  /** status 200 Success */ CustomerPriceCollection;
+export type ListCustomerPricesApiArg = {
+  id: string;
+};
+export type GetProductPhotoApiResponse = /** status 200 Success */ Blob;
+export type GetProductPhotoApiArg = {
+  storagePath: string;
 };
 export type ListPriceListsApiResponse =
   /** status 200 Success */ PriceListCollection;
@@ -936,6 +1134,22 @@ export type OrderingTerms = {
   /** Earliest first. For staff, includes dates past their cut-off */
   deliveryDates: OrderableDate[];
 };
+export type Category = {
+  id: string;
+  name: string;
+  icon: CategoryIcon;
+  productCount: number;
+};
+export type CategoryCollection = {
+  items: Category[];
+};
+export type CategoryRequest = {
+  name: string;
+  icon: CategoryIcon;
+};
+export type ReorderCategoriesRequest = {
+  categoryIds: string[];
+};
 export type CustomerSummary = {
   id: string;
   name: string;
@@ -1114,6 +1328,89 @@ export type NoticePreferences = {
 export type NoticePreferencesRequest = {
   disabledKinds: NoticeKind[];
 };
+export type ProductSummary = {
+  id: string;
+  name: string;
+  sku: string;
+  unit: string;
+  packSize: string;
+  soldByWeight: boolean;
+  nominalWeightKg: number | null;
+  categoryId: string | null;
+  categoryIcon: CategoryIcon;
+  photoStoragePath: string | null;
+  active: boolean;
+};
+export type OfferStatus = "current" | "upcoming" | "ended";
+export type Offer = {
+  id: string;
+  product: ProductSummary;
+  priceMinor: number;
+  startsOn: string;
+  endsOn: string;
+  customerIds: string[] | null;
+  status: OfferStatus;
+};
+export type OfferPage = {
+  items: Offer[];
+  nextCursor?: string;
+};
+export type OfferRequest = {
+  productId: string;
+  priceMinor: number;
+  startsOn: string;
+  endsOn: string;
+  customerIds: string[] | null;
+};
+export type ProductCollection = {
+  items: ProductSummary[];
+};
+export type Product = {
+  id: string;
+  name: string;
+  sku: string;
+  unit: string;
+  packSize: string;
+  soldByWeight: boolean;
+  nominalWeightKg: number | null;
+  categoryId: string | null;
+  categoryIcon: CategoryIcon;
+  photoStoragePath: string | null;
+  active: boolean;
+  vatRate: number;
+  description: string;
+  allergens: Allergen[] | null;
+  prices: {
+    priceListId: string;
+    unitPriceMinor: number;
+  }[];
+};
+export type ProductRequest = {
+  name: string;
+  sku: string;
+  unit: string;
+  packSize: string;
+  soldByWeight: boolean;
+  nominalWeightKg: number | null;
+  vatRate: number;
+  categoryId: string | null;
+  description: string;
+  allergens: Allergen[] | null;
+  active: boolean;
+  prices?: {
+    priceListId: string;
+    unitPriceMinor: number | null;
+  }[];
+  photoBase64?: string | null;
+};
+export type CustomerPrice = {
+  customerId: string;
+  customerName: string;
+  unitPriceMinor: number | null;
+};
+export type CustomerPriceCollection = {
+  items: CustomerPrice[];
+};
 export type PriceListSummary = {
   id: string;
   name: string;
@@ -1214,6 +1511,11 @@ export const {
   useListUsualProductsQuery,
   useGetProductInformationQuery,
   useGetOrderingTermsQuery,
+  useListCategoriesQuery,
+  useCreateCategoryMutation,
+  useReorderCategoriesMutation,
+  useUpdateCategoryMutation,
+  useDeleteCategoryMutation,
   useListCustomersQuery,
   useCreateCustomerMutation,
   useGetCustomerQuery,
@@ -1238,6 +1540,17 @@ export const {
   useCheckReadinessQuery,
   useGetNoticePreferencesQuery,
   useUpdateNoticePreferencesMutation,
+  useListOffersQuery,
+  useCreateOfferMutation,
+  useGetOfferQuery,
+  useUpdateOfferMutation,
+  useDeleteOfferMutation,
+  useListProductsQuery,
+  useCreateProductMutation,
+  useGetProductQuery,
+  useUpdateProductMutation,
+  useListCustomerPricesQuery,
+  useGetProductPhotoQuery,
   useListPriceListsQuery,
   useCreatePriceListMutation,
   useGetPriceListQuery,

@@ -12,7 +12,7 @@ export interface ApiFile {
   /** The route, with its query string. */
   path: string;
   fileName: string;
-  mimeType: 'application/pdf' | 'text/csv';
+  mimeType: 'application/pdf' | 'image/webp' | 'text/csv';
 }
 
 function parseErrorResponse(text: string): ErrorResponse | undefined {

@@ -9,6 +9,7 @@ import type { KeyValueStorage } from '../device/KeyValueStorage';
 import { basketsSlice } from './baskets/basketsSlice';
 import { connectionSlice } from './connectionSlice';
 import { preferencesSlice } from './preferencesSlice';
+import { productPhotosSlice } from './productPhotos/productPhotosSlice';
 import { PERSISTED_SESSION_KEYS, sessionSlice } from './session/sessionSlice';
 
 /** A change to a persisted slice needs a new version and a redux-persist migration. */
@@ -19,6 +20,7 @@ const reducers = {
   baskets: basketsSlice.reducer,
   connection: connectionSlice.reducer,
   preferences: preferencesSlice.reducer,
+  productPhotos: productPhotosSlice.reducer,
   session: sessionSlice.reducer,
 };
 

@@ -4,6 +4,7 @@ import type { DB } from '../../src/database/tables.generated.js';
 import { getDemoId } from './demo-ids.js';
 import type { DemoSupplier } from './demo-supplier.js';
 import { insertPriceLists, insertProducts } from './insert-catalogue.js';
+import { insertPictures } from './insert-pictures.js';
 
 export const DEMO_PASSWORD = 'dawnrun-demo';
 
@@ -73,4 +74,5 @@ export async function insertSupplier(
   await insertPriceLists(database, supplier);
   await insertCustomers(database, supplier);
   await insertMembers(database, supplier);
+  await insertPictures(database, supplier);
 }

@@ -25,7 +25,10 @@ export function createProductRequest(overrides: Record<string, unknown> = {}) {
   };
 }
 
-export async function createOfferRequest(tenant: TestTenant, overrides: Record<string, unknown> = {}) {
+export async function createOfferRequest(
+  tenant: TestTenant,
+  overrides: Record<string, unknown> = {},
+) {
   return {
     productId: overrides.productId ?? (await createTestProduct(tenant)).id,
     priceMinor: 150,
@@ -36,11 +39,18 @@ export async function createOfferRequest(tenant: TestTenant, overrides: Record<s
   };
 }
 
-export function createTestCategory(tenant: TestTenant, name = 'Dairy'): Promise<Category> {
-  return getSuccessBody(tenant.staff.post('/categories', { name, icon: 'dairy' }));
+export function createTestCategory(
+  tenant: TestTenant,
+  name = 'Dairy',
+): Promise<Category> {
+  return getSuccessBody(
+    tenant.staff.post('/categories', { name, icon: 'dairy' }),
+  );
 }
 
-export function createEmptyPriceList(tenant: TestTenant): Promise<PriceListSummary> {
+export function createEmptyPriceList(
+  tenant: TestTenant,
+): Promise<PriceListSummary> {
   return getSuccessBody(tenant.staff.post('/price-lists', { name: 'Hotels' }));
 }
 
@@ -49,10 +59,16 @@ export function createTestImage(width = 60, height = 40) {
 }
 
 export function sendPhotoUpload(tenant: TestTenant, photo: Buffer) {
-  return tenant.staff.post('/products', createProductRequest({ photoBase64: photo.toString('base64') }));
+  return tenant.staff.post(
+    '/products',
+    createProductRequest({ photoBase64: photo.toString('base64') }),
+  );
 }
 
-export async function createProductWithPhoto(tenant: TestTenant, image = createTestImage().jpeg()): Promise<Product> {
+export async function createProductWithPhoto(
+  tenant: TestTenant,
+  image = createTestImage().jpeg(),
+): Promise<Product> {
   return getSuccessBody(sendPhotoUpload(tenant, await image.toBuffer()));
 }
 

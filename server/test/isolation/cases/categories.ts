@@ -17,20 +17,35 @@ export const cases: RouteCases = {
       return { method: 'GET', url: '/categories' };
     },
   },
-  createCategory: { access: ['staff'], target: 'collection', createRequest: () => ({ method: 'POST', url: '/categories', body }) },
+  createCategory: {
+    access: ['staff'],
+    target: 'collection',
+    createRequest: () => ({ method: 'POST', url: '/categories', body }),
+  },
   reorderCategories: {
     access: ['staff'],
     target: 'resource',
-    createRequest: async tenant => ({ method: 'PUT', url: '/categories/order', body: { categoryIds: [(await createTestCategory(tenant)).id] } }),
+    createRequest: async tenant => ({
+      method: 'PUT',
+      url: '/categories/order',
+      body: { categoryIds: [(await createTestCategory(tenant)).id] },
+    }),
   },
   updateCategory: {
     access: ['staff'],
     target: 'resource',
-    createRequest: async tenant => ({ method: 'PUT', url: await createCategoryUrl(tenant), body }),
+    createRequest: async tenant => ({
+      method: 'PUT',
+      url: await createCategoryUrl(tenant),
+      body,
+    }),
   },
   deleteCategory: {
     access: ['staff'],
     target: 'resource',
-    createRequest: async tenant => ({ method: 'DELETE', url: await createCategoryUrl(tenant) }),
+    createRequest: async tenant => ({
+      method: 'DELETE',
+      url: await createCategoryUrl(tenant),
+    }),
   },
 };

@@ -21,27 +21,55 @@ async function createAssignment(tenant: TestTenant, customerOwner = tenant) {
 }
 
 export const cases: RouteCases = {
-  listPriceLists: { access: ['staff'], target: 'collection', createRequest: () => ({ method: 'GET', url: '/price-lists' }) },
+  listPriceLists: {
+    access: ['staff'],
+    target: 'collection',
+    createRequest: () => ({ method: 'GET', url: '/price-lists' }),
+  },
   getPriceList: {
     access: ['staff'],
     target: 'resource',
-    createRequest: ({ priceListId }) => ({ method: 'GET', url: `/price-lists/${priceListId}` }),
+    createRequest: ({ priceListId }) => ({
+      method: 'GET',
+      url: `/price-lists/${priceListId}`,
+    }),
   },
   createPriceList: {
     access: ['staff'],
     target: 'resource',
-    createRequest: ({ priceListId }) => ({ method: 'POST', url: '/price-lists', body: { name: 'Hotels', copyFromId: priceListId } }),
+    createRequest: ({ priceListId }) => ({
+      method: 'POST',
+      url: '/price-lists',
+      body: { name: 'Hotels', copyFromId: priceListId },
+    }),
   },
   renamePriceList: {
     access: ['staff'],
     target: 'resource',
-    createRequest: ({ priceListId }) => ({ method: 'PUT', url: `/price-lists/${priceListId}`, body: { name: 'Trade' } }),
+    createRequest: ({ priceListId }) => ({
+      method: 'PUT',
+      url: `/price-lists/${priceListId}`,
+      body: { name: 'Trade' },
+    }),
   },
   deletePriceList: {
     access: ['staff'],
     target: 'resource',
-    createRequest: async tenant => ({ method: 'DELETE', url: `/price-lists/${(await createEmptyPriceList(tenant)).id}` }),
+    createRequest: async tenant => ({
+      method: 'DELETE',
+      url: `/price-lists/${(await createEmptyPriceList(tenant)).id}`,
+    }),
   },
-  updatePrices: { access: ['staff'], target: 'resource', createRequest: createPriceUpdate, foreignReferences: { productId: createPriceUpdate } },
-  assignPriceListCustomers: { access: ['staff'], target: 'resource', createRequest: createAssignment, foreignReferences: { customerIds: createAssignment } },
+  updatePrices: {
+    access: ['staff'],
+    target: 'resource',
+    createRequest: createPriceUpdate,
+    foreignReferences: { productId: createPriceUpdate },
+  },
+  assignPriceListCustomers: {
+    access: ['staff'],
+    target: 'resource',
+    createRequest: createAssignment,
+    foreignReferences: { customerIds: createAssignment },
+  },
 };

@@ -1,4 +1,9 @@
-import { createProductRequest, createProductWithPhoto, createTestCategory, getPhotoUrl } from '../../support/product-admin-factories.js';
+import {
+  createProductRequest,
+  createProductWithPhoto,
+  createTestCategory,
+  getPhotoUrl,
+} from '../../support/product-admin-factories.js';
 import { createTestProduct } from '../../support/product-factories.js';
 import type { TestTenant } from '../../support/tenant-factories.js';
 import type { MemberRouteCase, RouteCases } from '../route-case.js';
@@ -12,13 +17,23 @@ function createSaveRequests(
   createUrl: (tenant: TestTenant) => string | Promise<string>,
 ): Pick<MemberRouteCase, 'createRequest' | 'foreignReferences'> {
   async function createRequest(tenant: TestTenant, overrides = {}) {
-    return { method, url: await createUrl(tenant), body: createProductRequest(overrides) };
+    return {
+      method,
+      url: await createUrl(tenant),
+      body: createProductRequest(overrides),
+    };
   }
   return {
     createRequest,
     foreignReferences: {
-      categoryId: async (tenant, other) => createRequest(tenant, { categoryId: (await createTestCategory(other)).id }),
-      priceListId: (tenant, { priceListId }) => createRequest(tenant, { prices: [{ priceListId, unitPriceMinor: 100 }] }),
+      categoryId: async (tenant, other) =>
+        createRequest(tenant, {
+          categoryId: (await createTestCategory(other)).id,
+        }),
+      priceListId: (tenant, { priceListId }) =>
+        createRequest(tenant, {
+          prices: [{ priceListId, unitPriceMinor: 100 }],
+        }),
     },
   };
 }
@@ -35,18 +50,35 @@ export const cases: RouteCases = {
   getProduct: {
     access: ['staff'],
     target: 'resource',
-    createRequest: async tenant => ({ method: 'GET', url: await createProductUrl(tenant) }),
+    createRequest: async tenant => ({
+      method: 'GET',
+      url: await createProductUrl(tenant),
+    }),
   },
   listCustomerPrices: {
     access: ['staff'],
     target: 'resource',
-    createRequest: async tenant => ({ method: 'GET', url: `${await createProductUrl(tenant)}/customer-prices` }),
+    createRequest: async tenant => ({
+      method: 'GET',
+      url: `${await createProductUrl(tenant)}/customer-prices`,
+    }),
   },
-  createProduct: { access: ['staff'], target: 'collection', ...createSaveRequests('POST', () => '/products') },
-  updateProduct: { access: ['staff'], target: 'resource', ...createSaveRequests('PUT', createProductUrl) },
+  createProduct: {
+    access: ['staff'],
+    target: 'collection',
+    ...createSaveRequests('POST', () => '/products'),
+  },
+  updateProduct: {
+    access: ['staff'],
+    target: 'resource',
+    ...createSaveRequests('PUT', createProductUrl),
+  },
   getProductPhoto: {
     access: ['customer', 'staff'],
     target: 'shared-resource',
-    createRequest: async tenant => ({ method: 'GET', url: getPhotoUrl(await createProductWithPhoto(tenant)) }),
+    createRequest: async tenant => ({
+      method: 'GET',
+      url: getPhotoUrl(await createProductWithPhoto(tenant)),
+    }),
   },
 };
