@@ -1,3 +1,4 @@
+import type { DurationLike } from 'luxon';
 import { Clock } from '../src/common/clock.js';
 
 /** A clock that moves only when it is set. */
@@ -10,5 +11,9 @@ export class ManualClock extends Clock {
 
   setNow(instant: string): void {
     this.now = new Date(instant).toISOString();
+  }
+
+  advanceTime(duration: DurationLike): void {
+    this.setNow(this.getInstantAfter(duration));
   }
 }

@@ -11,8 +11,48 @@ const injectedRtkApi = api.injectEndpoints({
     logOut: build.mutation<LogOutApiResponse, LogOutApiArg>({
       query: () => ({ url: `/auth/logout`, method: "POST" }),
     }),
+    requestResetCode: build.mutation<
+      RequestResetCodeApiResponse,
+      RequestResetCodeApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/reset-code`,
+        method: "POST",
+        body: queryArg.resetCodeRequest,
+      }),
+    }),
+    resetPassword: build.mutation<
+      ResetPasswordApiResponse,
+      ResetPasswordApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/reset-password`,
+        method: "POST",
+        body: queryArg.resetPasswordRequest,
+      }),
+    }),
     getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
       query: () => ({ url: `/me` }),
+    }),
+    updateProfile: build.mutation<
+      UpdateProfileApiResponse,
+      UpdateProfileApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/me`,
+        method: "PUT",
+        body: queryArg.profileRequest,
+      }),
+    }),
+    changePassword: build.mutation<
+      ChangePasswordApiResponse,
+      ChangePasswordApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/me/password`,
+        method: "PUT",
+        body: queryArg.changePasswordRequest,
+      }),
     }),
     listOrders: build.query<ListOrdersApiResponse, ListOrdersApiArg>({
       query: (queryArg) => ({
@@ -322,6 +362,64 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: () => ({ url: `/health/ready` }),
     }),
+    createInvitation: build.mutation<
+      CreateInvitationApiResponse,
+      CreateInvitationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/invitations`,
+        method: "POST",
+        body: queryArg.invitationRequest,
+      }),
+    }),
+    resendInvitation: build.mutation<
+      ResendInvitationApiResponse,
+      ResendInvitationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/invitations/${encodeURIComponent(String(queryArg.id))}/resend`,
+        method: "POST",
+      }),
+    }),
+    revokeInvitation: build.mutation<
+      RevokeInvitationApiResponse,
+      RevokeInvitationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/invitations/${encodeURIComponent(String(queryArg.id))}`,
+        method: "DELETE",
+      }),
+    }),
+    previewInvitation: build.mutation<
+      PreviewInvitationApiResponse,
+      PreviewInvitationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/preview-invitation`,
+        method: "POST",
+        body: queryArg.previewInvitationRequest,
+      }),
+    }),
+    acceptInvitation: build.mutation<
+      AcceptInvitationApiResponse,
+      AcceptInvitationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/accept-invitation`,
+        method: "POST",
+        body: queryArg.acceptInvitationRequest,
+      }),
+    }),
+    addMembership: build.mutation<
+      AddMembershipApiResponse,
+      AddMembershipApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/me/memberships`,
+        method: "POST",
+        body: queryArg.addMembershipRequest,
+      }),
+    }),
     getNoticePreferences: build.query<
       GetNoticePreferencesApiResponse,
       GetNoticePreferencesApiArg
@@ -478,6 +576,18 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.assignCustomersRequest,
       }),
     }),
+    getPrivacyPolicy: build.query<
+      GetPrivacyPolicyApiResponse,
+      GetPrivacyPolicyApiArg
+    >({
+      query: () => ({ url: `/privacy` }),
+    }),
+    getOperatorContact: build.query<
+      GetOperatorContactApiResponse,
+      GetOperatorContactApiArg
+    >({
+      query: () => ({ url: `/privacy/contact` }),
+    }),
     approveOrder: build.mutation<ApproveOrderApiResponse, ApproveOrderApiArg>({
       query: (queryArg) => ({
         url: `/orders/${encodeURIComponent(String(queryArg.id))}/approve`,
@@ -514,6 +624,19 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: () => ({ url: `/supplier/setup` }),
     }),
+    listUsers: build.query<ListUsersApiResponse, ListUsersApiArg>({
+      query: () => ({ url: `/users` }),
+    }),
+    updateMembership: build.mutation<
+      UpdateMembershipApiResponse,
+      UpdateMembershipApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/memberships/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PUT",
+        body: queryArg.membershipRequest,
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -524,8 +647,24 @@ export type LogInApiArg = {
 };
 export type LogOutApiResponse = unknown;
 export type LogOutApiArg = void;
+export type RequestResetCodeApiResponse = unknown;
+export type RequestResetCodeApiArg = {
+  resetCodeRequest: ResetCodeRequest;
+};
+export type ResetPasswordApiResponse = unknown;
+export type ResetPasswordApiArg = {
+  resetPasswordRequest: ResetPasswordRequest;
+};
 export type GetProfileApiResponse = /** status 200 Success */ Profile;
 export type GetProfileApiArg = void;
+export type UpdateProfileApiResponse = /** status 200 Success */ Profile;
+export type UpdateProfileApiArg = {
+  profileRequest: ProfileRequest;
+};
+export type ChangePasswordApiResponse = unknown;
+export type ChangePasswordApiArg = {
+  changePasswordRequest: ChangePasswordRequest;
+};
 export type ListOrdersApiResponse = /** status 200 Success */ OrderPage;
 export type ListOrdersApiArg = {
   cursor?: string;
@@ -697,6 +836,32 @@ export type CheckLivenessApiResponse = unknown;
 export type CheckLivenessApiArg = void;
 export type CheckReadinessApiResponse = unknown;
 export type CheckReadinessApiArg = void;
+export type CreateInvitationApiResponse = unknown;
+export type CreateInvitationApiArg = {
+  invitationRequest: InvitationRequest;
+};
+export type ResendInvitationApiResponse = unknown;
+export type ResendInvitationApiArg = {
+  id: string;
+};
+export type RevokeInvitationApiResponse = unknown;
+export type RevokeInvitationApiArg = {
+  id: string;
+};
+export type PreviewInvitationApiResponse =
+  /** status 200 Success */ InvitationPreview;
+export type PreviewInvitationApiArg = {
+  previewInvitationRequest: PreviewInvitationRequest;
+};
+export type AcceptInvitationApiResponse =
+  /** status 200 Success */ LoginResponse;
+export type AcceptInvitationApiArg = {
+  acceptInvitationRequest: AcceptInvitationRequest;
+};
+export type AddMembershipApiResponse = /** status 200 Success */ Profile;
+export type AddMembershipApiArg = {
+  addMembershipRequest: AddMembershipRequest;
+};
 export type GetNoticePreferencesApiResponse =
   /** status 200 Success */ NoticePreferences;
 export type GetNoticePreferencesApiArg = void;
@@ -786,6 +951,11 @@ export type AssignPriceListCustomersApiArg = {
   id: string;
   assignCustomersRequest: AssignCustomersRequest;
 };
+export type GetPrivacyPolicyApiResponse = /** status 200 Success */ Blob;
+export type GetPrivacyPolicyApiArg = void;
+export type GetOperatorContactApiResponse =
+  /** status 200 Success */ OperatorContact;
+export type GetOperatorContactApiArg = void;
 export type ApproveOrderApiResponse = /** status 200 Success */ Order;
 export type ApproveOrderApiArg = {
   id: string;
@@ -806,6 +976,13 @@ export type UpdateBusinessDetailsApiArg = {
 };
 export type GetSetupStatusApiResponse = /** status 200 Success */ SetupStatus;
 export type GetSetupStatusApiArg = void;
+export type ListUsersApiResponse = /** status 200 Success */ SupplierUserList;
+export type ListUsersApiArg = void;
+export type UpdateMembershipApiResponse = unknown;
+export type UpdateMembershipApiArg = {
+  id: string;
+  membershipRequest: MembershipRequest;
+};
 export type User = {
   id: string;
   email: string;
@@ -904,9 +1081,24 @@ export type LoginRequest = {
   email: string;
   password: string;
 };
+export type ResetCodeRequest = {
+  email: string;
+};
+export type ResetPasswordRequest = {
+  email: string;
+  code: string;
+  newPassword: string;
+};
 export type Profile = {
   user: User;
   memberships: Membership[];
+};
+export type ProfileRequest = {
+  displayName: string;
+};
+export type ChangePasswordRequest = {
+  currentPassword: string;
+  newPassword: string;
 };
 export type OrderStatus =
   | "open"
@@ -1315,6 +1507,32 @@ export type DocumentPage = {
   items: DocumentSummary[];
   nextCursor?: string;
 };
+export type InvitationRequest = {
+  email: string;
+  role: "customer" | "staff" | "driver";
+  customerId?: string;
+};
+export type InvitationPreview = {
+  supplierName: string;
+  role: Role;
+  customerName: string | null;
+  hasAccount: boolean;
+};
+export type PreviewInvitationRequest = {
+  email: string;
+  code: string;
+};
+export type AcceptInvitationRequest = {
+  email: string;
+  code: string;
+  /** A new user's chosen password, or an existing user's current one */
+  password: string;
+  /** Required for a new user */
+  displayName?: string;
+};
+export type AddMembershipRequest = {
+  code: string;
+};
 export type NoticeKind =
   | "order_confirmed"
   | "order_adjusted"
@@ -1447,6 +1665,10 @@ export type UpdatePricesRequest = {
 export type AssignCustomersRequest = {
   customerIds: string[];
 };
+export type OperatorContact = {
+  name: string;
+  email: string;
+};
 export type LineEdit = {
   productId: string;
   approvedQty?: number;
@@ -1498,10 +1720,33 @@ export type SetupStatus = {
   /** Whether a customer or driver is a member or has an invitation */
   hasUsers: boolean;
 };
+export type SupplierUser = {
+  /** The id of the membership or of the invitation */
+  id: string;
+  status: "active" | "disabled" | "sending" | "invited" | "expired";
+  email: string;
+  /** Null for an invitation */
+  displayName: string | null;
+  role: Role;
+  customerId: string | null;
+  customerName: string | null;
+  createdAt: string;
+  expiresAt: string | null;
+};
+export type SupplierUserList = {
+  items: SupplierUser[];
+};
+export type MembershipRequest = {
+  active: boolean;
+};
 export const {
   useLogInMutation,
   useLogOutMutation,
+  useRequestResetCodeMutation,
+  useResetPasswordMutation,
   useGetProfileQuery,
+  useUpdateProfileMutation,
+  useChangePasswordMutation,
   useListOrdersQuery,
   usePlaceOrderMutation,
   useGetOrderQuery,
@@ -1538,6 +1783,12 @@ export const {
   useDownloadDocumentQuery,
   useCheckLivenessQuery,
   useCheckReadinessQuery,
+  useCreateInvitationMutation,
+  useResendInvitationMutation,
+  useRevokeInvitationMutation,
+  usePreviewInvitationMutation,
+  useAcceptInvitationMutation,
+  useAddMembershipMutation,
   useGetNoticePreferencesQuery,
   useUpdateNoticePreferencesMutation,
   useListOffersQuery,
@@ -1558,9 +1809,13 @@ export const {
   useDeletePriceListMutation,
   useUpdatePricesMutation,
   useAssignPriceListCustomersMutation,
+  useGetPrivacyPolicyQuery,
+  useGetOperatorContactQuery,
   useApproveOrderMutation,
   useReopenOrderMutation,
   useGetBusinessDetailsQuery,
   useUpdateBusinessDetailsMutation,
   useGetSetupStatusQuery,
+  useListUsersQuery,
+  useUpdateMembershipMutation,
 } = injectedRtkApi;

@@ -1,9 +1,36 @@
 import { z } from 'zod';
-import { emailSchema, roleSchema } from '../common/schemas.js';
+import { emailSchema, nameSchema, roleSchema } from '../common/schemas.js';
+
+export const MIN_PASSWORD_LENGTH = 10;
+const MAX_PASSWORD_LENGTH = 128;
+
+export const passwordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
+const newPasswordSchema = passwordSchema.min(MIN_PASSWORD_LENGTH);
+export const codeSchema = z.string().min(1).max(40);
 
 export const loginRequestSchema = z
-  .object({ email: emailSchema, password: z.string().min(1).max(128) })
+  .object({ email: emailSchema, password: passwordSchema })
   .meta({ id: 'LoginRequest' });
+
+export const profileRequestSchema = z
+  .object({ displayName: nameSchema })
+  .meta({ id: 'ProfileRequest' });
+
+export const changePasswordRequestSchema = z
+  .object({ currentPassword: passwordSchema, newPassword: newPasswordSchema })
+  .meta({ id: 'ChangePasswordRequest' });
+
+export const resetCodeRequestSchema = z
+  .object({ email: emailSchema })
+  .meta({ id: 'ResetCodeRequest' });
+
+export const resetPasswordRequestSchema = z
+  .object({
+    email: emailSchema,
+    code: codeSchema,
+    newPassword: newPasswordSchema,
+  })
+  .meta({ id: 'ResetPasswordRequest' });
 
 const membershipSiteSchema = z
   .object({
@@ -48,3 +75,7 @@ export const loginResponseSchema = profileSchema
 export type LoginRequest = z.infer<typeof loginRequestSchema>;
 export type LoginResponse = z.infer<typeof loginResponseSchema>;
 export type Profile = z.infer<typeof profileSchema>;
+export type ProfileRequest = z.infer<typeof profileRequestSchema>;
+export type ChangePasswordRequest = z.infer<typeof changePasswordRequestSchema>;
+export type ResetCodeRequest = z.infer<typeof resetCodeRequestSchema>;
+export type ResetPasswordRequest = z.infer<typeof resetPasswordRequestSchema>;

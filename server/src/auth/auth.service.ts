@@ -1,34 +1,79 @@
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
 import type { Session } from '../common/actor.js';
 import { ApiError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
-import type { LoginRequest, LoginResponse, Profile } from './auth.dto.js';
+import type { ErrorCode } from '../common/error-codes.js';
+import { JobQueue } from '../jobs/job-queue.js';
+import { AttemptThrottle } from './attempt-throttle.js';
+import type {
+  LoginRequest,
+  LoginResponse,
+  Profile,
+  ProfileRequest,
+} from './auth.dto.js';
+import {
+  CredentialRepository,
+  type Credentials,
+} from './credential.repository.js';
 import { generateToken, hashToken, verifyPassword } from './secrets.js';
 import { SessionRepository } from './session.repository.js';
 
 @Injectable()
-export class AuthService {
+export class AuthService implements OnModuleInit {
   constructor(
     private readonly sessions: SessionRepository,
+    private readonly credentials: CredentialRepository,
+    private readonly throttle: AttemptThrottle,
+    private readonly jobs: JobQueue,
     private readonly clock: Clock,
   ) {}
 
-  async logIn({ email, password }: LoginRequest): Promise<LoginResponse> {
-    const credentials = await this.sessions.findCredentials(email);
-    const isPasswordCorrect = await verifyPassword(
-      password,
-      credentials?.passwordHash,
+  onModuleInit(): void {
+    this.jobs.registerJob({
+      name: 'delete-expired-credentials',
+      schedule: '30 * * * *',
+      execute: () =>
+        this.credentials.deleteExpiredCredentials(this.clock.getNow()),
+    });
+  }
+
+  async logIn(
+    request: LoginRequest,
+    ipAddress: string,
+  ): Promise<LoginResponse> {
+    const { userId, canSignIn } = await this.verifyCredentials(
+      request,
+      ipAddress,
     );
-    if (!credentials || !isPasswordCorrect) {
-      throw new ApiError('INVALID_CREDENTIALS', 'Invalid email or password');
-    }
-    if (!credentials.canSignIn) {
+    if (!canSignIn) {
       throw new ApiError(
         'ACCOUNT_DISABLED',
         'User is inactive or has no active membership',
       );
     }
-    return this.createSession(credentials.userId);
+    return this.createSession(userId);
+  }
+
+  /** Throttled. An unknown email and a wrong password both throw `errorCode`. */
+  verifyCredentials(
+    { email, password }: LoginRequest,
+    ipAddress: string,
+    errorCode: ErrorCode = 'INVALID_CREDENTIALS',
+  ): Promise<Credentials> {
+    return this.throttle.limitFailures(
+      { kind: 'password', email, ipAddress },
+      async () => {
+        const credentials = await this.credentials.findCredentials(email);
+        const isPasswordCorrect = await verifyPassword(
+          password,
+          credentials?.passwordHash,
+        );
+        if (!credentials || !isPasswordCorrect) {
+          throw new ApiError(errorCode, 'Invalid email or password');
+        }
+        return credentials;
+      },
+    );
   }
 
   async createSession(userId: string): Promise<LoginResponse> {
@@ -44,5 +89,13 @@ export class AuthService {
 
   getProfile(session: Session): Promise<Profile> {
     return this.sessions.getProfile(session.tokenHash);
+  }
+
+  async updateProfile(
+    session: Session,
+    { displayName }: ProfileRequest,
+  ): Promise<Profile> {
+    await this.sessions.updateOwnDisplayName(displayName);
+    return this.getProfile(session);
   }
 }

@@ -1,5 +1,9 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { createHash, randomBytes, randomInt } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
+
+/** Omits characters that are easily confused, such as 0 and O. */
+const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+const CODE_GROUP_LENGTH = 5;
 
 export function generateToken(): string {
   return randomBytes(32).toString('base64url');
@@ -7,6 +11,23 @@ export function generateToken(): string {
 
 export function hashToken(token: string): Buffer {
   return createHash('sha256').update(token).digest();
+}
+
+function generateCodeGroup(): string {
+  return Array.from(
+    { length: CODE_GROUP_LENGTH },
+    () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)],
+  ).join('');
+}
+
+/** Returns a one-time code such as "7KQ2M-XW9PD". */
+export function generateCode(): string {
+  return `${generateCodeGroup()}-${generateCodeGroup()}`;
+}
+
+/** Ignores case, spaces and punctuation in `code`. */
+export function hashCode(code: string): Buffer {
+  return hashToken(code.toUpperCase().replace(/[^A-Z0-9]/g, ''));
 }
 
 /** Hashes with Argon2id, the library's default algorithm. */

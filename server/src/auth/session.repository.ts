@@ -4,26 +4,12 @@ import type { Actor } from '../common/actor.js';
 import { Database } from '../database/database.js';
 import type { Profile } from './auth.dto.js';
 
-interface Credentials {
-  userId: string;
-  passwordHash: string;
-  canSignIn: boolean;
-}
-
 export type Identity =
   (Actor & { hasExpiredOrders: boolean }) | { userId: string; role: null };
 
 @Injectable()
 export class SessionRepository {
   constructor(private readonly database: Database) {}
-
-  async findCredentials(email: string): Promise<Credentials | undefined> {
-    const { rows } =
-      await sql<Credentials>`select * from find_credentials(${email})`.execute(
-        this.database.query,
-      );
-    return rows[0];
-  }
 
   async createSession(
     tokenHash: Buffer,
@@ -46,6 +32,12 @@ export class SessionRepository {
       this.database.query,
     );
     return rows[0].profile;
+  }
+
+  async updateOwnDisplayName(displayName: string): Promise<void> {
+    await sql`select change_own_display_name(${displayName})`.execute(
+      this.database.query,
+    );
   }
 
   /** Validates the session and membership, and binds the current transaction to them. */

@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { DateTime, type DurationLike } from 'luxon';
 import { toLocalDate } from './dates.js';
 
 @Injectable()
@@ -10,6 +11,10 @@ export class Clock {
 
   getToday(timezone: string): string {
     return toLocalDate(this.getNow(), timezone);
+  }
+
+  getInstantAfter(duration: DurationLike): string {
+    return DateTime.fromISO(this.getNow()).toUTC().plus(duration).toISO();
   }
 
   hasPassed(instant: string): boolean {

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { PrivacyController } from './privacy.controller.js';
 
-@Module({})
+@Module({ controllers: [PrivacyController] })
 export class PrivacyModule {}
