@@ -10,6 +10,8 @@ create table runs (
   driver_id uuid,
   status run_status not null default 'planned',
   started_at timestamptz,
+  -- Runs and stops are soft-deleted because an offline driver may still report on them.
+  removed_at timestamptz,
   unique (supplier_id, id),
   foreign key (supplier_id, driver_id) references memberships (supplier_id, id)
 );
@@ -30,7 +32,6 @@ create table run_stops (
   recipient_name text not null default '',
   -- SVG path data in a 600 × 300 view box.
   signature_path text,
-  -- Stops are soft-deleted because an offline driver may still report on them.
   removed_at timestamptz,
   unique (supplier_id, id),
   foreign key (supplier_id, run_id) references runs (supplier_id, id),
@@ -67,8 +68,12 @@ create policy driver_reads on order_lines for select to dawnrun_driver
 create policy driver_reads on sites for select to dawnrun_driver
   using (supplier_id = (select current_supplier_id())
     and exists (select from run_stops s where s.site_id = sites.id and s.removed_at is null));
+create policy driver_reads on customers for select to dawnrun_driver
+  using (supplier_id = (select current_supplier_id())
+    and exists (select from sites where sites.customer_id = customers.id));
 
--- The column lists exclude every price.
+-- The column lists exclude every price and billing detail.
+grant select (id, supplier_id, name, contact_phone) on customers to dawnrun_driver;
 grant select on runs, run_stops, sites to dawnrun_driver;
 grant select (id, supplier_id, customer_id, site_id, number, delivery_date, status, note)
   on orders to dawnrun_driver;

@@ -1,0 +1,46 @@
+import { Injectable } from '@nestjs/common';
+import type { Actor } from '../common/actor.js';
+import { NotFoundError } from '../common/api-error.js';
+import { Clock } from '../common/clock.js';
+import { RunPlanRepository } from './run-plan.repository.js';
+import type { Run, RunPlan, UnassignedOrder } from './runs.dto.js';
+
+@Injectable()
+export class RunQueryService {
+  constructor(
+    private readonly plans: RunPlanRepository,
+    private readonly clock: Clock,
+  ) {}
+
+  async getRun({ supplierId }: Actor, id: string): Promise<Run> {
+    const [run] = await this.plans.findRuns(supplierId, { id });
+    if (!run) {
+      throw new NotFoundError('Run', id);
+    }
+    return run;
+  }
+
+  async getPlan(actor: Actor, date: string): Promise<RunPlan> {
+    const { supplierId } = actor;
+    return {
+      date,
+      runs: await this.plans.findRuns(supplierId, { date }),
+      unassignedOrders: await this.listUnassignedOrders(actor, date),
+      drivers: await this.plans.findActiveDrivers(supplierId),
+      previousPlanDate: await this.plans.findPreviousPlanDate(supplierId, date),
+    };
+  }
+
+  /** From today onwards, a date also offers the skipped and overdue orders of earlier dates. */
+  private async listUnassignedOrders(
+    { supplierId, timezone }: Actor,
+    date: string,
+  ): Promise<UnassignedOrder[]> {
+    const today = this.clock.getToday(timezone);
+    const orders = await this.plans.findUnassignedOrders(supplierId, date);
+    return orders.filter(({ deliveryDate, skipReason }) => {
+      const isMissed = skipReason !== null || deliveryDate < today;
+      return deliveryDate === date || (isMissed && date >= today);
+    });
+  }
+}
