@@ -5,6 +5,7 @@ import { CatalogueModule } from './catalogue/catalogue.module.js';
 import { CoreModule } from './core.module.js';
 import { CustomersModule } from './customers/customers.module.js';
 import { DayViewModule } from './day-view/day-view.module.js';
+import { DeliveriesModule } from './deliveries/deliveries.module.js';
 import { DeliveryDaysModule } from './delivery-days/delivery-days.module.js';
 import { DocumentsModule } from './documents/documents.module.js';
 import { HealthModule } from './health/health.module.js';
@@ -20,6 +21,7 @@ import { ProductsModule } from './products/products.module.js';
 import { ReportsModule } from './reports/reports.module.js';
 import { RequestModule } from './request/request.module.js';
 import { ReviewModule } from './review/review.module.js';
+import { RunsModule } from './runs/runs.module.js';
 import { SuppliersModule } from './suppliers/suppliers.module.js';
 import { UsersModule } from './users/users.module.js';
 
@@ -32,6 +34,7 @@ import { UsersModule } from './users/users.module.js';
     CategoriesModule,
     CustomersModule,
     DayViewModule,
+    DeliveriesModule,
     DeliveryDaysModule,
     DocumentsModule,
     HealthModule,
@@ -46,6 +49,7 @@ import { UsersModule } from './users/users.module.js';
     ProductsModule,
     ReportsModule,
     ReviewModule,
+    RunsModule,
     SuppliersModule,
     UsersModule,
   ],

@@ -269,6 +269,111 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.archiveInput,
       }),
     }),
+    listTodayRuns: build.query<ListTodayRunsApiResponse, ListTodayRunsApiArg>({
+      query: () => ({ url: `/runs/today` }),
+    }),
+    completeStop: build.mutation<CompleteStopApiResponse, CompleteStopApiArg>({
+      query: (queryArg) => ({
+        url: `/stops/${encodeURIComponent(String(queryArg.id))}/complete`,
+        method: "POST",
+        body: queryArg.completeStopRequest,
+      }),
+    }),
+    skipStop: build.mutation<SkipStopApiResponse, SkipStopApiArg>({
+      query: (queryArg) => ({
+        url: `/stops/${encodeURIComponent(String(queryArg.id))}/skip`,
+        method: "POST",
+        body: queryArg.skipStopRequest,
+      }),
+    }),
+    listDeliveryConflicts: build.query<
+      ListDeliveryConflictsApiResponse,
+      ListDeliveryConflictsApiArg
+    >({
+      query: () => ({ url: `/delivery-conflicts` }),
+    }),
+    settleDeliveryConflict: build.mutation<
+      SettleDeliveryConflictApiResponse,
+      SettleDeliveryConflictApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/delivery-conflicts/${encodeURIComponent(String(queryArg.id))}/settle`,
+        method: "POST",
+        body: queryArg.settleConflictRequest,
+      }),
+    }),
+    getRunPlan: build.query<GetRunPlanApiResponse, GetRunPlanApiArg>({
+      query: (queryArg) => ({
+        url: `/runs`,
+        params: {
+          date: queryArg.date,
+        },
+      }),
+    }),
+    createRun: build.mutation<CreateRunApiResponse, CreateRunApiArg>({
+      query: (queryArg) => ({
+        url: `/runs`,
+        method: "POST",
+        body: queryArg.createRunRequest,
+      }),
+    }),
+    copyPreviousRuns: build.mutation<
+      CopyPreviousRunsApiResponse,
+      CopyPreviousRunsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/runs/copy`,
+        method: "POST",
+        body: queryArg.copyRunsRequest,
+      }),
+    }),
+    updateRun: build.mutation<UpdateRunApiResponse, UpdateRunApiArg>({
+      query: (queryArg) => ({
+        url: `/runs/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PUT",
+        body: queryArg.updateRunRequest,
+      }),
+    }),
+    deleteRun: build.mutation<DeleteRunApiResponse, DeleteRunApiArg>({
+      query: (queryArg) => ({
+        url: `/runs/${encodeURIComponent(String(queryArg.id))}`,
+        method: "DELETE",
+      }),
+    }),
+    startRun: build.mutation<StartRunApiResponse, StartRunApiArg>({
+      query: (queryArg) => ({
+        url: `/runs/${encodeURIComponent(String(queryArg.id))}/start`,
+        method: "POST",
+        body: queryArg.startRunRequest,
+      }),
+    }),
+    addStops: build.mutation<AddStopsApiResponse, AddStopsApiArg>({
+      query: (queryArg) => ({
+        url: `/runs/${encodeURIComponent(String(queryArg.id))}/stops`,
+        method: "POST",
+        body: queryArg.addStopsRequest,
+      }),
+    }),
+    reorderStops: build.mutation<ReorderStopsApiResponse, ReorderStopsApiArg>({
+      query: (queryArg) => ({
+        url: `/runs/${encodeURIComponent(String(queryArg.id))}/sequence`,
+        method: "PUT",
+        body: queryArg.reorderStopsRequest,
+      }),
+    }),
+    moveStop: build.mutation<MoveStopApiResponse, MoveStopApiArg>({
+      query: (queryArg) => ({
+        url: `/stops/${encodeURIComponent(String(queryArg.id))}/move`,
+        method: "POST",
+        body: queryArg.moveStopRequest,
+      }),
+    }),
+    removeStop: build.mutation<RemoveStopApiResponse, RemoveStopApiArg>({
+      query: (queryArg) => ({
+        url: `/stops/${encodeURIComponent(String(queryArg.id))}`,
+        method: "DELETE",
+      }),
+    }),
     getDeliverySchedule: build.query<
       GetDeliveryScheduleApiResponse,
       GetDeliveryScheduleApiArg
@@ -785,6 +890,73 @@ export type SetSiteArchivedApiResponse = /** status 200 Success */ Customer;
 export type SetSiteArchivedApiArg = {
   id: string;
   archiveInput: ArchiveInput;
+};
+export type ListTodayRunsApiResponse = /** status 200 Success */ DriverRunList;
+export type ListTodayRunsApiArg = void;
+export type CompleteStopApiResponse =
+  /** status 200 Success */ DeliveryReportResult;
+export type CompleteStopApiArg = {
+  id: string;
+  completeStopRequest: CompleteStopRequest;
+};
+export type SkipStopApiResponse =
+  /** status 200 Success */ DeliveryReportResult;
+export type SkipStopApiArg = {
+  id: string;
+  skipStopRequest: SkipStopRequest;
+};
+export type ListDeliveryConflictsApiResponse =
+  /** status 200 Success */ DeliveryConflictList;
+export type ListDeliveryConflictsApiArg = void;
+export type SettleDeliveryConflictApiResponse = unknown;
+export type SettleDeliveryConflictApiArg = {
+  id: string;
+  settleConflictRequest: SettleConflictRequest;
+};
+export type GetRunPlanApiResponse = /** status 200 Success */ RunPlan;
+export type GetRunPlanApiArg = {
+  date: string;
+};
+export type CreateRunApiResponse = /** status 200 Success */ Run;
+export type CreateRunApiArg = {
+  createRunRequest: CreateRunRequest;
+};
+export type CopyPreviousRunsApiResponse = /** status 200 Success */ RunPlan;
+export type CopyPreviousRunsApiArg = {
+  copyRunsRequest: CopyRunsRequest;
+};
+export type UpdateRunApiResponse = /** status 200 Success */ Run;
+export type UpdateRunApiArg = {
+  id: string;
+  updateRunRequest: UpdateRunRequest;
+};
+export type DeleteRunApiResponse = unknown;
+export type DeleteRunApiArg = {
+  id: string;
+};
+export type StartRunApiResponse = unknown;
+export type StartRunApiArg = {
+  id: string;
+  startRunRequest: StartRunRequest;
+};
+export type AddStopsApiResponse = /** status 200 Success */ Run;
+export type AddStopsApiArg = {
+  id: string;
+  addStopsRequest: AddStopsRequest;
+};
+export type ReorderStopsApiResponse = /** status 200 Success */ Run;
+export type ReorderStopsApiArg = {
+  id: string;
+  reorderStopsRequest: ReorderStopsRequest;
+};
+export type MoveStopApiResponse = /** status 200 Success */ Run;
+export type MoveStopApiArg = {
+  id: string;
+  moveStopRequest: MoveStopRequest;
+};
+export type RemoveStopApiResponse = unknown;
+export type RemoveStopApiArg = {
+  id: string;
 };
 export type GetDeliveryScheduleApiResponse =
   /** status 200 Success */ DeliverySchedule;
@@ -1441,6 +1613,213 @@ export type TradingTermsInput = {
 export type ArchiveInput = {
   archived: boolean;
 };
+export type RunStatus = "planned" | "in_progress" | "done";
+export type StopStatus = "pending" | "delivered" | "skipped";
+export type DriverSite = {
+  name: string;
+  customerName: string;
+  addressLines: string[];
+  postcode: string;
+  phone: string;
+  lat: number | null;
+  lng: number | null;
+  deliveryInstructions: string;
+};
+export type DriverLine = {
+  id: string;
+  name: string;
+  unit: string;
+  packSize: string;
+  categoryIcon: CategoryIcon;
+  soldByWeight: boolean;
+  approvedQty: number;
+  actualWeightKg: number | null;
+  deliveredQty: number | null;
+};
+export type DriverStop = {
+  id: string;
+  status: StopStatus;
+  completedAt: string | null;
+  comment: string;
+  recipientName: string;
+  signaturePath: string | null;
+  site: DriverSite;
+  orderNumber: number;
+  orderNote: string;
+  isApproved: boolean;
+  /** The lines approved above 0; empty until approval */
+  lines: DriverLine[];
+  /** The driver's latest report that became a delivery conflict */
+  conflict: {
+    clientId: string;
+    isSettled: boolean;
+  } | null;
+};
+export type DriverRun = {
+  id: string;
+  name: string;
+  date: string;
+  status: RunStatus;
+  startedAt: string | null;
+  stops: DriverStop[];
+};
+export type DriverRunList = {
+  items: DriverRun[];
+};
+export type DeliveryConflictReason =
+  | "order_changed"
+  | "order_cancelled"
+  | "stop_removed"
+  | "run_reassigned"
+  | "already_recorded";
+export type DeliveryReportResult = {
+  /** Set when the report was kept for staff instead of applied */
+  conflictReason: DeliveryConflictReason | null;
+};
+export type ReportedLine = {
+  lineId: string;
+  /** As the reporter saw it */
+  approvedQty: number;
+  deliveredQty: number;
+};
+export type CompleteStopRequest = {
+  clientId: string;
+  /** The device's time; the server caps it at its own */
+  completedAt: string;
+  lines: ReportedLine[];
+  /** Required when every deliveredQty is 0, which skips the stop */
+  comment?: string;
+  recipientName?: string;
+  /** SVG path of M and L commands in a 600 × 300 view box */
+  signaturePath?: string | null;
+};
+export type SkipStopRequest = {
+  clientId: string;
+  /** The device's time; the server caps it at its own */
+  completedAt: string;
+  reason: string;
+};
+export type RunOrder = {
+  id: string;
+  number: number;
+  status: OrderStatus;
+  deliveryDate: string;
+  lineCount: number;
+  customerName: string;
+  siteId: string;
+  siteName: string;
+  postcode: string;
+};
+export type DeliveryConflictLine = {
+  lineId: string;
+  /** Null for a line since deleted */
+  name: string | null;
+  unit: string | null;
+  reportedQty: number;
+  /** As the order stands now */
+  approvedQty: number;
+};
+export type DeliveryConflict = {
+  id: string;
+  reason: DeliveryConflictReason;
+  order: RunOrder;
+  runName: string;
+  reporterName: string;
+  status: StopStatus;
+  completedAt: string;
+  comment: string;
+  recipientName: string;
+  signaturePath: string | null;
+  lines: DeliveryConflictLine[];
+  canAccept: boolean;
+};
+export type DeliveryConflictList = {
+  items: DeliveryConflict[];
+};
+export type SettleConflictRequest = {
+  resolution: "accepted" | "dismissed";
+};
+export type RunStop = {
+  id: string;
+  orderId: string;
+  order: RunOrder;
+  status: StopStatus;
+  completedAt: string | null;
+  comment: string;
+  recipientName: string;
+  signaturePath: string | null;
+  shortages: {
+    lineId: string;
+    name: string;
+    unit: string;
+    approvedQty: number;
+    deliveredQty: number;
+  }[];
+};
+export type Run = {
+  id: string;
+  name: string;
+  date: string;
+  status: RunStatus;
+  startedAt: string | null;
+  driverId: string | null;
+  driverName: string | null;
+  stops: RunStop[];
+};
+export type UnassignedOrder = {
+  id: string;
+  number: number;
+  status: OrderStatus;
+  deliveryDate: string;
+  lineCount: number;
+  customerName: string;
+  siteId: string;
+  siteName: string;
+  postcode: string;
+  /** Why the last attempt to deliver it failed */
+  skipReason: string | null;
+};
+export type RunDriver = {
+  id: string;
+  name: string;
+};
+export type RunPlan = {
+  date: string;
+  runs: Run[];
+  unassignedOrders: UnassignedOrder[];
+  drivers: RunDriver[];
+  /** The latest earlier date on the same weekday that has runs */
+  previousPlanDate: string | null;
+};
+export type CreateRunRequest = {
+  name: string;
+  /** The driver's membership */
+  driverId: string | null;
+  date: string;
+  orderIds?: string[];
+};
+export type CopyRunsRequest = {
+  date: string;
+};
+export type UpdateRunRequest = {
+  name: string;
+  /** The driver's membership */
+  driverId: string | null;
+};
+export type StartRunRequest = {
+  /** The device's time; the server caps it at its own */
+  startedAt?: string;
+};
+export type AddStopsRequest = {
+  orderIds: string[];
+};
+export type ReorderStopsRequest = {
+  /** Every stop of the run */
+  stopIds: string[];
+};
+export type MoveStopRequest = {
+  runId: string;
+};
 export type WeekdayRule = {
   weekday: number;
   cutoffTime: string;
@@ -1772,6 +2151,21 @@ export const {
   useUpdateSiteMutation,
   useDeleteSiteMutation,
   useSetSiteArchivedMutation,
+  useListTodayRunsQuery,
+  useCompleteStopMutation,
+  useSkipStopMutation,
+  useListDeliveryConflictsQuery,
+  useSettleDeliveryConflictMutation,
+  useGetRunPlanQuery,
+  useCreateRunMutation,
+  useCopyPreviousRunsMutation,
+  useUpdateRunMutation,
+  useDeleteRunMutation,
+  useStartRunMutation,
+  useAddStopsMutation,
+  useReorderStopsMutation,
+  useMoveStopMutation,
+  useRemoveStopMutation,
   useGetDeliveryScheduleQuery,
   useUpdateWeeklyPatternMutation,
   useOpenDeliveryDateMutation,

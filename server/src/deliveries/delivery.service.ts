@@ -107,7 +107,12 @@ export class DeliveryService {
     if (status === 'delivered') {
       // Staff can record a delivery on a run that was never started.
       if (order.status === 'approved') {
-        await this.mutations.transitionOrders(actor, [order], 'dispatched', time);
+        await this.mutations.transitionOrders(
+          actor,
+          [order],
+          'dispatched',
+          time,
+        );
       }
       const orders = await this.mutations.saveLines([
         { order, lines: applyDeliveredQuantities(lines, report.lines) },

@@ -61,7 +61,10 @@ export class DriverRunRepository {
       .$narrowType<{ approvedQty: NotNull }>();
     const conflict = query
       .selectFrom('deliveryReports')
-      .select(['clientId', sql<boolean>`resolution is not null`.as('isSettled')])
+      .select([
+        'clientId',
+        sql<boolean>`resolution is not null`.as('isSettled'),
+      ])
       .where('supplierId', '=', supplierId)
       .where('stopId', '=', ref('runStops.id'))
       .where('reporterId', '=', membershipId)

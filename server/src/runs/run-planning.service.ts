@@ -6,7 +6,10 @@ import {
   ValidationError,
 } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
-import { type LockedStop, RunLifecycleService } from './run-lifecycle.service.js';
+import {
+  type LockedStop,
+  RunLifecycleService,
+} from './run-lifecycle.service.js';
 import { RunPlanRepository } from './run-plan.repository.js';
 import { RunQueryService } from './run-query.service.js';
 import { type NewRun, RunRepository, type RunRow } from './run.repository.js';

@@ -1,4 +1,12 @@
-import { Body, Controller, Delete, Get, Post, Put, Query } from '@nestjs/common';
+import {
+  Body,
+  Controller,
+  Delete,
+  Get,
+  Post,
+  Put,
+  Query,
+} from '@nestjs/common';
 import type { Actor } from '../common/actor.js';
 import { CurrentActor, Endpoint, IdParam } from '../common/decorators.js';
 import { RunCopyService } from './run-copy.service.js';
@@ -76,7 +84,10 @@ export class RunsController {
 
   @Delete('runs/:id')
   @Endpoint({ access: ['staff'] })
-  deleteRun(@CurrentActor() actor: Actor, @IdParam() id: string): Promise<void> {
+  deleteRun(
+    @CurrentActor() actor: Actor,
+    @IdParam() id: string,
+  ): Promise<void> {
     return this.planning.deleteRun(actor, id);
   }
 
@@ -122,7 +133,10 @@ export class RunsController {
 
   @Delete('stops/:id')
   @Endpoint({ access: ['staff'] })
-  removeStop(@CurrentActor() actor: Actor, @IdParam() id: string): Promise<void> {
+  removeStop(
+    @CurrentActor() actor: Actor,
+    @IdParam() id: string,
+  ): Promise<void> {
     return this.planning.removeStop(actor, id);
   }
 }

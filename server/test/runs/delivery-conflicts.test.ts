@@ -11,14 +11,21 @@ import {
   startRun,
   type TestStop,
 } from '../support/run-factories.js';
-import { createTestMember, createTestTenant, type TestTenant } from '../support/tenant-factories.js';
+import {
+  createTestMember,
+  createTestTenant,
+  type TestTenant,
+} from '../support/tenant-factories.js';
 import { getSuccessBody } from '../support/test-client.js';
 import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
 
 function cancelOrder({ tenant, order: { id, version } }: TestStop) {
-  return tenant.staff.post(`/orders/${id}/cancel`, { version, reason: 'Duplicate' });
+  return tenant.staff.post(`/orders/${id}/cancel`, {
+    version,
+    reason: 'Duplicate',
+  });
 }
 
 function reopenOrder({ tenant, order: { id, version } }: TestStop) {
@@ -27,7 +34,9 @@ function reopenOrder({ tenant, order: { id, version } }: TestStop) {
 
 async function reduceApprovedQty(stop: TestStop) {
   const order = await getSuccessBody(reopenOrder(stop));
-  return sendApproval(stop.tenant, order, [{ productId: order.lines[0].productId, approvedQty: 1 }]);
+  return sendApproval(stop.tenant, order, [
+    { productId: order.lines[0].productId, approvedQty: 1 },
+  ]);
 }
 
 async function moveStop({ tenant, stopId }: TestStop) {
@@ -55,7 +64,10 @@ async function replayAfterChange(makeChange: typeof deleteRun) {
   await getSuccessBody(makeChange(stop));
   await startRun(tenant, stop.run);
   const clientId = randomUUID();
-  const response = await sendCompletion(tenant.driver, stop, { clientId, comment: 'Left with Sam' });
+  const response = await sendCompletion(tenant.driver, stop, {
+    clientId,
+    comment: 'Left with Sam',
+  });
   const [conflict] = await fetchConflicts(tenant);
   return { tenant, stop, clientId, response, conflict };
 }
@@ -77,22 +89,30 @@ describe("a driver's late report", () => {
     ['deleted the run', deleteRun, 'stop_removed'],
     ['replaced the driver', replaceDriver, 'run_reassigned'],
     ['recorded the delivery', recordDelivery, 'already_recorded'],
-  ])('is kept as a conflict when staff %s', async (_title, makeChange, reason) => {
-    const { response, conflict } = await replayAfterChange(makeChange);
+  ])(
+    'is kept as a conflict when staff %s',
+    async (_title, makeChange, reason) => {
+      const { response, conflict } = await replayAfterChange(makeChange);
 
-    expect(response).toMatchObject({ status: 200, body: { conflictReason: reason } });
-    expect(conflict).toMatchObject({
-      reason,
-      reporterName: 'Test driver',
-      comment: 'Left with Sam',
-      lines: [{ name: 'Whole milk', reportedQty: 2 }],
-    });
-  });
+      expect(response).toMatchObject({
+        status: 200,
+        body: { conflictReason: reason },
+      });
+      expect(conflict).toMatchObject({
+        reason,
+        reporterName: 'Test driver',
+        comment: 'Left with Sam',
+        lines: [{ name: 'Whole milk', reportedQty: 2 }],
+      });
+    },
+  );
 
   it('is applied when staff only reordered the run', async () => {
     const tenant = await createTestTenant(server);
     const [first, second] = await createDispatchedStops(tenant, 2);
-    await tenant.staff.put(`/runs/${first.run.id}/sequence`, { stopIds: [second.stopId, first.stopId] });
+    await tenant.staff.put(`/runs/${first.run.id}/sequence`, {
+      stopIds: [second.stopId, first.stopId],
+    });
 
     await sendCompletion(tenant.driver, first);
 
@@ -121,13 +141,17 @@ describe("a driver's late report", () => {
 
     const { body } = await tenant.driver.get('/runs/today');
 
-    expect(body.items[0].stops[0].conflict).toEqual({ clientId, isSettled: false });
+    expect(body.items[0].stops[0].conflict).toEqual({
+      clientId,
+      isSettled: false,
+    });
   });
 });
 
 describe('settling a conflict', () => {
   it('delivers at most the approved quantity when accepted', async () => {
-    const { tenant, stop, conflict } = await replayAfterChange(reduceApprovedQty);
+    const { tenant, stop, conflict } =
+      await replayAfterChange(reduceApprovedQty);
 
     await settleConflict(tenant, conflict, 'accepted');
 
@@ -147,20 +171,25 @@ describe('settling a conflict', () => {
     await settleConflict(tenant, conflict, 'accepted');
 
     const { runs } = await fetchRunPlan(tenant);
-    expect(runs.flatMap(run => run.stops)).toMatchObject([{ id: stop.stopId, status: 'delivered' }]);
+    expect(runs.flatMap(run => run.stops)).toMatchObject([
+      { id: stop.stopId, status: 'delivered' },
+    ]);
   });
 
   it.each([
     ['cancelled', cancelOrder, 'INVALID_TRANSITION'],
     ['reopened', reopenOrder, 'ORDER_NOT_APPROVED'],
-  ])('refuses to accept the report of a %s order', async (_title, makeChange, code) => {
-    const { tenant, conflict } = await replayAfterChange(makeChange);
+  ])(
+    'refuses to accept the report of a %s order',
+    async (_title, makeChange, code) => {
+      const { tenant, conflict } = await replayAfterChange(makeChange);
 
-    const response = await settleConflict(tenant, conflict, 'accepted');
+      const response = await settleConflict(tenant, conflict, 'accepted');
 
-    expect(conflict.canAccept).toBe(false);
-    expect(response.body.code).toBe(code);
-  });
+      expect(conflict.canAccept).toBe(false);
+      expect(response.body.code).toBe(code);
+    },
+  );
 
   it('leaves the order unchanged when dismissed', async () => {
     const tenant = await createTestTenant(server);

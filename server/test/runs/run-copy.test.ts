@@ -1,6 +1,10 @@
 import { createOpenOrder } from '../support/order-factories.js';
 import { createPlannedRun } from '../support/run-factories.js';
-import { createTestSite, createTestTenant, type TestTenant } from '../support/tenant-factories.js';
+import {
+  createTestSite,
+  createTestTenant,
+  type TestTenant,
+} from '../support/tenant-factories.js';
 import { useTestServer } from '../support/test-server.js';
 
 const FIRST_TUESDAY = '2027-01-12';
@@ -10,8 +14,14 @@ const THIRD_TUESDAY = '2027-01-26';
 
 const server = useTestServer();
 
-function createOrders(tenant: TestTenant, deliveryDate: string, siteIds = [tenant.siteId]) {
-  return Promise.all(siteIds.map(siteId => createOpenOrder(tenant, { siteId, deliveryDate })));
+function createOrders(
+  tenant: TestTenant,
+  deliveryDate: string,
+  siteIds = [tenant.siteId],
+) {
+  return Promise.all(
+    siteIds.map(siteId => createOpenOrder(tenant, { siteId, deliveryDate })),
+  );
 }
 
 function copyRuns(tenant: TestTenant, date: string) {
@@ -20,8 +30,15 @@ function copyRuns(tenant: TestTenant, date: string) {
 
 it('copies the runs, drivers and sequence of sites', async () => {
   const tenant = await createTestTenant(server);
-  const siteIds = [await createTestSite(tenant, { postcode: 'BS9 1AA' }), tenant.siteId];
-  await createPlannedRun(tenant, await createOrders(tenant, FIRST_TUESDAY, siteIds), { name: 'Harbour run' });
+  const siteIds = [
+    await createTestSite(tenant, { postcode: 'BS9 1AA' }),
+    tenant.siteId,
+  ];
+  await createPlannedRun(
+    tenant,
+    await createOrders(tenant, FIRST_TUESDAY, siteIds),
+    { name: 'Harbour run' },
+  );
   const orders = await createOrders(tenant, SECOND_TUESDAY, siteIds);
 
   const { body } = await copyRuns(tenant, SECOND_TUESDAY);
@@ -38,7 +55,9 @@ it('copies the runs, drivers and sequence of sites', async () => {
 it('leaves a new site unassigned', async () => {
   const tenant = await createTestTenant(server);
   await createPlannedRun(tenant, await createOrders(tenant, FIRST_TUESDAY));
-  const [order] = await createOrders(tenant, SECOND_TUESDAY, [await createTestSite(tenant)]);
+  const [order] = await createOrders(tenant, SECOND_TUESDAY, [
+    await createTestSite(tenant),
+  ]);
 
   const { body } = await copyRuns(tenant, SECOND_TUESDAY);
 
@@ -48,7 +67,9 @@ it('leaves a new site unassigned', async () => {
 it('copies the latest date on the same weekday', async () => {
   const tenant = await createTestTenant(server);
   for (const date of [FIRST_TUESDAY, SECOND_TUESDAY, SECOND_WEDNESDAY]) {
-    await createPlannedRun(tenant, await createOrders(tenant, date), { name: date });
+    await createPlannedRun(tenant, await createOrders(tenant, date), {
+      name: date,
+    });
   }
 
   const { body } = await copyRuns(tenant, THIRD_TUESDAY);

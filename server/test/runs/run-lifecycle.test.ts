@@ -1,5 +1,11 @@
-import { createClosedOrder, createOpenOrder } from '../support/order-factories.js';
-import { createApprovedOrder, sendApproval } from '../support/review-factories.js';
+import {
+  createClosedOrder,
+  createOpenOrder,
+} from '../support/order-factories.js';
+import {
+  createApprovedOrder,
+  sendApproval,
+} from '../support/review-factories.js';
 import {
   createDispatchedStop,
   createDispatchedStops,
@@ -31,7 +37,10 @@ describe('starting a run', () => {
 
     expect((await fetchRunPlan(tenant)).runs[0]).toMatchObject({
       status: 'in_progress',
-      stops: [{ order: { status: 'out_for_delivery' } }, { order: { status: 'closed' } }],
+      stops: [
+        { order: { status: 'out_for_delivery' } },
+        { order: { status: 'closed' } },
+      ],
     });
   });
 
@@ -49,7 +58,10 @@ describe('starting a run', () => {
   it('has no effect for a driver who was replaced', async () => {
     const tenant = await createTestTenant(server);
     const { run } = await createPlannedStop(tenant);
-    await tenant.staff.put(`/runs/${run.id}`, { name: run.name, driverId: null });
+    await tenant.staff.put(`/runs/${run.id}`, {
+      name: run.name,
+      driverId: null,
+    });
 
     await startRun(tenant, run);
 
@@ -58,7 +70,10 @@ describe('starting a run', () => {
 
   it('dispatches an order that is approved later', async () => {
     const tenant = await createTestTenant(server);
-    const { order } = await createDispatchedStop(tenant, await createClosedOrder(tenant));
+    const { order } = await createDispatchedStop(
+      tenant,
+      await createClosedOrder(tenant),
+    );
 
     const response = await sendApproval(tenant, order);
 
@@ -77,30 +92,47 @@ describe('starting a run', () => {
 
   it('dispatches orders that are approved or added at the same time', async () => {
     const tenant = await createTestTenant(server);
-    const orders = await Promise.all([1, 2, 3, 4].map(() => createClosedOrder(tenant)));
+    const orders = await Promise.all(
+      [1, 2, 3, 4].map(() => createClosedOrder(tenant)),
+    );
     const [addedOrder, ...plannedOrders] = orders;
     const [{ run }] = await createPlannedStops(tenant, plannedOrders);
 
     await Promise.all([
-      getSuccessBody(tenant.staff.post(`/runs/${run.id}/stops`, { orderIds: [addedOrder.id] })),
+      getSuccessBody(
+        tenant.staff.post(`/runs/${run.id}/stops`, {
+          orderIds: [addedOrder.id],
+        }),
+      ),
       startRun(tenant, run),
       ...orders.map(order => getSuccessBody(sendApproval(tenant, order))),
     ]);
 
     const { runs } = await fetchRunPlan(tenant);
-    expect(runs[0].stops.map(stop => stop.order.status)).toEqual(Array(4).fill('out_for_delivery'));
+    expect(runs[0].stops.map(stop => stop.order.status)).toEqual(
+      Array(4).fill('out_for_delivery'),
+    );
   });
 });
 
 describe('cancelling an order', () => {
-  it.each(['customer', 'staff'] as const)('removes its pending stop for role %s', async role => {
-    const tenant = await createTestTenant(server);
-    const { order } = await createPlannedStop(tenant, await createOpenOrder(tenant));
+  it.each(['customer', 'staff'] as const)(
+    'removes its pending stop for role %s',
+    async role => {
+      const tenant = await createTestTenant(server);
+      const { order } = await createPlannedStop(
+        tenant,
+        await createOpenOrder(tenant),
+      );
 
-    await tenant[role].post(`/orders/${order.id}/cancel`, { version: order.version, reason: 'Closed today' });
+      await tenant[role].post(`/orders/${order.id}/cancel`, {
+        version: order.version,
+        reason: 'Closed today',
+      });
 
-    expect((await fetchRunPlan(tenant)).runs[0].stops).toEqual([]);
-  });
+      expect((await fetchRunPlan(tenant)).runs[0].stops).toEqual([]);
+    },
+  );
 });
 
 describe('run status', () => {
@@ -123,7 +155,9 @@ describe('run status', () => {
     await sendCompletion(tenant.driver, stop);
     const orderIds = [(await createApprovedOrder(tenant)).id];
 
-    const { body } = await tenant.staff.post(`/runs/${stop.run.id}/stops`, { orderIds });
+    const { body } = await tenant.staff.post(`/runs/${stop.run.id}/stops`, {
+      orderIds,
+    });
 
     expect(body.status).toBe('in_progress');
   });
@@ -183,7 +217,9 @@ describe('GET /runs/today', () => {
 
     const { body } = await tenant.driver.get('/runs/today');
 
-    expect(body.items[0].stops).toMatchObject([{ isApproved: false, lines: [] }]);
+    expect(body.items[0].stops).toMatchObject([
+      { isApproved: false, lines: [] },
+    ]);
   });
 
   it('keeps only the runs in progress of an earlier date', async () => {
@@ -199,7 +235,9 @@ describe('GET /runs/today', () => {
   });
 
   it("uses the supplier's time zone for today", async () => {
-    const tenant = await createTestTenant(server, { timezone: 'America/New_York' });
+    const tenant = await createTestTenant(server, {
+      timezone: 'America/New_York',
+    });
     await createPlannedStop(tenant, await createOpenOrder(tenant));
     server.clock.setNow('2027-01-12T02:00:00.000Z');
 

@@ -1,4 +1,7 @@
-import { createClosedOrder, createOpenOrder } from '../support/order-factories.js';
+import {
+  createClosedOrder,
+  createOpenOrder,
+} from '../support/order-factories.js';
 import { createApprovedOrder } from '../support/review-factories.js';
 import {
   createDeliveredOrder,
@@ -11,7 +14,10 @@ import {
   fetchRunPlan,
   sendCompletion,
 } from '../support/run-factories.js';
-import { createTestMember, createTestTenant } from '../support/tenant-factories.js';
+import {
+  createTestMember,
+  createTestTenant,
+} from '../support/tenant-factories.js';
 import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
@@ -31,7 +37,10 @@ describe('GET /runs', () => {
   it('shows the shortages and comment of a delivered stop', async () => {
     const tenant = await createTestTenant(server);
     const stop = await createDispatchedStop(tenant);
-    await sendCompletion(tenant.driver, stop, { deliveredQuantities: [1], comment: 'One leaked' });
+    await sendCompletion(tenant.driver, stop, {
+      deliveredQuantities: [1],
+      comment: 'One leaked',
+    });
 
     const { runs } = await fetchRunPlan(tenant);
 
@@ -47,7 +56,9 @@ describe('POST /runs', () => {
     const tenant = await createTestTenant(server);
     const order = await createOpenOrder(tenant);
 
-    const run = await createPlannedRun(tenant, [order], { name: 'Harbour run' });
+    const run = await createPlannedRun(tenant, [order], {
+      name: 'Harbour run',
+    });
 
     expect(run).toMatchObject({
       name: 'Harbour run',
@@ -61,7 +72,10 @@ describe('POST /runs', () => {
     const tenant = await createTestTenant(server);
     await createPlannedRun(tenant, [], { name: 'Harbour run' });
 
-    const response = await tenant.staff.post('/runs', createRunRequest(tenant, [], { name: 'harbour RUN' }));
+    const response = await tenant.staff.post(
+      '/runs',
+      createRunRequest(tenant, [], { name: 'harbour RUN' }),
+    );
 
     expect(response.body.code).toBe('NAME_TAKEN');
   });
@@ -70,7 +84,10 @@ describe('POST /runs', () => {
     const tenant = await createTestTenant(server);
     const driverId = tenant.customer.membershipId;
 
-    const response = await tenant.staff.post('/runs', createRunRequest(tenant, [], { driverId }));
+    const response = await tenant.staff.post(
+      '/runs',
+      createRunRequest(tenant, [], { driverId }),
+    );
 
     expect(response.body.details.fields).toMatchObject([{ path: 'driverId' }]);
   });
@@ -80,7 +97,9 @@ describe('POST /runs', () => {
     const order = await createApprovedOrder(tenant);
 
     const responses = await Promise.all(
-      [1, 2, 3].map(() => tenant.staff.post('/runs', createRunRequest(tenant, [order]))),
+      [1, 2, 3].map(() =>
+        tenant.staff.post('/runs', createRunRequest(tenant, [order])),
+      ),
     );
 
     expect(responses.flatMap(response => response.body.code ?? [])).toEqual([
@@ -93,7 +112,10 @@ describe('POST /runs', () => {
     const tenant = await createTestTenant(server);
     const order = await createDeliveredOrder(tenant);
 
-    const response = await tenant.staff.post('/runs', createRunRequest(tenant, [order]));
+    const response = await tenant.staff.post(
+      '/runs',
+      createRunRequest(tenant, [order]),
+    );
 
     expect(response.body.code).toBe('INVALID_TRANSITION');
   });
@@ -102,7 +124,10 @@ describe('POST /runs', () => {
     const tenant = await createTestTenant(server);
     const order = await createOpenOrder(tenant);
 
-    const response = await tenant.staff.post('/runs', createRunRequest(tenant, [order], { date: '2027-01-13' }));
+    const response = await tenant.staff.post(
+      '/runs',
+      createRunRequest(tenant, [order], { date: '2027-01-13' }),
+    );
 
     expect(response.body.code).toBe('DELIVERY_DATE_UNAVAILABLE');
   });
@@ -114,7 +139,10 @@ describe('changing a run', () => {
     const { run } = await createPlannedStop(tenant);
     const newDriver = await createTestMember(tenant, 'driver');
 
-    await tenant.staff.put(`/runs/${run.id}`, { name: run.name, driverId: newDriver.membershipId });
+    await tenant.staff.put(`/runs/${run.id}`, {
+      name: run.name,
+      driverId: newDriver.membershipId,
+    });
 
     expect((await newDriver.get('/runs/today')).body.items).toHaveLength(1);
     expect((await tenant.driver.get('/runs/today')).body.items).toEqual([]);
@@ -123,11 +151,19 @@ describe('changing a run', () => {
   it('appends added stops in the requested order', async () => {
     const tenant = await createTestTenant(server);
     const { run, order } = await createPlannedStop(tenant);
-    const orderIds = [(await createClosedOrder(tenant)).id, (await createClosedOrder(tenant)).id];
+    const orderIds = [
+      (await createClosedOrder(tenant)).id,
+      (await createClosedOrder(tenant)).id,
+    ];
 
-    const { body } = await tenant.staff.post(`/runs/${run.id}/stops`, { orderIds });
+    const { body } = await tenant.staff.post(`/runs/${run.id}/stops`, {
+      orderIds,
+    });
 
-    expect(body.stops.map(stop => stop.orderId)).toEqual([order.id, ...orderIds]);
+    expect(body.stops.map(stop => stop.orderId)).toEqual([
+      order.id,
+      ...orderIds,
+    ]);
   });
 
   it('shows the driver the reordered sequence', async () => {
@@ -145,7 +181,9 @@ describe('changing a run', () => {
     const tenant = await createTestTenant(server);
     const [{ run, stopId }] = await createDispatchedStops(tenant, 2);
 
-    const response = await tenant.staff.put(`/runs/${run.id}/sequence`, { stopIds: [stopId] });
+    const response = await tenant.staff.put(`/runs/${run.id}/sequence`, {
+      stopIds: [stopId],
+    });
 
     expect(response.body.code).toBe('RUN_CHANGED');
   });
@@ -158,7 +196,10 @@ describe('changing a run', () => {
 
     const order = await fetchOrder(tenant, stop.order);
     expect(order.status).toBe('approved');
-    expect(order.events.at(-1)).toMatchObject({ kind: 'returned', reason: null });
+    expect(order.events.at(-1)).toMatchObject({
+      kind: 'returned',
+      reason: null,
+    });
   });
 
   it('refuses to remove a delivered stop', async () => {
@@ -176,9 +217,13 @@ describe('changing a run', () => {
     const { stopId, order } = await createDispatchedStop(tenant);
     const { id: runId } = await createPlannedRun(tenant);
 
-    const { body } = await tenant.staff.post(`/stops/${stopId}/move`, { runId });
+    const { body } = await tenant.staff.post(`/stops/${stopId}/move`, {
+      runId,
+    });
 
-    expect(body.stops).toMatchObject([{ order: { id: order.id, status: 'approved' } }]);
+    expect(body.stops).toMatchObject([
+      { order: { id: order.id, status: 'approved' } },
+    ]);
   });
 
   it('records no event when an order moves between runs in progress', async () => {

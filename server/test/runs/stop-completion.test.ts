@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { createClosedOrder, createRequestedLine } from '../support/order-factories.js';
-import { createTestProduct, createWeighedProduct } from '../support/product-factories.js';
+import {
+  createClosedOrder,
+  createRequestedLine,
+} from '../support/order-factories.js';
+import {
+  createTestProduct,
+  createWeighedProduct,
+} from '../support/product-factories.js';
 import { createApprovedOrder } from '../support/review-factories.js';
 import {
   createDeliveredOrder,
@@ -19,14 +25,24 @@ const server = useTestServer();
 it('acceptance 9: records a replayed completion once, with the reduced quantity', async () => {
   const tenant = await createTestTenant(server);
   const stop = await createDispatchedStop(tenant);
-  const report = { clientId: randomUUID(), deliveredQuantities: [1], comment: 'One leaked' };
+  const report = {
+    clientId: randomUUID(),
+    deliveredQuantities: [1],
+    comment: 'One leaked',
+  };
 
   await sendCompletion(tenant.driver, stop, report);
   await sendCompletion(tenant.driver, stop, report);
 
   const order = await fetchOrder(tenant, stop.order);
-  expect(order).toMatchObject({ status: 'delivered', netMinor: 168, lines: [{ deliveredQty: 1 }] });
-  expect(order.events.filter(event => event.kind === 'delivered')).toHaveLength(1);
+  expect(order).toMatchObject({
+    status: 'delivered',
+    netMinor: 168,
+    lines: [{ deliveredQty: 1 }],
+  });
+  expect(order.events.filter(event => event.kind === 'delivered')).toHaveLength(
+    1,
+  );
 });
 
 it('answers 200 to one clientId sent twice at once and again later', async () => {
@@ -35,10 +51,15 @@ it('answers 200 to one clientId sent twice at once and again later', async () =>
   const clientId = randomUUID();
   const sendReport = () => sendCompletion(tenant.driver, stop, { clientId });
 
-  const responses = [...(await Promise.all([sendReport(), sendReport()])), await sendReport()];
+  const responses = [
+    ...(await Promise.all([sendReport(), sendReport()])),
+    await sendReport(),
+  ];
 
   const { events } = await fetchOrder(tenant, stop.order);
-  expect(responses).toMatchObject(Array(3).fill({ status: 200, body: { conflictReason: null } }));
+  expect(responses).toMatchObject(
+    Array(3).fill({ status: 200, body: { conflictReason: null } }),
+  );
   expect(events.filter(event => event.kind === 'delivered')).toHaveLength(1);
 });
 
@@ -57,13 +78,19 @@ it('charges a weighed shortage pro rata', async () => {
 
 it('needs no report for a line approved at 0', async () => {
   const tenant = await createTestTenant(server);
-  const products = [await createTestProduct(tenant), await createTestProduct(tenant)];
+  const products = [
+    await createTestProduct(tenant),
+    await createTestProduct(tenant),
+  ];
   const approvedOrder = await createApprovedOrder(tenant, {
     lines: products.map(product => createRequestedLine(product)),
     lineEdits: [{ productId: products[1].id, approvedQty: 0 }],
   });
 
-  const order = await deliverOrder(tenant, { ...approvedOrder, lines: [approvedOrder.lines[0]] });
+  const order = await deliverOrder(tenant, {
+    ...approvedOrder,
+    lines: [approvedOrder.lines[0]],
+  });
 
   expect(order.lines.map(line => line.deliveredQty)).toEqual([1, 0]);
 });
@@ -71,7 +98,11 @@ it('needs no report for a line approved at 0', async () => {
 it('shows the customer the comment, recipient and signature', async () => {
   const tenant = await createTestTenant(server);
   const stop = await createDispatchedStop(tenant);
-  const proof = { comment: 'In the fridge', recipientName: 'Sam', signaturePath: 'M10 20L300 150M40 60L41 60' };
+  const proof = {
+    comment: 'In the fridge',
+    recipientName: 'Sam',
+    signaturePath: 'M10 20L300 150M40 60L41 60',
+  };
 
   await sendCompletion(tenant.driver, stop, proof);
 
@@ -81,21 +112,31 @@ it('shows the customer the comment, recipient and signature', async () => {
 
 it.each([
   ["the device's time", '2027-01-12T07:41:00+01:00', '2027-01-12T06:41:00Z'],
-  ["the server's time when the device is ahead", '2027-01-12T11:00:00Z', '2027-01-12T09:00:00Z'],
-])('sets the delivery time to %s', async (_title, completedAt, expectedTime) => {
-  const tenant = await createTestTenant(server);
-  const stop = await createDispatchedStop(tenant);
-  server.clock.setNow('2027-01-12T09:00:00.000Z');
+  [
+    "the server's time when the device is ahead",
+    '2027-01-12T11:00:00Z',
+    '2027-01-12T09:00:00Z',
+  ],
+])(
+  'sets the delivery time to %s',
+  async (_title, completedAt, expectedTime) => {
+    const tenant = await createTestTenant(server);
+    const stop = await createDispatchedStop(tenant);
+    server.clock.setNow('2027-01-12T09:00:00.000Z');
 
-  await sendCompletion(tenant.driver, stop, { completedAt });
+    await sendCompletion(tenant.driver, stop, { completedAt });
 
-  const { events } = await fetchOrder(tenant, stop.order);
-  expect(new Date(events.at(-1).occurredAt)).toEqual(new Date(expectedTime));
-});
+    const { events } = await fetchOrder(tenant, stop.order);
+    expect(new Date(events.at(-1).occurredAt)).toEqual(new Date(expectedTime));
+  },
+);
 
 it('refuses to complete a stop that is waiting for approval', async () => {
   const tenant = await createTestTenant(server);
-  const stop = await createDispatchedStop(tenant, await createClosedOrder(tenant));
+  const stop = await createDispatchedStop(
+    tenant,
+    await createClosedOrder(tenant),
+  );
 
   const response = await sendCompletion(tenant.driver, stop);
 
@@ -103,7 +144,11 @@ it('refuses to complete a stop that is waiting for approval', async () => {
 });
 
 it.each([
-  ['more than was approved', { deliveredQuantities: [3] }, 'lines.0.deliveredQty'],
+  [
+    'more than was approved',
+    { deliveredQuantities: [3] },
+    'lines.0.deliveredQty',
+  ],
   ['a malformed signature', { signaturePath: 'M10 20Z' }, 'signaturePath'],
   ['nothing delivered and no comment', { deliveredQuantities: [0] }, 'comment'],
 ])('returns 400 for %s', async (_title, overrides, path) => {
@@ -119,7 +164,9 @@ it('returns 400 for a fraction of a counted product', async () => {
   const tenant = await createTestTenant(server);
   const stop = await createDispatchedStop(tenant);
 
-  const response = await sendCompletion(tenant.driver, stop, { deliveredQuantities: [1.5] });
+  const response = await sendCompletion(tenant.driver, stop, {
+    deliveredQuantities: [1.5],
+  });
 
   expect(response.body.code).toBe('WHOLE_QUANTITY_REQUIRED');
 });
@@ -132,7 +179,10 @@ describe('recorded by staff', () => {
     await sendCompletion(tenant.staff, stop);
 
     const { events } = await fetchOrder(tenant, stop.order);
-    expect(events.at(-1)).toMatchObject({ kind: 'delivered', actorRole: 'staff' });
+    expect(events.at(-1)).toMatchObject({
+      kind: 'delivered',
+      actorRole: 'staff',
+    });
     expect((await fetchRunPlan(tenant)).runs[0].status).toBe('done');
   });
 

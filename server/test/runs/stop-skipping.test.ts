@@ -24,8 +24,13 @@ it('returns the order to approved with the reason, and creates no invoice', asyn
 
   const order = await fetchOrder(tenant, stop.order);
   expect(order.status).toBe('approved');
-  expect(order.events.at(-1)).toMatchObject({ kind: 'returned', reason: 'Road closed' });
-  expect(order.documents.map(document => document.kind)).not.toContain('invoice');
+  expect(order.events.at(-1)).toMatchObject({
+    kind: 'returned',
+    reason: 'Road closed',
+  });
+  expect(order.documents.map(document => document.kind)).not.toContain(
+    'invoice',
+  );
 });
 
 it('requires a reason', async () => {
@@ -41,7 +46,10 @@ it('treats delivering 0 of everything as a skip', async () => {
   const tenant = await createTestTenant(server);
   const stop = await createDispatchedStop(tenant);
 
-  await sendCompletion(tenant.driver, stop, { deliveredQuantities: [0], comment: 'Refused' });
+  await sendCompletion(tenant.driver, stop, {
+    deliveredQuantities: [0],
+    comment: 'Refused',
+  });
 
   expect((await fetchRunPlan(tenant)).runs[0].stops).toMatchObject([
     { status: 'skipped', comment: 'Refused', order: { status: 'approved' } },
@@ -50,7 +58,10 @@ it('treats delivering 0 of everything as a skip', async () => {
 
 it('skips a stop that is waiting for approval, so the run can finish', async () => {
   const tenant = await createTestTenant(server);
-  const stop = await createDispatchedStop(tenant, await createClosedOrder(tenant));
+  const stop = await createDispatchedStop(
+    tenant,
+    await createClosedOrder(tenant),
+  );
 
   await sendSkip(tenant.driver, stop);
 
@@ -59,16 +70,19 @@ it('skips a stop that is waiting for approval, so the run can finish', async () 
   ]);
 });
 
-it.each([DELIVERY_DATE, NEXT_DATE])('offers the skipped order in the plan of %s', async date => {
-  const tenant = await createTestTenant(server);
-  const stop = await createDispatchedStop(tenant);
+it.each([DELIVERY_DATE, NEXT_DATE])(
+  'offers the skipped order in the plan of %s',
+  async date => {
+    const tenant = await createTestTenant(server);
+    const stop = await createDispatchedStop(tenant);
 
-  await sendSkip(tenant.driver, stop, { reason: 'Road closed' });
+    await sendSkip(tenant.driver, stop, { reason: 'Road closed' });
 
-  expect((await fetchRunPlan(tenant, date)).unassignedOrders).toMatchObject([
-    { id: stop.order.id, skipReason: 'Road closed' },
-  ]);
-});
+    expect((await fetchRunPlan(tenant, date)).unassignedOrders).toMatchObject([
+      { id: stop.order.id, skipReason: 'Road closed' },
+    ]);
+  },
+);
 
 it('sets the delivery date when the order joins a later run', async () => {
   const tenant = await createTestTenant(server);
@@ -92,7 +106,9 @@ it('ignores a replayed skip once the order is on another run', async () => {
   const response = await sendSkip(tenant.driver, stop, { clientId });
 
   expect(response.body).toEqual({ conflictReason: null });
-  expect((await fetchOrder(tenant, stop.order)).status).toBe('out_for_delivery');
+  expect((await fetchOrder(tenant, stop.order)).status).toBe(
+    'out_for_delivery',
+  );
 });
 
 it('keeps the skipped stop when staff cancel the order', async () => {
@@ -101,7 +117,10 @@ it('keeps the skipped stop when staff cancel the order', async () => {
   await sendSkip(tenant.driver, stop);
   const { id, version } = await fetchOrder(tenant, stop.order);
 
-  await tenant.staff.post(`/orders/${id}/cancel`, { version, reason: 'Not needed' });
+  await tenant.staff.post(`/orders/${id}/cancel`, {
+    version,
+    reason: 'Not needed',
+  });
 
   expect((await fetchRunPlan(tenant)).runs[0].stops).toMatchObject([
     { status: 'skipped', order: { status: 'cancelled' } },

@@ -19,11 +19,17 @@ type CompletionOverrides = Record<string, unknown> & {
   deliveredQuantities?: number[];
 };
 
-export function fetchOrder(tenant: TestTenant, { id }: { id: string }): Promise<Order> {
+export function fetchOrder(
+  tenant: TestTenant,
+  { id }: { id: string },
+): Promise<Order> {
   return getSuccessBody(tenant.staff.get(`/orders/${id}`));
 }
 
-export function fetchRunPlan(tenant: TestTenant, date = DELIVERY_DATE): Promise<RunPlan> {
+export function fetchRunPlan(
+  tenant: TestTenant,
+  date = DELIVERY_DATE,
+): Promise<RunPlan> {
   return getSuccessBody(tenant.staff.get(`/runs?date=${date}`));
 }
 
@@ -61,7 +67,12 @@ export async function createPlannedStops(
   orders: Order[],
 ): Promise<TestStop[]> {
   const run = await createPlannedRun(tenant, orders);
-  return orders.map((order, index) => ({ tenant, run, stopId: run.stops[index].id, order }));
+  return orders.map((order, index) => ({
+    tenant,
+    run,
+    stopId: run.stops[index].id,
+    order,
+  }));
 }
 
 /** Puts `order`, or a new approved order, on a run of its own. */
@@ -80,7 +91,10 @@ export async function createDispatchedStop(tenant: TestTenant, order?: Order) {
 }
 
 /** Starts one run of `stopCount` new approved orders. */
-export async function createDispatchedStops(tenant: TestTenant, stopCount: number) {
+export async function createDispatchedStops(
+  tenant: TestTenant,
+  stopCount: number,
+) {
   const orders = [];
   for (let index = 0; index < stopCount; index += 1) {
     orders.push(await createApprovedOrder(tenant));
@@ -106,7 +120,10 @@ export function createCompletionRequest(
   };
 }
 
-export function createSkipRequest({ tenant }: TestStop, overrides: Record<string, unknown> = {}) {
+export function createSkipRequest(
+  { tenant }: TestStop,
+  overrides: Record<string, unknown> = {},
+) {
   return {
     clientId: randomUUID(),
     completedAt: tenant.server.clock.getNow(),
@@ -115,12 +132,26 @@ export function createSkipRequest({ tenant }: TestStop, overrides: Record<string
   };
 }
 
-export function sendCompletion(client: TestClient, stop: TestStop, overrides?: CompletionOverrides) {
-  return client.post(`/stops/${stop.stopId}/complete`, createCompletionRequest(stop, overrides));
+export function sendCompletion(
+  client: TestClient,
+  stop: TestStop,
+  overrides?: CompletionOverrides,
+) {
+  return client.post(
+    `/stops/${stop.stopId}/complete`,
+    createCompletionRequest(stop, overrides),
+  );
 }
 
-export function sendSkip(client: TestClient, stop: TestStop, overrides?: Record<string, unknown>) {
-  return client.post(`/stops/${stop.stopId}/skip`, createSkipRequest(stop, overrides));
+export function sendSkip(
+  client: TestClient,
+  stop: TestStop,
+  overrides?: Record<string, unknown>,
+) {
+  return client.post(
+    `/stops/${stop.stopId}/skip`,
+    createSkipRequest(stop, overrides),
+  );
 }
 
 export async function deliverOrder(
@@ -148,6 +179,8 @@ export async function createDeliveryConflict(tenant: TestTenant) {
   const stop = await createDispatchedStop(tenant);
   await getSuccessBody(tenant.staff.delete(`/stops/${stop.stopId}`));
   await getSuccessBody(sendCompletion(tenant.driver, stop));
-  const { items } = await getSuccessBody(tenant.staff.get('/delivery-conflicts'));
+  const { items } = await getSuccessBody(
+    tenant.staff.get('/delivery-conflicts'),
+  );
   return items.at(-1);
 }

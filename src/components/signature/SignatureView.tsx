@@ -7,7 +7,11 @@ import { SIGNATURE_HEIGHT, SIGNATURE_WIDTH } from './signaturePath';
 /** Draws `path` scaled to fit its parent. */
 export function SignatureStrokes({ path }: { path: string }): ReactNode {
   return (
-    <Svg width="100%" height="100%" viewBox={`0 0 ${SIGNATURE_WIDTH} ${SIGNATURE_HEIGHT}`}>
+    <Svg
+      width="100%"
+      height="100%"
+      viewBox={`0 0 ${SIGNATURE_WIDTH} ${SIGNATURE_HEIGHT}`}
+    >
       <Path
         d={path}
         fill="none"
@@ -22,7 +26,12 @@ export function SignatureStrokes({ path }: { path: string }): ReactNode {
 
 export function SignatureView({ path }: { path: string }): ReactNode {
   return (
-    <View accessible role="img" aria-label="Signature" style={useStyles().frame}>
+    <View
+      accessible
+      role="img"
+      aria-label="Signature"
+      style={useStyles().frame}
+    >
       <SignatureStrokes path={path} />
     </View>
   );

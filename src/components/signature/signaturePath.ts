@@ -17,7 +17,9 @@ function formatPoint({ x, y }: Point): string {
 }
 
 function appendCommands(path: string, commands: string): string {
-  return path.length + commands.length > MAX_PATH_LENGTH ? path : path + commands;
+  return path.length + commands.length > MAX_PATH_LENGTH
+    ? path
+    : path + commands;
 }
 
 /** The zero-length line makes a tap draw a dot. */
@@ -27,5 +29,7 @@ export function startStroke(path: string, point: Point): string {
 
 export function extendStroke(path: string, point: Point): string {
   const command = `L${formatPoint(point)}`;
-  return path === '' || path.endsWith(command) ? path : appendCommands(path, command);
+  return path === '' || path.endsWith(command)
+    ? path
+    : appendCommands(path, command);
 }

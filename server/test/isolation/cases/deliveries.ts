@@ -30,7 +30,9 @@ export const cases: RouteCases = {
     createRequest: createCompletion,
     foreignReferences: {
       async lineId(tenant, other) {
-        const { lines } = createCompletionRequest(await createDispatchedStop(other));
+        const { lines } = createCompletionRequest(
+          await createDispatchedStop(other),
+        );
         return createCompletion(tenant, { lines });
       },
     },
@@ -40,7 +42,11 @@ export const cases: RouteCases = {
     target: 'resource',
     async createRequest(tenant) {
       const stop = await createDispatchedStop(tenant);
-      return { method: 'POST', url: `/stops/${stop.stopId}/skip`, body: createSkipRequest(stop) };
+      return {
+        method: 'POST',
+        url: `/stops/${stop.stopId}/skip`,
+        body: createSkipRequest(stop),
+      };
     },
   },
   listDeliveryConflicts: {

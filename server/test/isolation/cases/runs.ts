@@ -10,7 +10,11 @@ import type { RouteCases } from '../route-case.js';
 
 async function createCreation(tenant, overrides = {}) {
   const orders = [await createApprovedOrder(tenant)];
-  return { method: 'POST', url: '/runs', body: createRunRequest(tenant, orders, overrides) } as const;
+  return {
+    method: 'POST',
+    url: '/runs',
+    body: createRunRequest(tenant, orders, overrides),
+  } as const;
 }
 
 async function createUpdate(tenant, driverOwner = tenant) {
@@ -25,7 +29,11 @@ async function createUpdate(tenant, driverOwner = tenant) {
 async function createAddition(tenant, orderOwner = tenant) {
   const run = await createPlannedRun(tenant);
   const order = await createApprovedOrder(orderOwner);
-  return { method: 'POST', url: `/runs/${run.id}/stops`, body: { orderIds: [order.id] } } as const;
+  return {
+    method: 'POST',
+    url: `/runs/${run.id}/stops`,
+    body: { orderIds: [order.id] },
+  } as const;
 }
 
 async function createReordering(tenant, foreignStopId?: string) {
@@ -40,7 +48,11 @@ async function createReordering(tenant, foreignStopId?: string) {
 async function createMove(tenant, runOwner = tenant) {
   const { stopId } = await createPlannedStop(tenant);
   const run = await createPlannedRun(runOwner);
-  return { method: 'POST', url: `/stops/${stopId}/move`, body: { runId: run.id } } as const;
+  return {
+    method: 'POST',
+    url: `/stops/${stopId}/move`,
+    body: { runId: run.id },
+  } as const;
 }
 
 export const cases: RouteCases = {
@@ -58,9 +70,12 @@ export const cases: RouteCases = {
     target: 'resource',
     createRequest: tenant => createCreation(tenant, { driverId: null }),
     foreignReferences: {
-      driverId: (tenant, other) => createCreation(tenant, { driverId: other.driver.membershipId }),
+      driverId: (tenant, other) =>
+        createCreation(tenant, { driverId: other.driver.membershipId }),
       orderIds: async (tenant, other) =>
-        createCreation(tenant, { orderIds: [(await createApprovedOrder(other)).id] }),
+        createCreation(tenant, {
+          orderIds: [(await createApprovedOrder(other)).id],
+        }),
     },
   },
   copyPreviousRuns: {
@@ -68,7 +83,11 @@ export const cases: RouteCases = {
     target: 'collection',
     async createRequest(tenant) {
       await createPlannedStop(tenant);
-      return { method: 'POST', url: '/runs/copy', body: { date: addDays(DELIVERY_DATE, 7) } };
+      return {
+        method: 'POST',
+        url: '/runs/copy',
+        body: { date: addDays(DELIVERY_DATE, 7) },
+      };
     },
   },
   updateRun: {
