@@ -49,6 +49,7 @@ export class OrderQueryRepository {
         'orders.customerId',
         'orders.siteId',
         'orders.deliveryDate',
+        'orders.cutoffAt',
         'orders.netMinor',
         'orders.vatMinor',
         'orders.isEstimate',
@@ -162,7 +163,6 @@ export class OrderQueryRepository {
 
     return this.selectSummaries(supplierId)
       .select([
-        'cutoffAt',
         'note',
         'poReference',
         'cancelReason',

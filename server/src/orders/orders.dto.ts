@@ -89,6 +89,7 @@ export const orderSummarySchema = z
     siteId: z.uuid(),
     siteName: z.string(),
     deliveryDate: z.iso.date(),
+    cutoffAt: zonedInstantSchema,
     netMinor: z.int(),
     vatMinor: z.int(),
     isEstimate: z.boolean(),
@@ -117,7 +118,6 @@ const deliveryAttemptSchema = z
 
 export const orderSchema = orderSummarySchema
   .extend({
-    cutoffAt: zonedInstantSchema,
     note: z.string(),
     poReference: z.string(),
     cancelReason: z.string().nullable(),
