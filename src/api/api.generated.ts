@@ -1290,6 +1290,7 @@ export type OrderSummary = {
   siteId: string;
   siteName: string;
   deliveryDate: string;
+  cutoffAt: string;
   netMinor: number;
   vatMinor: number;
   isEstimate: boolean;
@@ -1385,13 +1386,13 @@ export type Order = {
   siteId: string;
   siteName: string;
   deliveryDate: string;
+  cutoffAt: string;
   netMinor: number;
   vatMinor: number;
   isEstimate: boolean;
   lineCount: number;
   shortLineCount: number;
   allowedActions: OrderAction[];
-  cutoffAt: string;
   note: string;
   poReference: string;
   cancelReason: string | null;

@@ -31,7 +31,9 @@ interface Dialogs {
     request: ChoiceRequest<Value>,
   ): Promise<Value | undefined>;
   requestConfirmation(request: ConfirmationRequest): Promise<boolean>;
-  showPrompt(props: Omit<PromptDialogProps, 'onClose'>): void;
+  showPrompt(
+    props: Omit<PromptDialogProps, 'onClose'> & { onClose?: () => void },
+  ): void;
 }
 
 function createDialogs(setDialog: (dialog: ReactNode) => void): Dialogs {
@@ -81,8 +83,13 @@ function createDialogs(setDialog: (dialog: ReactNode) => void): Dialogs {
       ];
       return (await requestChoice({ ...text, choices })) ?? false;
     },
-    showPrompt: props =>
-      setDialog(<PromptDialog {...props} onClose={() => setDialog(null)} />),
+    showPrompt(props) {
+      function closeDialog(): void {
+        setDialog(null);
+        props.onClose?.();
+      }
+      setDialog(<PromptDialog {...props} onClose={closeDialog} />);
+    },
   };
 }
 

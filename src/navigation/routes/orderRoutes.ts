@@ -4,7 +4,12 @@ import type { ScreenMap } from './ScreenMap';
 
 export type OrderRoutes = {
   OrderDetail: { orderId: string };
-  PdfViewer: { title: string; path: string; fileName: string };
+  PdfViewer: {
+    title: string;
+    subtitle?: string;
+    path: string;
+    fileName: string;
+  };
 };
 
 export const orderScreens: ScreenMap<OrderRoutes> = {

@@ -1,12 +1,9 @@
 import type { ReactNode } from 'react';
-import { Header, Screen, ScreenScroll, Skeleton } from '../../../design-system';
+import { PdfViewer } from '../../../components/documents/PdfViewer';
+import type { ScreenProps } from '../../../navigation/routeParams';
 
-export function PdfViewerScreen(): ReactNode {
-  return (
-    <Screen header={<Header title="PdfViewer" />}>
-      <ScreenScroll>
-        <Skeleton />
-      </ScreenScroll>
-    </Screen>
-  );
+export function PdfViewerScreen({
+  route,
+}: ScreenProps<'PdfViewer'>): ReactNode {
+  return <PdfViewer {...route.params} />;
 }
