@@ -1,4 +1,4 @@
-import { ApiError, NotFoundError } from '../common/api-error.js';
+import { ApiError, ValidationError } from '../common/api-error.js';
 import { isLooseGoods } from '../orders/order-lines.js';
 import type { DraftLine } from '../orders/order.model.js';
 import { getBilledQty } from '../pricing/line-amounts.js';
@@ -8,37 +8,39 @@ function applyLineEdit(line: DraftLine, edit: LineEdit): DraftLine {
   const previousQty = getBilledQty(line);
   const {
     approvedQty = previousQty,
-    // A weight covers the whole line, so it does not outlast a change of quantity.
+    // A weight covers the whole line, so a change of quantity invalidates it.
     actualWeightKg = approvedQty === previousQty ? line.actualWeightKg : null,
     batchReference = line.batchReference,
+    substitutesProductId = line.substitutesProductId,
   } = edit;
-  if (!line.soldByWeight || approvedQty === 0) {
-    return { ...line, approvedQty, actualWeightKg: null, batchReference };
-  }
+  const weightKg = line.soldByWeight && approvedQty > 0 ? actualWeightKg : null;
   return {
     ...line,
-    approvedQty: isLooseGoods(line)
-      ? (actualWeightKg ?? approvedQty)
-      : approvedQty,
-    actualWeightKg,
+    approvedQty: isLooseGoods(line) ? (weightKg ?? approvedQty) : approvedQty,
+    actualWeightKg: weightKg,
     batchReference,
+    substitutesProductId,
   };
 }
 
-/** Throws when an edit names a product that is not in `lines`. */
-export function applyLineEdits(
-  lines: DraftLine[],
-  edits: LineEdit[],
-): DraftLine[] {
-  const lineByProductId = new Map(lines.map(line => [line.productId, line]));
-  for (const edit of edits) {
-    const line = lineByProductId.get(edit.productId);
-    if (!line) {
-      throw new NotFoundError('Ordered product', edit.productId);
-    }
-    lineByProductId.set(edit.productId, applyLineEdit(line, edit));
+export function applyLineEdits(lines: DraftLine[], edits: LineEdit[]): DraftLine[] {
+  const editByProductId = new Map(edits.map(edit => [edit.productId, edit]));
+  return lines.map(line => {
+    const edit = editByProductId.get(line.productId);
+    return edit ? applyLineEdit(line, edit) : line;
+  });
+}
+
+/** Throws unless each substitute stands in for another product that the customer ordered. */
+export function assertValidSubstitutes(lines: DraftLine[], edits: LineEdit[]): void {
+  const orderedProductIds = new Set(lines.filter(line => line.orderedQty > 0).map(line => line.productId));
+  const index = edits.findIndex(
+    ({ productId, substitutesProductId }) =>
+      substitutesProductId && (substitutesProductId === productId || !orderedProductIds.has(substitutesProductId)),
+  );
+  if (index >= 0) {
+    throw ValidationError.forField(`lines.${index}.substitutesProductId`, 'Expected the productId of another ordered line');
   }
-  return [...lineByProductId.values()];
 }
 
 export function isWeightMissing(line: DraftLine): boolean {

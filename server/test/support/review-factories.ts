@@ -1,9 +1,18 @@
 import Big from 'big.js';
 import type { Order } from '../../src/orders/orders.dto.js';
 import type { LineEdit } from '../../src/review/review.dto.js';
-import { createClosedOrder } from './order-factories.js';
+import { createClosedOrder, createRequestedLine } from './order-factories.js';
+import type { TestProduct } from './product-factories.js';
 import type { TestTenant } from './tenant-factories.js';
 import { getSuccessBody } from './test-client.js';
+
+export function sendReview(
+  tenant: TestTenant,
+  { id, version }: Pick<Order, 'id' | 'version'>,
+  lines: LineEdit[],
+) {
+  return tenant.staff.put(`/orders/${id}/review`, { version, lines });
+}
 
 export function sendApproval(
   tenant: TestTenant,
@@ -11,6 +20,10 @@ export function sendApproval(
   lines: LineEdit[] = [],
 ) {
   return tenant.staff.post(`/orders/${id}/approve`, { version, lines });
+}
+
+export function createClosedOrderOf(tenant: TestTenant, product: TestProduct, orderedQty: number) {
+  return createClosedOrder(tenant, { lines: [createRequestedLine(product, orderedQty)] });
 }
 
 /**
@@ -25,16 +38,11 @@ export async function createApprovedOrder(
   }: { lineEdits?: LineEdit[] } & Record<string, unknown> = {},
 ): Promise<Order> {
   const order = await createClosedOrder(tenant, overrides);
-  const nominalWeights = order.lines
-    .filter(line => line.soldByWeight)
-    .map(({ productId, orderedQty, nominalWeightKg }) => ({
-      productId,
-      actualWeightKg: Big(orderedQty)
-        .times(nominalWeightKg ?? 1)
-        .round(3)
-        .toNumber(),
-    }));
-  return getSuccessBody(
-    sendApproval(tenant, order, [...nominalWeights, ...lineEdits]),
-  );
+  const edits = order.lines.map(line => {
+    const edit = lineEdits.find(({ productId }) => productId === line.productId);
+    const nominalWeightKg = Big(edit?.approvedQty ?? line.orderedQty).times(line.nominalWeightKg ?? 0).round(3).toNumber();
+    return { productId: line.productId, actualWeightKg: nominalWeightKg || null, ...edit };
+  });
+  const additions = lineEdits.filter(edit => order.lines.every(line => line.productId !== edit.productId));
+  return getSuccessBody(sendApproval(tenant, order, [...edits, ...additions]));
 }

@@ -1,4 +1,4 @@
-import { Body, Controller, Post } from '@nestjs/common';
+import { Body, Controller, Post, Put } from '@nestjs/common';
 import type { Actor } from '../common/actor.js';
 import { CurrentActor, Endpoint, IdParam } from '../common/decorators.js';
 import { type Order, orderSchema } from '../orders/orders.dto.js';
@@ -10,11 +10,21 @@ import {
   reviewOrderRequestSchema,
 } from './review.dto.js';
 
-@Controller()
-export class ReviewController {
+@Controller('orders')
+export class OrderReviewController {
   constructor(private readonly reviews: OrderReviewService) {}
 
-  @Post('orders/:id/approve')
+  @Put(':id/review')
+  @Endpoint({ access: ['staff'], response: orderSchema })
+  saveOrderReview(
+    @CurrentActor() actor: Actor,
+    @IdParam() id: string,
+    @Body({ schema: reviewOrderRequestSchema }) request: ReviewOrderRequest,
+  ): Promise<Order> {
+    return this.reviews.saveOrderReview(actor, id, request);
+  }
+
+  @Post(':id/approve')
   @Endpoint({ access: ['staff'], response: orderSchema })
   approveOrder(
     @CurrentActor() actor: Actor,
@@ -24,7 +34,7 @@ export class ReviewController {
     return this.reviews.approveOrder(actor, id, request);
   }
 
-  @Post('orders/:id/reopen')
+  @Post(':id/reopen')
   @Endpoint({ access: ['staff'], response: orderSchema })
   reopenOrder(
     @CurrentActor() actor: Actor,

@@ -1,0 +1,162 @@
+import { Injectable } from '@nestjs/common';
+import { type SelectQueryBuilder, sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { Database } from '../database/database.js';
+import type { CategoryIcon, DB } from '../database/tables.generated.js';
+import { OrderQueryRepository } from '../orders/order-query.repository.js';
+import type { DayLine, DayOrder, DayView, ProductTotal } from './day-view.dto.js';
+
+export interface DayLineRow extends DayLine {
+  productId: string;
+  name: string;
+  sku: string;
+  packSize: string;
+  orderNote: string;
+}
+
+const lineQuantity = sql<number>`coalesce(approved_qty, ordered_qty)`;
+
+@Injectable()
+export class DayViewRepository {
+  constructor(
+    private readonly database: Database,
+    private readonly orderQueries: OrderQueryRepository,
+  ) {}
+
+  findSummary(supplierId: string, date: string): Promise<Omit<DayView, 'products'>> {
+    const { query } = this.database;
+    const cutoffAt = query
+      .selectFrom('deliveryDays')
+      .select('cutoffAt')
+      .where(eb => eb.and({ supplierId, date, open: true }));
+    const nextOrderDate = query
+      .selectFrom('orders')
+      .select('deliveryDate')
+      .where('supplierId', '=', supplierId)
+      .where('deliveryDate', '>', date)
+      .where('status', '<>', 'cancelled')
+      .orderBy('deliveryDate')
+      .limit(1);
+    const statusTotals = query
+      .selectFrom('orders')
+      .select([
+        'status',
+        sql<number>`count(*)`.as('orderCount'),
+        sql<number>`sum(net_minor + vat_minor)`.as('totalMinor'),
+        sql<boolean>`bool_or(is_estimate)`.as('isEstimate'),
+      ])
+      .where(eb => eb.and({ supplierId, deliveryDate: date }))
+      .groupBy('status')
+      .orderBy('status');
+    return query
+      .selectNoFrom([
+        cutoffAt.as('cutoffAt'),
+        nextOrderDate.as('nextOrderDate'),
+        jsonArrayFrom(statusTotals).as('statusTotals'),
+      ])
+      .executeTakeFirstOrThrow();
+  }
+
+  /** In catalogue order. A product whose unit changed between orders has a row for each unit. */
+  findProductTotals(supplierId: string, date: string): Promise<ProductTotal[]> {
+    const totals = this.selectLines(supplierId, date)
+      .select([
+        'productId',
+        'unit',
+        sql<boolean>`bool_or(sold_by_weight)`.as('soldByWeight'),
+        sql<number>`count(distinct orders.customer_id)`.as('customerCount'),
+        sql<number>`sum(${lineQuantity})`.as('quantity'),
+        sql<number | null>`sum(coalesce(actual_weight_kg, ${lineQuantity} * nominal_weight_kg))`.as('weightKg'),
+        sql<boolean>`bool_or(actual_weight_kg is null and ${lineQuantity} > 0)`.as('isWeightEstimate'),
+        sql<number>`count(*) filter (where order_lines.is_estimate and status = 'closed')`.as('missingWeightCount'),
+      ])
+      .groupBy(['productId', 'unit']);
+    return this.database.query
+      .selectFrom(totals.as('totals'))
+      .innerJoin('products', 'products.id', 'totals.productId')
+      .leftJoin('categories', 'categories.id', 'products.categoryId')
+      .selectAll('totals')
+      .select([
+        'products.name',
+        'products.sku',
+        'products.photoStoragePath',
+        sql<CategoryIcon>`coalesce(categories.icon, 'other')`.as('categoryIcon'),
+      ])
+      .where('products.supplierId', '=', supplierId)
+      .orderBy('categories.position')
+      .orderBy('categories.name')
+      .orderBy('products.name')
+      .orderBy('totals.unit')
+      .execute();
+  }
+
+  /** Sorted by customer, with cancelled orders last. */
+  findOrders(supplierId: string, date: string): Promise<DayOrder[]> {
+    return this.orderQueries
+      .selectSummaries(supplierId)
+      .where('deliveryDate', '=', date)
+      .orderBy(sql`status = 'cancelled'`)
+      .orderBy('customerName')
+      .orderBy('siteName')
+      .orderBy('number')
+      .execute();
+  }
+
+  /** Sorted by customer; optionally only the lines of `productId`. */
+  findLines(supplierId: string, date: string, productId?: string): Promise<DayLineRow[]> {
+    return this.selectLines(supplierId, date)
+      .innerJoin('customers', 'customers.id', 'orders.customerId')
+      .innerJoin('sites', 'sites.id', 'orders.siteId')
+      .select([
+        'orderId',
+        'orders.number as orderNumber',
+        'orders.status as orderStatus',
+        'orders.note as orderNote',
+        'customers.name as customerName',
+        'sites.name as siteName',
+        'productId',
+        'orderLines.name',
+        'orderLines.note',
+        'sku',
+        'unit',
+        'packSize',
+        'soldByWeight',
+        'nominalWeightKg',
+        'actualWeightKg',
+        'batchReference',
+        lineQuantity.as('quantity'),
+      ])
+      .where(eb => eb.and({ productId }))
+      .orderBy('customerName')
+      .orderBy('siteName')
+      .orderBy('orderNumber')
+      .orderBy('position')
+      .execute();
+  }
+
+  findProduct(supplierId: string, id: string): Promise<{ name: string } | undefined> {
+    return this.database.query
+      .selectFrom('products')
+      .select('name')
+      .where(eb => eb.and({ supplierId, id }))
+      .executeTakeFirst();
+  }
+
+  getSupplier(supplierId: string): Promise<{ name: string }> {
+    return this.database.query
+      .selectFrom('suppliers')
+      .select('name')
+      .where('id', '=', supplierId)
+      .executeTakeFirstOrThrow();
+  }
+
+  private selectLines(supplierId: string, date: string): SelectQueryBuilder<DB, 'orders' | 'orderLines', object> {
+    return this.database.query
+      .selectFrom('orders')
+      .innerJoin('orderLines', 'orderLines.orderId', 'orders.id')
+      .where('orders.supplierId', '=', supplierId)
+      .where('orderLines.supplierId', '=', supplierId)
+      .where('deliveryDate', '=', date)
+      .where('status', '<>', 'cancelled');
+  }
+}

@@ -1,0 +1,121 @@
+import { DateTime } from 'luxon';
+import { formatCount, formatDate, formatQuantity, formatWeight } from '../common/formatting.js';
+import type { PdfCell, PdfColumn, PdfDescription, PdfRow, PdfTableBlock } from '../pdf/pdf-description.js';
+import type { PickListQuery, ProductTotal } from './day-view.dto.js';
+import type { DayLineRow } from './day-view.repository.js';
+
+interface PickList extends PickListQuery {
+  supplierName: string;
+  /** An instant with the supplier's UTC offset. */
+  printedAt: string;
+  lines: DayLineRow[];
+  table: PdfTableBlock;
+}
+
+function createColumns(nameHeader: string, referenceHeader: string): PdfColumn[] {
+  return [
+    { header: '', width: 26 },
+    { header: nameHeader },
+    { header: referenceHeader, width: 85 },
+    { header: 'Quantity', width: 90, align: 'right' },
+    { header: 'Weight', width: 90, align: 'right' },
+  ];
+}
+
+function formatNote(note: string): string {
+  return note && `Note: ${note}`;
+}
+
+/** Returns the customer's name, unless the site's name already holds it. */
+function formatCustomer({ customerName, siteName }: DayLineRow): string {
+  return siteName.includes(customerName) ? '' : customerName;
+}
+
+function formatTotalWeight({ weightKg, isWeightEstimate }: ProductTotal): string {
+  return weightKg ? `${isWeightEstimate ? 'est. ' : ''}${formatWeight(weightKg)}` : '';
+}
+
+function createWeightCell(line: DayLineRow): PdfCell {
+  if (line.actualWeightKg !== null) {
+    return formatWeight(line.actualWeightKg);
+  }
+  return line.soldByWeight && line.quantity > 0 ? { box: 'field' } : '';
+}
+
+function createLineRow(line: DayLineRow, name: string, detail: string, reference: string): PdfRow {
+  return {
+    cells: [
+      line.quantity > 0 ? { box: 'checkbox' } : '',
+      { text: name, details: [detail, formatNote(line.note)] },
+      reference,
+      { text: formatCount(line.quantity, line.unit), isBold: true },
+      createWeightCell(line),
+    ],
+  };
+}
+
+export function createProductTable(products: ProductTotal[], lines: DayLineRow[]): PdfTableBlock {
+  const linesByProductId = Map.groupBy(lines, line => line.productId);
+  const rows = products.flatMap(product => {
+    const productLines = (linesByProductId.get(product.productId) ?? []).filter(line => line.unit === product.unit);
+    const heading: PdfRow = {
+      isHeading: true,
+      cells: [
+        '',
+        { text: product.name, details: [productLines[0]?.packSize ?? ''] },
+        product.sku,
+        formatCount(product.quantity, product.unit),
+        formatTotalWeight(product),
+      ],
+    };
+    return [heading, ...productLines.map(line => createLineRow(line, line.siteName, formatCustomer(line), `Order ${line.orderNumber}`))];
+  });
+  return { type: 'table', columns: createColumns('Product and customer', 'SKU, order'), rows };
+}
+
+export function createCustomerTable(lines: DayLineRow[]): PdfTableBlock {
+  const linesByOrderId = Map.groupBy(lines, line => line.orderId);
+  const rows = [...linesByOrderId.values()].flatMap(orderLines => {
+    const [firstLine] = orderLines;
+    const heading: PdfRow = {
+      isHeading: true,
+      cells: [
+        '',
+        { text: firstLine.siteName, details: [formatCustomer(firstLine), formatNote(firstLine.orderNote)] },
+        `Order ${firstLine.orderNumber}`,
+        formatCount(orderLines.length, 'line'),
+        '',
+      ],
+    };
+    return [heading, ...orderLines.map(line => createLineRow(line, line.name, line.packSize, line.sku))];
+  });
+  return { type: 'table', columns: createColumns('Customer and product', 'Order, SKU'), rows };
+}
+
+export function describePickList({ supplierName, date, groupBy, printedAt, lines, table }: PickList): PdfDescription {
+  const orderCount = new Set(lines.map(line => line.orderId)).size;
+  const hasOpenOrders = lines.some(line => line.orderStatus === 'open');
+  const printedTime = DateTime.fromISO(printedAt, { setZone: true, locale: 'en' });
+  const facts = [
+    { label: 'Delivery date', value: formatDate(date) },
+    { label: 'Orders', value: formatQuantity(orderCount) },
+    { label: 'Lines', value: formatQuantity(lines.length) },
+    { label: 'Printed', value: printedTime.toFormat('ccc d LLL, HH:mm') },
+  ];
+  return {
+    title: `Pick list by ${groupBy}, ${formatDate(date)}`,
+    createdAt: printedAt,
+    sections: [
+      {
+        letterhead: { name: supplierName, lines: [] },
+        title: 'Pick list',
+        subtitle: `By ${groupBy}, ${formatDate(date)}`,
+        blocks: [
+          { type: 'facts', facts },
+          { type: 'note', label: 'Provisional', text: hasOpenOrders ? 'Customers can change these orders until the cut-off.' : '' },
+          table,
+        ],
+      },
+    ],
+  };
+}
