@@ -1,12 +1,8 @@
 import type { ReactNode } from 'react';
-import { Header, Screen, ScreenScroll, Skeleton } from '../../../design-system';
+import { OrderReview } from '../../../components/review/OrderReview';
+import type { ScreenProps } from '../../../navigation/routeParams';
 
-export function OrderReviewScreen(): ReactNode {
-  return (
-    <Screen header={<Header title="OrderReview" />}>
-      <ScreenScroll>
-        <Skeleton />
-      </ScreenScroll>
-    </Screen>
-  );
+export function OrderReviewScreen({ route }: ScreenProps<'OrderReview'>): ReactNode {
+  const { orderId } = route.params;
+  return <OrderReview key={orderId} orderId={orderId} />;
 }

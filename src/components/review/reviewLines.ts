@@ -1,0 +1,82 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import Big from 'big.js';
+import type { CatalogueProduct, LineEdit, OrderLine } from '../../api/api.generated';
+import { calculateLineAmounts, getBilledQty } from '../../domain/lineAmounts';
+import { isLooseGoods } from '../../domain/quantities';
+import { estimateWeight } from '../../domain/weights';
+import type { WeightTarget } from '../weighing/weightFields';
+
+export type ReviewLine = Omit<OrderLine, 'id' | 'isShort'>;
+
+export type LineChanges = Pick<LineEdit, 'approvedQty' | 'batchReference' | 'substitutesProductId'>;
+
+/** Returns a line of quantity 0 for a product that the customer did not order. */
+export function createAddedLine({ id, ...product }: CatalogueProduct): ReviewLine {
+  return {
+    ...product,
+    productId: id,
+    orderedQty: 0,
+    approvedQty: null,
+    actualWeightKg: null,
+    deliveredQty: null,
+    lineTotalMinor: 0,
+    vatMinor: 0,
+    isEstimate: false,
+    note: '',
+    batchReference: '',
+    substitutesProductId: null,
+  };
+}
+
+/** Returns undefined for a line that needs no weight. */
+export function createWeightTarget(line: ReviewLine, changes: LineChanges | undefined, rowIndex: number): WeightTarget | undefined {
+  const quantity = changes?.approvedQty ?? getBilledQty(line);
+  if (!line.soldByWeight || quantity === 0) {
+    return undefined;
+  }
+  return {
+    id: line.productId,
+    rowIndex,
+    name: line.name,
+    estimateKg: estimateWeight(quantity, line.nominalWeightKg),
+    // A weight covers the whole line, so a change of quantity invalidates it.
+    savedWeightKg: quantity === getBilledQty(line) ? line.actualWeightKg : null,
+  };
+}
+
+/**
+ * Returns `line` itself when nothing differs. Memoised, so that a keystroke in a long order
+ * recalculates one line.
+ */
+export const applyLineChanges = weakMapMemoize(
+  (line: ReviewLine, changes: LineChanges | undefined, actualWeightKg: number | null): ReviewLine => {
+    const editedLine = { ...line, ...changes, actualWeightKg };
+    if (isLooseGoods(line) && actualWeightKg !== null) {
+      editedLine.approvedQty = actualWeightKg;
+    }
+    const isUnchanged =
+      getBilledQty(editedLine) === getBilledQty(line) &&
+      actualWeightKg === line.actualWeightKg &&
+      editedLine.batchReference === line.batchReference &&
+      editedLine.substitutesProductId === line.substitutesProductId;
+    return isUnchanged ? line : { ...editedLine, ...calculateLineAmounts(editedLine) };
+  },
+);
+
+export function toLineEdit(line: ReviewLine): LineEdit {
+  return {
+    productId: line.productId,
+    approvedQty: getBilledQty(line),
+    actualWeightKg: line.actualWeightKg,
+    batchReference: line.batchReference,
+    substitutesProductId: line.substitutesProductId,
+    unitPriceMinor: line.unitPriceMinor,
+  };
+}
+
+/** Negative for a shortage. Loose goods never weigh exactly what was ordered, so that counts as 0. */
+export function getQuantityDifference(line: ReviewLine): number {
+  return isLooseGoods(line) && line.actualWeightKg !== null
+    ? 0
+    : Big(getBilledQty(line)).minus(line.orderedQty).toNumber();
+}

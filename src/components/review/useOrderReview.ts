@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { type Order, useApproveOrderMutation, useGetOrderQuery, useSaveOrderReviewMutation } from '../../api/api.generated';
+import type { QueryState } from '../../api/QueryState';
+import { useToast, useUnsavedChangesGuard } from '../../design-system';
+import { useCancelOrder } from '../orders/useCancelOrder';
+import { type ReviewDraft, useReviewDraft } from './useReviewDraft';
+
+type ReviewAction = 'save' | 'approve';
+
+export interface OrderReviewState {
+  query: QueryState<Order>;
+  /** The version of the order that the draft is based on. */
+  order: Order | undefined;
+  draft: ReviewDraft;
+  pendingAction: ReviewAction | undefined;
+  failure: { action: ReviewAction; error: unknown } | undefined;
+  submitDraft: (action: ReviewAction) => Promise<void>;
+  reloadOrder: () => Promise<void>;
+  cancelOrder: () => Promise<void>;
+}
+
+export interface ReviewCallbacks {
+  onApproved?: (order: Order) => void;
+  onCancelled?: () => void;
+}
+
+export function useOrderReview(orderId: string, { onApproved, onCancelled }: ReviewCallbacks): OrderReviewState {
+  const showToast = useToast();
+  const query = useGetOrderQuery({ id: orderId });
+  const [saveReview] = useSaveOrderReviewMutation();
+  const [approveOrder] = useApproveOrderMutation();
+  const cancellation = useCancelOrder();
+  const [order, setOrder] = useState(query.currentData);
+  const [pendingAction, setPendingAction] = useState<ReviewAction>();
+  const [failure, setFailure] = useState<OrderReviewState['failure']>();
+  const draft = useReviewDraft(order?.lines ?? []);
+  const hasUnsavedChanges = draft.hasChanges && order?.status === 'closed';
+  const markSaved = useUnsavedChangesGuard(hasUnsavedChanges);
+
+  // Unsaved changes stay on the version they were made to, so the server can detect a conflict.
+  const latestOrder = query.currentData;
+  if (latestOrder && latestOrder.version > (order?.version ?? 0) && !hasUnsavedChanges) {
+    setOrder(latestOrder);
+    draft.clearChanges();
+  }
+
+  async function submitDraft(action: ReviewAction): Promise<void> {
+    const isApproval = action === 'approve';
+    if (!order || pendingAction || !draft.weights.validateWeights({ areAllRequired: isApproval })) {
+      return;
+    }
+    setFailure(undefined);
+    setPendingAction(action);
+    const sendRequest = isApproval ? approveOrder : saveReview;
+    const { data, error } = await sendRequest({
+      id: orderId,
+      reviewOrderRequest: { version: order.version, lines: draft.lineEdits },
+    });
+    setPendingAction(undefined);
+    if (!data) {
+      setFailure({ action, error });
+      return;
+    }
+    setOrder(data);
+    draft.clearChanges();
+    if (isApproval) {
+      Keyboard.dismiss();
+      markSaved();
+      onApproved?.(data);
+    } else {
+      showToast('Saved');
+    }
+  }
+
+  async function reloadOrder(): Promise<void> {
+    const { data, isSuccess } = await query.refetch();
+    if (isSuccess) {
+      setOrder(data);
+      setFailure(undefined);
+    }
+  }
+
+  async function cancelOrder(): Promise<void> {
+    if (order && (await cancellation.cancelOrder(order))) {
+      setOrder({ ...order, status: 'cancelled' });
+      markSaved();
+      onCancelled?.();
+    }
+  }
+
+  return { query, order, draft, pendingAction, failure, submitDraft, reloadOrder, cancelOrder };
+}

@@ -1,0 +1,105 @@
+import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Scale from 'lucide-react-native/icons/scale';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import {
+  type ColorName,
+  createStylesHook,
+  fonts,
+  Icon,
+  type IconComponent,
+  MIN_TOUCH_SIZE,
+  radius,
+  Row,
+  Text,
+  useColors,
+} from '../../design-system';
+import { formatQuantity } from '../../domain/quantities';
+import type { WeightEntry } from './useWeightEntry';
+import type { WeightField, WeightStatus } from './weightFields';
+
+interface Appearance {
+  icon: IconComponent;
+  iconColor: ColorName;
+  borderColor: ColorName;
+  backgroundColor: ColorName;
+}
+
+// prettier-ignore
+const APPEARANCES: Record<WeightStatus | 'editing', Appearance> = {
+  editing:     { icon: Scale,         iconColor: 'brand',         borderColor: 'brand',        backgroundColor: 'brandTint' },
+  missing:     { icon: Scale,         iconColor: 'textSecondary', borderColor: 'borderStrong', backgroundColor: 'background' },
+  valid:       { icon: Check,         iconColor: 'success',       borderColor: 'track',        backgroundColor: 'background' },
+  unconfirmed: { icon: TriangleAlert, iconColor: 'warning',       borderColor: 'warningFill',  backgroundColor: 'warningTint' },
+  invalid:     { icon: CircleAlert,   iconColor: 'danger',        borderColor: 'danger',       backgroundColor: 'dangerTint' },
+};
+
+interface WeightInputProps {
+  field: WeightField;
+  entry: WeightEntry;
+}
+
+function getAppearance({ field, entry }: WeightInputProps): Appearance {
+  if (field === entry.rejectedField) {
+    return APPEARANCES[field.status === 'missing' ? 'invalid' : field.status];
+  }
+  return APPEARANCES[field.id === entry.activeId ? 'editing' : field.status];
+}
+
+/** Takes the remaining width of a row. */
+export function WeightInput({ field, entry }: WeightInputProps): ReactNode {
+  const colors = useColors();
+  const styles = useStyles();
+  const { icon, iconColor, borderColor, backgroundColor } = getAppearance({ field, entry });
+  return (
+    <View style={[styles.box, { borderColor: colors[borderColor], backgroundColor: colors[backgroundColor] }]}>
+      <Row aria-hidden justify="space-between" style={[StyleSheet.absoluteFill, styles.adornments]}>
+        <Icon icon={icon} color={iconColor} size={18} />
+        <Text variant="caption" allowFontScaling={false}>kg</Text>
+      </Row>
+      <TextInput
+        // Without a key, a recycled row would carry the focus to another line's weight.
+        key={field.id}
+        ref={input => entry.registerInput(field.id, input)}
+        aria-label={`Weight for ${field.name}`}
+        accessibilityHint="In kilograms"
+        value={field.text}
+        placeholder={`est. ${formatQuantity(field.estimateKg)}`}
+        placeholderTextColor={colors.textSecondary}
+        inputMode="decimal"
+        returnKeyType="next"
+        submitBehavior="submit"
+        selectTextOnFocus
+        disableFullscreenUI
+        maxLength={10}
+        maxFontSizeMultiplier={1.3}
+        onChangeText={text => entry.setText(field.id, text)}
+        onFocus={() => entry.setActiveId(field.id)}
+        onSubmitEditing={entry.focusNextField}
+        style={[styles.input, field.text === '' && styles.emptyInput]}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  box: { flex: 1, borderWidth: 1, borderRadius: radius.control },
+  adornments: { paddingHorizontal: 12 },
+  // The input covers the adornments, so the whole box is its touch target.
+  input: {
+    position: 'relative',
+    width: '100%',
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: 0,
+    paddingHorizontal: 34,
+    textAlign: 'right',
+    fontFamily: fonts.bold,
+    fontSize: 20,
+    color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  emptyInput: { fontFamily: fonts.regular, fontSize: 16 },
+}));

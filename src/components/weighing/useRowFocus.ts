@@ -1,0 +1,51 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { type RefObject, useRef } from 'react';
+import { KeyboardController } from 'react-native-keyboard-controller';
+
+/** Keeps the end of the previous row in view. */
+const ROW_TOP_OFFSET = 72;
+
+export interface FocusableInput {
+  focus: () => void;
+}
+
+export interface RowFocus<Item> {
+  listRef: RefObject<FlashListRef<Item> | null>;
+  /** For an input's ref callback; returns its cleanup. */
+  registerInput: (id: string, input: FocusableInput | null) => () => void;
+  focusRow: (row: { id: string; rowIndex: number }) => Promise<void>;
+}
+
+/** Moves the focus between the inputs of a virtualised list, which mounts only rows near the viewport. */
+export function useRowFocus<Item>(): RowFocus<Item> {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const inputById = useRef(new Map<string, FocusableInput | null>());
+
+  function scrollToRow(index: number): Promise<void> | undefined {
+    return listRef.current?.scrollToIndex({ index, viewOffset: -ROW_TOP_OFFSET });
+  }
+
+  function isRowVisible(index: number): boolean {
+    const range = listRef.current?.computeVisibleIndices();
+    return !range || (index >= range.startIndex && index <= range.endIndex);
+  }
+
+  return {
+    listRef,
+    registerInput(id, input) {
+      inputById.current.set(id, input);
+      return () => {
+        inputById.current.delete(id);
+      };
+    },
+    async focusRow({ id, rowIndex }) {
+      if (!isRowVisible(rowIndex)) {
+        await scrollToRow(rowIndex);
+      } else if (!KeyboardController.isVisible()) {
+        // The list scrolls an input clear of the footer only while the on-screen keyboard is open.
+        scrollToRow(rowIndex);
+      }
+      inputById.current.get(id)?.focus();
+    },
+  };
+}

@@ -1,0 +1,37 @@
+import Check from 'lucide-react-native/icons/check';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Scale from 'lucide-react-native/icons/scale';
+import type { ReactNode } from 'react';
+import type { QueuedOrder } from '../../../api/api.generated';
+import { describeOrder, formatOrderTotal } from '../../../components/orders/OrderSummaryRow';
+import { formatDestination } from '../../../components/review/filterOrders';
+import { Badge, Column, Icon, ListRow, Row, Text } from '../../../design-system';
+
+interface QueuedOrderRowProps {
+  order: QueuedOrder;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function QueuedOrderRow({ order, ...rowProps }: QueuedOrderRowProps): ReactNode {
+  const isReady = order.missingWeightCount === 0;
+  const readiness = isReady ? 'Ready' : `${order.missingWeightCount} to weigh`;
+  const title = formatDestination(order);
+  return (
+    <ListRow
+      title={title}
+      subtitle={describeOrder(order)}
+      accessibilityLabel={[title, describeOrder(order), readiness, order.hasNote && 'Has a note', formatOrderTotal(order)].filter(Boolean).join(', ')}
+      trailing={
+        <Column align="flex-end" gap="xs">
+          <Badge label={readiness} tone={isReady ? 'success' : 'warning'} icon={isReady ? Check : Scale} />
+          <Row>
+            {order.hasNote && <Icon icon={MessageSquareText} color="warning" size={16} />}
+            <Text variant="label" color="brand">{formatOrderTotal(order)}</Text>
+          </Row>
+        </Column>
+      }
+      {...rowProps}
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { type Order, type QueuedOrder, useGetReviewQueueQuery } from '../../../api/api.generated';
+import type { QueryState } from '../../../api/QueryState';
+import { filterOrders } from '../../../components/review/filterOrders';
+import { type Selection, useSelection } from '../../../design-system';
+
+export interface ReviewQueueState {
+  query: QueryState<unknown>;
+  /** The delivery dates that have closed orders, oldest first. */
+  dates: string[];
+  date: string | undefined;
+  /** The orders of `date` that match the search. */
+  orders: QueuedOrder[];
+  /** Undefined while the search field is closed. */
+  searchText: string | undefined;
+  selection: Selection;
+  selectedPosition: string | undefined;
+  /** The order whose approval led to the current selection. */
+  approvedOrder: Order | undefined;
+  setDate: (date: string) => void;
+  setSearchText: (text: string | undefined) => void;
+  openOrder: (orderId: string) => void;
+  openNextOrder: (approvedOrder?: Order) => void;
+}
+
+export function useReviewQueue(): ReviewQueueState {
+  const query = useGetReviewQueueQuery();
+  const selection = useSelection();
+  const [chosenDate, setDate] = useState<string>();
+  const [searchText, setSearchText] = useState<string>();
+  const [approvedOrder, setApprovedOrder] = useState<Order>();
+
+  const queuedOrders = query.currentData?.items ?? [];
+  const dates = [...new Set(queuedOrders.map(order => order.deliveryDate))];
+  const date = dates.find(candidate => candidate === chosenDate) ?? dates[0];
+  const orders = filterOrders(queuedOrders.filter(order => order.deliveryDate === date), searchText);
+  const selectedIndex = orders.findIndex(order => order.id === selection.selectedId);
+
+  return {
+    query,
+    dates,
+    date,
+    orders,
+    searchText,
+    selection,
+    selectedPosition: selectedIndex >= 0 ? `${selectedIndex + 1} of ${orders.length} to review` : undefined,
+    approvedOrder,
+    setDate,
+    setSearchText,
+    openOrder(orderId) {
+      setApprovedOrder(undefined);
+      selection.selectId(orderId);
+    },
+    openNextOrder(order) {
+      const nextOrder = orders[selectedIndex + 1] ?? orders.find(({ id }) => id !== selection.selectedId);
+      setApprovedOrder(order);
+      selection.selectId(nextOrder?.id ?? null);
+    },
+  };
+}
