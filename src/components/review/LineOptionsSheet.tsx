@@ -6,17 +6,9 @@ import type { ReactNode } from 'react';
 import { IconTile, ListRow, RowGroup, Sheet, useDialogs } from '../../design-system';
 import { getBilledQty } from '../../domain/lineAmounts';
 import { formatCount } from '../../domain/quantities';
+import { BATCH_REFERENCE_FIELD } from './BatchBadge';
 import { getQuantityDifference, type ReviewLine } from './reviewLines';
 import type { ReviewDraft } from './useReviewDraft';
-
-const MAX_BATCH_REFERENCE_LENGTH = 120;
-
-export const BATCH_REFERENCE_FIELD = {
-  label: 'Batch reference',
-  autoCapitalize: 'characters',
-  autoCorrect: false,
-  maxLength: MAX_BATCH_REFERENCE_LENGTH,
-} as const;
 
 interface LineOptionsSheetProps {
   line: ReviewLine;

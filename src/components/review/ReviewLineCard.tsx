@@ -1,6 +1,5 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge, Button, Card, Column, Icon, Row, spacing, Text, Touchable } from '../../design-system';
@@ -10,6 +9,7 @@ import { formatCount, formatQuantity, formatWeight, isLooseGoods } from '../../d
 import { ProductThumbnail } from '../ProductThumbnail';
 import { QuantityStepper } from '../QuantityStepper';
 import { WeightInput } from '../weighing/WeightInput';
+import { BatchBadge } from './BatchBadge';
 import { LineNote } from './LineNote';
 import { getQuantityDifference, type ReviewLine } from './reviewLines';
 import type { ReviewDraft } from './useReviewDraft';
@@ -79,7 +79,7 @@ export function ReviewLineCard({ line, draft, onOpenOptions, onSubstitute }: Rev
       <LineHeading line={line} onPress={onOpenOptions} />
       <LineNote note={line.note} />
       {replacedLine && <Badge tone="purple" icon={ArrowLeftRight} label={`Instead of ${replacedLine.name}`} />}
-      {line.batchReference ? <Badge icon={Tag} label={`Batch ${line.batchReference}`} /> : null}
+      <BatchBadge batchReference={line.batchReference} />
       <Row>
         <QuantityStepper product={line} value={getBilledQty(line)} onChange={quantity => draft.setQuantity(line, quantity)} />
         {field ? (

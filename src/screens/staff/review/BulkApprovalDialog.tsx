@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { SkippedOrder } from '../../../api/api.generated';
-import { formatDestination } from '../../../components/review/filterOrders';
+import { formatDestination } from '../../../domain/orderNames';
 import { Button, Dialog, ListRow, RowGroup, Text } from '../../../design-system';
 import { formatCount, formatQuantity } from '../../../domain/quantities';
 import type { BulkApprovalReport } from './useBulkApproval';

@@ -4,7 +4,7 @@ import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
 import type { QueuedOrder } from '../../../api/api.generated';
 import { describeOrder, formatOrderTotal } from '../../../components/orders/OrderSummaryRow';
-import { formatDestination } from '../../../components/review/filterOrders';
+import { formatDestination } from '../../../domain/orderNames';
 import { Badge, Column, Icon, ListRow, Row, Text } from '../../../design-system';
 
 interface QueuedOrderRowProps {

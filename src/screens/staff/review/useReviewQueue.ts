@@ -1,8 +1,10 @@
+import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { type Order, type QueuedOrder, useGetReviewQueueQuery } from '../../../api/api.generated';
 import type { QueryState } from '../../../api/QueryState';
-import { filterOrders } from '../../../components/review/filterOrders';
+import { filterOrders } from '../../../domain/orderNames';
 import { type Selection, useSelection } from '../../../design-system';
+import type { TabRoutes } from '../../../navigation/routeParams';
 
 export interface ReviewQueueState {
   query: QueryState<unknown>;
@@ -24,15 +26,16 @@ export interface ReviewQueueState {
 }
 
 export function useReviewQueue(): ReviewQueueState {
+  const navigation = useNavigation();
+  const { params } = useRoute<RouteProp<TabRoutes, 'Review'>>();
   const query = useGetReviewQueueQuery();
   const selection = useSelection();
-  const [chosenDate, setDate] = useState<string>();
   const [searchText, setSearchText] = useState<string>();
   const [approvedOrder, setApprovedOrder] = useState<Order>();
 
   const queuedOrders = query.currentData?.items ?? [];
   const dates = [...new Set(queuedOrders.map(order => order.deliveryDate))];
-  const date = dates.find(candidate => candidate === chosenDate) ?? dates[0];
+  const date = dates.find(candidate => candidate === params?.date) ?? dates[0];
   const orders = filterOrders(queuedOrders.filter(order => order.deliveryDate === date), searchText);
   const selectedIndex = orders.findIndex(order => order.id === selection.selectedId);
 
@@ -45,7 +48,7 @@ export function useReviewQueue(): ReviewQueueState {
     selection,
     selectedPosition: selectedIndex >= 0 ? `${selectedIndex + 1} of ${orders.length} to review` : undefined,
     approvedOrder,
-    setDate,
+    setDate: value => navigation.navigate('Tabs', { screen: 'Review', params: { date: value } }),
     setSearchText,
     openOrder(orderId) {
       setApprovedOrder(undefined);

@@ -1,0 +1,62 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { type ReactNode, useState } from 'react';
+import { DateDialog } from '../../../components/DateField';
+import { createStylesHook, Icon, radius, Row, shadows, spacing, Text, Touchable } from '../../../design-system';
+import { addDays, countDaysBetween, formatDate, formatRelativeDate } from '../../../domain/dates';
+import { useToday } from '../../../hooks/useSupplierTime';
+
+const DATE_COUNT = 5;
+
+/** Returns the page of dates that holds `date`. Pages are fixed, so a tap never shifts the strip. */
+function listDates(date: string, today: string): string[] {
+  const yesterday = addDays(today, -1);
+  const pageIndex = Math.floor(countDaysBetween(yesterday, date) / DATE_COUNT);
+  return Array.from({ length: DATE_COUNT }, (_, index) => addDays(yesterday, pageIndex * DATE_COUNT + index));
+}
+
+interface DateStripProps {
+  value: string;
+  onChange: (date: string) => void;
+}
+
+export function DateStrip({ value, onChange }: DateStripProps): ReactNode {
+  const styles = useStyles();
+  const today = useToday();
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  return (
+    <Row align="stretch" style={styles.strip}>
+      {listDates(value, today).map(date => {
+        const [weekday, dayOfMonth] = formatDate(date).split(' ');
+        const isSelected = date === value;
+        const color = isSelected ? 'onPrimary' : 'text';
+        return (
+          <Touchable key={date} role="radio" aria-checked={isSelected} label={formatRelativeDate(date, today)} onPress={() => onChange(date)} style={[styles.tile, isSelected && styles.selected]}>
+            <Text variant="small" color={color} maxFontSizeMultiplier={1.2}>{date === today ? 'Today' : weekday}</Text>
+            <Text variant="title" color={color} maxFontSizeMultiplier={1.3}>{dayOfMonth}</Text>
+          </Touchable>
+        );
+      })}
+      <Touchable label="Choose a date" onPress={() => setIsCalendarOpen(true)} style={styles.tile}>
+        <Icon icon={CalendarDays} color="brand" />
+      </Touchable>
+      {isCalendarOpen && <DateDialog title="Delivery date" value={value} onChange={onChange} onClose={() => setIsCalendarOpen(false)} />}
+    </Row>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  strip: { gap: 0, justifyContent: 'space-between' },
+  tile: {
+    width: '15.3%',
+    minHeight: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+    borderRadius: radius.button,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    boxShadow: shadows.card,
+  },
+  selected: { backgroundColor: colors.primary, borderColor: colors.primary },
+}));

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { DayLine } from '../../../api/api.generated';
+import { OrderStatusChip } from '../../../components/orders/OrderStatusChip';
+import { BatchBadge } from '../../../components/review/BatchBadge';
+import { LineNote } from '../../../components/review/LineNote';
+import type { WeightEntry } from '../../../components/weighing/useWeightEntry';
+import { WeightInput } from '../../../components/weighing/WeightInput';
+import { Column, ListRow, Row, Text } from '../../../design-system';
+import { formatDestination } from '../../../domain/orderNames';
+import { formatCount, formatWeight, isLooseGoods } from '../../../domain/quantities';
+
+interface DayLineRowProps {
+  line: DayLine;
+  weights: WeightEntry;
+}
+
+/** A weight field while the line can be weighed, and otherwise a link to its order. */
+export function DayLineRow({ line, weights }: DayLineRowProps): ReactNode {
+  const navigation = useNavigation();
+  const field = weights.fieldById.get(line.orderId);
+  const title = formatDestination(line);
+  const quantity = formatCount(line.quantity, line.unit);
+  const annotations = (
+    <>
+      <LineNote note={line.note} />
+      <BatchBadge batchReference={line.batchReference} />
+    </>
+  );
+  if (field) {
+    return (
+      <ListRow
+        title={title}
+        subtitle={`${quantity} · Order\u00a0${line.orderNumber}`}
+        trailing={
+          <Row style={styles.weight}>
+            <WeightInput field={field} entry={weights} />
+          </Row>
+        }
+      >
+        {annotations}
+      </ListRow>
+    );
+  }
+  const amount = line.actualWeightKg && !isLooseGoods(line) ? `${quantity} · ${formatWeight(line.actualWeightKg)}` : quantity;
+  return (
+    <ListRow
+      title={title}
+      subtitle={`Order ${line.orderNumber}`}
+      accessibilityLabel={[title, `Order ${line.orderNumber}`, amount, line.note].filter(Boolean).join(', ')}
+      trailing={
+        <Column align="flex-end" gap="xs">
+          <Text variant="bodyStrong" maxFontSizeMultiplier={1.3}>{amount}</Text>
+          <OrderStatusChip status={line.orderStatus} />
+        </Column>
+      }
+      onPress={() => navigation.navigate('OrderReview', { orderId: line.orderId })}
+    >
+      {annotations}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({ weight: { width: 144 } });
