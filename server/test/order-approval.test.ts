@@ -1,6 +1,7 @@
 import { createClosedOrder, createOpenOrder, createRequestedLine } from './support/order-factories.js';
 import { createTestProduct, createWeighedProduct } from './support/product-factories.js';
 import { createApprovedOrder, createClosedOrderOf, sendApproval } from './support/review-factories.js';
+import { createDispatchedStop, fetchOrder } from './support/run-factories.js';
 import { createTestTenant } from './support/tenant-factories.js';
 import { AFTER_CUTOFF } from './support/test-dates.js';
 import { useTestServer } from './support/test-server.js';
@@ -100,8 +101,8 @@ describe('POST /orders/:id/reopen', () => {
 
   it('rejects an order that is out for delivery', async () => {
     const tenant = await createTestTenant(server);
-    const { id, version } = await createApprovedOrder(tenant);
-    await server.database.updateTable('orders').set({ status: 'out_for_delivery' }).where('id', '=', id).execute();
+    const { order } = await createDispatchedStop(tenant);
+    const { id, version } = await fetchOrder(tenant, order);
 
     const response = await tenant.staff.post(`/orders/${id}/reopen`, { version });
 

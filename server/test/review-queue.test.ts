@@ -2,15 +2,12 @@ import type { Order } from '../src/orders/orders.dto.js';
 import { createClosedOrder, createOpenOrder, createRequestedLine } from './support/order-factories.js';
 import { createWeighedProduct } from './support/product-factories.js';
 import { createApprovedOrder, createClosedOrderOf, sendReview } from './support/review-factories.js';
+import { fetchOrder } from './support/run-factories.js';
 import { createTestTenant, type TestTenant } from './support/tenant-factories.js';
 import { getSuccessBody } from './support/test-client.js';
 import { useTestServer } from './support/test-server.js';
 
 const server = useTestServer();
-
-function getOrder(tenant: TestTenant, { id }: Order): Promise<Order> {
-  return getSuccessBody(tenant.staff.get(`/orders/${id}`));
-}
 
 describe('GET /review-queue', () => {
   it('lists closed orders, oldest delivery date first', async () => {
@@ -57,7 +54,7 @@ describe('POST /review-queue/approve', () => {
     await sendBulkApproval(tenant, orders);
 
     for (const order of orders) {
-      expect(await getOrder(tenant, order)).toMatchObject({ status: 'approved', lines: [{ approvedQty: 2 }], documents: [{ kind: 'delivery_note' }] });
+      expect(await fetchOrder(tenant, order)).toMatchObject({ status: 'approved', lines: [{ approvedQty: 2 }], documents: [{ kind: 'delivery_note' }] });
     }
   });
 
@@ -122,8 +119,8 @@ describe('POST /review-queue/weights', () => {
 
     await sendWeights(tenant, [order, secondOrder], [2.35, 0.9]);
 
-    expect((await getOrder(tenant, order)).netMinor).toBe(1880);
-    expect((await getOrder(tenant, secondOrder)).netMinor).toBe(720);
+    expect((await fetchOrder(tenant, order)).netMinor).toBe(1880);
+    expect((await fetchOrder(tenant, secondOrder)).netMinor).toBe(720);
   });
 
   it('records batchReference on the weighed lines', async () => {
@@ -131,7 +128,7 @@ describe('POST /review-queue/weights', () => {
 
     await sendWeights(tenant, [order], [2.35], { batchReference: 'LOT-7' });
 
-    expect((await getOrder(tenant, order)).lines[0].batchReference).toBe('LOT-7');
+    expect((await fetchOrder(tenant, order)).lines[0].batchReference).toBe('LOT-7');
   });
 
   it('accepts concurrent weights for different products of one order', async () => {
@@ -142,7 +139,7 @@ describe('POST /review-queue/weights', () => {
 
     await Promise.all([sendWeights(tenant, [order], [1.1]), sendWeights(tenant, [order], [1.2], { lineIndex: 1 })]);
 
-    expect(await getOrder(tenant, order)).toMatchObject({ netMinor: 1840, lines: [{ actualWeightKg: 1.1 }, { actualWeightKg: 1.2 }] });
+    expect(await fetchOrder(tenant, order)).toMatchObject({ netMinor: 1840, lines: [{ actualWeightKg: 1.1 }, { actualWeightKg: 1.2 }] });
   });
 
   it.each([{ actualWeightKg: 2.1 }, { approvedQty: 1 }])('returns 409 after the concurrent edit %o', async edit => {

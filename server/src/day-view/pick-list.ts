@@ -1,5 +1,5 @@
 import { DateTime } from 'luxon';
-import { formatCount, formatDate, formatQuantity, formatWeight } from '../common/formatting.js';
+import { formatDate, formatQuantity, formatWeight } from '../common/formatting.js';
 import type { PdfCell, PdfColumn, PdfDescription, PdfRow, PdfTableBlock } from '../pdf/pdf-description.js';
 import type { PickListQuery, ProductTotal } from './day-view.dto.js';
 import type { DayLineRow } from './day-view.repository.js';
@@ -16,9 +16,10 @@ function createColumns(nameHeader: string, referenceHeader: string): PdfColumn[]
   return [
     { header: '', width: 26 },
     { header: nameHeader },
-    { header: referenceHeader, width: 85 },
-    { header: 'Quantity', width: 90, align: 'right' },
-    { header: 'Weight', width: 90, align: 'right' },
+    { header: referenceHeader, width: 76 },
+    { header: 'Quantity', width: 58, align: 'right' },
+    { header: 'Unit', width: 56 },
+    { header: 'Weight', width: 86, align: 'right' },
   ];
 }
 
@@ -48,7 +49,8 @@ function createLineRow(line: DayLineRow, name: string, detail: string, reference
       line.quantity > 0 ? { box: 'checkbox' } : '',
       { text: name, details: [detail, formatNote(line.note)] },
       reference,
-      { text: formatCount(line.quantity, line.unit), isBold: true },
+      { text: formatQuantity(line.quantity), isBold: true },
+ line.unit,
       createWeightCell(line),
     ],
   };
@@ -64,7 +66,8 @@ export function createProductTable(products: ProductTotal[], lines: DayLineRow[]
         '',
         { text: product.name, details: [productLines[0]?.packSize ?? ''] },
         product.sku,
-        formatCount(product.quantity, product.unit),
+        formatQuantity(product.quantity),
+ product.unit,
         formatTotalWeight(product),
       ],
     };
@@ -83,7 +86,8 @@ export function createCustomerTable(lines: DayLineRow[]): PdfTableBlock {
         '',
         { text: firstLine.siteName, details: [formatCustomer(firstLine), formatNote(firstLine.orderNote)] },
         `Order ${firstLine.orderNumber}`,
-        formatCount(orderLines.length, 'line'),
+        '',
+'',
         '',
       ],
     };
