@@ -11,7 +11,7 @@ interface DayOrderListProps {
   date: string;
   /** The query behind `header`, which is refreshed with the list. */
   summaryQuery: QueryState<unknown>;
-  searchText: string | undefined;
+  searchText: string | null;
   selection: Selection;
   header: ReactNode;
   empty: ReactNode;

@@ -27,7 +27,7 @@ function DayList({ day }: { day: DayState }): ReactNode {
   const dayView = query.currentData;
   const header = dayView && dayView.statusTotals.length > 0 && (
     <>
-      {searchText === undefined && <DaySummary date={date} groupBy={groupBy} dayView={dayView} />}
+      {searchText === null && <DaySummary date={date} groupBy={groupBy} dayView={dayView} />}
       <SegmentedControl label="Grouping" options={GROUPINGS} value={groupBy} onChange={day.selectGrouping} />
     </>
   );
@@ -36,7 +36,7 @@ function DayList({ day }: { day: DayState }): ReactNode {
     <Screen
       header={<ContextHeader trailing={<SearchToggle label="Search this day" value={searchText} onChange={day.setSearchText} />} />}
       toolbar={
-        searchText === undefined ? (
+        searchText === null ? (
           <DateStrip value={date} onChange={day.selectDate} />
         ) : (
           <SearchField autoFocus placeholder={groupBy === 'product' ? 'Product or SKU' : 'Customer or order number'} value={searchText} onChangeText={day.setSearchText} />

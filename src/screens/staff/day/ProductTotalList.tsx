@@ -49,7 +49,7 @@ interface ProductTotalListProps {
   query: QueryState<unknown>;
   products: ProductTotal[] | undefined;
   selection: Selection;
-  searchText?: string;
+  searchText?: string | null;
   header?: ReactNode;
   empty: ReactNode;
 }

@@ -9,14 +9,14 @@ export type Grouping = 'product' | 'customer';
 export interface DayState {
   date: string;
   groupBy: Grouping;
-  /** Undefined while the search field is closed. */
-  searchText: string | undefined;
+  /** Null while the search field is closed. */
+  searchText: string | null;
   query: QueryState<DayView>;
   /** A product or an order, according to `groupBy`. */
   selection: Selection;
   selectDate: (date: string) => void;
   selectGrouping: (groupBy: Grouping) => void;
-  setSearchText: (text: string | undefined) => void;
+  setSearchText: (text: string | null) => void;
 }
 
 export function useDay(): DayState {
@@ -25,7 +25,7 @@ export function useDay(): DayState {
   const confirmDiscard = useDiscardConfirmation();
   const [choice, setChoice] = useState({ date: today, chosenOn: today });
   const [groupBy, setGroupBy] = useState<Grouping>('product');
-  const [searchText, setSearchText] = useState<string>();
+  const [searchText, setSearchText] = useState<string | null>(null);
   const query = useGetDayViewQuery({ date: choice.date });
 
   // A tablet left on overnight moves to the new day, but not under an open detail pane.

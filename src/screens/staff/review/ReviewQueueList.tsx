@@ -56,7 +56,7 @@ export function ReviewQueueList({ queue, notice }: ReviewQueueListProps): ReactN
   return (
     <Screen
       header={<TabHeader title="Review" trailing={<SearchToggle label="Search orders" value={searchText} onChange={queue.setSearchText} />} />}
-      toolbar={searchText !== undefined && <SearchField autoFocus placeholder="Customer or order number" value={searchText} onChangeText={queue.setSearchText} />}
+      toolbar={searchText !== null && <SearchField autoFocus placeholder="Customer or order number" value={searchText} onChangeText={queue.setSearchText} />}
       footer={bulkApproval.error ? <ErrorBanner error={bulkApproval.error} onRetry={bulkApproval.approveReadyOrders} /> : null}
     >
       <QueryList

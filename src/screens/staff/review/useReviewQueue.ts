@@ -13,14 +13,14 @@ export interface ReviewQueueState {
   date: string | undefined;
   /** The orders of `date` that match the search. */
   orders: QueuedOrder[];
-  /** Undefined while the search field is closed. */
-  searchText: string | undefined;
+  /** Null while the search field is closed. */
+  searchText: string | null;
   selection: Selection;
   selectedPosition: string | undefined;
   /** The order whose approval led to the current selection. */
   approvedOrder: Order | undefined;
   setDate: (date: string) => void;
-  setSearchText: (text: string | undefined) => void;
+  setSearchText: (text: string | null) => void;
   openOrder: (orderId: string) => void;
   openNextOrder: (approvedOrder?: Order) => void;
 }
@@ -30,7 +30,7 @@ export function useReviewQueue(): ReviewQueueState {
   const { params } = useRoute<RouteProp<TabRoutes, 'Review'>>();
   const query = useGetReviewQueueQuery();
   const selection = useSelection();
-  const [searchText, setSearchText] = useState<string>();
+  const [searchText, setSearchText] = useState<string | null>(null);
   const [approvedOrder, setApprovedOrder] = useState<Order>();
 
   const queuedOrders = query.currentData?.items ?? [];
