@@ -1,7 +1,22 @@
-import { createClosedOrder, createOpenOrder, createRequestedLine } from './support/order-factories.js';
-import { createTestProduct, createWeighedProduct } from './support/product-factories.js';
-import { createApprovedOrder, createClosedOrderOf, sendReview } from './support/review-factories.js';
-import { createTestCustomer, createTestTenant, type TestTenant } from './support/tenant-factories.js';
+import {
+  createClosedOrder,
+  createOpenOrder,
+  createRequestedLine,
+} from './support/order-factories.js';
+import {
+  createTestProduct,
+  createWeighedProduct,
+} from './support/product-factories.js';
+import {
+  createApprovedOrder,
+  createClosedOrderOf,
+  sendReview,
+} from './support/review-factories.js';
+import {
+  createTestCustomer,
+  createTestTenant,
+  type TestTenant,
+} from './support/tenant-factories.js';
 import { DELIVERY_DATE } from './support/test-dates.js';
 import { useTestServer } from './support/test-server.js';
 
@@ -18,7 +33,9 @@ describe('GET /day-view', () => {
     const tenant = await createTestTenant(server);
     const mince = await createWeighedProduct(tenant, { nominalWeightKg: 1.1 });
     const milk = await createTestProduct(tenant);
-    await createClosedOrder(tenant, { lines: [createRequestedLine(mince, 2), createRequestedLine(milk, 12)] });
+    await createClosedOrder(tenant, {
+      lines: [createRequestedLine(mince, 2), createRequestedLine(milk, 12)],
+    });
     await createClosedOrderOf(tenant, milk, 6);
     await createClosedOrderOf(await addCustomer(tenant, 'Bell Inn'), mince, 1);
 
@@ -35,11 +52,20 @@ describe('GET /day-view', () => {
     const mince = await createWeighedProduct(tenant);
     const order = await createClosedOrderOf(tenant, mince, 3);
     await createClosedOrderOf(tenant, mince, 4);
-    await sendReview(tenant, order, [{ productId: mince.id, approvedQty: 2, actualWeightKg: 2.35 }]);
+    await sendReview(tenant, order, [
+      { productId: mince.id, approvedQty: 2, actualWeightKg: 2.35 },
+    ]);
 
     const response = await tenant.staff.get(url);
 
-    expect(response.body.products).toMatchObject([{ quantity: 6, weightKg: 6.35, isWeightEstimate: true, missingWeightCount: 1 }]);
+    expect(response.body.products).toMatchObject([
+      {
+        quantity: 6,
+        weightKg: 6.35,
+        isWeightEstimate: true,
+        missingWeightCount: 1,
+      },
+    ]);
   });
 
   it('omits cancelled orders from product totals', async () => {
@@ -56,12 +82,19 @@ describe('GET /day-view', () => {
     const tenant = await createTestTenant(server);
     const milk = await createTestProduct(tenant);
     await createClosedOrderOf(tenant, milk, 12);
-    await server.database.updateTable('products').set({ unit: 'crate' }).where('id', '=', milk.id).execute();
+    await server.database
+      .updateTable('products')
+      .set({ unit: 'crate' })
+      .where('id', '=', milk.id)
+      .execute();
     await createClosedOrderOf(tenant, milk, 2);
 
     const response = await tenant.staff.get(url);
 
-    expect(response.body.products).toMatchObject([{ unit: 'bottle', quantity: 12 }, { unit: 'crate', quantity: 2 }]);
+    expect(response.body.products).toMatchObject([
+      { unit: 'bottle', quantity: 12 },
+      { unit: 'crate', quantity: 2 },
+    ]);
   });
 
   it('counts and values the orders of each status', async () => {
@@ -84,7 +117,12 @@ describe('GET /day-view', () => {
 
     const response = await tenant.staff.get(url);
 
-    expect(response.body).toEqual({ cutoffAt: '2027-01-11T22:00:00.000+00:00', nextOrderDate: '2027-01-15', statusTotals: [], products: [] });
+    expect(response.body).toEqual({
+      cutoffAt: '2027-01-11T22:00:00.000+00:00',
+      nextOrderDate: '2027-01-15',
+      statusTotals: [],
+      products: [],
+    });
   });
 });
 
@@ -95,9 +133,14 @@ describe('GET /day-view/orders', () => {
     await createClosedOrder(tenant);
     await createClosedOrder(await addCustomer(tenant, 'Bell Inn'));
 
-    const response = await tenant.staff.get(`/day-view/orders?date=${DELIVERY_DATE}`);
+    const response = await tenant.staff.get(
+      `/day-view/orders?date=${DELIVERY_DATE}`,
+    );
 
-    expect(response.body.items).toMatchObject([{ customerName: 'Bell Inn' }, { customerName: 'The Anchor' }]);
+    expect(response.body.items).toMatchObject([
+      { customerName: 'Bell Inn' },
+      { customerName: 'The Anchor' },
+    ]);
   });
 });
 
@@ -109,8 +152,13 @@ describe('GET /day-view/products/:id', () => {
     await createClosedOrderOf(tenant, mince, 2);
     await createClosedOrderOf(await addCustomer(tenant, 'Bell Inn'), mince, 5);
 
-    const response = await tenant.staff.get(`/day-view/products/${mince.id}?date=${DELIVERY_DATE}`);
+    const response = await tenant.staff.get(
+      `/day-view/products/${mince.id}?date=${DELIVERY_DATE}`,
+    );
 
-    expect(response.body.lines).toMatchObject([{ customerName: 'Bell Inn', quantity: 5 }, { customerName: 'The Anchor', quantity: 2 }]);
+    expect(response.body.lines).toMatchObject([
+      { customerName: 'Bell Inn', quantity: 5 },
+      { customerName: 'The Anchor', quantity: 2 },
+    ]);
   });
 });

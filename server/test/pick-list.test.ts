@@ -1,8 +1,18 @@
-import { createClosedOrder, createOpenOrder, createRequestedLine } from './support/order-factories.js';
+import {
+  createClosedOrder,
+  createOpenOrder,
+  createRequestedLine,
+} from './support/order-factories.js';
 import { readPdfText } from './support/pdf-text.js';
-import { createTestProduct, createWeighedProduct } from './support/product-factories.js';
+import {
+  createTestProduct,
+  createWeighedProduct,
+} from './support/product-factories.js';
 import { createClosedOrderOf, sendReview } from './support/review-factories.js';
-import { createTestTenant, type TestTenant } from './support/tenant-factories.js';
+import {
+  createTestTenant,
+  type TestTenant,
+} from './support/tenant-factories.js';
 import { getSuccessBody } from './support/test-client.js';
 import { DELIVERY_DATE } from './support/test-dates.js';
 import { useTestServer } from './support/test-server.js';
@@ -18,7 +28,9 @@ describe.each(['product', 'customer'])('pick list by %s', groupBy => {
   it('prints line notes', async () => {
     const tenant = await createTestTenant(server);
     const line = createRequestedLine(await createTestProduct(tenant));
-    await createClosedOrder(tenant, { lines: [{ ...line, note: 'Long dates' }] });
+    await createClosedOrder(tenant, {
+      lines: [{ ...line, note: 'Long dates' }],
+    });
 
     expect(await readPickList(tenant, groupBy)).toContain('Note: Long dates');
   });
@@ -27,7 +39,9 @@ describe.each(['product', 'customer'])('pick list by %s', groupBy => {
     const tenant = await createTestTenant(server);
     const mince = await createWeighedProduct(tenant);
     const order = await createClosedOrderOf(tenant, mince, 2);
-    await sendReview(tenant, order, [{ productId: mince.id, actualWeightKg: 2.35 }]);
+    await sendReview(tenant, order, [
+      { productId: mince.id, actualWeightKg: 2.35 },
+    ]);
 
     expect(await readPickList(tenant, groupBy)).toContain('2.35 kg');
   });
@@ -53,7 +67,9 @@ it('prints the order note under its customer', async () => {
   const tenant = await createTestTenant(server);
   await createClosedOrder(tenant, { note: 'Pack in crates' });
 
-  expect(await readPickList(tenant, 'customer')).toContain('Note: Pack in crates');
+  expect(await readPickList(tenant, 'customer')).toContain(
+    'Note: Pack in crates',
+  );
 });
 
 it('warns that open orders can still change', async () => {

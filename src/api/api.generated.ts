@@ -269,6 +269,39 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.archiveInput,
       }),
     }),
+    getDayView: build.query<GetDayViewApiResponse, GetDayViewApiArg>({
+      query: (queryArg) => ({
+        url: `/day-view`,
+        params: {
+          date: queryArg.date,
+        },
+      }),
+    }),
+    listDayOrders: build.query<ListDayOrdersApiResponse, ListDayOrdersApiArg>({
+      query: (queryArg) => ({
+        url: `/day-view/orders`,
+        params: {
+          date: queryArg.date,
+        },
+      }),
+    }),
+    getDayProduct: build.query<GetDayProductApiResponse, GetDayProductApiArg>({
+      query: (queryArg) => ({
+        url: `/day-view/products/${encodeURIComponent(String(queryArg.id))}`,
+        params: {
+          date: queryArg.date,
+        },
+      }),
+    }),
+    getPickList: build.query<GetPickListApiResponse, GetPickListApiArg>({
+      query: (queryArg) => ({
+        url: `/day-view/pick-list`,
+        params: {
+          date: queryArg.date,
+          groupBy: queryArg.groupBy,
+        },
+      }),
+    }),
     listTodayRuns: build.query<ListTodayRunsApiResponse, ListTodayRunsApiArg>({
       query: () => ({ url: `/runs/today` }),
     }),
@@ -693,6 +726,42 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: () => ({ url: `/privacy/contact` }),
     }),
+    getSalesReport: build.query<
+      GetSalesReportApiResponse,
+      GetSalesReportApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/reports/sales`,
+        params: {
+          startDate: queryArg.startDate,
+          endDate: queryArg.endDate,
+        },
+      }),
+    }),
+    exportXeroFile: build.query<
+      ExportXeroFileApiResponse,
+      ExportXeroFileApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/reports/xero`,
+        params: {
+          startDate: queryArg.startDate,
+          endDate: queryArg.endDate,
+          accountCode: queryArg.accountCode,
+          fileNumber: queryArg.fileNumber,
+        },
+      }),
+    }),
+    saveOrderReview: build.mutation<
+      SaveOrderReviewApiResponse,
+      SaveOrderReviewApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/orders/${encodeURIComponent(String(queryArg.id))}/review`,
+        method: "PUT",
+        body: queryArg.reviewOrderRequest,
+      }),
+    }),
     approveOrder: build.mutation<ApproveOrderApiResponse, ApproveOrderApiArg>({
       query: (queryArg) => ({
         url: `/orders/${encodeURIComponent(String(queryArg.id))}/approve`,
@@ -705,6 +774,32 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/orders/${encodeURIComponent(String(queryArg.id))}/reopen`,
         method: "POST",
         body: queryArg.reopenOrderRequest,
+      }),
+    }),
+    getReviewQueue: build.query<
+      GetReviewQueueApiResponse,
+      GetReviewQueueApiArg
+    >({
+      query: () => ({ url: `/review-queue` }),
+    }),
+    approveReadyOrders: build.mutation<
+      ApproveReadyOrdersApiResponse,
+      ApproveReadyOrdersApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/review-queue/approve`,
+        method: "POST",
+        body: queryArg.bulkApprovalRequest,
+      }),
+    }),
+    saveProductWeights: build.mutation<
+      SaveProductWeightsApiResponse,
+      SaveProductWeightsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/review-queue/weights`,
+        method: "POST",
+        body: queryArg.productWeightsRequest,
       }),
     }),
     getBusinessDetails: build.query<
@@ -890,6 +985,24 @@ export type SetSiteArchivedApiResponse = /** status 200 Success */ Customer;
 export type SetSiteArchivedApiArg = {
   id: string;
   archiveInput: ArchiveInput;
+};
+export type GetDayViewApiResponse = /** status 200 Success */ DayView;
+export type GetDayViewApiArg = {
+  date: string;
+};
+export type ListDayOrdersApiResponse = /** status 200 Success */ DayOrderList;
+export type ListDayOrdersApiArg = {
+  date: string;
+};
+export type GetDayProductApiResponse = /** status 200 Success */ DayProduct;
+export type GetDayProductApiArg = {
+  id: string;
+  date: string;
+};
+export type GetPickListApiResponse = /** status 200 Success */ Blob;
+export type GetPickListApiArg = {
+  date: string;
+  groupBy: "product" | "customer";
 };
 export type ListTodayRunsApiResponse = /** status 200 Success */ DriverRunList;
 export type ListTodayRunsApiArg = void;
@@ -1128,6 +1241,27 @@ export type GetPrivacyPolicyApiArg = void;
 export type GetOperatorContactApiResponse =
   /** status 200 Success */ OperatorContact;
 export type GetOperatorContactApiArg = void;
+export type GetSalesReportApiResponse = /** status 200 Success */ SalesReport;
+export type GetSalesReportApiArg = {
+  startDate: string;
+  /** Inclusive */
+  endDate: string;
+};
+export type ExportXeroFileApiResponse = /** status 200 Success */ Blob;
+export type ExportXeroFileApiArg = {
+  startDate: string;
+  /** Inclusive */
+  endDate: string;
+  /** The sales account in the chart of accounts */
+  accountCode: string;
+  /** From 1 to xeroFileCount of the sales report */
+  fileNumber?: number;
+};
+export type SaveOrderReviewApiResponse = /** status 200 Success */ Order;
+export type SaveOrderReviewApiArg = {
+  id: string;
+  reviewOrderRequest: ReviewOrderRequest;
+};
 export type ApproveOrderApiResponse = /** status 200 Success */ Order;
 export type ApproveOrderApiArg = {
   id: string;
@@ -1137,6 +1271,17 @@ export type ReopenOrderApiResponse = /** status 200 Success */ Order;
 export type ReopenOrderApiArg = {
   id: string;
   reopenOrderRequest: ReopenOrderRequest;
+};
+export type GetReviewQueueApiResponse = /** status 200 Success */ ReviewQueue;
+export type GetReviewQueueApiArg = void;
+export type ApproveReadyOrdersApiResponse =
+  /** status 200 Success */ BulkApproval;
+export type ApproveReadyOrdersApiArg = {
+  bulkApprovalRequest: BulkApprovalRequest;
+};
+export type SaveProductWeightsApiResponse = unknown;
+export type SaveProductWeightsApiArg = {
+  productWeightsRequest: ProductWeightsRequest;
 };
 export type GetBusinessDetailsApiResponse =
   /** status 200 Success */ BusinessDetails;
@@ -1614,6 +1759,75 @@ export type TradingTermsInput = {
 export type ArchiveInput = {
   archived: boolean;
 };
+export type StatusTotal = {
+  status: OrderStatus;
+  orderCount: number;
+  /** Including VAT */
+  totalMinor: number;
+  isEstimate: boolean;
+};
+export type ProductTotal = {
+  productId: string;
+  name: string;
+  sku: string;
+  unit: string;
+  categoryIcon: CategoryIcon;
+  photoStoragePath: string | null;
+  soldByWeight: boolean;
+  customerCount: number;
+  /** Approved where entered, otherwise ordered */
+  quantity: number;
+  /** Actual where entered, otherwise nominal */
+  weightKg: number | null;
+  isWeightEstimate: boolean;
+  /** Unweighed lines of closed orders */
+  missingWeightCount: number;
+};
+export type DayView = {
+  /** Null when the date is not an open delivery day */
+  cutoffAt: string | null;
+  /** The first later date that has orders */
+  nextOrderDate: string | null;
+  statusTotals: StatusTotal[];
+  products: ProductTotal[];
+};
+export type DayOrder = {
+  id: string;
+  number: number;
+  version: number;
+  status: OrderStatus;
+  customerId: string;
+  customerName: string;
+  siteId: string;
+  siteName: string;
+  deliveryDate: string;
+  netMinor: number;
+  vatMinor: number;
+  isEstimate: boolean;
+  lineCount: number;
+  shortLineCount: number;
+};
+export type DayOrderList = {
+  items: DayOrder[];
+};
+export type DayLine = {
+  orderId: string;
+  orderNumber: number;
+  orderStatus: OrderStatus;
+  customerName: string;
+  siteName: string;
+  unit: string;
+  soldByWeight: boolean;
+  nominalWeightKg: number | null;
+  quantity: number;
+  actualWeightKg: number | null;
+  note: string;
+  batchReference: string;
+};
+export type DayProduct = {
+  name: string;
+  lines: DayLine[];
+};
 export type RunStatus = "planned" | "in_progress" | "done";
 export type StopStatus = "pending" | "delivered" | "skipped";
 export type DriverSite = {
@@ -2049,11 +2263,42 @@ export type OperatorContact = {
   name: string;
   email: string;
 };
+export type DailySales = {
+  date: string;
+  netMinor: number;
+};
+export type ProductSales = {
+  id: string;
+  name: string;
+  categoryIcon: CategoryIcon;
+  photoStoragePath: string | null;
+  netMinor: number;
+};
+export type CustomerSales = {
+  id: string;
+  name: string;
+  netMinor: number;
+};
+export type SalesReport = {
+  invoiceCount: number;
+  creditNoteCount: number;
+  netMinor: number;
+  vatMinor: number;
+  /** The part of netMinor from credit notes; 0 or less */
+  creditedNetMinor: number;
+  days: DailySales[];
+  topProducts: ProductSales[];
+  topCustomers: CustomerSales[];
+  xeroFileCount: number;
+};
 export type LineEdit = {
   productId: string;
   approvedQty?: number;
   actualWeightKg?: number | null;
   batchReference?: string;
+  substitutesProductId?: string | null;
+  /** The price that the user was shown; required to add a product */
+  unitPriceMinor?: number;
 };
 export type ReviewOrderRequest = {
   version: number;
@@ -2061,6 +2306,56 @@ export type ReviewOrderRequest = {
 };
 export type ReopenOrderRequest = {
   version: number;
+};
+export type QueuedOrder = {
+  id: string;
+  number: number;
+  version: number;
+  status: OrderStatus;
+  customerId: string;
+  customerName: string;
+  siteId: string;
+  siteName: string;
+  deliveryDate: string;
+  netMinor: number;
+  vatMinor: number;
+  isEstimate: boolean;
+  lineCount: number;
+  shortLineCount: number;
+  missingWeightCount: number;
+  /** True for a note on the order or any line */
+  hasNote: boolean;
+};
+export type ReviewQueue = {
+  items: QueuedOrder[];
+};
+export type SkippedOrder = {
+  id: string;
+  reason: "order_changed" | "weight_required" | "nothing_to_approve";
+  unweighedProductNames: string[];
+};
+export type BulkApproval = {
+  approvedCount: number;
+  skippedOrders: SkippedOrder[];
+};
+export type BulkApprovalRequest = {
+  orders: {
+    id: string;
+    version: number;
+  }[];
+};
+export type OrderWeight = {
+  orderId: string;
+  actualWeightKg: number | null;
+  /** The quantity that the user was shown */
+  previousQty: number;
+  /** The weight that the user was shown */
+  previousWeightKg: number | null;
+};
+export type ProductWeightsRequest = {
+  productId: string;
+  batchReference?: string;
+  weights: OrderWeight[];
 };
 export type BusinessDetails = {
   name: string;
@@ -2152,6 +2447,10 @@ export const {
   useUpdateSiteMutation,
   useDeleteSiteMutation,
   useSetSiteArchivedMutation,
+  useGetDayViewQuery,
+  useListDayOrdersQuery,
+  useGetDayProductQuery,
+  useGetPickListQuery,
   useListTodayRunsQuery,
   useCompleteStopMutation,
   useSkipStopMutation,
@@ -2206,8 +2505,14 @@ export const {
   useAssignPriceListCustomersMutation,
   useGetPrivacyPolicyQuery,
   useGetOperatorContactQuery,
+  useGetSalesReportQuery,
+  useExportXeroFileQuery,
+  useSaveOrderReviewMutation,
   useApproveOrderMutation,
   useReopenOrderMutation,
+  useGetReviewQueueQuery,
+  useApproveReadyOrdersMutation,
+  useSaveProductWeightsMutation,
   useGetBusinessDetailsQuery,
   useUpdateBusinessDetailsMutation,
   useGetSetupStatusQuery,

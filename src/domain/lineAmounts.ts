@@ -54,7 +54,10 @@ export function calculateLineAmounts(line: BillableLine): LineAmounts {
 }
 
 export function calculateTotals(lines: BillableLine[]): Totals {
-  const amounts = lines.map(calculateLineAmounts);
+  return sumLineAmounts(lines.map(calculateLineAmounts));
+}
+
+export function sumLineAmounts(amounts: LineAmounts[]): Totals {
   return {
     netMinor: amounts.reduce((sum, line) => sum + line.lineTotalMinor, 0),
     vatMinor: amounts.reduce((sum, line) => sum + line.vatMinor, 0),

@@ -12,6 +12,11 @@ export function formatMoney(amountMinor: number): string {
   return `${amountMinor < 0 ? '−' : ''}£${pounds}`;
 }
 
+/** Rounds to the nearest pound, for a headline figure: "£6,418". */
+export function formatWholePounds(amountMinor: number): string {
+  return formatMoney(Math.round(amountMinor / 100) * 100).replace(/\.00$/, '');
+}
+
 /** Marks an amount that depends on a weight still to be taken. */
 export function formatAmount(amountMinor: number, isEstimate: boolean): string {
   return `${isEstimate ? 'est. ' : ''}${formatMoney(amountMinor)}`;

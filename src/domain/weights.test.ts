@@ -21,6 +21,9 @@ it.each([
   [1.4, false],
   [2.601, true],
   [1.399, true],
-])('classifies %p kg against an estimate of 2 kg as outlier=%p', (weightKg, expected) => {
-  expect(isWeightOutlier(weightKg, 2)).toBe(expected);
-});
+])(
+  'classifies %p kg against an estimate of 2 kg as outlier=%p',
+  (weightKg, expected) => {
+    expect(isWeightOutlier(weightKg, 2)).toBe(expected);
+  },
+);

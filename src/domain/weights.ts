@@ -6,7 +6,10 @@ function toGrams(weightKg: number): number {
   return Math.round(weightKg * 1000);
 }
 
-export function estimateWeight(quantity: number, nominalWeightKg: number | null): number {
+export function estimateWeight(
+  quantity: number,
+  nominalWeightKg: number | null,
+): number {
   return toGrams(quantity * (nominalWeightKg ?? 1)) / 1000;
 }
 

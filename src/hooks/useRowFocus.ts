@@ -22,7 +22,10 @@ export function useRowFocus<Item>(): RowFocus<Item> {
   const inputById = useRef(new Map<string, FocusableInput | null>());
 
   function scrollToRow(index: number): Promise<void> | undefined {
-    return listRef.current?.scrollToIndex({ index, viewOffset: -ROW_TOP_OFFSET });
+    return listRef.current?.scrollToIndex({
+      index,
+      viewOffset: -ROW_TOP_OFFSET,
+    });
   }
 
   function isRowVisible(index: number): boolean {

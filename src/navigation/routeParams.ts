@@ -22,7 +22,9 @@ export type TabName =
   | 'Load'
   | 'AboutMe';
 
-export type TabRoutes = Record<TabName, undefined>;
+export type TabRoutes = Record<Exclude<TabName, 'Review'>, undefined> & {
+  Review: { date: string } | undefined;
+};
 
 export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;

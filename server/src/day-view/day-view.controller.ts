@@ -2,7 +2,18 @@ import { Controller, Get, Query, type StreamableFile } from '@nestjs/common';
 import type { Actor } from '../common/actor.js';
 import { CurrentActor, Endpoint, IdParam } from '../common/decorators.js';
 import { createPdfResponse, PDF_CONTENT_TYPE } from '../pdf/pdf-file.js';
-import { type DayOrderList, dayOrderListSchema, type DayProduct, dayProductSchema, type DayQuery, dayQuerySchema, type DayView, dayViewSchema, type PickListQuery, pickListQuerySchema } from './day-view.dto.js';
+import {
+  type DayOrderList,
+  dayOrderListSchema,
+  type DayProduct,
+  dayProductSchema,
+  type DayQuery,
+  dayQuerySchema,
+  type DayView,
+  dayViewSchema,
+  type PickListQuery,
+  pickListQuerySchema,
+} from './day-view.dto.js';
 import { DayViewService } from './day-view.service.js';
 
 @Controller('day-view')
@@ -11,25 +22,38 @@ export class DayViewController {
 
   @Get()
   @Endpoint({ access: ['staff'], response: dayViewSchema })
-  getDayView(@CurrentActor() actor: Actor, @Query({ schema: dayQuerySchema }) query: DayQuery): Promise<DayView> {
+  getDayView(
+    @CurrentActor() actor: Actor,
+    @Query({ schema: dayQuerySchema }) query: DayQuery,
+  ): Promise<DayView> {
     return this.days.getDayView(actor, query);
   }
 
   @Get('orders')
   @Endpoint({ access: ['staff'], response: dayOrderListSchema })
-  listDayOrders(@CurrentActor() actor: Actor, @Query({ schema: dayQuerySchema }) query: DayQuery): Promise<DayOrderList> {
+  listDayOrders(
+    @CurrentActor() actor: Actor,
+    @Query({ schema: dayQuerySchema }) query: DayQuery,
+  ): Promise<DayOrderList> {
     return this.days.listDayOrders(actor, query);
   }
 
   @Get('products/:id')
   @Endpoint({ access: ['staff'], response: dayProductSchema })
-  getDayProduct(@CurrentActor() actor: Actor, @IdParam() id: string, @Query({ schema: dayQuerySchema }) query: DayQuery): Promise<DayProduct> {
+  getDayProduct(
+    @CurrentActor() actor: Actor,
+    @IdParam() id: string,
+    @Query({ schema: dayQuerySchema }) query: DayQuery,
+  ): Promise<DayProduct> {
     return this.days.getDayProduct(actor, id, query);
   }
 
   @Get('pick-list')
   @Endpoint({ access: ['staff'], contentType: PDF_CONTENT_TYPE })
-  async getPickList(@CurrentActor() actor: Actor, @Query({ schema: pickListQuerySchema }) query: PickListQuery): Promise<StreamableFile> {
+  async getPickList(
+    @CurrentActor() actor: Actor,
+    @Query({ schema: pickListQuerySchema }) query: PickListQuery,
+  ): Promise<StreamableFile> {
     return createPdfResponse(await this.days.renderPickList(actor, query));
   }
 }

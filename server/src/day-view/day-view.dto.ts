@@ -29,7 +29,10 @@ const productTotalSchema = z
     soldByWeight: z.boolean(),
     customerCount: z.int(),
     quantity: z.number().describe('Approved where entered, otherwise ordered'),
-    weightKg: z.number().nullable().describe('Actual where entered, otherwise nominal'),
+    weightKg: z
+      .number()
+      .nullable()
+      .describe('Actual where entered, otherwise nominal'),
     isWeightEstimate: z.boolean(),
     missingWeightCount: z.int().describe('Unweighed lines of closed orders'),
   })
@@ -37,16 +40,25 @@ const productTotalSchema = z
 
 export const dayViewSchema = z
   .object({
-    cutoffAt: zonedInstantSchema.nullable().describe('Null when the date is not an open delivery day'),
-    nextOrderDate: z.iso.date().nullable().describe('The first later date that has orders'),
+    cutoffAt: zonedInstantSchema
+      .nullable()
+      .describe('Null when the date is not an open delivery day'),
+    nextOrderDate: z.iso
+      .date()
+      .nullable()
+      .describe('The first later date that has orders'),
     statusTotals: z.array(statusTotalSchema),
     products: z.array(productTotalSchema),
   })
   .meta({ id: 'DayView' });
 
-const dayOrderSchema = orderSummarySchema.omit({ allowedActions: true }).meta({ id: 'DayOrder' });
+const dayOrderSchema = orderSummarySchema
+  .omit({ allowedActions: true, cutoffAt: true })
+  .meta({ id: 'DayOrder' });
 
-export const dayOrderListSchema = z.object({ items: z.array(dayOrderSchema) }).meta({ id: 'DayOrderList' });
+export const dayOrderListSchema = z
+  .object({ items: z.array(dayOrderSchema) })
+  .meta({ id: 'DayOrderList' });
 
 const dayLineSchema = z
   .object({

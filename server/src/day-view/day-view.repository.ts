@@ -4,7 +4,12 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { Database } from '../database/database.js';
 import type { CategoryIcon, DB } from '../database/tables.generated.js';
 import { OrderQueryRepository } from '../orders/order-query.repository.js';
-import type { DayLine, DayOrder, DayView, ProductTotal } from './day-view.dto.js';
+import type {
+  DayLine,
+  DayOrder,
+  DayView,
+  ProductTotal,
+} from './day-view.dto.js';
 
 export interface DayLineRow extends DayLine {
   productId: string;
@@ -23,7 +28,10 @@ export class DayViewRepository {
     private readonly orderQueries: OrderQueryRepository,
   ) {}
 
-  findSummary(supplierId: string, date: string): Promise<Omit<DayView, 'products'>> {
+  findSummary(
+    supplierId: string,
+    date: string,
+  ): Promise<Omit<DayView, 'products'>> {
     const { query } = this.database;
     const cutoffAt = query
       .selectFrom('deliveryDays')
@@ -66,9 +74,17 @@ export class DayViewRepository {
         sql<boolean>`bool_or(sold_by_weight)`.as('soldByWeight'),
         sql<number>`count(distinct orders.customer_id)`.as('customerCount'),
         sql<number>`sum(${lineQuantity})`.as('quantity'),
-        sql<number | null>`sum(coalesce(actual_weight_kg, ${lineQuantity} * nominal_weight_kg))`.as('weightKg'),
-        sql<boolean>`bool_or(actual_weight_kg is null and ${lineQuantity} > 0)`.as('isWeightEstimate'),
-        sql<number>`count(*) filter (where order_lines.is_estimate and status = 'closed')`.as('missingWeightCount'),
+        sql<
+          number | null
+        >`sum(coalesce(actual_weight_kg, ${lineQuantity} * nominal_weight_kg))`.as(
+          'weightKg',
+        ),
+        sql<boolean>`bool_or(actual_weight_kg is null and ${lineQuantity} > 0)`.as(
+          'isWeightEstimate',
+        ),
+        sql<number>`count(*) filter (where order_lines.is_estimate and status = 'closed')`.as(
+          'missingWeightCount',
+        ),
       ])
       .groupBy(['productId', 'unit']);
     return this.database.query
@@ -80,7 +96,9 @@ export class DayViewRepository {
         'products.name',
         'products.sku',
         'products.photoStoragePath',
-        sql<CategoryIcon>`coalesce(categories.icon, 'other')`.as('categoryIcon'),
+        sql<CategoryIcon>`coalesce(categories.icon, 'other')`.as(
+          'categoryIcon',
+        ),
       ])
       .where('products.supplierId', '=', supplierId)
       .orderBy('categories.position')
@@ -103,7 +121,11 @@ export class DayViewRepository {
   }
 
   /** Sorted by customer; optionally only the lines of `productId`. */
-  findLines(supplierId: string, date: string, productId?: string): Promise<DayLineRow[]> {
+  findLines(
+    supplierId: string,
+    date: string,
+    productId?: string,
+  ): Promise<DayLineRow[]> {
     return this.selectLines(supplierId, date)
       .innerJoin('customers', 'customers.id', 'orders.customerId')
       .innerJoin('sites', 'sites.id', 'orders.siteId')
@@ -134,7 +156,10 @@ export class DayViewRepository {
       .execute();
   }
 
-  findProduct(supplierId: string, id: string): Promise<{ name: string } | undefined> {
+  findProduct(
+    supplierId: string,
+    id: string,
+  ): Promise<{ name: string } | undefined> {
     return this.database.query
       .selectFrom('products')
       .select('name')
@@ -150,7 +175,10 @@ export class DayViewRepository {
       .executeTakeFirstOrThrow();
   }
 
-  private selectLines(supplierId: string, date: string): SelectQueryBuilder<DB, 'orders' | 'orderLines', object> {
+  private selectLines(
+    supplierId: string,
+    date: string,
+  ): SelectQueryBuilder<DB, 'orders' | 'orderLines', object> {
     return this.database.query
       .selectFrom('orders')
       .innerJoin('orderLines', 'orderLines.orderId', 'orders.id')

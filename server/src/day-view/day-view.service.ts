@@ -5,9 +5,19 @@ import { Clock } from '../common/clock.js';
 import { toZonedInstant } from '../common/dates.js';
 import type { PdfFile } from '../pdf/pdf-file.js';
 import { PdfRenderer } from '../pdf/pdf-renderer.js';
-import type { DayOrderList, DayProduct, DayQuery, DayView, PickListQuery } from './day-view.dto.js';
+import type {
+  DayOrderList,
+  DayProduct,
+  DayQuery,
+  DayView,
+  PickListQuery,
+} from './day-view.dto.js';
 import { DayViewRepository } from './day-view.repository.js';
-import { createCustomerTable, createProductTable, describePickList } from './pick-list.js';
+import {
+  createCustomerTable,
+  createProductTable,
+  describePickList,
+} from './pick-list.js';
 
 @Injectable()
 export class DayViewService {
@@ -17,17 +27,27 @@ export class DayViewService {
     private readonly clock: Clock,
   ) {}
 
-  async getDayView({ supplierId }: Actor, { date }: DayQuery): Promise<DayView> {
+  async getDayView(
+    { supplierId }: Actor,
+    { date }: DayQuery,
+  ): Promise<DayView> {
     const summary = await this.days.findSummary(supplierId, date);
     const products = await this.days.findProductTotals(supplierId, date);
     return { ...summary, products };
   }
 
-  async listDayOrders({ supplierId }: Actor, { date }: DayQuery): Promise<DayOrderList> {
+  async listDayOrders(
+    { supplierId }: Actor,
+    { date }: DayQuery,
+  ): Promise<DayOrderList> {
     return { items: await this.days.findOrders(supplierId, date) };
   }
 
-  async getDayProduct({ supplierId }: Actor, productId: string, { date }: DayQuery): Promise<DayProduct> {
+  async getDayProduct(
+    { supplierId }: Actor,
+    productId: string,
+    { date }: DayQuery,
+  ): Promise<DayProduct> {
     const product = await this.days.findProduct(supplierId, productId);
     if (!product) {
       throw new NotFoundError('Product', productId);
@@ -36,12 +56,18 @@ export class DayViewService {
     return { name: product.name, lines };
   }
 
-  async renderPickList({ supplierId, timezone }: Actor, { date, groupBy }: PickListQuery): Promise<PdfFile> {
+  async renderPickList(
+    { supplierId, timezone }: Actor,
+    { date, groupBy }: PickListQuery,
+  ): Promise<PdfFile> {
     const supplier = await this.days.getSupplier(supplierId);
     const lines = await this.days.findLines(supplierId, date);
     const table =
       groupBy === 'product'
-        ? createProductTable(await this.days.findProductTotals(supplierId, date), lines)
+        ? createProductTable(
+            await this.days.findProductTotals(supplierId, date),
+            lines,
+          )
         : createCustomerTable(lines);
     const description = describePickList({
       supplierName: supplier.name,

@@ -1,6 +1,16 @@
 import { DateTime } from 'luxon';
-import { formatDate, formatQuantity, formatWeight } from '../common/formatting.js';
-import type { PdfCell, PdfColumn, PdfDescription, PdfRow, PdfTableBlock } from '../pdf/pdf-description.js';
+import {
+  formatDate,
+  formatQuantity,
+  formatWeight,
+} from '../common/formatting.js';
+import type {
+  PdfCell,
+  PdfColumn,
+  PdfDescription,
+  PdfRow,
+  PdfTableBlock,
+} from '../pdf/pdf-description.js';
 import type { PickListQuery, ProductTotal } from './day-view.dto.js';
 import type { DayLineRow } from './day-view.repository.js';
 
@@ -12,7 +22,10 @@ interface PickList extends PickListQuery {
   table: PdfTableBlock;
 }
 
-function createColumns(nameHeader: string, referenceHeader: string): PdfColumn[] {
+function createColumns(
+  nameHeader: string,
+  referenceHeader: string,
+): PdfColumn[] {
   return [
     { header: '', width: 26 },
     { header: nameHeader },
@@ -32,8 +45,13 @@ function formatCustomer({ customerName, siteName }: DayLineRow): string {
   return siteName.includes(customerName) ? '' : customerName;
 }
 
-function formatTotalWeight({ weightKg, isWeightEstimate }: ProductTotal): string {
-  return weightKg ? `${isWeightEstimate ? 'est. ' : ''}${formatWeight(weightKg)}` : '';
+function formatTotalWeight({
+  weightKg,
+  isWeightEstimate,
+}: ProductTotal): string {
+  return weightKg
+    ? `${isWeightEstimate ? 'est. ' : ''}${formatWeight(weightKg)}`
+    : '';
 }
 
 function createWeightCell(line: DayLineRow): PdfCell {
@@ -43,23 +61,33 @@ function createWeightCell(line: DayLineRow): PdfCell {
   return line.soldByWeight && line.quantity > 0 ? { box: 'field' } : '';
 }
 
-function createLineRow(line: DayLineRow, name: string, detail: string, reference: string): PdfRow {
+function createLineRow(
+  line: DayLineRow,
+  name: string,
+  detail: string,
+  reference: string,
+): PdfRow {
   return {
     cells: [
       line.quantity > 0 ? { box: 'checkbox' } : '',
       { text: name, details: [detail, formatNote(line.note)] },
       reference,
       { text: formatQuantity(line.quantity), isBold: true },
- line.unit,
+      line.unit,
       createWeightCell(line),
     ],
   };
 }
 
-export function createProductTable(products: ProductTotal[], lines: DayLineRow[]): PdfTableBlock {
+export function createProductTable(
+  products: ProductTotal[],
+  lines: DayLineRow[],
+): PdfTableBlock {
   const linesByProductId = Map.groupBy(lines, line => line.productId);
   const rows = products.flatMap(product => {
-    const productLines = (linesByProductId.get(product.productId) ?? []).filter(line => line.unit === product.unit);
+    const productLines = (linesByProductId.get(product.productId) ?? []).filter(
+      line => line.unit === product.unit,
+    );
     const heading: PdfRow = {
       isHeading: true,
       cells: [
@@ -67,13 +95,27 @@ export function createProductTable(products: ProductTotal[], lines: DayLineRow[]
         { text: product.name, details: [productLines[0]?.packSize ?? ''] },
         product.sku,
         formatQuantity(product.quantity),
- product.unit,
+        product.unit,
         formatTotalWeight(product),
       ],
     };
-    return [heading, ...productLines.map(line => createLineRow(line, line.siteName, formatCustomer(line), `Order ${line.orderNumber}`))];
+    return [
+      heading,
+      ...productLines.map(line =>
+        createLineRow(
+          line,
+          line.siteName,
+          formatCustomer(line),
+          `Order ${line.orderNumber}`,
+        ),
+      ),
+    ];
   });
-  return { type: 'table', columns: createColumns('Product and customer', 'SKU, order'), rows };
+  return {
+    type: 'table',
+    columns: createColumns('Product and customer', 'SKU, order'),
+    rows,
+  };
 }
 
 export function createCustomerTable(lines: DayLineRow[]): PdfTableBlock {
@@ -84,22 +126,44 @@ export function createCustomerTable(lines: DayLineRow[]): PdfTableBlock {
       isHeading: true,
       cells: [
         '',
-        { text: firstLine.siteName, details: [formatCustomer(firstLine), formatNote(firstLine.orderNote)] },
+        {
+          text: firstLine.siteName,
+          details: [formatCustomer(firstLine), formatNote(firstLine.orderNote)],
+        },
         `Order ${firstLine.orderNumber}`,
         '',
-'',
+        '',
         '',
       ],
     };
-    return [heading, ...orderLines.map(line => createLineRow(line, line.name, line.packSize, line.sku))];
+    return [
+      heading,
+      ...orderLines.map(line =>
+        createLineRow(line, line.name, line.packSize, line.sku),
+      ),
+    ];
   });
-  return { type: 'table', columns: createColumns('Customer and product', 'Order, SKU'), rows };
+  return {
+    type: 'table',
+    columns: createColumns('Customer and product', 'Order, SKU'),
+    rows,
+  };
 }
 
-export function describePickList({ supplierName, date, groupBy, printedAt, lines, table }: PickList): PdfDescription {
+export function describePickList({
+  supplierName,
+  date,
+  groupBy,
+  printedAt,
+  lines,
+  table,
+}: PickList): PdfDescription {
   const orderCount = new Set(lines.map(line => line.orderId)).size;
   const hasOpenOrders = lines.some(line => line.orderStatus === 'open');
-  const printedTime = DateTime.fromISO(printedAt, { setZone: true, locale: 'en' });
+  const printedTime = DateTime.fromISO(printedAt, {
+    setZone: true,
+    locale: 'en',
+  });
   const facts = [
     { label: 'Delivery date', value: formatDate(date) },
     { label: 'Orders', value: formatQuantity(orderCount) },
@@ -116,7 +180,13 @@ export function describePickList({ supplierName, date, groupBy, printedAt, lines
         subtitle: `By ${groupBy}, ${formatDate(date)}`,
         blocks: [
           { type: 'facts', facts },
-          { type: 'note', label: 'Provisional', text: hasOpenOrders ? 'Customers can change these orders until the cut-off.' : '' },
+          {
+            type: 'note',
+            label: 'Provisional',
+            text: hasOpenOrders
+              ? 'Customers can change these orders until the cut-off.'
+              : '',
+          },
           table,
         ],
       },

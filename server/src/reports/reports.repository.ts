@@ -26,22 +26,36 @@ export class ReportsRepository {
   constructor(private readonly database: Database) {}
 
   /** Returns a row for each date on which a document was issued. */
-  findDailyTotals(supplierId: string, range: DateRange): Promise<(SalesTotals & { date: string })[]> {
+  findDailyTotals(
+    supplierId: string,
+    range: DateRange,
+  ): Promise<(SalesTotals & { date: string })[]> {
     return this.selectDocuments(supplierId, range)
       .select([
         'issueDate as date',
         netSales,
         sql<number>`sum(vat_minor)`.as('vatMinor'),
-        sql<number>`count(*) filter (where kind = 'invoice')`.as('invoiceCount'),
-        sql<number>`count(*) filter (where kind = 'credit_note')`.as('creditNoteCount'),
-        sql<number>`coalesce(sum(net_minor) filter (where kind = 'credit_note'), 0)`.as('creditedNetMinor'),
+        sql<number>`count(*) filter (where kind = 'invoice')`.as(
+          'invoiceCount',
+        ),
+        sql<number>`count(*) filter (where kind = 'credit_note')`.as(
+          'creditNoteCount',
+        ),
+        sql<number>`coalesce(sum(net_minor) filter (where kind = 'credit_note'), 0)`.as(
+          'creditedNetMinor',
+        ),
       ])
       .groupBy('issueDate')
       .execute();
   }
 
-  findTopCustomers(supplierId: string, range: DateRange): Promise<CustomerSales[]> {
-    const sales = this.selectDocuments(supplierId, range).select(['customerId', netSales]).groupBy('customerId');
+  findTopCustomers(
+    supplierId: string,
+    range: DateRange,
+  ): Promise<CustomerSales[]> {
+    const sales = this.selectDocuments(supplierId, range)
+      .select(['customerId', netSales])
+      .groupBy('customerId');
     return this.database.query
       .selectFrom(sales.as('sales'))
       .innerJoin('customers', 'customers.id', 'sales.customerId')
@@ -53,7 +67,10 @@ export class ReportsRepository {
       .execute();
   }
 
-  findTopProducts(supplierId: string, { startDate, endDate }: DateRange): Promise<ProductSales[]> {
+  findTopProducts(
+    supplierId: string,
+    { startDate, endDate }: DateRange,
+  ): Promise<ProductSales[]> {
     const { query } = this.database;
     const sales = query
       .selectFrom('documentLines')
@@ -65,7 +82,15 @@ export class ReportsRepository {
       .selectFrom(sales.as('sales'))
       .innerJoin('products', 'products.id', 'sales.productId')
       .leftJoin('categories', 'categories.id', 'products.categoryId')
-      .select(['products.id', 'products.name', 'photoStoragePath', 'netMinor', sql<CategoryIcon>`coalesce(categories.icon, 'other')`.as('categoryIcon')])
+      .select([
+        'products.id',
+        'products.name',
+        'photoStoragePath',
+        'netMinor',
+        sql<CategoryIcon>`coalesce(categories.icon, 'other')`.as(
+          'categoryIcon',
+        ),
+      ])
       .where('products.supplierId', '=', supplierId)
       .orderBy('netMinor', 'desc')
       .orderBy('products.name')
@@ -74,9 +99,22 @@ export class ReportsRepository {
   }
 
   /** In order of issue, so a document issued later never moves another to a different file. */
-  findExportedDocuments(supplierId: string, range: DateRange, fileNumber: number): Promise<ExportedDocument[]> {
+  findExportedDocuments(
+    supplierId: string,
+    range: DateRange,
+    fileNumber: number,
+  ): Promise<ExportedDocument[]> {
     const documents = this.selectDocuments(supplierId, range)
-      .selectAll()
+      .select([
+        'id',
+        'kind',
+        'number',
+        'createdAt',
+        'reference',
+        'issueDate',
+        'dueDate',
+        'snapshot',
+      ])
       .orderBy(issueOrder)
       .limit(XERO_FILE_DOCUMENT_COUNT)
       .offset((fileNumber - 1) * XERO_FILE_DOCUMENT_COUNT);
@@ -102,7 +140,10 @@ export class ReportsRepository {
   }
 
   /** Selects invoices and credit notes: only delivery notes have no number. */
-  private selectDocuments(supplierId: string, { startDate, endDate }: DateRange): SelectQueryBuilder<DB, 'documents', object> {
+  private selectDocuments(
+    supplierId: string,
+    { startDate, endDate }: DateRange,
+  ): SelectQueryBuilder<DB, 'documents', object> {
     return this.database.query
       .selectFrom('documents')
       .where('supplierId', '=', supplierId)

@@ -9,25 +9,46 @@ import { createXeroCsv, XERO_FILE_DOCUMENT_COUNT } from './xero-csv.js';
 export class ReportsService {
   constructor(private readonly reports: ReportsRepository) {}
 
-  async getSalesReport({ supplierId }: Actor, range: DateRange): Promise<SalesReport> {
+  async getSalesReport(
+    { supplierId }: Actor,
+    range: DateRange,
+  ): Promise<SalesReport> {
     const dailyTotals = await this.reports.findDailyTotals(supplierId, range);
-    const netMinorByDate = new Map(dailyTotals.map(day => [day.date, day.netMinor]));
+    const netMinorByDate = new Map(
+      dailyTotals.map(day => [day.date, day.netMinor]),
+    );
     const totals = sumTotals(dailyTotals);
     return {
       ...totals,
-      days: listDates(range).map(date => ({ date, netMinor: netMinorByDate.get(date) ?? 0 })),
+      days: listDates(range).map(date => ({
+        date,
+        netMinor: netMinorByDate.get(date) ?? 0,
+      })),
       topProducts: await this.reports.findTopProducts(supplierId, range),
       topCustomers: await this.reports.findTopCustomers(supplierId, range),
-      xeroFileCount: Math.ceil((totals.invoiceCount + totals.creditNoteCount) / XERO_FILE_DOCUMENT_COUNT),
+      xeroFileCount: Math.ceil(
+        (totals.invoiceCount + totals.creditNoteCount) /
+          XERO_FILE_DOCUMENT_COUNT,
+      ),
     };
   }
 
-  async exportXeroFile({ supplierId }: Actor, { accountCode, fileNumber, ...range }: XeroExportQuery): Promise<StreamableFile> {
-    const documents = await this.reports.findExportedDocuments(supplierId, range, fileNumber);
-    return new StreamableFile(Buffer.from(createXeroCsv(documents, accountCode)), {
-      type: 'text/csv; charset=utf-8',
-      disposition: `attachment; filename="xero-${range.startDate}-to-${range.endDate}-${fileNumber}.csv"`,
-    });
+  async exportXeroFile(
+    { supplierId }: Actor,
+    { accountCode, fileNumber, ...range }: XeroExportQuery,
+  ): Promise<StreamableFile> {
+    const documents = await this.reports.findExportedDocuments(
+      supplierId,
+      range,
+      fileNumber,
+    );
+    return new StreamableFile(
+      Buffer.from(createXeroCsv(documents, accountCode)),
+      {
+        type: 'text/csv; charset=utf-8',
+        disposition: `attachment; filename="xero-${range.startDate}-to-${range.endDate}-${fileNumber}.csv"`,
+      },
+    );
   }
 }
 
@@ -40,7 +61,8 @@ function listDates({ startDate, endDate }: DateRange): string[] {
 }
 
 function sumTotals(rows: SalesTotals[]): SalesTotals {
-  const sumColumn = (column: keyof SalesTotals): number => rows.reduce((sum, row) => sum + row[column], 0);
+  const sumColumn = (column: keyof SalesTotals): number =>
+    rows.reduce((sum, row) => sum + row[column], 0);
   return {
     invoiceCount: sumColumn('invoiceCount'),
     creditNoteCount: sumColumn('creditNoteCount'),

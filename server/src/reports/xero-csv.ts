@@ -1,16 +1,46 @@
 import Big from 'big.js';
 import { stringify } from 'csv-stringify/sync';
 import { formatMoney, formatWeight } from '../common/formatting.js';
-import type { CreditNote, DocumentLine, Invoice } from '../documents/document.model.js';
+import type {
+  CreditNote,
+  DocumentLine,
+  Invoice,
+} from '../documents/document.model.js';
 
 /** Xero recommends importing at most 500 items from one file. */
 export const XERO_FILE_DOCUMENT_COUNT = 500;
 
 /** Xero's sales import template, which needs every column, plus its optional TaxAmount. */
 const COLUMNS = [
-  '*ContactName', 'EmailAddress', 'POAddressLine1', 'POAddressLine2', 'POAddressLine3', 'POAddressLine4', 'POCity', 'PORegion', 'POPostalCode', 'POCountry',
-  '*InvoiceNumber', 'Reference', '*InvoiceDate', '*DueDate', 'Total', 'InventoryItemCode', '*Description', '*Quantity', '*UnitAmount', 'Discount',
-  '*AccountCode', '*TaxType', 'TaxAmount', 'TrackingName1', 'TrackingOption1', 'TrackingName2', 'TrackingOption2', 'Currency', 'BrandingTheme',
+  '*ContactName',
+  'EmailAddress',
+  'POAddressLine1',
+  'POAddressLine2',
+  'POAddressLine3',
+  'POAddressLine4',
+  'POCity',
+  'PORegion',
+  'POPostalCode',
+  'POCountry',
+  '*InvoiceNumber',
+  'Reference',
+  '*InvoiceDate',
+  '*DueDate',
+  'Total',
+  'InventoryItemCode',
+  '*Description',
+  '*Quantity',
+  '*UnitAmount',
+  'Discount',
+  '*AccountCode',
+  '*TaxType',
+  'TaxAmount',
+  'TrackingName1',
+  'TrackingOption1',
+  'TrackingName2',
+  'TrackingOption2',
+  'Currency',
+  'BrandingTheme',
 ] as const;
 
 /** The display names of the default tax rates of a UK organisation. */
@@ -21,7 +51,10 @@ const TAX_TYPE_BY_VAT_RATE: Record<number, string> = {
 };
 const UNREGISTERED_TAX_TYPE = 'No VAT';
 
-export type ExportedDocument = Pick<Invoice | CreditNote, 'reference' | 'issueDate' | 'dueDate' | 'snapshot' | 'lines'>;
+export type ExportedDocument = Pick<
+  Invoice | CreditNote,
+  'reference' | 'issueDate' | 'dueDate' | 'snapshot' | 'lines'
+>;
 
 /** A Big is an amount in pounds. */
 type XeroRow = Partial<Record<(typeof COLUMNS)[number], string | number | Big>>;
@@ -35,7 +68,12 @@ function formatXeroDate(date: string): string {
   return date.split('-').toReversed().join('/');
 }
 
-function createDocumentCells({ reference, issueDate, dueDate, snapshot }: ExportedDocument): XeroRow {
+function createDocumentCells({
+  reference,
+  issueDate,
+  dueDate,
+  snapshot,
+}: ExportedDocument): XeroRow {
   const { name, email, addressLines, postcode } = snapshot.customer;
   return {
     '*ContactName': name,
@@ -46,7 +84,10 @@ function createDocumentCells({ reference, issueDate, dueDate, snapshot }: Export
     POAddressLine4: addressLines.slice(3).join(', '),
     POPostalCode: postcode,
     '*InvoiceNumber': reference,
-    Reference: 'invoiceReference' in snapshot ? snapshot.invoiceReference : snapshot.poReference || `Order ${snapshot.orderNumber}`,
+    Reference:
+      'invoiceReference' in snapshot
+        ? snapshot.invoiceReference
+        : snapshot.poReference || `Order ${snapshot.orderNumber}`,
     '*InvoiceDate': formatXeroDate(issueDate),
     '*DueDate': formatXeroDate(dueDate),
     Currency: 'GBP',
@@ -59,7 +100,10 @@ function createDocumentCells({ reference, issueDate, dueDate, snapshot }: Export
  */
 function createLineCells(line: DocumentLine): XeroRow {
   const quantity = line.weightKg === null ? Math.abs(line.quantity) : 1;
-  const detail = line.weightKg === null ? line.packSize : `${formatWeight(Math.abs(line.weightKg))} at ${formatMoney(line.unitPriceMinor)} per kg`;
+  const detail =
+    line.weightKg === null
+      ? line.packSize
+      : `${formatWeight(Math.abs(line.weightKg))} at ${formatMoney(line.unitPriceMinor)} per kg`;
   return {
     '*Description': detail ? `${line.name} (${detail})` : line.name,
     '*Quantity': quantity,
@@ -68,13 +112,18 @@ function createLineCells(line: DocumentLine): XeroRow {
   };
 }
 
-export function createXeroCsv(documents: ExportedDocument[], accountCode: string): string {
+export function createXeroCsv(
+  documents: ExportedDocument[],
+  accountCode: string,
+): string {
   const rows = documents.flatMap(document =>
     document.lines.map((line): XeroRow => ({
       ...createDocumentCells(document),
       ...createLineCells(line),
       '*AccountCode': accountCode,
-      '*TaxType': document.snapshot.supplier.vatNumber ? TAX_TYPE_BY_VAT_RATE[line.vatRate] : UNREGISTERED_TAX_TYPE,
+      '*TaxType': document.snapshot.supplier.vatNumber
+        ? TAX_TYPE_BY_VAT_RATE[line.vatRate]
+        : UNREGISTERED_TAX_TYPE,
     })),
   );
   return stringify(rows, {

@@ -23,7 +23,10 @@ function applyLineEdit(line: DraftLine, edit: LineEdit): DraftLine {
   };
 }
 
-export function applyLineEdits(lines: DraftLine[], edits: LineEdit[]): DraftLine[] {
+export function applyLineEdits(
+  lines: DraftLine[],
+  edits: LineEdit[],
+): DraftLine[] {
   const editByProductId = new Map(edits.map(edit => [edit.productId, edit]));
   return lines.map(line => {
     const edit = editByProductId.get(line.productId);
@@ -32,14 +35,24 @@ export function applyLineEdits(lines: DraftLine[], edits: LineEdit[]): DraftLine
 }
 
 /** Throws unless each substitute stands in for another product that the customer ordered. */
-export function assertValidSubstitutes(lines: DraftLine[], edits: LineEdit[]): void {
-  const orderedProductIds = new Set(lines.filter(line => line.orderedQty > 0).map(line => line.productId));
+export function assertValidSubstitutes(
+  lines: DraftLine[],
+  edits: LineEdit[],
+): void {
+  const orderedProductIds = new Set(
+    lines.filter(line => line.orderedQty > 0).map(line => line.productId),
+  );
   const index = edits.findIndex(
     ({ productId, substitutesProductId }) =>
-      substitutesProductId && (substitutesProductId === productId || !orderedProductIds.has(substitutesProductId)),
+      substitutesProductId &&
+      (substitutesProductId === productId ||
+        !orderedProductIds.has(substitutesProductId)),
   );
   if (index >= 0) {
-    throw ValidationError.forField(`lines.${index}.substitutesProductId`, 'Expected the productId of another ordered line');
+    throw ValidationError.forField(
+      `lines.${index}.substitutesProductId`,
+      'Expected the productId of another ordered line',
+    );
   }
 }
 

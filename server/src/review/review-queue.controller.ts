@@ -2,7 +2,16 @@ import { Body, Controller, Get, Post } from '@nestjs/common';
 import type { Actor } from '../common/actor.js';
 import { CurrentActor, Endpoint } from '../common/decorators.js';
 import { ReviewQueueService } from './review-queue.service.js';
-import { type BulkApproval, type BulkApprovalRequest, bulkApprovalRequestSchema, bulkApprovalSchema, type ProductWeightsRequest, productWeightsRequestSchema, type ReviewQueue, reviewQueueSchema } from './review.dto.js';
+import {
+  type BulkApproval,
+  type BulkApprovalRequest,
+  bulkApprovalRequestSchema,
+  bulkApprovalSchema,
+  type ProductWeightsRequest,
+  productWeightsRequestSchema,
+  type ReviewQueue,
+  reviewQueueSchema,
+} from './review.dto.js';
 
 @Controller('review-queue')
 export class ReviewQueueController {
@@ -27,7 +36,8 @@ export class ReviewQueueController {
   @Endpoint({ access: ['staff'] })
   saveProductWeights(
     @CurrentActor() actor: Actor,
-    @Body({ schema: productWeightsRequestSchema }) request: ProductWeightsRequest,
+    @Body({ schema: productWeightsRequestSchema })
+    request: ProductWeightsRequest,
   ): Promise<void> {
     return this.queue.saveProductWeights(actor, request);
   }

@@ -15,14 +15,19 @@ export class ReviewQueueRepository {
         eb
           .selectFrom('orderLines as line')
           .select([
-            sql<number>`count(*) filter (where line.is_estimate)`.as('missingWeightCount'),
+            sql<number>`count(*) filter (where line.is_estimate)`.as(
+              'missingWeightCount',
+            ),
             sql<boolean>`bool_or(line.note <> '')`.as('hasNote'),
           ])
           .where('line.supplierId', '=', supplierId)
           .whereRef('line.orderId', '=', 'orders.id')
           .as('lines'),
       )
-      .select(['lines.missingWeightCount', sql<boolean>`orders.note <> '' or lines.has_note`.as('hasNote')])
+      .select([
+        'lines.missingWeightCount',
+        sql<boolean>`orders.note <> '' or lines.has_note`.as('hasNote'),
+      ])
       .where('status', '=', sql.lit('closed' as const))
       .orderBy('deliveryDate')
       .orderBy('number')

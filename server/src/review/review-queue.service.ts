@@ -5,9 +5,21 @@ import { OrderMutationService } from '../orders/order-mutation.service.js';
 import type { DraftLine, OrderRow } from '../orders/order.model.js';
 import { OrderRepository } from '../orders/order.repository.js';
 import { getBilledQty } from '../pricing/line-amounts.js';
-import { applyLineEdits, approveLines, hasNoQuantity, isWeightMissing } from './review-lines.js';
+import {
+  applyLineEdits,
+  approveLines,
+  hasNoQuantity,
+  isWeightMissing,
+} from './review-lines.js';
 import { ReviewQueueRepository } from './review-queue.repository.js';
-import type { BulkApproval, BulkApprovalRequest, OrderWeight, ProductWeightsRequest, ReviewQueue, SkippedOrder } from './review.dto.js';
+import type {
+  BulkApproval,
+  BulkApprovalRequest,
+  OrderWeight,
+  ProductWeightsRequest,
+  ReviewQueue,
+  SkippedOrder,
+} from './review.dto.js';
 
 interface LockedOrder {
   order: OrderRow;
@@ -27,14 +39,25 @@ export class ReviewQueueService {
     return { items: await this.queue.findClosedOrders(supplierId) };
   }
 
-  async approveReadyOrders(actor: Actor, request: BulkApprovalRequest): Promise<BulkApproval> {
-    const lockedOrders = await this.lockOrders(actor, request.orders.map(order => order.id));
+  async approveReadyOrders(
+    actor: Actor,
+    request: BulkApprovalRequest,
+  ): Promise<BulkApproval> {
+    const lockedOrders = await this.lockOrders(
+      actor,
+      request.orders.map(order => order.id),
+    );
     const readyOrders: LockedOrder[] = [];
     const skippedOrders: SkippedOrder[] = [];
     for (const [index, { order, lines }] of lockedOrders.entries()) {
-      const reason = findSkipReason({ order, lines }, request.orders[index].version);
+      const reason = findSkipReason(
+        { order, lines },
+        request.orders[index].version,
+      );
       if (reason) {
-        const unweighedProductNames = lines.filter(isWeightMissing).map(line => line.name);
+        const unweighedProductNames = lines
+          .filter(isWeightMissing)
+          .map(line => line.name);
         skippedOrders.push({ id: order.id, reason, unweighedProductNames });
       } else {
         readyOrders.push({ order, lines: approveLines(lines) });
@@ -45,21 +68,38 @@ export class ReviewQueueService {
     return { approvedCount: readyOrders.length, skippedOrders };
   }
 
-  async saveProductWeights(actor: Actor, { productId, batchReference, weights }: ProductWeightsRequest): Promise<void> {
-    const lockedOrders = await this.lockOrders(actor, weights.map(weight => weight.orderId));
+  async saveProductWeights(
+    actor: Actor,
+    { productId, batchReference, weights }: ProductWeightsRequest,
+  ): Promise<void> {
+    const lockedOrders = await this.lockOrders(
+      actor,
+      weights.map(weight => weight.orderId),
+    );
     const drafts = lockedOrders.map(({ order, lines }, index) => {
       assertLineUnchanged({ order, lines }, productId, weights[index]);
       const { actualWeightKg } = weights[index];
-      return { order, lines: applyLineEdits(lines, [{ productId, actualWeightKg, batchReference }]) };
+      return {
+        order,
+        lines: applyLineEdits(lines, [
+          { productId, actualWeightKg, batchReference },
+        ]),
+      };
     });
     await this.mutations.saveLines(drafts);
   }
 
   /** Returns the orders in the sequence of `orderIds`. */
-  private async lockOrders({ supplierId }: Actor, orderIds: string[]): Promise<LockedOrder[]> {
+  private async lockOrders(
+    { supplierId }: Actor,
+    orderIds: string[],
+  ): Promise<LockedOrder[]> {
     const orders = await this.orders.lockOrders(supplierId, orderIds);
     const orderById = new Map(orders.map(order => [order.id, order]));
-    const linesByOrderId = await this.orders.findLinesByOrderId(supplierId, orderIds);
+    const linesByOrderId = await this.orders.findLinesByOrderId(
+      supplierId,
+      orderIds,
+    );
     return orderIds.map(id => {
       const order = orderById.get(id);
       if (!order) {
@@ -70,7 +110,10 @@ export class ReviewQueueService {
   }
 }
 
-function findSkipReason({ order, lines }: LockedOrder, expectedVersion: number): SkippedOrder['reason'] | undefined {
+function findSkipReason(
+  { order, lines }: LockedOrder,
+  expectedVersion: number,
+): SkippedOrder['reason'] | undefined {
   if (order.status !== 'closed' || order.version !== expectedVersion) {
     return 'order_changed';
   }
@@ -84,9 +127,16 @@ function findSkipReason({ order, lines }: LockedOrder, expectedVersion: number):
  * Compares the line instead of the order's version, so that staff who weigh different products of
  * the same orders do not conflict.
  */
-function assertLineUnchanged({ order, lines }: LockedOrder, productId: string, { previousQty, previousWeightKg }: OrderWeight): void {
+function assertLineUnchanged(
+  { order, lines }: LockedOrder,
+  productId: string,
+  { previousQty, previousWeightKg }: OrderWeight,
+): void {
   const isUnchanged = lines.some(
-    line => line.productId === productId && getBilledQty(line) === previousQty && line.actualWeightKg === previousWeightKg,
+    line =>
+      line.productId === productId &&
+      getBilledQty(line) === previousQty &&
+      line.actualWeightKg === previousWeightKg,
   );
   if (order.status !== 'closed' || !isUnchanged) {
     throw new ApiError(

@@ -43,7 +43,9 @@ const lineEditSchema = z
 export const reviewOrderRequestSchema = z
   .object({
     version: versionSchema,
-    lines: createUniqueListSchema(lineEditSchema, 'productId').max(MAX_ORDER_LINE_COUNT).default([]),
+    lines: createUniqueListSchema(lineEditSchema, 'productId')
+      .max(MAX_ORDER_LINE_COUNT)
+      .default([]),
   })
   .meta({ id: 'ReviewOrderRequest' });
 
@@ -52,7 +54,7 @@ export const reopenOrderRequestSchema = z
   .meta({ id: 'ReopenOrderRequest' });
 
 const queuedOrderSchema = orderSummarySchema
-  .omit({ allowedActions: true })
+  .omit({ allowedActions: true, cutoffAt: true })
   .extend({
     missingWeightCount: z.int(),
     hasNote: z.boolean().describe('True for a note on the order or any line'),
@@ -65,7 +67,12 @@ export const reviewQueueSchema = z
 
 export const bulkApprovalRequestSchema = z
   .object({
-    orders: createUniqueListSchema(z.object({ id: idSchema, version: versionSchema }), 'id').min(1).max(MAX_REVIEW_ORDER_COUNT),
+    orders: createUniqueListSchema(
+      z.object({ id: idSchema, version: versionSchema }),
+      'id',
+    )
+      .min(1)
+      .max(MAX_REVIEW_ORDER_COUNT),
   })
   .meta({ id: 'BulkApprovalRequest' });
 
@@ -78,15 +85,22 @@ const skippedOrderSchema = z
   .meta({ id: 'SkippedOrder' });
 
 export const bulkApprovalSchema = z
-  .object({ approvedCount: z.int(), skippedOrders: z.array(skippedOrderSchema) })
+  .object({
+    approvedCount: z.int(),
+    skippedOrders: z.array(skippedOrderSchema),
+  })
   .meta({ id: 'BulkApproval' });
 
 const orderWeightSchema = z
   .object({
     orderId: idSchema,
     actualWeightKg: weightSchema,
-    previousQty: quantitySchema.describe('The quantity that the user was shown'),
-    previousWeightKg: weightSchema.describe('The weight that the user was shown'),
+    previousQty: quantitySchema.describe(
+      'The quantity that the user was shown',
+    ),
+    previousWeightKg: weightSchema.describe(
+      'The weight that the user was shown',
+    ),
   })
   .meta({ id: 'OrderWeight' });
 
@@ -94,7 +108,9 @@ export const productWeightsRequestSchema = z
   .object({
     productId: idSchema,
     batchReference: shortTextSchema.optional(),
-    weights: createUniqueListSchema(orderWeightSchema, 'orderId').min(1).max(MAX_REVIEW_ORDER_COUNT),
+    weights: createUniqueListSchema(orderWeightSchema, 'orderId')
+      .min(1)
+      .max(MAX_REVIEW_ORDER_COUNT),
   })
   .meta({ id: 'ProductWeightsRequest' });
 

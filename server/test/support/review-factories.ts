@@ -22,8 +22,14 @@ export function sendApproval(
   return tenant.staff.post(`/orders/${id}/approve`, { version, lines });
 }
 
-export function createClosedOrderOf(tenant: TestTenant, product: TestProduct, orderedQty: number) {
-  return createClosedOrder(tenant, { lines: [createRequestedLine(product, orderedQty)] });
+export function createClosedOrderOf(
+  tenant: TestTenant,
+  product: TestProduct,
+  orderedQty: number,
+) {
+  return createClosedOrder(tenant, {
+    lines: [createRequestedLine(product, orderedQty)],
+  });
 }
 
 /**
@@ -39,10 +45,21 @@ export async function createApprovedOrder(
 ): Promise<Order> {
   const order = await createClosedOrder(tenant, overrides);
   const edits = order.lines.map(line => {
-    const edit = lineEdits.find(({ productId }) => productId === line.productId);
-    const nominalWeightKg = Big(edit?.approvedQty ?? line.orderedQty).times(line.nominalWeightKg ?? 0).round(3).toNumber();
-    return { productId: line.productId, actualWeightKg: nominalWeightKg || null, ...edit };
+    const edit = lineEdits.find(
+      ({ productId }) => productId === line.productId,
+    );
+    const nominalWeightKg = Big(edit?.approvedQty ?? line.orderedQty)
+      .times(line.nominalWeightKg ?? 0)
+      .round(3)
+      .toNumber();
+    return {
+      productId: line.productId,
+      actualWeightKg: nominalWeightKg || null,
+      ...edit,
+    };
   });
-  const additions = lineEdits.filter(edit => order.lines.every(line => line.productId !== edit.productId));
+  const additions = lineEdits.filter(edit =>
+    order.lines.every(line => line.productId !== edit.productId),
+  );
   return getSuccessBody(sendApproval(tenant, order, [...edits, ...additions]));
 }

@@ -11,7 +11,11 @@ interface SearchToggleProps {
 }
 
 /** The header button that opens and closes a search field. */
-export function SearchToggle({ label, value, onChange }: SearchToggleProps): ReactNode {
+export function SearchToggle({
+  label,
+  value,
+  onChange,
+}: SearchToggleProps): ReactNode {
   return value === null ? (
     <IconButton icon={Search} label={label} onPress={() => onChange('')} />
   ) : (

@@ -1,5 +1,8 @@
 import { type ReactNode, useMemo } from 'react';
-import { type CatalogueProduct, useGetCatalogueQuery } from '../../api/api.generated';
+import {
+  type CatalogueProduct,
+  useGetCatalogueQuery,
+} from '../../api/api.generated';
 import { type Option, OptionDialog } from '../../design-system';
 import { formatUnitPrice } from '../../domain/money';
 import { ProductThumbnail } from '../ProductThumbnail';
@@ -7,15 +10,25 @@ import { QueryPlaceholder } from '../QueryView';
 import type { ReviewLine } from './reviewLines';
 
 /** The products of the replaced product's category come first. */
-function createOptions(products: CatalogueProduct[], replacedProductId: string | undefined): Option<CatalogueProduct>[] {
-  const categoryId = products.find(({ id }) => id === replacedProductId)?.categoryId;
+function createOptions(
+  products: CatalogueProduct[],
+  replacedProductId: string | undefined,
+): Option<CatalogueProduct>[] {
+  const categoryId = products.find(
+    ({ id }) => id === replacedProductId,
+  )?.categoryId;
   return [
-    ...products.filter(product => product.categoryId === categoryId && product.id !== replacedProductId),
+    ...products.filter(
+      product =>
+        product.categoryId === categoryId && product.id !== replacedProductId,
+    ),
     ...products.filter(product => product.categoryId !== categoryId),
   ].map(product => ({
     value: product,
     label: product.name,
-    description: [formatUnitPrice(product), product.packSize, product.sku].filter(Boolean).join(' · '),
+    description: [formatUnitPrice(product), product.packSize, product.sku]
+      .filter(Boolean)
+      .join(' · '),
     leading: <ProductThumbnail product={product} />,
   }));
 }
@@ -28,10 +41,17 @@ interface AddProductDialogProps {
 }
 
 /** Offers the products of one customer's catalogue, at their prices. */
-export function AddProductDialog({ customerId, replacedLine, ...dialogProps }: AddProductDialogProps): ReactNode {
+export function AddProductDialog({
+  customerId,
+  replacedLine,
+  ...dialogProps
+}: AddProductDialogProps): ReactNode {
   const query = useGetCatalogueQuery({ customerId });
   const products = query.currentData?.products;
-  const options = useMemo(() => createOptions(products ?? [], replacedLine?.productId), [products, replacedLine]);
+  const options = useMemo(
+    () => createOptions(products ?? [], replacedLine?.productId),
+    [products, replacedLine],
+  );
   return (
     <OptionDialog
       title={replacedLine ? `Instead of ${replacedLine.name}` : 'Add product'}

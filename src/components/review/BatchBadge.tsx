@@ -10,6 +10,12 @@ export const BATCH_REFERENCE_FIELD: TextFieldProps = {
 };
 
 /** Nothing is shown for an empty reference. */
-export function BatchBadge({ batchReference }: { batchReference: string }): ReactNode {
-  return batchReference ? <Badge icon={Tag} label={`Batch ${batchReference}`} /> : null;
+export function BatchBadge({
+  batchReference,
+}: {
+  batchReference: string;
+}): ReactNode {
+  return batchReference ? (
+    <Badge icon={Tag} label={`Batch ${batchReference}`} />
+  ) : null;
 }

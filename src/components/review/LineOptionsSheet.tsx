@@ -3,7 +3,13 @@ import PackageX from 'lucide-react-native/icons/package-x';
 import Tag from 'lucide-react-native/icons/tag';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
-import { IconTile, ListRow, RowGroup, Sheet, useDialogs } from '../../design-system';
+import {
+  IconTile,
+  ListRow,
+  RowGroup,
+  Sheet,
+  useDialogs,
+} from '../../design-system';
 import { getBilledQty } from '../../domain/lineAmounts';
 import { formatCount } from '../../domain/quantities';
 import { BATCH_REFERENCE_FIELD } from './BatchBadge';
@@ -17,7 +23,12 @@ interface LineOptionsSheetProps {
   onClose: () => void;
 }
 
-export function LineOptionsSheet({ line, draft, onSubstitute, onClose }: LineOptionsSheetProps): ReactNode {
+export function LineOptionsSheet({
+  line,
+  draft,
+  onSubstitute,
+  onClose,
+}: LineOptionsSheetProps): ReactNode {
   const dialogs = useDialogs();
   const isOrdered = line.orderedQty > 0;
 
@@ -45,15 +56,35 @@ export function LineOptionsSheet({ line, draft, onSubstitute, onClose }: LineOpt
   return (
     <Sheet title={line.name} onClose={onClose}>
       <RowGroup>
-        <ListRow leading={<IconTile icon={Tag} />} title="Batch reference" subtitle={line.batchReference || 'Printed on the delivery note'} onPress={editBatchReference} />
+        <ListRow
+          leading={<IconTile icon={Tag} />}
+          title="Batch reference"
+          subtitle={line.batchReference || 'Printed on the delivery note'}
+          onPress={editBatchReference}
+        />
         {isOrdered && (
-          <ListRow leading={<IconTile icon={ArrowLeftRight} tone="purple" />} title="Substitute" subtitle="Send another product instead" onPress={chooseSubstitute} />
+          <ListRow
+            leading={<IconTile icon={ArrowLeftRight} tone="purple" />}
+            title="Substitute"
+            subtitle="Send another product instead"
+            onPress={chooseSubstitute}
+          />
         )}
         {isOrdered && getQuantityDifference(line) !== 0 && (
-          <ListRow leading={<IconTile icon={Undo2} tone="green" />} title="Send as ordered" subtitle={formatCount(line.orderedQty, line.unit)} onPress={() => setQuantity(line.orderedQty)} />
+          <ListRow
+            leading={<IconTile icon={Undo2} tone="green" />}
+            title="Send as ordered"
+            subtitle={formatCount(line.orderedQty, line.unit)}
+            onPress={() => setQuantity(line.orderedQty)}
+          />
         )}
         {getBilledQty(line) > 0 && (
-          <ListRow leading={<IconTile icon={PackageX} tone="danger" />} title={isOrdered ? 'Out of stock' : 'Remove'} subtitle="Set the quantity to 0" onPress={() => setQuantity(0)} />
+          <ListRow
+            leading={<IconTile icon={PackageX} tone="danger" />}
+            title={isOrdered ? 'Out of stock' : 'Remove'}
+            subtitle="Set the quantity to 0"
+            onPress={() => setQuantity(0)}
+          />
         )}
       </RowGroup>
     </Sheet>

@@ -9,18 +9,31 @@ import { OrderStatusChip } from '../orders/OrderStatusChip';
 import { formatOrderTotal } from '../orders/OrderSummaryRow';
 import { WeighingFooter } from '../weighing/WeighingFooter';
 import { ReviewLineList } from './ReviewLineList';
-import { type OrderReviewState, type ReviewCallbacks, useOrderReview } from './useOrderReview';
+import {
+  type OrderReviewState,
+  type ReviewCallbacks,
+  useOrderReview,
+} from './useOrderReview';
 
 function ReviewFooter({ review }: { review: OrderReviewState }): ReactNode {
   const { draft, failure, submitDraft } = review;
   const { fields, weighedCount } = draft.weights;
   return (
     <>
-      {failure && <ErrorBanner error={failure.error} onRetry={() => submitDraft(failure.action)} onReload={review.reloadOrder} />}
+      {failure && (
+        <ErrorBanner
+          error={failure.error}
+          onRetry={() => submitDraft(failure.action)}
+          onReload={review.reloadOrder}
+        />
+      )}
       <WeighingFooter
         entry={draft.weights}
         summary={{
-          label: fields.length > 0 ? `${weighedCount} of ${fields.length} weighed` : formatCount(draft.lines.length, 'product'),
+          label:
+            fields.length > 0
+              ? `${weighedCount} of ${fields.length} weighed`
+              : formatCount(draft.lines.length, 'product'),
           value: formatOrderTotal(sumLineAmounts(draft.lines)),
         }}
         action={{
@@ -43,20 +56,33 @@ interface OrderReviewProps extends ReviewCallbacks {
 }
 
 /** Staff's view of one order: editable while it is closed, and read-only in any other status. */
-export function OrderReview({ orderId, queuePosition, notice, ...callbacks }: OrderReviewProps): ReactNode {
+export function OrderReview({
+  orderId,
+  queuePosition,
+  notice,
+  ...callbacks
+}: OrderReviewProps): ReactNode {
   const review = useOrderReview(orderId, callbacks);
   const { order, draft } = review;
   if (order && order.status !== 'closed') {
     return <OrderDetail orderId={orderId} />;
   }
   const saveButton = (
-    <Button label="Save" variant="secondary" size="small" isLoading={review.pendingAction === 'save'} onPress={() => review.submitDraft('save')} />
+    <Button
+      label="Save"
+      variant="secondary"
+      size="small"
+      isLoading={review.pendingAction === 'save'}
+      onPress={() => review.submitDraft('save')}
+    />
   );
   const header = order ? (
     <Header
       title={order.siteName}
       subtitle={`Order ${order.number} · ${queuePosition ?? order.customerName}`}
-      trailing={draft.hasChanges ? saveButton : <OrderStatusChip status="closed" />}
+      trailing={
+        draft.hasChanges ? saveButton : <OrderStatusChip status="closed" />
+      }
     />
   ) : (
     <Header title="Order" />

@@ -2,10 +2,25 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Badge, Button, Card, Column, Icon, Row, spacing, Text, Touchable } from '../../design-system';
+import {
+  Badge,
+  Button,
+  Card,
+  Column,
+  Icon,
+  Row,
+  spacing,
+  Text,
+  Touchable,
+} from '../../design-system';
 import { getBilledQty } from '../../domain/lineAmounts';
 import { formatMoney, formatUnitPrice } from '../../domain/money';
-import { formatCount, formatQuantity, formatWeight, isLooseGoods } from '../../domain/quantities';
+import {
+  formatCount,
+  formatQuantity,
+  formatWeight,
+  isLooseGoods,
+} from '../../domain/quantities';
 import { ProductThumbnail } from '../ProductThumbnail';
 import { QuantityStepper } from '../QuantityStepper';
 import { WeightInput } from '../weighing/WeightInput';
@@ -36,10 +51,21 @@ function DifferenceBadge({ line }: { line: ReviewLine }): ReactNode {
   );
 }
 
-function LineHeading({ line, onPress }: { line: ReviewLine; onPress: () => void }): ReactNode {
+function LineHeading({
+  line,
+  onPress,
+}: {
+  line: ReviewLine;
+  onPress: () => void;
+}): ReactNode {
   const total = formatMoney(line.lineTotalMinor);
   return (
-    <Touchable label={`Options for ${line.name}`} accessibilityValue={{ text: `${describeLine(line)}, ${total}` }} onPress={onPress} style={styles.heading}>
+    <Touchable
+      label={`Options for ${line.name}`}
+      accessibilityValue={{ text: `${describeLine(line)}, ${total}` }}
+      onPress={onPress}
+      style={styles.heading}
+    >
       <ProductThumbnail product={line} />
       <Column fill style={styles.name}>
         <Text variant="bodyStrong">{line.name}</Text>
@@ -61,31 +87,62 @@ interface ReviewLineCardProps {
   onSubstitute: () => void;
 }
 
-export function ReviewLineCard({ line, draft, onOpenOptions, onSubstitute }: ReviewLineCardProps): ReactNode {
+export function ReviewLineCard({
+  line,
+  draft,
+  onOpenOptions,
+  onSubstitute,
+}: ReviewLineCardProps): ReactNode {
   const field = draft.weights.fieldById.get(line.productId);
   const isShort = getQuantityDifference(line) < 0;
-  const replacedLine = draft.lines.find(({ productId }) => productId === line.substitutesProductId);
-  const hasSubstitute = draft.lines.some(({ substitutesProductId }) => substitutesProductId === line.productId);
+  const replacedLine = draft.lines.find(
+    ({ productId }) => productId === line.substitutesProductId,
+  );
+  const hasSubstitute = draft.lines.some(
+    ({ substitutesProductId }) => substitutesProductId === line.productId,
+  );
   const shortage = (
     <>
       <DifferenceBadge line={line} />
       {isShort && !hasSubstitute && (
-        <Button label="Substitute" accessibilityLabel={`Substitute ${line.name}`} variant="link" size="small" onPress={onSubstitute} />
+        <Button
+          label="Substitute"
+          accessibilityLabel={`Substitute ${line.name}`}
+          variant="link"
+          size="small"
+          onPress={onSubstitute}
+        />
       )}
     </>
   );
   return (
-    <Card gap="sm" isHighlighted={field && field.id === draft.weights.activeId} style={styles.card}>
+    <Card
+      gap="sm"
+      isHighlighted={field && field.id === draft.weights.activeId}
+      style={styles.card}
+    >
       <LineHeading line={line} onPress={onOpenOptions} />
       <LineNote note={line.note} />
-      {replacedLine && <Badge tone="purple" icon={ArrowLeftRight} label={`Instead of ${replacedLine.name}`} />}
+      {replacedLine && (
+        <Badge
+          tone="purple"
+          icon={ArrowLeftRight}
+          label={`Instead of ${replacedLine.name}`}
+        />
+      )}
       <BatchBadge batchReference={line.batchReference} />
       <Row>
-        <QuantityStepper product={line} value={getBilledQty(line)} onChange={quantity => draft.setQuantity(line, quantity)} />
+        <QuantityStepper
+          product={line}
+          value={getBilledQty(line)}
+          onChange={quantity => draft.setQuantity(line, quantity)}
+        />
         {field ? (
           <WeightInput field={field} entry={draft.weights} />
         ) : (
-          <Row fill wrap gap="none" justify="space-between">{shortage}</Row>
+          <Row fill wrap gap="none" justify="space-between">
+            {shortage}
+          </Row>
         )}
       </Row>
       {field && isShort && <Row justify="space-between">{shortage}</Row>}
@@ -95,6 +152,12 @@ export function ReviewLineCard({ line, draft, onOpenOptions, onSubstitute }: Rev
 
 const styles = StyleSheet.create({
   card: { padding: 14 },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: 2, marginRight: -spacing.sm, marginBottom: 2 },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    marginRight: -spacing.sm,
+    marginBottom: 2,
+  },
   name: { gap: 2, marginLeft: spacing.sm, marginRight: spacing.xs },
 });

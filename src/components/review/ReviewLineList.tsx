@@ -5,7 +5,14 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { CatalogueProduct } from '../../api/api.generated';
-import { Banner, Button, Card, Row, useToast, ValueRow } from '../../design-system';
+import {
+  Banner,
+  Button,
+  Card,
+  Row,
+  useToast,
+  ValueRow,
+} from '../../design-system';
 import { sumLineAmounts } from '../../domain/lineAmounts';
 import { formatAmount } from '../../domain/money';
 import { QueryList } from '../QueryList';
@@ -32,7 +39,10 @@ interface ReviewLineListProps {
   notice: ReactNode;
 }
 
-export function ReviewLineList({ review, notice }: ReviewLineListProps): ReactNode {
+export function ReviewLineList({
+  review,
+  notice,
+}: ReviewLineListProps): ReactNode {
   const navigation = useNavigation();
   const showToast = useToast();
   const [optionsLine, setOptionsLine] = useState<ReviewLine>();
@@ -56,17 +66,41 @@ export function ReviewLineList({ review, notice }: ReviewLineListProps): ReactNo
   const header = (notice || order?.note) && (
     <>
       {notice}
-      {order?.note ? <Banner icon={MessageSquareText} message={`“${order.note}”`} /> : null}
+      {order?.note ? (
+        <Banner icon={MessageSquareText} message={`“${order.note}”`} />
+      ) : null}
     </>
   );
   const footer = order && (
     <>
       <VatSummary lines={draft.lines} />
       <Row>
-        <Button label="Add product" icon={Plus} variant="secondary" size="small" fill onPress={() => setAddition({})} />
-        <Button label="Details" accessibilityLabel="Order details" icon={ReceiptText} variant="secondary" size="small" fill onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })} />
+        <Button
+          label="Add product"
+          icon={Plus}
+          variant="secondary"
+          size="small"
+          fill
+          onPress={() => setAddition({})}
+        />
+        <Button
+          label="Details"
+          accessibilityLabel="Order details"
+          icon={ReceiptText}
+          variant="secondary"
+          size="small"
+          fill
+          onPress={() =>
+            navigation.navigate('OrderDetail', { orderId: order.id })
+          }
+        />
       </Row>
-      <Button label="Cancel order" variant="dangerLink" size="small" onPress={review.cancelOrder} />
+      <Button
+        label="Cancel order"
+        variant="dangerLink"
+        size="small"
+        onPress={review.cancelOrder}
+      />
     </>
   );
 
@@ -79,16 +113,31 @@ export function ReviewLineList({ review, notice }: ReviewLineListProps): ReactNo
         variant="cards"
         getKey={line => line.productId}
         renderItem={line => (
-          <ReviewLineCard line={line} draft={draft} onOpenOptions={() => openOptions(line)} onSubstitute={() => setAddition({ replacedLine: line })} />
+          <ReviewLineCard
+            line={line}
+            draft={draft}
+            onOpenOptions={() => openOptions(line)}
+            onSubstitute={() => setAddition({ replacedLine: line })}
+          />
         )}
         header={header}
         footer={footer}
       />
       {optionsLine && (
-        <LineOptionsSheet line={optionsLine} draft={draft} onSubstitute={() => setAddition({ replacedLine: optionsLine })} onClose={() => setOptionsLine(undefined)} />
+        <LineOptionsSheet
+          line={optionsLine}
+          draft={draft}
+          onSubstitute={() => setAddition({ replacedLine: optionsLine })}
+          onClose={() => setOptionsLine(undefined)}
+        />
       )}
       {order && addition && (
-        <AddProductDialog customerId={order.customerId} replacedLine={addition.replacedLine} onSelect={addProduct} onClose={() => setAddition(undefined)} />
+        <AddProductDialog
+          customerId={order.customerId}
+          replacedLine={addition.replacedLine}
+          onSelect={addProduct}
+          onClose={() => setAddition(undefined)}
+        />
       )}
     </>
   );

@@ -1,6 +1,10 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import Big from 'big.js';
-import type { CatalogueProduct, LineEdit, OrderLine } from '../../api/api.generated';
+import type {
+  CatalogueProduct,
+  LineEdit,
+  OrderLine,
+} from '../../api/api.generated';
 import { calculateLineAmounts, getBilledQty } from '../../domain/lineAmounts';
 import { isLooseGoods } from '../../domain/quantities';
 import { estimateWeight } from '../../domain/weights';
@@ -8,10 +12,16 @@ import type { WeightTarget } from '../weighing/weightFields';
 
 export type ReviewLine = Omit<OrderLine, 'id' | 'isShort'>;
 
-export type LineChanges = Pick<LineEdit, 'approvedQty' | 'batchReference' | 'substitutesProductId'>;
+export type LineChanges = Pick<
+  LineEdit,
+  'approvedQty' | 'batchReference' | 'substitutesProductId'
+>;
 
 /** Returns a line of quantity 0 for a product that the customer did not order. */
-export function createAddedLine({ id, ...product }: CatalogueProduct): ReviewLine {
+export function createAddedLine({
+  id,
+  ...product
+}: CatalogueProduct): ReviewLine {
   return {
     ...product,
     productId: id,
@@ -29,7 +39,11 @@ export function createAddedLine({ id, ...product }: CatalogueProduct): ReviewLin
 }
 
 /** Returns undefined for a line that needs no weight. */
-export function createWeightTarget(line: ReviewLine, changes: LineChanges | undefined, rowIndex: number): WeightTarget | undefined {
+export function createWeightTarget(
+  line: ReviewLine,
+  changes: LineChanges | undefined,
+  rowIndex: number,
+): WeightTarget | undefined {
   const quantity = changes?.approvedQty ?? getBilledQty(line);
   if (!line.soldByWeight || quantity === 0) {
     return undefined;
@@ -49,7 +63,11 @@ export function createWeightTarget(line: ReviewLine, changes: LineChanges | unde
  * recalculates one line.
  */
 export const applyLineChanges = weakMapMemoize(
-  (line: ReviewLine, changes: LineChanges | undefined, actualWeightKg: number | null): ReviewLine => {
+  (
+    line: ReviewLine,
+    changes: LineChanges | undefined,
+    actualWeightKg: number | null,
+  ): ReviewLine => {
     const editedLine = { ...line, ...changes, actualWeightKg };
     if (isLooseGoods(line) && actualWeightKg !== null) {
       editedLine.approvedQty = actualWeightKg;
@@ -59,7 +77,9 @@ export const applyLineChanges = weakMapMemoize(
       actualWeightKg === line.actualWeightKg &&
       editedLine.batchReference === line.batchReference &&
       editedLine.substitutesProductId === line.substitutesProductId;
-    return isUnchanged ? line : { ...editedLine, ...calculateLineAmounts(editedLine) };
+    return isUnchanged
+      ? line
+      : { ...editedLine, ...calculateLineAmounts(editedLine) };
   },
 );
 

@@ -1,6 +1,11 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { type Order, useApproveOrderMutation, useGetOrderQuery, useSaveOrderReviewMutation } from '../../api/api.generated';
+import {
+  type Order,
+  useApproveOrderMutation,
+  useGetOrderQuery,
+  useSaveOrderReviewMutation,
+} from '../../api/api.generated';
 import type { QueryState } from '../../api/QueryState';
 import { useToast, useUnsavedChangesGuard } from '../../design-system';
 import { useCancelOrder } from '../orders/useCancelOrder';
@@ -25,7 +30,10 @@ export interface ReviewCallbacks {
   onCancelled?: () => void;
 }
 
-export function useOrderReview(orderId: string, { onApproved, onCancelled }: ReviewCallbacks): OrderReviewState {
+export function useOrderReview(
+  orderId: string,
+  { onApproved, onCancelled }: ReviewCallbacks,
+): OrderReviewState {
   const showToast = useToast();
   const query = useGetOrderQuery({ id: orderId });
   const [saveReview] = useSaveOrderReviewMutation();
@@ -40,14 +48,22 @@ export function useOrderReview(orderId: string, { onApproved, onCancelled }: Rev
 
   // Unsaved changes stay on the version they were made to, so the server can detect a conflict.
   const latestOrder = query.currentData;
-  if (latestOrder && latestOrder.version > (order?.version ?? 0) && !hasUnsavedChanges) {
+  if (
+    latestOrder &&
+    latestOrder.version > (order?.version ?? 0) &&
+    !hasUnsavedChanges
+  ) {
     setOrder(latestOrder);
     draft.clearChanges();
   }
 
   async function submitDraft(action: ReviewAction): Promise<void> {
     const isApproval = action === 'approve';
-    if (!order || pendingAction || !draft.weights.validateWeights({ areAllRequired: isApproval })) {
+    if (
+      !order ||
+      pendingAction ||
+      !draft.weights.validateWeights({ areAllRequired: isApproval })
+    ) {
       return;
     }
     setFailure(undefined);
@@ -89,5 +105,14 @@ export function useOrderReview(orderId: string, { onApproved, onCancelled }: Rev
     }
   }
 
-  return { query, order, draft, pendingAction, failure, submitDraft, reloadOrder, cancelOrder };
+  return {
+    query,
+    order,
+    draft,
+    pendingAction,
+    failure,
+    submitDraft,
+    reloadOrder,
+    cancelOrder,
+  };
 }

@@ -4,7 +4,15 @@ import { getBilledQty } from '../../domain/lineAmounts';
 import { isLooseGoods } from '../../domain/quantities';
 import { useDraftValues } from '../../hooks/useDraftValues';
 import { useWeightEntry } from '../weighing/useWeightEntry';
-import { applyLineChanges, createAddedLine, createWeightTarget, getQuantityDifference, type LineChanges, type ReviewLine, toLineEdit } from './reviewLines';
+import {
+  applyLineChanges,
+  createAddedLine,
+  createWeightTarget,
+  getQuantityDifference,
+  type LineChanges,
+  type ReviewLine,
+  toLineEdit,
+} from './reviewLines';
 
 export interface ReviewDraft {
   lines: ReviewLine[];
@@ -26,19 +34,34 @@ export function useReviewDraft(savedLines: ReviewLine[]): ReviewDraft {
   const baseLines = [
     ...savedLines,
     ...addedLines.filter(
-      ({ productId }) => changes.valueById[productId]?.approvedQty && savedLines.every(line => line.productId !== productId),
+      ({ productId }) =>
+        changes.valueById[productId]?.approvedQty &&
+        savedLines.every(line => line.productId !== productId),
     ),
   ];
   const weights = useWeightEntry<ReviewLine>(
-    baseLines.flatMap((line, index) => createWeightTarget(line, changes.valueById[line.productId], index) ?? []),
+    baseLines.flatMap(
+      (line, index) =>
+        createWeightTarget(line, changes.valueById[line.productId], index) ??
+        [],
+    ),
   );
   const lines = baseLines.map(line =>
-    applyLineChanges(line, changes.valueById[line.productId], weights.fieldById.get(line.productId)?.weightKg ?? null),
+    applyLineChanges(
+      line,
+      changes.valueById[line.productId],
+      weights.fieldById.get(line.productId)?.weightKg ?? null,
+    ),
   );
-  const lineEdits = lines.filter((line, index) => line !== baseLines[index]).map(toLineEdit);
+  const lineEdits = lines
+    .filter((line, index) => line !== baseLines[index])
+    .map(toLineEdit);
 
   function changeLine(productId: string, lineChanges: LineChanges): void {
-    changes.setValue(productId, { ...changes.valueById[productId], ...lineChanges });
+    changes.setValue(productId, {
+      ...changes.valueById[productId],
+      ...lineChanges,
+    });
   }
 
   function setQuantity(line: ReviewLine, approvedQty: number): void {
@@ -48,10 +71,17 @@ export function useReviewDraft(savedLines: ReviewLine[]): ReviewDraft {
     }
   }
 
-  function increaseQuantity(product: CatalogueProduct, quantity: number, lineChanges?: LineChanges): void {
+  function increaseQuantity(
+    product: CatalogueProduct,
+    quantity: number,
+    lineChanges?: LineChanges,
+  ): void {
     const existingLine = lines.find(line => line.productId === product.id);
     const total = quantity + (existingLine ? getBilledQty(existingLine) : 0);
-    setAddedLines([...addedLines.filter(line => line.productId !== product.id), createAddedLine(product)]);
+    setAddedLines([
+      ...addedLines.filter(line => line.productId !== product.id),
+      createAddedLine(product),
+    ]);
     changeLine(product.id, { approvedQty: Math.ceil(total), ...lineChanges });
     weights.setText(product.id, '');
   }
@@ -59,10 +89,12 @@ export function useReviewDraft(savedLines: ReviewLine[]): ReviewDraft {
   return {
     lines,
     lineEdits,
-    hasChanges: lineEdits.length > 0 || weights.fields.some(field => field.isChanged),
+    hasChanges:
+      lineEdits.length > 0 || weights.fields.some(field => field.isChanged),
     weights,
     setQuantity,
-    setBatchReference: (line, batchReference) => changeLine(line.productId, { batchReference }),
+    setBatchReference: (line, batchReference) =>
+      changeLine(line.productId, { batchReference }),
     addProduct: product => increaseQuantity(product, 1),
     substituteProduct(line, product) {
       // A substitute covers the shortage, or replaces the whole of a line that is not short.
@@ -70,7 +102,9 @@ export function useReviewDraft(savedLines: ReviewLine[]): ReviewDraft {
       if (shortQty === 0) {
         setQuantity(line, 0);
       }
-      increaseQuantity(product, shortQty || line.orderedQty, { substitutesProductId: line.productId });
+      increaseQuantity(product, shortQty || line.orderedQty, {
+        substitutesProductId: line.productId,
+      });
     },
     clearChanges() {
       changes.clearValues();

@@ -1,19 +1,41 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { ActionBar, Banner, Button, type ButtonProps } from '../../design-system';
+import {
+  ActionBar,
+  Banner,
+  Button,
+  type ButtonProps,
+} from '../../design-system';
 import { formatWeight } from '../../domain/quantities';
 import type { WeightEntry } from './useWeightEntry';
 import type { WeightField } from './weightFields';
 
-function RejectionBanner({ field, entry }: { field: WeightField; entry: WeightEntry }): ReactNode {
+function RejectionBanner({
+  field,
+  entry,
+}: {
+  field: WeightField;
+  entry: WeightEntry;
+}): ReactNode {
   if (field.status === 'missing') {
-    const otherCount = entry.fields.filter(({ status }) => status === 'missing').length - 1;
+    const otherCount =
+      entry.fields.filter(({ status }) => status === 'missing').length - 1;
     const others = otherCount > 0 ? ` and ${otherCount} more` : '';
-    return <Banner tone="danger" message={`Enter a weight for ${field.name}${others}.`} />;
+    return (
+      <Banner
+        tone="danger"
+        message={`Enter a weight for ${field.name}${others}.`}
+      />
+    );
   }
   if (field.weightKg === null) {
-    return <Banner tone="danger" message={`${field.name}: enter a weight above 0 with up to 3 decimal places.`} />;
+    return (
+      <Banner
+        tone="danger"
+        message={`${field.name}: enter a weight above 0 with up to 3 decimal places.`}
+      />
+    );
   }
   return (
     <Banner
@@ -32,13 +54,24 @@ interface WeighingFooterProps {
 }
 
 /** Asks about a weight in a banner instead of a dialog, so the keyboard stays open. */
-export function WeighingFooter({ entry, summary, action }: WeighingFooterProps): ReactNode {
+export function WeighingFooter({
+  entry,
+  summary,
+  action,
+}: WeighingFooterProps): ReactNode {
   return (
     <>
-      {entry.rejectedField && <RejectionBanner field={entry.rejectedField} entry={entry} />}
+      {entry.rejectedField && (
+        <RejectionBanner field={entry.rejectedField} entry={entry} />
+      )}
       <ActionBar summary={summary}>
         {entry.hasNextField ? (
-          <Button label="Next" accessibilityLabel="Next weight" icon={ArrowDown} onPress={entry.focusNextField} />
+          <Button
+            label="Next"
+            accessibilityLabel="Next weight"
+            icon={ArrowDown}
+            onPress={entry.focusNextField}
+          />
         ) : (
           <Button {...action} />
         )}

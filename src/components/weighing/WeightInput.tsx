@@ -52,12 +52,29 @@ function getAppearance({ field, entry }: WeightInputProps): Appearance {
 export function WeightInput({ field, entry }: WeightInputProps): ReactNode {
   const colors = useColors();
   const styles = useStyles();
-  const { icon, iconColor, borderColor, backgroundColor } = getAppearance({ field, entry });
+  const { icon, iconColor, borderColor, backgroundColor } = getAppearance({
+    field,
+    entry,
+  });
   return (
-    <View style={[styles.box, { borderColor: colors[borderColor], backgroundColor: colors[backgroundColor] }]}>
-      <Row aria-hidden justify="space-between" style={[StyleSheet.absoluteFill, styles.adornments]}>
+    <View
+      style={[
+        styles.box,
+        {
+          borderColor: colors[borderColor],
+          backgroundColor: colors[backgroundColor],
+        },
+      ]}
+    >
+      <Row
+        aria-hidden
+        justify="space-between"
+        style={[StyleSheet.absoluteFill, styles.adornments]}
+      >
         <Icon icon={icon} color={iconColor} size={18} />
-        <Text variant="caption" allowFontScaling={false}>kg</Text>
+        <Text variant="caption" allowFontScaling={false}>
+          kg
+        </Text>
       </Row>
       <TextInput
         // Without a key, a recycled row would carry the focus to another line's weight.

@@ -1,8 +1,15 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useDraftValues } from '../../hooks/useDraftValues';
-import { type RowFocus, useRowFocus } from './useRowFocus';
-import { createWeightField, findNextField, needsCorrection, type TypedWeight, type WeightField, type WeightTarget } from './weightFields';
+import { type RowFocus, useRowFocus } from '../../hooks/useRowFocus';
+import {
+  createWeightField,
+  findNextField,
+  needsCorrection,
+  type TypedWeight,
+  type WeightField,
+  type WeightTarget,
+} from './weightFields';
 
 export interface WeightEntry extends Pick<RowFocus<unknown>, 'registerInput'> {
   fields: WeightField[];
@@ -23,13 +30,17 @@ export interface WeightEntry extends Pick<RowFocus<unknown>, 'registerInput'> {
 }
 
 /** The weight fields of a list: their text, their checks, and the order in which Next visits them. */
-export function useWeightEntry<Item>(targets: WeightTarget[]): WeightEntry & Pick<RowFocus<Item>, 'listRef'> {
+export function useWeightEntry<Item>(
+  targets: WeightTarget[],
+): WeightEntry & Pick<RowFocus<Item>, 'listRef'> {
   const { listRef, registerInput, focusRow } = useRowFocus<Item>();
   const typedWeights = useDraftValues<TypedWeight>();
   const [activeId, setActiveId] = useState<string>();
   const [rejectedId, setRejectedId] = useState<string>();
 
-  const fields = targets.map(target => createWeightField(target, typedWeights.valueById[target.id]));
+  const fields = targets.map(target =>
+    createWeightField(target, typedWeights.valueById[target.id]),
+  );
   const incompleteFields = fields.filter(field => field.status !== 'valid');
   const activeField = fields.find(field => field.id === activeId);
 
@@ -74,7 +85,9 @@ export function useWeightEntry<Item>(targets: WeightTarget[]): WeightEntry & Pic
       focusFieldAfter(field);
     },
     validateWeights({ areAllRequired }) {
-      const field = areAllRequired ? incompleteFields[0] : fields.find(needsCorrection);
+      const field = areAllRequired
+        ? incompleteFields[0]
+        : fields.find(needsCorrection);
       if (field) {
         rejectField(field);
       }

@@ -24,17 +24,26 @@ export interface WeightField extends WeightTarget {
   isChanged: boolean;
 }
 
-function getWeightStatus(target: WeightTarget, { text, isConfirmed }: TypedWeight, weightKg: number | null): WeightStatus {
+function getWeightStatus(
+  target: WeightTarget,
+  { text, isConfirmed }: TypedWeight,
+  weightKg: number | null,
+): WeightStatus {
   if (weightKg === null) {
     return text.trim() === '' ? 'missing' : 'invalid';
   }
   const isAccepted = isConfirmed || weightKg === target.savedWeightKg;
-  return isAccepted || !isWeightOutlier(weightKg, target.estimateKg) ? 'valid' : 'unconfirmed';
+  return isAccepted || !isWeightOutlier(weightKg, target.estimateKg)
+    ? 'valid'
+    : 'unconfirmed';
 }
 
 export function createWeightField(
   target: WeightTarget,
-  typedWeight: TypedWeight = { text: String(target.savedWeightKg ?? ''), isConfirmed: false },
+  typedWeight: TypedWeight = {
+    text: String(target.savedWeightKg ?? ''),
+    isConfirmed: false,
+  },
 ): WeightField {
   const weightKg = parseWeight(typedWeight.text);
   const status = getWeightStatus(target, typedWeight, weightKg);
@@ -52,7 +61,14 @@ export function needsCorrection({ status }: WeightField): boolean {
 }
 
 /** Returns the first incomplete field after `current`, wrapping round to the top of the list. */
-export function findNextField(fields: WeightField[], current: WeightField): WeightField | undefined {
-  const candidates = fields.filter(field => field.status !== 'valid' && field.id !== current.id);
-  return candidates.find(field => field.rowIndex > current.rowIndex) ?? candidates[0];
+export function findNextField(
+  fields: WeightField[],
+  current: WeightField,
+): WeightField | undefined {
+  const candidates = fields.filter(
+    field => field.status !== 'valid' && field.id !== current.id,
+  );
+  return (
+    candidates.find(field => field.rowIndex > current.rowIndex) ?? candidates[0]
+  );
 }

@@ -24,6 +24,8 @@ interface OptionDialogProps<Value> {
   selectedValues?: Value[];
   /** Keeps the dialog open after a selection. */
   isMultiple?: boolean;
+  /** Replaces the list while the options load. */
+  placeholder?: ReactNode;
   onSelect: (value: Value) => void;
   onClose: () => void;
 }
@@ -33,6 +35,7 @@ export function OptionDialog<Value>({
   options,
   selectedValues = [],
   isMultiple,
+  placeholder,
   onSelect,
   onClose,
 }: OptionDialogProps<Value>): ReactNode {
@@ -55,6 +58,13 @@ export function OptionDialog<Value>({
     onSelect(value);
   }
 
+  if (placeholder) {
+    return (
+      <Dialog title={title} onClose={onClose}>
+        {placeholder}
+      </Dialog>
+    );
+  }
   return (
     <Dialog title={title} onClose={onClose} isScrollable={false}>
       {options.length > MAX_VISIBLE_OPTION_COUNT && (

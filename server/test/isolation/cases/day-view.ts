@@ -16,13 +16,17 @@ function createDayCase(url: string): MemberRouteCase {
 export const cases: RouteCases = {
   getDayView: createDayCase(`/day-view?date=${DELIVERY_DATE}`),
   listDayOrders: createDayCase(`/day-view/orders?date=${DELIVERY_DATE}`),
-  getPickList: createDayCase(`/day-view/pick-list?date=${DELIVERY_DATE}&groupBy=product`),
+  getPickList: createDayCase(
+    `/day-view/pick-list?date=${DELIVERY_DATE}&groupBy=product`,
+  ),
   getDayProduct: {
     access: ['staff'],
     target: 'resource',
     async createRequest(tenant) {
       const { lines } = await createClosedOrder(tenant);
-      return { url: `/day-view/products/${lines[0].productId}?date=${DELIVERY_DATE}` };
+      return {
+        url: `/day-view/products/${lines[0].productId}?date=${DELIVERY_DATE}`,
+      };
     },
   },
 };

@@ -1,8 +1,22 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { type ReactNode, useState } from 'react';
 import { DateDialog } from '../../../components/DateField';
-import { createStylesHook, Icon, radius, Row, shadows, spacing, Text, Touchable } from '../../../design-system';
-import { addDays, countDaysBetween, formatDate, formatRelativeDate } from '../../../domain/dates';
+import {
+  createStylesHook,
+  Icon,
+  radius,
+  Row,
+  shadows,
+  spacing,
+  Text,
+  Touchable,
+} from '../../../design-system';
+import {
+  addDays,
+  countDaysBetween,
+  formatDate,
+  formatRelativeDate,
+} from '../../../domain/dates';
 import { useToday } from '../../../hooks/useSupplierTime';
 
 const DATE_COUNT = 5;
@@ -11,7 +25,9 @@ const DATE_COUNT = 5;
 function listDates(date: string, today: string): string[] {
   const yesterday = addDays(today, -1);
   const pageIndex = Math.floor(countDaysBetween(yesterday, date) / DATE_COUNT);
-  return Array.from({ length: DATE_COUNT }, (_, index) => addDays(yesterday, pageIndex * DATE_COUNT + index));
+  return Array.from({ length: DATE_COUNT }, (_, index) =>
+    addDays(yesterday, pageIndex * DATE_COUNT + index),
+  );
 }
 
 interface DateStripProps {
@@ -30,16 +46,38 @@ export function DateStrip({ value, onChange }: DateStripProps): ReactNode {
         const isSelected = date === value;
         const color = isSelected ? 'onPrimary' : 'text';
         return (
-          <Touchable key={date} role="radio" aria-checked={isSelected} label={formatRelativeDate(date, today)} onPress={() => onChange(date)} style={[styles.tile, isSelected && styles.selected]}>
-            <Text variant="small" color={color} maxFontSizeMultiplier={1.2}>{date === today ? 'Today' : weekday}</Text>
-            <Text variant="title" color={color} maxFontSizeMultiplier={1.3}>{dayOfMonth}</Text>
+          <Touchable
+            key={date}
+            role="radio"
+            aria-checked={isSelected}
+            label={formatRelativeDate(date, today)}
+            onPress={() => onChange(date)}
+            style={[styles.tile, isSelected && styles.selected]}
+          >
+            <Text variant="small" color={color} maxFontSizeMultiplier={1.2}>
+              {date === today ? 'Today' : weekday}
+            </Text>
+            <Text variant="title" color={color} maxFontSizeMultiplier={1.3}>
+              {dayOfMonth}
+            </Text>
           </Touchable>
         );
       })}
-      <Touchable label="Choose a date" onPress={() => setIsCalendarOpen(true)} style={styles.tile}>
+      <Touchable
+        label="Choose a date"
+        onPress={() => setIsCalendarOpen(true)}
+        style={styles.tile}
+      >
         <Icon icon={CalendarDays} color="brand" />
       </Touchable>
-      {isCalendarOpen && <DateDialog title="Delivery date" value={value} onChange={onChange} onClose={() => setIsCalendarOpen(false)} />}
+      {isCalendarOpen && (
+        <DateDialog
+          title="Delivery date"
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsCalendarOpen(false)}
+        />
+      )}
     </Row>
   );
 }

@@ -9,7 +9,11 @@ import type { WeightEntry } from '../../../components/weighing/useWeightEntry';
 import { WeightInput } from '../../../components/weighing/WeightInput';
 import { Column, ListRow, Row, Text } from '../../../design-system';
 import { formatDestination } from '../../../domain/orderNames';
-import { formatCount, formatWeight, isLooseGoods } from '../../../domain/quantities';
+import {
+  formatCount,
+  formatWeight,
+  isLooseGoods,
+} from '../../../domain/quantities';
 
 interface DayLineRowProps {
   line: DayLine;
@@ -43,19 +47,33 @@ export function DayLineRow({ line, weights }: DayLineRowProps): ReactNode {
       </ListRow>
     );
   }
-  const amount = line.actualWeightKg && !isLooseGoods(line) ? `${quantity} · ${formatWeight(line.actualWeightKg)}` : quantity;
+  const amount =
+    line.actualWeightKg && !isLooseGoods(line)
+      ? `${quantity} · ${formatWeight(line.actualWeightKg)}`
+      : quantity;
   return (
     <ListRow
       title={title}
       subtitle={`Order ${line.orderNumber}`}
-      accessibilityLabel={[title, `Order ${line.orderNumber}`, amount, line.note].filter(Boolean).join(', ')}
+      accessibilityLabel={[
+        title,
+        `Order ${line.orderNumber}`,
+        amount,
+        line.note,
+      ]
+        .filter(Boolean)
+        .join(', ')}
       trailing={
         <Column align="flex-end" gap="xs">
-          <Text variant="bodyStrong" maxFontSizeMultiplier={1.3}>{amount}</Text>
+          <Text variant="bodyStrong" maxFontSizeMultiplier={1.3}>
+            {amount}
+          </Text>
           <OrderStatusChip status={line.orderStatus} />
         </Column>
       }
-      onPress={() => navigation.navigate('OrderReview', { orderId: line.orderId })}
+      onPress={() =>
+        navigation.navigate('OrderReview', { orderId: line.orderId })
+      }
     >
       {annotations}
     </ListRow>

@@ -17,16 +17,29 @@ interface DayOrderListProps {
   empty: ReactNode;
 }
 
-export function DayOrderList({ date, summaryQuery, searchText, selection, ...listProps }: DayOrderListProps): ReactNode {
+export function DayOrderList({
+  date,
+  summaryQuery,
+  searchText,
+  selection,
+  ...listProps
+}: DayOrderListProps): ReactNode {
   const query = useListDayOrdersQuery({ date });
   useRevalidation(summaryQuery);
   return (
     <QueryList
       query={query}
-      items={query.currentData && filterOrders(query.currentData.items, searchText)}
+      items={
+        query.currentData && filterOrders(query.currentData.items, searchText)
+      }
       getKey={order => order.id}
       renderItem={order => (
-        <OrderSummaryRow order={order} title={formatDestination(order)} isSelected={order.id === selection.selectedId} onPress={() => selection.selectId(order.id)} />
+        <OrderSummaryRow
+          order={order}
+          title={formatDestination(order)}
+          isSelected={order.id === selection.selectedId}
+          onPress={() => selection.selectId(order.id)}
+        />
       )}
       onRefresh={() => Promise.all([query.refetch(), summaryQuery.refetch()])}
       {...listProps}

@@ -5,23 +5,52 @@ import { ErrorBanner } from '../../../components/ErrorBanner';
 import { QueryList } from '../../../components/QueryList';
 import { BATCH_REFERENCE_FIELD } from '../../../components/review/BatchBadge';
 import { WeighingFooter } from '../../../components/weighing/WeighingFooter';
-import { Button, Card, EmptyState, Header, Screen, TextField } from '../../../design-system';
+import {
+  Button,
+  Card,
+  EmptyState,
+  Header,
+  Screen,
+  TextField,
+} from '../../../design-system';
 import { formatRelativeDate } from '../../../domain/dates';
 import { formatCount, formatWeight } from '../../../domain/quantities';
 import { useToday } from '../../../hooks/useSupplierTime';
 import { DayLineRow } from './DayLineRow';
-import { type ProductWeightsOptions, type ProductWeightsState, useProductWeights } from './useProductWeights';
+import {
+  type ProductWeightsOptions,
+  type ProductWeightsState,
+  useProductWeights,
+} from './useProductWeights';
 
-function ProductWeightsFooter({ state }: { state: ProductWeightsState }): ReactNode {
+function ProductWeightsFooter({
+  state,
+}: {
+  state: ProductWeightsState;
+}): ReactNode {
   const { fields, weighedCount } = state.weights;
   const totalKg = fields.reduce((sum, field) => sum + (field.weightKg ?? 0), 0);
   return (
     <>
-      <ErrorBanner error={state.error} onRetry={state.saveWeights} onReload={state.reloadProduct} />
+      <ErrorBanner
+        error={state.error}
+        onRetry={state.saveWeights}
+        onReload={state.reloadProduct}
+      />
       <WeighingFooter
         entry={state.weights}
-        summary={{ label: `${weighedCount} of ${fields.length} weighed`, value: formatWeight(totalKg) }}
-        action={{ label: 'Save', accessibilityLabel: 'Save weights', icon: Check, disabled: !state.hasChanges, isLoading: state.isSaving, onPress: state.saveWeights }}
+        summary={{
+          label: `${weighedCount} of ${fields.length} weighed`,
+          value: formatWeight(totalKg),
+        }}
+        action={{
+          label: 'Save',
+          accessibilityLabel: 'Save weights',
+          icon: Check,
+          disabled: !state.hasChanges,
+          isLoading: state.isSaving,
+          onPress: state.saveWeights,
+        }}
       />
     </>
   );
@@ -33,13 +62,33 @@ export function DayProductDetail(props: ProductWeightsOptions): ReactNode {
   const state = useProductWeights(props);
   const { product, weights } = state;
   const isWeighable = weights.fields.length > 0;
-  const subtitle = [formatRelativeDate(props.date, today), product && formatCount(product.lines.length, 'order')].filter(Boolean).join(' · ');
+  const subtitle = [
+    formatRelativeDate(props.date, today),
+    product && formatCount(product.lines.length, 'order'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
   // While Next takes the footer's place, part of the weights can still be saved from the header.
   const saveButton = state.hasChanges && weights.hasNextField && (
-    <Button label="Save" variant="secondary" size="small" isLoading={state.isSaving} onPress={state.saveWeights} />
+    <Button
+      label="Save"
+      variant="secondary"
+      size="small"
+      isLoading={state.isSaving}
+      onPress={state.saveWeights}
+    />
   );
   return (
-    <Screen header={<Header title={product?.name ?? 'Product'} subtitle={subtitle} trailing={saveButton} />} footer={isWeighable && <ProductWeightsFooter state={state} />}>
+    <Screen
+      header={
+        <Header
+          title={product?.name ?? 'Product'}
+          subtitle={subtitle}
+          trailing={saveButton}
+        />
+      }
+      footer={isWeighable && <ProductWeightsFooter state={state} />}
+    >
       <QueryList
         ref={weights.listRef}
         query={state.query}
@@ -49,11 +98,22 @@ export function DayProductDetail(props: ProductWeightsOptions): ReactNode {
         header={
           isWeighable && (
             <Card>
-              <TextField {...BATCH_REFERENCE_FIELD} hint="Optional. Saved with each weight you enter." value={state.batchReference} onChangeText={state.setBatchReference} />
+              <TextField
+                {...BATCH_REFERENCE_FIELD}
+                hint="Optional. Saved with each weight you enter."
+                value={state.batchReference}
+                onChangeText={state.setBatchReference}
+              />
             </Card>
           )
         }
-        empty={<EmptyState icon={Package} title="No orders" message="Nobody has this product on order for this date." />}
+        empty={
+          <EmptyState
+            icon={Package}
+            title="No orders"
+            message="Nobody has this product on order for this date."
+          />
+        }
       />
     </Screen>
   );

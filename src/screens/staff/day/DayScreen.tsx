@@ -2,8 +2,14 @@ import Package from 'lucide-react-native/icons/package';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 import { ContextHeader } from '../../../components/ContextHeader';
+import { SearchToggle } from '../../../components/filters/SearchToggle';
 import { OrderReview } from '../../../components/review/OrderReview';
-import { ListDetailLayout, Screen, SearchField, SearchToggle, SegmentedControl } from '../../../design-system';
+import {
+  ListDetailLayout,
+  Screen,
+  SearchField,
+  SegmentedControl,
+} from '../../../design-system';
 import { DateStrip } from './DateStrip';
 import { DayOrderList } from './DayOrderList';
 import { DayProductDetail } from './DayProductDetail';
@@ -18,8 +24,16 @@ const GROUPINGS = [
 ] as const;
 
 const PLACEHOLDERS = {
-  product: { icon: Package, title: 'Choose a product', message: 'See who ordered it, and weigh it for every order in a row.' },
-  customer: { icon: ReceiptText, title: 'Choose an order', message: 'Its products, weights and documents appear here.' },
+  product: {
+    icon: Package,
+    title: 'Choose a product',
+    message: 'See who ordered it, and weigh it for every order in a row.',
+  },
+  customer: {
+    icon: ReceiptText,
+    title: 'Choose an order',
+    message: 'Its products, weights and documents appear here.',
+  },
 };
 
 function DayList({ day }: { day: DayState }): ReactNode {
@@ -27,24 +41,59 @@ function DayList({ day }: { day: DayState }): ReactNode {
   const dayView = query.currentData;
   const header = dayView && dayView.statusTotals.length > 0 && (
     <>
-      {searchText === null && <DaySummary date={date} groupBy={groupBy} dayView={dayView} />}
-      <SegmentedControl label="Grouping" options={GROUPINGS} value={groupBy} onChange={day.selectGrouping} />
+      {searchText === null && (
+        <DaySummary date={date} groupBy={groupBy} dayView={dayView} />
+      )}
+      <SegmentedControl
+        label="Grouping"
+        options={GROUPINGS}
+        value={groupBy}
+        onChange={day.selectGrouping}
+      />
     </>
   );
-  const listProps = { header, searchText, selection, empty: <EmptyDay day={day} /> };
+  const listProps = {
+    header,
+    searchText,
+    selection,
+    empty: <EmptyDay day={day} />,
+  };
   return (
     <Screen
-      header={<ContextHeader trailing={<SearchToggle label="Search this day" value={searchText} onChange={day.setSearchText} />} />}
+      header={
+        <ContextHeader
+          trailing={
+            <SearchToggle
+              label="Search this day"
+              value={searchText}
+              onChange={day.setSearchText}
+            />
+          }
+        />
+      }
       toolbar={
         searchText === null ? (
           <DateStrip value={date} onChange={day.selectDate} />
         ) : (
-          <SearchField autoFocus placeholder={groupBy === 'product' ? 'Product or SKU' : 'Customer or order number'} value={searchText} onChangeText={day.setSearchText} />
+          <SearchField
+            autoFocus
+            placeholder={
+              groupBy === 'product'
+                ? 'Product or SKU'
+                : 'Customer or order number'
+            }
+            value={searchText}
+            onChangeText={day.setSearchText}
+          />
         )
       }
     >
       {groupBy === 'product' ? (
-        <ProductTotalList query={query} products={dayView?.products} {...listProps} />
+        <ProductTotalList
+          query={query}
+          products={dayView?.products}
+          {...listProps}
+        />
       ) : (
         <DayOrderList date={date} summaryQuery={query} {...listProps} />
       )}
@@ -58,7 +107,13 @@ export function DayScreen(): ReactNode {
     <ListDetailLayout
       selection={day.selection}
       list={<DayList day={day} />}
-      renderDetail={id => (day.groupBy === 'product' ? <DayProductDetail productId={id} date={day.date} /> : <OrderReview orderId={id} />)}
+      renderDetail={id =>
+        day.groupBy === 'product' ? (
+          <DayProductDetail productId={id} date={day.date} />
+        ) : (
+          <OrderReview orderId={id} />
+        )
+      }
       placeholder={PLACEHOLDERS[day.groupBy]}
     />
   );

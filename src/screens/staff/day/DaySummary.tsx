@@ -5,7 +5,18 @@ import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { DayView } from '../../../api/api.generated';
-import { Button, Column, Icon, MIN_TOUCH_SIZE, ProgressBar, Row, spacing, SummaryCard, Text, Touchable } from '../../../design-system';
+import {
+  Button,
+  Column,
+  Icon,
+  MIN_TOUCH_SIZE,
+  ProgressBar,
+  Row,
+  spacing,
+  SummaryCard,
+  Text,
+  Touchable,
+} from '../../../design-system';
 import { formatDate } from '../../../domain/dates';
 import { formatWholePounds } from '../../../domain/money';
 import { formatCount, formatQuantity } from '../../../domain/quantities';
@@ -19,14 +30,21 @@ interface DaySummaryProps {
   dayView: DayView;
 }
 
-export function DaySummary({ date, groupBy, dayView }: DaySummaryProps): ReactNode {
+export function DaySummary({
+  date,
+  groupBy,
+  dayView,
+}: DaySummaryProps): ReactNode {
   const navigation = useNavigation();
-  const cutoffText = useSupplierTime(now => describeCutoff(dayView.cutoffAt, now));
+  const cutoffText = useSupplierTime(now =>
+    describeCutoff(dayView.cutoffAt, now),
+  );
   const totals = summarizeDay(dayView.statusTotals);
 
   function openPickList(): void {
     navigation.navigate('PdfViewer', {
-      title: `Pick list by ${groupBy}, ${formatDate(date)}`,
+      title: `Pick list by ${groupBy}`,
+      subtitle: formatDate(date),
       path: `/day-view/pick-list?date=${date}&groupBy=${groupBy}`,
       fileName: `pick-list-${date}-by-${groupBy}.pdf`,
     });
@@ -36,32 +54,84 @@ export function DaySummary({ date, groupBy, dayView }: DaySummaryProps): ReactNo
     <SummaryCard>
       <Column>
         <Row align="flex-start">
-          <Text variant="caption" color="onGradientSecondary" fill>{cutoffText}</Text>
-          <Text variant="caption" color="onGradientSecondary" maxFontSizeMultiplier={1.3}>{totals.isEstimate ? 'Estimated value' : 'Value'}</Text>
+          <Text variant="caption" color="onGradientSecondary" fill>
+            {cutoffText}
+          </Text>
+          <Text
+            variant="caption"
+            color="onGradientSecondary"
+            maxFontSizeMultiplier={1.3}
+          >
+            {totals.isEstimate ? 'Estimated value' : 'Value'}
+          </Text>
         </Row>
         <Row wrap justify="space-between" align="baseline">
-          <Text variant="display" color="onGradient">{formatCount(totals.orderCount, 'order')}</Text>
-          <Text variant="title" color="onGradient">{formatWholePounds(totals.totalMinor)}</Text>
+          <Text variant="display" color="onGradient">
+            {formatCount(totals.orderCount, 'order')}
+          </Text>
+          <Text variant="title" color="onGradient">
+            {formatWholePounds(totals.totalMinor)}
+          </Text>
         </Row>
       </Column>
-      <ProgressBar label="Orders approved" value={totals.approvedCount} total={totals.orderCount} color="gold" trackColor="onGradientTint" />
+      <ProgressBar
+        label="Orders approved"
+        value={totals.approvedCount}
+        total={totals.orderCount}
+        color="gold"
+        trackColor="onGradientTint"
+      />
       <Row>
-        <Text variant="labelMedium" color="onGradient" fill>{totals.statusText}</Text>
+        <Text variant="labelMedium" color="onGradient" fill>
+          {totals.statusText}
+        </Text>
         {totals.closedCount > 0 && (
-          <Touchable label={`Review ${formatCount(totals.closedCount, 'order')}`} onPress={() => navigation.navigate('Tabs', { screen: 'Review', params: { date } })} style={styles.reviewLink}>
-            <Text variant="label" color="gold">{`Review ${formatQuantity(totals.closedCount)}`}</Text>
+          <Touchable
+            label={`Review ${formatCount(totals.closedCount, 'order')}`}
+            onPress={() =>
+              navigation.navigate('Tabs', {
+                screen: 'Review',
+                params: { date },
+              })
+            }
+            style={styles.reviewLink}
+          >
+            <Text
+              variant="label"
+              color="gold"
+            >{`Review ${formatQuantity(totals.closedCount)}`}</Text>
             <Icon icon={ChevronRight} color="gold" size={16} />
           </Touchable>
         )}
       </Row>
       <Row>
-        <Button label="Pick list" icon={Printer} variant="onGradient" size="small" fill onPress={openPickList} />
-        <Button label="Runs" icon={Truck} variant="onGradient" size="small" fill onPress={() => navigation.navigate('Runs', { date })} />
+        <Button
+          label="Pick list"
+          icon={Printer}
+          variant="onGradient"
+          size="small"
+          fill
+          onPress={openPickList}
+        />
+        <Button
+          label="Runs"
+          icon={Truck}
+          variant="onGradient"
+          size="small"
+          fill
+          onPress={() => navigation.navigate('Runs', { date })}
+        />
       </Row>
     </SummaryCard>
   );
 }
 
 const styles = StyleSheet.create({
-  reviewLink: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: MIN_TOUCH_SIZE, marginVertical: -spacing.md },
+  reviewLink: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: MIN_TOUCH_SIZE,
+    marginVertical: -spacing.md,
+  },
 });

@@ -9,15 +9,32 @@ import type { DayState } from './useDay';
 export function EmptyDay({ day }: { day: DayState }): ReactNode {
   const today = useToday();
   if (day.searchText) {
-    return <EmptyState icon={SearchX} title="Nothing matches" message={`Only the orders for ${formatDate(day.date, today)} are searched.`} />;
+    return (
+      <EmptyState
+        icon={SearchX}
+        title="Nothing matches"
+        message={`Only the orders for ${formatDate(day.date, today)} are searched.`}
+      />
+    );
   }
   const { cutoffAt, nextOrderDate } = day.query.currentData ?? {};
   return (
     <EmptyState
       icon={CalendarDays}
       title={`No orders for ${formatDate(day.date, today)}`}
-      message={cutoffAt ? 'Orders appear here as customers place them. To take one by phone, open Customers.' : 'You don’t deliver on this date.'}
-      action={nextOrderDate ? { label: `See ${formatDate(nextOrderDate, today)}`, onPress: () => day.selectDate(nextOrderDate) } : undefined}
+      message={
+        cutoffAt
+          ? 'Orders appear here as customers place them. To take one by phone, open Customers.'
+          : 'You don’t deliver on this date.'
+      }
+      action={
+        nextOrderDate
+          ? {
+              label: `See ${formatDate(nextOrderDate, today)}`,
+              onPress: () => day.selectDate(nextOrderDate),
+            }
+          : undefined
+      }
     />
   );
 }

@@ -5,7 +5,13 @@ import { ProductThumbnail } from '../../../components/ProductThumbnail';
 import { QueryList } from '../../../components/QueryList';
 import { Column, ListRow, type Selection, Text } from '../../../design-system';
 import { createProductSearch } from '../../../domain/productSearch';
-import { formatCount, formatQuantity, formatWeight, inflectNoun, isLooseGoods } from '../../../domain/quantities';
+import {
+  formatCount,
+  formatQuantity,
+  formatWeight,
+  inflectNoun,
+  isLooseGoods,
+} from '../../../domain/quantities';
 
 /** Returns ["46 packs", "est. 47.2 kg"] or ["214", "bottles"]. */
 function describeTotal(product: ProductTotal): [string, string] {
@@ -16,22 +22,44 @@ function describeTotal(product: ProductTotal): [string, string] {
   if (isLooseGoods(product)) {
     return [formatWeight(weightKg), isWeightEstimate ? 'estimated' : 'weighed'];
   }
-  return [formatCount(quantity, unit), `${isWeightEstimate ? 'est. ' : ''}${formatWeight(weightKg)}`];
+  return [
+    formatCount(quantity, unit),
+    `${isWeightEstimate ? 'est. ' : ''}${formatWeight(weightKg)}`,
+  ];
 }
 
-function ProductTotalRow({ product, selection }: { product: ProductTotal; selection: Selection }): ReactNode {
+function ProductTotalRow({
+  product,
+  selection,
+}: {
+  product: ProductTotal;
+  selection: Selection;
+}): ReactNode {
   const [total, detail] = describeTotal(product);
   const customers = formatCount(product.customerCount, 'customer');
-  const weighing = product.missingWeightCount > 0 && `${product.missingWeightCount}\u00a0to\u00a0weigh`;
+  const weighing =
+    product.missingWeightCount > 0 &&
+    `${product.missingWeightCount}\u00a0to\u00a0weigh`;
   return (
     <ListRow
       leading={<ProductThumbnail product={product} />}
       title={product.name}
-      accessibilityLabel={[product.name, `${total} ${detail}`, customers, weighing].filter(Boolean).join(', ')}
+      accessibilityLabel={[
+        product.name,
+        `${total} ${detail}`,
+        customers,
+        weighing,
+      ]
+        .filter(Boolean)
+        .join(', ')}
       trailing={
         <Column align="flex-end">
-          <Text variant="heading" maxFontSizeMultiplier={1.3}>{total}</Text>
-          <Text variant="caption" maxFontSizeMultiplier={1.3}>{detail}</Text>
+          <Text variant="heading" maxFontSizeMultiplier={1.3}>
+            {total}
+          </Text>
+          <Text variant="caption" maxFontSizeMultiplier={1.3}>
+            {detail}
+          </Text>
         </Column>
       }
       isSelected={product.productId === selection.selectedId}
@@ -39,7 +67,9 @@ function ProductTotalRow({ product, selection }: { product: ProductTotal; select
     >
       <Text variant="caption">
         {customers}
-        {weighing && <Text variant="caption" color="warning">{` · ${weighing}`}</Text>}
+        {weighing && (
+          <Text variant="caption" color="warning">{` · ${weighing}`}</Text>
+        )}
       </Text>
     </ListRow>
   );
@@ -54,13 +84,23 @@ interface ProductTotalListProps {
   empty: ReactNode;
 }
 
-export function ProductTotalList({ products, selection, searchText, ...listProps }: ProductTotalListProps): ReactNode {
-  const searchProducts = useMemo(() => products && createProductSearch(products), [products]);
+export function ProductTotalList({
+  products,
+  selection,
+  searchText,
+  ...listProps
+}: ProductTotalListProps): ReactNode {
+  const searchProducts = useMemo(
+    () => products && createProductSearch(products),
+    [products],
+  );
   return (
     <QueryList
       items={searchText ? searchProducts?.(searchText) : products}
       getKey={({ productId, unit }) => `${productId} ${unit}`}
-      renderItem={product => <ProductTotalRow product={product} selection={selection} />}
+      renderItem={product => (
+        <ProductTotalRow product={product} selection={selection} />
+      )}
       {...listProps}
     />
   );

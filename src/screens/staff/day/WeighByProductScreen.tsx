@@ -2,20 +2,32 @@ import { useNavigation } from '@react-navigation/native';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
 import { useGetDayViewQuery } from '../../../api/api.generated';
-import { EmptyState, Header, ListDetailLayout, Screen, useSelection } from '../../../design-system';
+import {
+  EmptyState,
+  Header,
+  ListDetailLayout,
+  Screen,
+  useSelection,
+} from '../../../design-system';
 import { formatRelativeDate } from '../../../domain/dates';
 import { useToday } from '../../../hooks/useSupplierTime';
 import type { ScreenProps } from '../../../navigation/routeParams';
 import { DayProductDetail } from './DayProductDetail';
 import { ProductTotalList } from './ProductTotalList';
 
-export function WeighByProductScreen({ route }: ScreenProps<'WeighByProduct'>): ReactNode {
+export function WeighByProductScreen({
+  route,
+}: ScreenProps<'WeighByProduct'>): ReactNode {
   const { date } = route.params;
   const navigation = useNavigation();
   const today = useToday();
   const selection = useSelection();
   const query = useGetDayViewQuery({ date });
-  const products = query.currentData?.products.filter(product => product.missingWeightCount > 0 || product.productId === selection.selectedId);
+  const products = query.currentData?.products.filter(
+    product =>
+      product.missingWeightCount > 0 ||
+      product.productId === selection.selectedId,
+  );
 
   function openNextProduct(): void {
     const productIds = products?.map(product => product.productId) ?? [];
@@ -24,7 +36,14 @@ export function WeighByProductScreen({ route }: ScreenProps<'WeighByProduct'>): 
   }
 
   const list = (
-    <Screen header={<Header title="Weigh by product" subtitle={formatRelativeDate(date, today)} />}>
+    <Screen
+      header={
+        <Header
+          title="Weigh by product"
+          subtitle={formatRelativeDate(date, today)}
+        />
+      }
+    >
       <ProductTotalList
         query={query}
         products={products}
@@ -34,7 +53,10 @@ export function WeighByProductScreen({ route }: ScreenProps<'WeighByProduct'>): 
             icon={Scale}
             title="Everything is weighed"
             message="No closed order for this date is waiting for a weight."
-            action={{ label: 'Back to review', onPress: () => navigation.goBack() }}
+            action={{
+              label: 'Back to review',
+              onPress: () => navigation.goBack(),
+            }}
           />
         }
       />
@@ -44,8 +66,18 @@ export function WeighByProductScreen({ route }: ScreenProps<'WeighByProduct'>): 
     <ListDetailLayout
       selection={selection}
       list={list}
-      renderDetail={productId => <DayProductDetail productId={productId} date={date} onSaved={openNextProduct} />}
-      placeholder={{ icon: Scale, title: 'Choose a product', message: 'Weigh it for every order in a row.' }}
+      renderDetail={productId => (
+        <DayProductDetail
+          productId={productId}
+          date={date}
+          onSaved={openNextProduct}
+        />
+      )}
+      placeholder={{
+        icon: Scale,
+        title: 'Choose a product',
+        message: 'Weigh it for every order in a row.',
+      }}
     />
   );
 }

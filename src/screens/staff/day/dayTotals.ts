@@ -1,9 +1,21 @@
 import type { OrderStatus, StatusTotal } from '../../../api/api.generated';
-import { ORDER_STATUSES, STATUS_SEQUENCE } from '../../../components/orders/orderStatuses';
-import { countDaysBetween, formatDate, formatTime, getLocalDate } from '../../../domain/dates';
+import {
+  ORDER_STATUSES,
+  STATUS_SEQUENCE,
+} from '../../../components/orders/orderStatuses';
+import {
+  countDaysBetween,
+  formatDate,
+  formatTime,
+  getLocalDate,
+} from '../../../domain/dates';
 import { formatQuantity } from '../../../domain/quantities';
 
-const DAY_NAMES: Partial<Record<number, string>> = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' };
+const DAY_NAMES: Partial<Record<number, string>> = {
+  [-1]: 'yesterday',
+  0: 'today',
+  1: 'tomorrow',
+};
 
 interface DayTotals {
   orderCount: number;
@@ -19,19 +31,29 @@ interface DayTotals {
 /** Cancelled orders appear only in `statusText`. */
 export function summarizeDay(statusTotals: StatusTotal[]): DayTotals {
   function countOrders(statuses: OrderStatus[]): number {
-    return statusTotals.filter(({ status }) => statuses.includes(status)).reduce((sum, { orderCount }) => sum + orderCount, 0);
+    return statusTotals
+      .filter(({ status }) => statuses.includes(status))
+      .reduce((sum, { orderCount }) => sum + orderCount, 0);
   }
 
-  const activeTotals = statusTotals.filter(({ status }) => status !== 'cancelled');
+  const activeTotals = statusTotals.filter(
+    ({ status }) => status !== 'cancelled',
+  );
   return {
     orderCount: countOrders(STATUS_SEQUENCE),
     closedCount: countOrders(['closed']),
     approvedCount: countOrders(['approved', 'out_for_delivery', 'delivered']),
-    totalMinor: activeTotals.reduce((sum, { totalMinor }) => sum + totalMinor, 0),
+    totalMinor: activeTotals.reduce(
+      (sum, { totalMinor }) => sum + totalMinor,
+      0,
+    ),
     isEstimate: activeTotals.some(({ isEstimate }) => isEstimate),
     statusText: [...STATUS_SEQUENCE, 'cancelled' as const]
       .filter(status => countOrders([status]) > 0)
-      .map(status => `${formatQuantity(countOrders([status]))} ${ORDER_STATUSES[status].label.toLowerCase()}`)
+      .map(
+        status =>
+          `${formatQuantity(countOrders([status]))} ${ORDER_STATUSES[status].label.toLowerCase()}`,
+      )
       .join(' · '),
   };
 }
@@ -43,7 +65,8 @@ export function describeCutoff(cutoffAt: string | null, now: string): string {
   }
   const date = getLocalDate(cutoffAt);
   const today = getLocalDate(now);
-  const dayName = DAY_NAMES[countDaysBetween(today, date)] ?? formatDate(date, today);
+  const dayName =
+    DAY_NAMES[countDaysBetween(today, date)] ?? formatDate(date, today);
   const verb = Date.parse(cutoffAt) <= Date.parse(now) ? 'Closed' : 'Closes';
   return `${verb} ${formatTime(cutoffAt)} ${dayName}`;
 }

@@ -1,7 +1,11 @@
 import { useState } from 'react';
 import { type DayView, useGetDayViewQuery } from '../../../api/api.generated';
 import type { QueryState } from '../../../api/QueryState';
-import { type Selection, useDiscardConfirmation, useSelection } from '../../../design-system';
+import {
+  type Selection,
+  useDiscardConfirmation,
+  useSelection,
+} from '../../../design-system';
 import { useToday } from '../../../hooks/useSupplierTime';
 
 export type Grouping = 'product' | 'customer';

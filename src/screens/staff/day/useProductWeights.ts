@@ -1,9 +1,18 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { type DayLine, type DayProduct, type OrderWeight, useGetDayProductQuery, useSaveProductWeightsMutation } from '../../../api/api.generated';
+import {
+  type DayLine,
+  type DayProduct,
+  type OrderWeight,
+  useGetDayProductQuery,
+  useSaveProductWeightsMutation,
+} from '../../../api/api.generated';
 import type { QueryState } from '../../../api/QueryState';
 import { useWeightEntry } from '../../../components/weighing/useWeightEntry';
-import type { WeightField, WeightTarget } from '../../../components/weighing/weightFields';
+import type {
+  WeightField,
+  WeightTarget,
+} from '../../../components/weighing/weightFields';
 import { useToast, useUnsavedChangesGuard } from '../../../design-system';
 import { formatCount } from '../../../domain/quantities';
 import { estimateWeight } from '../../../domain/weights';
@@ -42,10 +51,19 @@ function createWeightTargets(lines: DayLine[]): WeightTarget[] {
 }
 
 function toOrderWeight(line: DayLine, field: WeightField): OrderWeight {
-  return { orderId: line.orderId, actualWeightKg: field.weightKg, previousQty: line.quantity, previousWeightKg: line.actualWeightKg };
+  return {
+    orderId: line.orderId,
+    actualWeightKg: field.weightKg,
+    previousQty: line.quantity,
+    previousWeightKg: line.actualWeightKg,
+  };
 }
 
-export function useProductWeights({ productId, date, onSaved }: ProductWeightsOptions): ProductWeightsState {
+export function useProductWeights({
+  productId,
+  date,
+  onSaved,
+}: ProductWeightsOptions): ProductWeightsState {
   const showToast = useToast();
   const query = useGetDayProductQuery({ id: productId, date });
   const [sendWeights, mutation] = useSaveProductWeightsMutation();
@@ -79,7 +97,9 @@ export function useProductWeights({ productId, date, onSaved }: ProductWeightsOp
       productWeightsRequest: {
         productId,
         batchReference: batchReference.trim() || undefined,
-        weights: changedFields.map(field => toOrderWeight(lines[field.rowIndex], field)),
+        weights: changedFields.map(field =>
+          toOrderWeight(lines[field.rowIndex], field),
+        ),
       },
     });
     if (!error) {
@@ -92,5 +112,16 @@ export function useProductWeights({ productId, date, onSaved }: ProductWeightsOp
     }
   }
 
-  return { query, product, weights, batchReference, hasChanges, isSaving: mutation.isLoading, error: mutation.error, setBatchReference, saveWeights, reloadProduct };
+  return {
+    query,
+    product,
+    weights,
+    batchReference,
+    hasChanges,
+    isSaving: mutation.isLoading,
+    error: mutation.error,
+    setBatchReference,
+    saveWeights,
+    reloadProduct,
+  };
 }

@@ -1,14 +1,23 @@
 import type { ReactNode } from 'react';
 import type { SkippedOrder } from '../../../api/api.generated';
 import { formatDestination } from '../../../domain/orderNames';
-import { Button, Dialog, ListRow, RowGroup, Text } from '../../../design-system';
+import {
+  Button,
+  Dialog,
+  ListRow,
+  RowGroup,
+  Text,
+} from '../../../design-system';
 import { formatCount, formatQuantity } from '../../../domain/quantities';
 import type { BulkApprovalReport } from './useBulkApproval';
 
 const MAX_LISTED_ORDER_COUNT = 30;
 const MAX_LISTED_PRODUCT_COUNT = 3;
 
-function describeSkipReason({ reason, unweighedProductNames }: SkippedOrder): string {
+function describeSkipReason({
+  reason,
+  unweighedProductNames,
+}: SkippedOrder): string {
   switch (reason) {
     case 'order_changed':
       return 'Someone else changed it. Check it again.';
@@ -28,7 +37,11 @@ interface BulkApprovalDialogProps {
   onClose: () => void;
 }
 
-export function BulkApprovalDialog({ report, onOpenOrder, onClose }: BulkApprovalDialogProps): ReactNode {
+export function BulkApprovalDialog({
+  report,
+  onOpenOrder,
+  onClose,
+}: BulkApprovalDialogProps): ReactNode {
   const { approvedCount, skippedOrders, orderById } = report;
   const unlistedCount = skippedOrders.length - MAX_LISTED_ORDER_COUNT;
 
@@ -38,14 +51,27 @@ export function BulkApprovalDialog({ report, onOpenOrder, onClose }: BulkApprova
   }
 
   return (
-    <Dialog title={`${formatCount(approvedCount, 'order')} approved`} onClose={onClose}>
+    <Dialog
+      title={`${formatCount(approvedCount, 'order')} approved`}
+      onClose={onClose}
+    >
       <Text color="textSecondary">{`${formatQuantity(skippedOrders.length)} left to review:`}</Text>
       <RowGroup>
         {skippedOrders.slice(0, MAX_LISTED_ORDER_COUNT).map(order => (
-          <ListRow key={order.id} title={formatDestination(orderById[order.id])} subtitle={describeSkipReason(order)} onPress={() => openOrder(order.id)} />
+          <ListRow
+            key={order.id}
+            title={formatDestination(orderById[order.id])}
+            subtitle={describeSkipReason(order)}
+            onPress={() => openOrder(order.id)}
+          />
         ))}
       </RowGroup>
-      {unlistedCount > 0 && <Text variant="caption" align="center">{`The other ${formatQuantity(unlistedCount)} are in the list.`}</Text>}
+      {unlistedCount > 0 && (
+        <Text
+          variant="caption"
+          align="center"
+        >{`The other ${formatQuantity(unlistedCount)} are in the list.`}</Text>
+      )}
       <Button label="Done" onPress={onClose} />
     </Dialog>
   );

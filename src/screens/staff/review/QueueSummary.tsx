@@ -1,7 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { QueuedOrder } from '../../../api/api.generated';
-import { Button, Column, ProgressBar, Row, SummaryCard, Text } from '../../../design-system';
+import {
+  Button,
+  Column,
+  ProgressBar,
+  Row,
+  SummaryCard,
+  Text,
+} from '../../../design-system';
 import { formatRelativeDate } from '../../../domain/dates';
 import { formatCount, formatQuantity } from '../../../domain/quantities';
 import { useToday } from '../../../hooks/useSupplierTime';
@@ -13,26 +20,63 @@ interface QueueSummaryProps {
   bulkApproval: BulkApprovalState;
 }
 
-export function QueueSummary({ date, orders, bulkApproval }: QueueSummaryProps): ReactNode {
+export function QueueSummary({
+  date,
+  orders,
+  bulkApproval,
+}: QueueSummaryProps): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
   const { readyCount } = bulkApproval;
-  const missingWeightCount = orders.reduce((sum, order) => sum + order.missingWeightCount, 0);
-  const weighing = missingWeightCount > 0 ? `${formatCount(missingWeightCount, 'weight')} to enter` : 'nothing to weigh';
+  const missingWeightCount = orders.reduce(
+    (sum, order) => sum + order.missingWeightCount,
+    0,
+  );
+  const weighing =
+    missingWeightCount > 0
+      ? `${formatCount(missingWeightCount, 'weight')} to enter`
+      : 'nothing to weigh';
   return (
     <SummaryCard>
       <Column>
-        <Text variant="caption" color="onGradientSecondary">{formatRelativeDate(date, today)}</Text>
-        <Text variant="display" color="onGradient">{`${formatQuantity(orders.length)} to review`}</Text>
+        <Text variant="caption" color="onGradientSecondary">
+          {formatRelativeDate(date, today)}
+        </Text>
+        <Text
+          variant="display"
+          color="onGradient"
+        >{`${formatQuantity(orders.length)} to review`}</Text>
       </Column>
-      <ProgressBar label="Orders ready to approve" value={readyCount} total={orders.length} color="gold" trackColor="onGradientTint" />
-      <Text variant="labelMedium" color="onGradient">{`${formatQuantity(readyCount)} ready · ${weighing}`}</Text>
+      <ProgressBar
+        label="Orders ready to approve"
+        value={readyCount}
+        total={orders.length}
+        color="gold"
+        trackColor="onGradientTint"
+      />
+      <Text
+        variant="labelMedium"
+        color="onGradient"
+      >{`${formatQuantity(readyCount)} ready · ${weighing}`}</Text>
       <Row wrap>
         {missingWeightCount > 0 && (
-          <Button label="Weigh by product" variant="onGradient" size="small" fill onPress={() => navigation.navigate('WeighByProduct', { date })} />
+          <Button
+            label="Weigh by product"
+            variant="onGradient"
+            size="small"
+            fill
+            onPress={() => navigation.navigate('WeighByProduct', { date })}
+          />
         )}
         {readyCount > 0 && (
-          <Button label="Approve all ready" variant="gold" size="small" fill isLoading={bulkApproval.isApproving} onPress={bulkApproval.approveReadyOrders} />
+          <Button
+            label="Approve all ready"
+            variant="gold"
+            size="small"
+            fill
+            isLoading={bulkApproval.isApproving}
+            onPress={bulkApproval.approveReadyOrders}
+          />
         )}
       </Row>
     </SummaryCard>

@@ -3,9 +3,19 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
 import type { QueuedOrder } from '../../../api/api.generated';
-import { describeOrder, formatOrderTotal } from '../../../components/orders/OrderSummaryRow';
+import {
+  describeOrder,
+  formatOrderTotal,
+} from '../../../components/orders/OrderSummaryRow';
 import { formatDestination } from '../../../domain/orderNames';
-import { Badge, Column, Icon, ListRow, Row, Text } from '../../../design-system';
+import {
+  Badge,
+  Column,
+  Icon,
+  ListRow,
+  Row,
+  Text,
+} from '../../../design-system';
 
 interface QueuedOrderRowProps {
   order: QueuedOrder;
@@ -13,7 +23,10 @@ interface QueuedOrderRowProps {
   onPress: () => void;
 }
 
-export function QueuedOrderRow({ order, ...rowProps }: QueuedOrderRowProps): ReactNode {
+export function QueuedOrderRow({
+  order,
+  ...rowProps
+}: QueuedOrderRowProps): ReactNode {
   const isReady = order.missingWeightCount === 0;
   const readiness = isReady ? 'Ready' : `${order.missingWeightCount} to weigh`;
   const title = formatDestination(order);
@@ -21,13 +34,29 @@ export function QueuedOrderRow({ order, ...rowProps }: QueuedOrderRowProps): Rea
     <ListRow
       title={title}
       subtitle={describeOrder(order)}
-      accessibilityLabel={[title, describeOrder(order), readiness, order.hasNote && 'Has a note', formatOrderTotal(order)].filter(Boolean).join(', ')}
+      accessibilityLabel={[
+        title,
+        describeOrder(order),
+        readiness,
+        order.hasNote && 'Has a note',
+        formatOrderTotal(order),
+      ]
+        .filter(Boolean)
+        .join(', ')}
       trailing={
         <Column align="flex-end" gap="xs">
-          <Badge label={readiness} tone={isReady ? 'success' : 'warning'} icon={isReady ? Check : Scale} />
+          <Badge
+            label={readiness}
+            tone={isReady ? 'success' : 'warning'}
+            icon={isReady ? Check : Scale}
+          />
           <Row>
-            {order.hasNote && <Icon icon={MessageSquareText} color="warning" size={16} />}
-            <Text variant="label" color="brand">{formatOrderTotal(order)}</Text>
+            {order.hasNote && (
+              <Icon icon={MessageSquareText} color="warning" size={16} />
+            )}
+            <Text variant="label" color="brand">
+              {formatOrderTotal(order)}
+            </Text>
           </Row>
         </Column>
       }

@@ -4,8 +4,15 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { TabHeader } from '../../../components/ContextHeader';
 import { ErrorBanner } from '../../../components/ErrorBanner';
+import { SearchToggle } from '../../../components/filters/SearchToggle';
 import { QueryList } from '../../../components/QueryList';
-import { Chip, ChipRow, EmptyState, Screen, SearchField, SearchToggle } from '../../../design-system';
+import {
+  Chip,
+  ChipRow,
+  EmptyState,
+  Screen,
+  SearchField,
+} from '../../../design-system';
 import { formatRelativeDate } from '../../../domain/dates';
 import { useToday } from '../../../hooks/useSupplierTime';
 import { BulkApprovalDialog } from './BulkApprovalDialog';
@@ -17,13 +24,20 @@ import type { ReviewQueueState } from './useReviewQueue';
 function EmptyQueue({ isSearching }: { isSearching: boolean }): ReactNode {
   const navigation = useNavigation();
   return isSearching ? (
-    <EmptyState icon={SearchX} title="No matching orders" message="Try the customer’s name or the order number." />
+    <EmptyState
+      icon={SearchX}
+      title="No matching orders"
+      message="Try the customer’s name or the order number."
+    />
   ) : (
     <EmptyState
       icon={ClipboardCheck}
       title="Nothing to review"
       message="Orders arrive here when their cut-off passes."
-      action={{ label: 'See the day', onPress: () => navigation.navigate('Tabs', { screen: 'Day' }) }}
+      action={{
+        label: 'See the day',
+        onPress: () => navigation.navigate('Tabs', { screen: 'Day' }),
+      }}
     />
   );
 }
@@ -33,7 +47,10 @@ interface ReviewQueueListProps {
   notice: ReactNode;
 }
 
-export function ReviewQueueList({ queue, notice }: ReviewQueueListProps): ReactNode {
+export function ReviewQueueList({
+  queue,
+  notice,
+}: ReviewQueueListProps): ReactNode {
   const today = useToday();
   const { dates, date, orders, searchText, selection } = queue;
   const bulkApproval = useBulkApproval(orders, selection);
@@ -45,29 +62,75 @@ export function ReviewQueueList({ queue, notice }: ReviewQueueListProps): ReactN
       {dates.length > 1 && (
         <ChipRow>
           {dates.map(option => (
-            <Chip key={option} label={formatRelativeDate(option, today)} isSelected={option === date} onPress={() => queue.setDate(option)} />
+            <Chip
+              key={option}
+              label={formatRelativeDate(option, today)}
+              isSelected={option === date}
+              onPress={() => queue.setDate(option)}
+            />
           ))}
         </ChipRow>
       )}
-      {hasSummary && <QueueSummary date={date} orders={orders} bulkApproval={bulkApproval} />}
+      {hasSummary && (
+        <QueueSummary date={date} orders={orders} bulkApproval={bulkApproval} />
+      )}
     </>
   );
 
   return (
     <Screen
-      header={<TabHeader title="Review" trailing={<SearchToggle label="Search orders" value={searchText} onChange={queue.setSearchText} />} />}
-      toolbar={searchText !== null && <SearchField autoFocus placeholder="Customer or order number" value={searchText} onChangeText={queue.setSearchText} />}
-      footer={bulkApproval.error ? <ErrorBanner error={bulkApproval.error} onRetry={bulkApproval.approveReadyOrders} /> : null}
+      header={
+        <TabHeader
+          title="Review"
+          trailing={
+            <SearchToggle
+              label="Search orders"
+              value={searchText}
+              onChange={queue.setSearchText}
+            />
+          }
+        />
+      }
+      toolbar={
+        searchText !== null && (
+          <SearchField
+            autoFocus
+            placeholder="Customer or order number"
+            value={searchText}
+            onChangeText={queue.setSearchText}
+          />
+        )
+      }
+      footer={
+        bulkApproval.error ? (
+          <ErrorBanner
+            error={bulkApproval.error}
+            onRetry={bulkApproval.approveReadyOrders}
+          />
+        ) : null
+      }
     >
       <QueryList
         query={queue.query}
         items={queue.query.currentData ? orders : undefined}
         getKey={order => order.id}
-        renderItem={order => <QueuedOrderRow order={order} isSelected={order.id === selection.selectedId} onPress={() => queue.openOrder(order.id)} />}
+        renderItem={order => (
+          <QueuedOrderRow
+            order={order}
+            isSelected={order.id === selection.selectedId}
+            onPress={() => queue.openOrder(order.id)}
+          />
+        )}
         header={header}
         empty={<EmptyQueue isSearching={Boolean(searchText)} />}
       />
-      {bulkApproval.report && <BulkApprovalDialog report={bulkApproval.report} onOpenOrder={queue.openOrder} onClose={bulkApproval.closeReport} />}
+      {bulkApproval.report && (
+        <BulkApprovalDialog
+          report={bulkApproval.report}
+          onOpenOrder={queue.openOrder}
+          onClose={bulkApproval.closeReport}
+        />
+      )}
     </Screen>
   );
 }

@@ -13,7 +13,12 @@ export function ReviewScreen(): ReactNode {
   return (
     <ListDetailLayout
       selection={selection}
-      list={<ReviewQueueList queue={queue} notice={selection.selectedId === null && notice} />}
+      list={
+        <ReviewQueueList
+          queue={queue}
+          notice={selection.selectedId === null && notice}
+        />
+      }
       renderDetail={orderId => (
         <OrderReview
           orderId={orderId}
@@ -23,7 +28,11 @@ export function ReviewScreen(): ReactNode {
           onCancelled={queue.openNextOrder}
         />
       )}
-      placeholder={{ icon: Scale, title: 'Choose an order', message: 'Check its quantities, enter its weights and approve it here.' }}
+      placeholder={{
+        icon: Scale,
+        title: 'Choose an order',
+        message: 'Check its quantities, enter its weights and approve it here.',
+      }}
     />
   );
 }

@@ -1,5 +1,9 @@
 import { useState } from 'react';
-import { type BulkApproval, type QueuedOrder, useApproveReadyOrdersMutation } from '../../../api/api.generated';
+import {
+  type BulkApproval,
+  type QueuedOrder,
+  useApproveReadyOrdersMutation,
+} from '../../../api/api.generated';
 import { type Selection, useDialogs, useToast } from '../../../design-system';
 import { formatCount } from '../../../domain/quantities';
 
@@ -17,12 +21,17 @@ export interface BulkApprovalState {
   closeReport: () => void;
 }
 
-export function useBulkApproval(orders: QueuedOrder[], selection: Selection): BulkApprovalState {
+export function useBulkApproval(
+  orders: QueuedOrder[],
+  selection: Selection,
+): BulkApprovalState {
   const dialogs = useDialogs();
   const showToast = useToast();
   const [sendApproval, { isLoading, error }] = useApproveReadyOrdersMutation();
   const [report, setReport] = useState<BulkApprovalReport>();
-  const readyCount = orders.filter(order => order.missingWeightCount === 0).length;
+  const readyCount = orders.filter(
+    order => order.missingWeightCount === 0,
+  ).length;
 
   async function confirmApproval(): Promise<boolean> {
     if (selection.isUnsavedRef.current) {
@@ -35,7 +44,8 @@ export function useBulkApproval(orders: QueuedOrder[], selection: Selection): Bu
     }
     return dialogs.requestConfirmation({
       title: `Approve ${formatCount(readyCount, 'order')}?`,
-      message: 'Each gets a delivery note for its saved quantities and weights. Orders that still need a weight stay here.',
+      message:
+        'Each gets a delivery note for its saved quantities and weights. Orders that still need a weight stay here.',
       confirmLabel: `Approve ${formatCount(readyCount, 'order')}`,
     });
   }
@@ -45,14 +55,26 @@ export function useBulkApproval(orders: QueuedOrder[], selection: Selection): Bu
       return;
     }
     const { data } = await sendApproval({
-      bulkApprovalRequest: { orders: orders.map(({ id, version }) => ({ id, version })) },
+      bulkApprovalRequest: {
+        orders: orders.map(({ id, version }) => ({ id, version })),
+      },
     });
     if (data?.skippedOrders.length === 0) {
       showToast(`${formatCount(data.approvedCount, 'order')} approved`);
     } else if (data) {
-      setReport({ ...data, orderById: Object.fromEntries(orders.map(order => [order.id, order])) });
+      setReport({
+        ...data,
+        orderById: Object.fromEntries(orders.map(order => [order.id, order])),
+      });
     }
   }
 
-  return { readyCount, isApproving: isLoading, error, report, approveReadyOrders, closeReport: () => setReport(undefined) };
+  return {
+    readyCount,
+    isApproving: isLoading,
+    error,
+    report,
+    approveReadyOrders,
+    closeReport: () => setReport(undefined),
+  };
 }

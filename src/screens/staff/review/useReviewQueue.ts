@@ -1,6 +1,14 @@
-import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
+import {
+  type RouteProp,
+  useNavigation,
+  useRoute,
+} from '@react-navigation/native';
 import { useState } from 'react';
-import { type Order, type QueuedOrder, useGetReviewQueueQuery } from '../../../api/api.generated';
+import {
+  type Order,
+  type QueuedOrder,
+  useGetReviewQueueQuery,
+} from '../../../api/api.generated';
 import type { QueryState } from '../../../api/QueryState';
 import { filterOrders } from '../../../domain/orderNames';
 import { type Selection, useSelection } from '../../../design-system';
@@ -36,8 +44,13 @@ export function useReviewQueue(): ReviewQueueState {
   const queuedOrders = query.currentData?.items ?? [];
   const dates = [...new Set(queuedOrders.map(order => order.deliveryDate))];
   const date = dates.find(candidate => candidate === params?.date) ?? dates[0];
-  const orders = filterOrders(queuedOrders.filter(order => order.deliveryDate === date), searchText);
-  const selectedIndex = orders.findIndex(order => order.id === selection.selectedId);
+  const orders = filterOrders(
+    queuedOrders.filter(order => order.deliveryDate === date),
+    searchText,
+  );
+  const selectedIndex = orders.findIndex(
+    order => order.id === selection.selectedId,
+  );
 
   return {
     query,
@@ -46,16 +59,25 @@ export function useReviewQueue(): ReviewQueueState {
     orders,
     searchText,
     selection,
-    selectedPosition: selectedIndex >= 0 ? `${selectedIndex + 1} of ${orders.length} to review` : undefined,
+    selectedPosition:
+      selectedIndex >= 0
+        ? `${selectedIndex + 1} of ${orders.length} to review`
+        : undefined,
     approvedOrder,
-    setDate: value => navigation.navigate('Tabs', { screen: 'Review', params: { date: value } }),
+    setDate: value =>
+      navigation.navigate('Tabs', {
+        screen: 'Review',
+        params: { date: value },
+      }),
     setSearchText,
     openOrder(orderId) {
       setApprovedOrder(undefined);
       selection.selectId(orderId);
     },
     openNextOrder(order) {
-      const nextOrder = orders[selectedIndex + 1] ?? orders.find(({ id }) => id !== selection.selectedId);
+      const nextOrder =
+        orders[selectedIndex + 1] ??
+        orders.find(({ id }) => id !== selection.selectedId);
       setApprovedOrder(order);
       selection.selectId(nextOrder?.id ?? null);
     },
