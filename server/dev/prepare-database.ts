@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { AppConfig } from '../src/config/app-config.js';
 import { migrateDatabase } from '../src/database/migrations.js';
 import {
   getDatabaseName,
@@ -24,4 +25,4 @@ if (existing.rowCount === 0) {
   );
 }
 await migrateDatabase(LOCAL_DATABASE_URL);
-await seedDemoData(LOCAL_DATABASE_URL);
+await seedDemoData(new AppConfig(process.env), new Date().toISOString());

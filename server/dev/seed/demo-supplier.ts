@@ -34,6 +34,22 @@ export interface DemoOffer {
   customerNames?: string[];
 }
 
+export interface DemoStop {
+  siteName: string;
+  /** What the site usually orders. */
+  quantityBySku: Record<string, number>;
+  note?: string;
+  poPrefix?: string;
+}
+
+export interface DemoRoute {
+  name: string;
+  driverEmail: string;
+  stops: DemoStop[];
+  /** Today's orders stay closed, for staff to review and put on a run. */
+  awaitsReviewToday?: boolean;
+}
+
 export interface DemoSupplier {
   id: string;
   details: Insertable<Suppliers>;
@@ -44,6 +60,20 @@ export interface DemoSupplier {
   offers: DemoOffer[];
   customers: DemoCustomer[];
   members: DemoMember[];
+  routes: DemoRoute[];
 }
 
 export const DEMO_TIMEZONE = 'Europe/London';
+
+export function getCustomerOfSite(
+  { customers }: DemoSupplier,
+  siteName: string,
+): DemoCustomer {
+  const customer = customers.find(({ sites }) =>
+    sites.some(site => site.name === siteName),
+  );
+  if (!customer) {
+    throw new Error(`No demo customer has siteName=${siteName}`);
+  }
+  return customer;
+}

@@ -1,17 +1,23 @@
-import { Clock } from '../../src/common/clock.js';
+import { addDays, toLocalDate } from '../../src/common/dates.js';
+import type { AppConfig } from '../../src/config/app-config.js';
 import { createConnectionPool } from '../../src/database/connection.js';
 import { HARBOUR_FOODS } from './data/harbour-foods.js';
 import { MENDIP_ROASTERS } from './data/mendip-roasters.js';
+import { DemoApplication } from './demo-application.js';
 import { DEMO_TIMEZONE } from './demo-supplier.js';
+import { HISTORY_DAY_COUNT, seedHistory } from './history/seed-history.js';
 import { insertSupplier } from './insert-supplier.js';
 import { insertMissingDeliveryDays, renewOffers } from './renew-dates.js';
 
 const DEMO_SUPPLIERS = [HARBOUR_FOODS, MENDIP_ROASTERS];
 
-/** Brings the demo data up to date. Does nothing in a database that holds any other supplier. */
-export async function seedDemoData(databaseUrl: string): Promise<void> {
+/** Brings the demo data up to `now`. Does nothing in a database that holds any other supplier. */
+export async function seedDemoData(
+  config: AppConfig,
+  now: string,
+): Promise<void> {
   await using database = createConnectionPool({
-    connectionString: databaseUrl,
+    connectionString: config.values.DATABASE_URL,
   });
   const existing = await database
     .selectFrom('suppliers')
@@ -21,14 +27,22 @@ export async function seedDemoData(databaseUrl: string): Promise<void> {
   if (existing.some(({ id }) => !demoIds.includes(id))) {
     return;
   }
-  const today = new Clock().getToday(DEMO_TIMEZONE);
+
+  const today = toLocalDate(now, DEMO_TIMEZONE);
+  const historyStart = addDays(today, -HISTORY_DAY_COUNT);
   await database.transaction().execute(async transaction => {
     for (const supplier of DEMO_SUPPLIERS) {
       if (existing.length === 0) {
         await insertSupplier(transaction, supplier);
       }
+      await insertMissingDeliveryDays(transaction, supplier, historyStart);
       await insertMissingDeliveryDays(transaction, supplier, today);
       await renewOffers(transaction, supplier, today);
     }
   });
+
+  await using application = await DemoApplication.create(config, now);
+  for (const supplier of DEMO_SUPPLIERS) {
+    await seedHistory(application, supplier);
+  }
 }

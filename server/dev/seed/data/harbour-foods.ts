@@ -2,6 +2,7 @@ import { getDemoId } from '../demo-ids.js';
 import { readDemoProducts } from '../demo-products.js';
 import type { DemoSupplier } from '../demo-supplier.js';
 import { HARBOUR_CUSTOMERS } from './harbour-customers.js';
+import { HARBOUR_ROUTES } from './harbour-routes.js';
 import { PARK_ROW_BUYER } from './park-row-hotels.js';
 
 export const HARBOUR_FOODS: DemoSupplier = {
@@ -57,6 +58,7 @@ export const HARBOUR_FOODS: DemoSupplier = {
     { sku: 'VE-002', priceMinor: 1400, dayOffsets: [-18, -8] },
   ],
   customers: HARBOUR_CUSTOMERS,
+  routes: HARBOUR_ROUTES,
   members: [
     {
       email: 'staff@harbour.example',

@@ -32,6 +32,30 @@ export const MENDIP_ROASTERS: DemoSupplier = {
   priceLists: [{ name: 'Wholesale', percentOfBasePrice: 100 }],
   offers: [{ sku: '0102', priceMinor: 1950, dayOffsets: [-5, 9] }],
   customers: [{ ...PARK_ROW_HOTELS, priceListName: 'Wholesale' }],
+  routes: [
+    {
+      name: 'Bristol run',
+      driverEmail: 'driver@mendip.example',
+      stops: [
+        {
+          siteName: 'Park Row Hotel',
+          poPrefix: 'PRH',
+          quantityBySku: {
+            '0101': 8,
+            '0201': 2,
+            '0104': 1,
+            '0103': 2,
+            '0302': 2,
+          },
+        },
+        {
+          siteName: 'Park Row Townhouse',
+          poPrefix: 'PRT',
+          quantityBySku: { '0101': 3, '0102': 1, '0202': 1, '0204': 1 },
+        },
+      ],
+    },
+  ],
   members: [
     { email: 'staff@mendip.example', displayName: 'Owen Price', role: 'staff' },
     {
