@@ -7,6 +7,7 @@ import {
 } from '../common/actor.js';
 import { ApiError, NotFoundError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
+import { DeliveryDayRepository } from '../delivery-days/delivery-day.repository.js';
 import { OrderEventService } from '../orders/order-event.service.js';
 import { calculateOrderContent } from '../orders/order-lines.js';
 import { OrderRepository } from '../orders/order.repository.js';
@@ -28,6 +29,7 @@ import {
 export class OrderPlacementService {
   constructor(
     private readonly ordering: OrderingRepository,
+    private readonly deliveryDays: DeliveryDayRepository,
     private readonly lineResolver: LineResolver,
     private readonly orders: OrderRepository,
     private readonly ordersService: OrdersService,
@@ -47,6 +49,7 @@ export class OrderPlacementService {
     actor: Actor | SystemActor,
     request: PlaceOrderRequest,
   ): Promise<string> {
+    await this.deliveryDays.lockScheduleForShare(actor.supplierId);
     const context = await this.getContext(actor, request);
     const orderId =
       findReplayedOrderId(context, request) ??

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { DeliveryDaysModule } from '../delivery-days/delivery-days.module.js';
 import { OrdersModule } from '../orders/orders.module.js';
 import { PricingModule } from '../pricing/pricing.module.js';
 import { LineResolver } from './line-resolver.js';
@@ -9,7 +10,7 @@ import { OrderingRepository } from './ordering.repository.js';
 import { TradingTermsService } from './trading-terms.service.js';
 
 @Module({
-  imports: [OrdersModule, PricingModule],
+  imports: [DeliveryDaysModule, OrdersModule, PricingModule],
   controllers: [OrderingController],
   providers: [
     LineResolver,
