@@ -132,6 +132,69 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    getDeliverySchedule: build.query<
+      GetDeliveryScheduleApiResponse,
+      GetDeliveryScheduleApiArg
+    >({
+      query: () => ({ url: `/delivery-schedule` }),
+    }),
+    updateWeeklyPattern: build.mutation<
+      UpdateWeeklyPatternApiResponse,
+      UpdateWeeklyPatternApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/delivery-schedule/pattern`,
+        method: "PUT",
+        body: queryArg.weeklyPatternInput,
+      }),
+    }),
+    openDeliveryDate: build.mutation<
+      OpenDeliveryDateApiResponse,
+      OpenDeliveryDateApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/delivery-schedule/dates/${encodeURIComponent(String(queryArg.date))}/open`,
+        method: "POST",
+        body: queryArg.cutoffRule,
+      }),
+    }),
+    closeDeliveryDate: build.mutation<
+      CloseDeliveryDateApiResponse,
+      CloseDeliveryDateApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/delivery-schedule/dates/${encodeURIComponent(String(queryArg.date))}/close`,
+        method: "POST",
+      }),
+    }),
+    listUndeliveredOrders: build.query<
+      ListUndeliveredOrdersApiResponse,
+      ListUndeliveredOrdersApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/delivery-schedule/dates/${encodeURIComponent(String(queryArg.date))}/orders`,
+      }),
+    }),
+    moveDateOrders: build.mutation<
+      MoveDateOrdersApiResponse,
+      MoveDateOrdersApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/delivery-schedule/dates/${encodeURIComponent(String(queryArg.date))}/orders/move`,
+        method: "POST",
+        body: queryArg.moveOrdersInput,
+      }),
+    }),
+    cancelDateOrders: build.mutation<
+      CancelDateOrdersApiResponse,
+      CancelDateOrdersApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/delivery-schedule/dates/${encodeURIComponent(String(queryArg.date))}/orders/cancel`,
+        method: "POST",
+        body: queryArg.cancelOrdersInput,
+      }),
+    }),
     listCategories: build.query<
       ListCategoriesApiResponse,
       ListCategoriesApiArg
@@ -405,69 +468,6 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/stops/${encodeURIComponent(String(queryArg.id))}`,
         method: "DELETE",
-      }),
-    }),
-    getDeliverySchedule: build.query<
-      GetDeliveryScheduleApiResponse,
-      GetDeliveryScheduleApiArg
-    >({
-      query: () => ({ url: `/delivery-schedule` }),
-    }),
-    updateWeeklyPattern: build.mutation<
-      UpdateWeeklyPatternApiResponse,
-      UpdateWeeklyPatternApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/delivery-schedule/pattern`,
-        method: "PUT",
-        body: queryArg.weeklyPatternInput,
-      }),
-    }),
-    openDeliveryDate: build.mutation<
-      OpenDeliveryDateApiResponse,
-      OpenDeliveryDateApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/delivery-schedule/dates/${encodeURIComponent(String(queryArg.date))}/open`,
-        method: "POST",
-        body: queryArg.cutoffRule,
-      }),
-    }),
-    closeDeliveryDate: build.mutation<
-      CloseDeliveryDateApiResponse,
-      CloseDeliveryDateApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/delivery-schedule/dates/${encodeURIComponent(String(queryArg.date))}/close`,
-        method: "POST",
-      }),
-    }),
-    listUndeliveredOrders: build.query<
-      ListUndeliveredOrdersApiResponse,
-      ListUndeliveredOrdersApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/delivery-schedule/dates/${encodeURIComponent(String(queryArg.date))}/orders`,
-      }),
-    }),
-    moveDateOrders: build.mutation<
-      MoveDateOrdersApiResponse,
-      MoveDateOrdersApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/delivery-schedule/dates/${encodeURIComponent(String(queryArg.date))}/orders/move`,
-        method: "POST",
-        body: queryArg.moveOrdersInput,
-      }),
-    }),
-    cancelDateOrders: build.mutation<
-      CancelDateOrdersApiResponse,
-      CancelDateOrdersApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/delivery-schedule/dates/${encodeURIComponent(String(queryArg.date))}/orders/cancel`,
-        method: "POST",
-        body: queryArg.cancelOrdersInput,
       }),
     }),
     listDocuments: build.query<ListDocumentsApiResponse, ListDocumentsApiArg>({
@@ -914,6 +914,38 @@ export type GetOrderingTermsApiResponse =
 export type GetOrderingTermsApiArg = {
   siteId: string;
 };
+export type GetDeliveryScheduleApiResponse =
+  /** status 200 Success */ DeliverySchedule;
+export type GetDeliveryScheduleApiArg = void;
+export type UpdateWeeklyPatternApiResponse =
+  /** status 200 Success */ PatternUpdate;
+export type UpdateWeeklyPatternApiArg = {
+  weeklyPatternInput: WeeklyPatternInput;
+};
+export type OpenDeliveryDateApiResponse = unknown;
+export type OpenDeliveryDateApiArg = {
+  date: string;
+  cutoffRule: CutoffRule;
+};
+export type CloseDeliveryDateApiResponse = unknown;
+export type CloseDeliveryDateApiArg = {
+  date: string;
+};
+export type ListUndeliveredOrdersApiResponse =
+  /** status 200 Success */ UndeliveredOrderList;
+export type ListUndeliveredOrdersApiArg = {
+  date: string;
+};
+export type MoveDateOrdersApiResponse = unknown;
+export type MoveDateOrdersApiArg = {
+  date: string;
+  moveOrdersInput: MoveOrdersInput;
+};
+export type CancelDateOrdersApiResponse = unknown;
+export type CancelDateOrdersApiArg = {
+  date: string;
+  cancelOrdersInput: CancelOrdersInput;
+};
 export type ListCategoriesApiResponse =
   /** status 200 Success */ CategoryCollection;
 export type ListCategoriesApiArg = void;
@@ -1070,38 +1102,6 @@ export type MoveStopApiArg = {
 export type RemoveStopApiResponse = unknown;
 export type RemoveStopApiArg = {
   id: string;
-};
-export type GetDeliveryScheduleApiResponse =
-  /** status 200 Success */ DeliverySchedule;
-export type GetDeliveryScheduleApiArg = void;
-export type UpdateWeeklyPatternApiResponse =
-  /** status 200 Success */ PatternUpdate;
-export type UpdateWeeklyPatternApiArg = {
-  weeklyPatternInput: WeeklyPatternInput;
-};
-export type OpenDeliveryDateApiResponse = unknown;
-export type OpenDeliveryDateApiArg = {
-  date: string;
-  cutoffRule: CutoffRule;
-};
-export type CloseDeliveryDateApiResponse = unknown;
-export type CloseDeliveryDateApiArg = {
-  date: string;
-};
-export type ListUndeliveredOrdersApiResponse =
-  /** status 200 Success */ UndeliveredOrderList;
-export type ListUndeliveredOrdersApiArg = {
-  date: string;
-};
-export type MoveDateOrdersApiResponse = unknown;
-export type MoveDateOrdersApiArg = {
-  date: string;
-  moveOrdersInput: MoveOrdersInput;
-};
-export type CancelDateOrdersApiResponse = unknown;
-export type CancelDateOrdersApiArg = {
-  date: string;
-  cancelOrdersInput: CancelOrdersInput;
 };
 export type ListDocumentsApiResponse = /** status 200 Success */ DocumentPage;
 export type ListDocumentsApiArg = {
@@ -1644,6 +1644,54 @@ export type OrderingTerms = {
   /** Earliest first. For staff, includes dates past their cut-off */
   deliveryDates: OrderableDate[];
 };
+export type WeekdayRule = {
+  weekday: number;
+  cutoffTime: string;
+  cutoffDaysBefore: number;
+};
+export type ScheduledDay = {
+  date: string;
+  open: boolean;
+  cutoffAt: string;
+  isOverride: boolean;
+  /** Orders that are still to be delivered */
+  orderCount: number;
+};
+export type DeliverySchedule = {
+  defaultCutoffTime: string;
+  weekdays: WeekdayRule[];
+  /** The last date that staff can change */
+  lastDate: string;
+  /** From today to lastDate; an absent date has no delivery */
+  days: ScheduledDay[];
+};
+export type PatternUpdate = {
+  /** Dates outside the new pattern that stay open for their orders */
+  keptDates: string[];
+};
+export type WeeklyPatternInput = {
+  defaultCutoffTime: string;
+  weekdays: {
+    weekday: number;
+    cutoffTime: string;
+    cutoffDaysBefore: number;
+  }[];
+};
+export type CutoffRule = {
+  cutoffTime: string;
+  cutoffDaysBefore: number;
+};
+export type UndeliveredOrderList = {
+  items: OrderSummary[];
+};
+export type MoveOrdersInput = {
+  orderIds: string[];
+  newDate: string;
+};
+export type CancelOrdersInput = {
+  orderIds: string[];
+  reason: string;
+};
 export type Category = {
   id: string;
   name: string;
@@ -2035,54 +2083,6 @@ export type ReorderStopsRequest = {
 export type MoveStopRequest = {
   runId: string;
 };
-export type WeekdayRule = {
-  weekday: number;
-  cutoffTime: string;
-  cutoffDaysBefore: number;
-};
-export type ScheduledDay = {
-  date: string;
-  open: boolean;
-  cutoffAt: string;
-  isOverride: boolean;
-  /** Orders that are still to be delivered */
-  orderCount: number;
-};
-export type DeliverySchedule = {
-  defaultCutoffTime: string;
-  weekdays: WeekdayRule[];
-  /** The last date that staff can change */
-  lastDate: string;
-  /** From today to lastDate; an absent date has no delivery */
-  days: ScheduledDay[];
-};
-export type PatternUpdate = {
-  /** Dates outside the new pattern that stay open for their orders */
-  keptDates: string[];
-};
-export type WeeklyPatternInput = {
-  defaultCutoffTime: string;
-  weekdays: {
-    weekday: number;
-    cutoffTime: string;
-    cutoffDaysBefore: number;
-  }[];
-};
-export type CutoffRule = {
-  cutoffTime: string;
-  cutoffDaysBefore: number;
-};
-export type UndeliveredOrderList = {
-  items: OrderSummary[];
-};
-export type MoveOrdersInput = {
-  orderIds: string[];
-  newDate: string;
-};
-export type CancelOrdersInput = {
-  orderIds: string[];
-  reason: string;
-};
 export type DocumentSummary = {
   id: string;
   kind: DocumentKind;
@@ -2431,6 +2431,13 @@ export const {
   useListUsualProductsQuery,
   useGetProductInformationQuery,
   useGetOrderingTermsQuery,
+  useGetDeliveryScheduleQuery,
+  useUpdateWeeklyPatternMutation,
+  useOpenDeliveryDateMutation,
+  useCloseDeliveryDateMutation,
+  useListUndeliveredOrdersQuery,
+  useMoveDateOrdersMutation,
+  useCancelDateOrdersMutation,
   useListCategoriesQuery,
   useCreateCategoryMutation,
   useReorderCategoriesMutation,
@@ -2466,13 +2473,6 @@ export const {
   useReorderStopsMutation,
   useMoveStopMutation,
   useRemoveStopMutation,
-  useGetDeliveryScheduleQuery,
-  useUpdateWeeklyPatternMutation,
-  useOpenDeliveryDateMutation,
-  useCloseDeliveryDateMutation,
-  useListUndeliveredOrdersQuery,
-  useMoveDateOrdersMutation,
-  useCancelDateOrdersMutation,
   useListDocumentsQuery,
   useDownloadDocumentQuery,
   useCheckLivenessQuery,

@@ -11,13 +11,19 @@ import {
   useIsWide,
 } from '../design-system';
 import { useActiveContext } from '../hooks/useActiveContext';
+import { getBasketKey, selectLineCount } from '../store/baskets/basketsSlice';
+import { useAppSelector } from '../store/storeHooks';
 import type { TabRoutes } from './routeParams';
 import { TABS_BY_ROLE } from './tabsByRole';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 function RoleTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
-  const { membership } = useActiveContext();
+  const { membership, site } = useActiveContext();
+  const basketLineCount = useAppSelector(
+    rootState =>
+      site && selectLineCount(rootState, getBasketKey(membership.id, site.id)),
+  );
   const selectedName = state.routes[state.index].name;
   // A wide window shows the basket as a panel of the catalogue.
   const hasBasketPanel = useIsWide();
@@ -30,7 +36,12 @@ function RoleTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
 
   const items = TABS_BY_ROLE[membership.role]
     .filter(({ name }) => !(hasBasketPanel && name === 'Basket'))
-    .map(({ name, label, icon }) => ({ key: name, label, icon }));
+    .map(({ name, label, icon }) => ({
+      key: name,
+      label,
+      icon,
+      badgeCount: name === 'Basket' ? basketLineCount : undefined,
+    }));
   return (
     <TabBar
       items={items}

@@ -1,10 +1,16 @@
-import type { Order, Role } from '../../src/api/api.generated';
+import type {
+  CatalogueProduct,
+  Order,
+  Role,
+} from '../../src/api/api.generated';
+import { createOrderingTerms } from '../factories/catalogueFactories';
 import {
   createTestMembership,
   createTestProfile,
 } from '../factories/profileFactories';
 import { addAuthRoutes } from './authRoutes';
 import { FakeApiServer } from './FakeApiServer';
+import { addOrderingRoutes } from './orderingRoutes';
 import { addOrderRoutes } from './orderRoutes';
 
 export type FakeApi = ReturnType<typeof createFakeApi>;
@@ -15,8 +21,11 @@ export function createFakeApi(role: Role = 'customer') {
   const data = {
     profile: createTestProfile([createTestMembership(role)]),
     orders: [] as Order[],
+    catalogueProducts: [] as CatalogueProduct[],
+    orderingTerms: createOrderingTerms(),
   };
   addAuthRoutes(server, data);
   addOrderRoutes(server, data);
+  addOrderingRoutes(server, data);
   return Object.assign(server, { data });
 }

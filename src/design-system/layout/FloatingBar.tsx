@@ -11,7 +11,7 @@ export function FloatingBar({ style, ...props }: FlexProps): ReactNode {
 
 interface ActionBarProps {
   /** A total or a count beside the buttons. */
-  summary?: { label: string; value: string };
+  summary?: { label: string; value: string; detail?: string };
   children: ReactNode;
 }
 
@@ -21,13 +21,29 @@ export function ActionBar({ summary, children }: ActionBarProps): ReactNode {
   return (
     <FloatingBar style={styles.actionBar}>
       {summary && (
-        <Column accessible style={styles.summary}>
+        <Column
+          accessible
+          style={[
+            styles.summary,
+            Boolean(summary.detail) && styles.limitedSummary,
+          ]}
+        >
           <Text variant="caption" maxFontSizeMultiplier={1.4}>
             {summary.label}
           </Text>
           <Text variant="title" maxFontSizeMultiplier={1.4}>
             {summary.value}
           </Text>
+          {summary.detail ? (
+            <Text
+              variant="small"
+              color="textSecondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.4}
+            >
+              {summary.detail}
+            </Text>
+          ) : null}
         </Column>
       )}
       {children}
@@ -45,4 +61,5 @@ const useStyles = createStylesHook(colors => ({
   },
   actionBar: { padding: 10 },
   summary: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
+  limitedSummary: { maxWidth: '48%' },
 }));

@@ -1,9 +1,12 @@
+import type { Order } from '../../api/api.generated';
 import { OrderEditScreen } from '../../screens/customer/orderEdit/OrderEditScreen';
+import { OrderPlacedScreen } from '../../screens/shared/orderPlaced/OrderPlacedScreen';
 import { PhoneOrderScreen } from '../../screens/staff/phoneOrder/PhoneOrderScreen';
 import type { ScreenMap } from './ScreenMap';
 
 export type OrderingRoutes = {
   OrderEdit: { orderId: string };
+  OrderPlaced: { order: Order };
   PhoneOrder: {
     customerId: string;
     siteId: string;
@@ -14,5 +17,6 @@ export type OrderingRoutes = {
 
 export const orderingScreens: ScreenMap<OrderingRoutes> = {
   OrderEdit: OrderEditScreen,
+  OrderPlaced: OrderPlacedScreen,
   PhoneOrder: PhoneOrderScreen,
 };

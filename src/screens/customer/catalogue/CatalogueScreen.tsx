@@ -1,12 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Header, Screen, ScreenScroll, Skeleton } from '../../../design-system';
+import { ContextHeader } from '../../../components/ContextHeader';
+import { ActiveSiteScope } from '../../../components/ordering/ActiveSiteScope';
+import { NewOrderBasket } from '../../../components/ordering/newOrder/NewOrderBasket';
+import { NewOrderCatalogue } from '../../../components/ordering/newOrder/NewOrderCatalogue';
+import { OrderingPanes } from '../../../components/ordering/OrderingPanes';
 
 export function CatalogueScreen(): ReactNode {
+  const navigation = useNavigation();
   return (
-    <Screen header={<Header title="Catalogue" />}>
-      <ScreenScroll>
-        <Skeleton />
-      </ScreenScroll>
-    </Screen>
+    <ActiveSiteScope>
+      <OrderingPanes
+        mainPane="catalogue"
+        renderCatalogue={() => (
+          <NewOrderCatalogue
+            header={<ContextHeader />}
+            onViewBasket={() =>
+              navigation.navigate('Tabs', { screen: 'Basket' })
+            }
+          />
+        )}
+        renderBasket={showCatalogue => (
+          <NewOrderBasket
+            onBrowse={showCatalogue}
+            onPlaced={order => navigation.navigate('OrderPlaced', { order })}
+          />
+        )}
+      />
+    </ActiveSiteScope>
   );
 }

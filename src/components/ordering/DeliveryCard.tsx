@@ -1,0 +1,101 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  Column,
+  Icon,
+  Row,
+  spacing,
+  SummaryCard,
+  Text,
+} from '../../design-system';
+import { formatCountdown, hasPassed } from '../../domain/cutoff';
+import {
+  formatDate,
+  formatInstant,
+  formatRelativeDate,
+} from '../../domain/dates';
+import { useSupplierTime, useToday } from '../../hooks/useSupplierTime';
+import { usePaneLayout } from './usePaneLayout';
+
+function CutoffCountdown({ cutoffAt }: { cutoffAt: string }): ReactNode {
+  const today = useToday();
+  const countdown = useSupplierTime(now =>
+    hasPassed(cutoffAt, now) ? undefined : formatCountdown(cutoffAt, now),
+  );
+  return (
+    <Column align="flex-end" style={styles.countdown}>
+      <Text
+        variant="caption"
+        color="onGradientSecondary"
+        align="right"
+        maxFontSizeMultiplier={1.4}
+      >
+        {countdown ? 'Order by' : 'Cut-off'} {formatInstant(cutoffAt, today)}
+      </Text>
+      <Row
+        gap="xs"
+        justify="space-between"
+        style={countdown?.endsWith('s') && styles.ticking}
+      >
+        <Icon icon={Clock} color="gold" size={16} />
+        <Text variant="heading" color="gold" maxFontSizeMultiplier={1.4}>
+          {countdown ?? 'Passed'}
+        </Text>
+      </Row>
+    </Column>
+  );
+}
+
+interface DeliveryCardProps {
+  caption: string;
+  delivery: { date: string; cutoffAt: string } | undefined;
+  /** Shown instead of a date. */
+  placeholder?: string;
+  hasChevron?: boolean;
+}
+
+/** A delivery date with the time left until its cut-off. */
+export function DeliveryCard({
+  caption,
+  delivery,
+  placeholder,
+  hasChevron,
+}: DeliveryCardProps): ReactNode {
+  const today = useToday();
+  const formatDeliveryDate = usePaneLayout().isCompact
+    ? formatDate
+    : formatRelativeDate;
+  return (
+    <SummaryCard style={styles.card}>
+      <Row>
+        <Column fill>
+          <Row gap="xs">
+            <Text
+              variant="caption"
+              color="onGradientSecondary"
+              maxFontSizeMultiplier={1.4}
+            >
+              {caption}
+            </Text>
+            {hasChevron && (
+              <Icon icon={ChevronDown} color="onGradientSecondary" size={15} />
+            )}
+          </Row>
+          <Text variant="title" color="onGradient" maxFontSizeMultiplier={1.4}>
+            {delivery ? formatDeliveryDate(delivery.date, today) : placeholder}
+          </Text>
+        </Column>
+        {delivery && <CutoffCountdown cutoffAt={delivery.cutoffAt} />}
+      </Row>
+    </SummaryCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: spacing.md, paddingBottom: spacing.md },
+  countdown: { maxWidth: '55%', gap: 2 },
+  // The font has no tabular figures, so without a fixed width the icon would move each second.
+  ticking: { minWidth: 90 },
+});

@@ -1,0 +1,72 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  Column,
+  Row,
+  spacing,
+  Text,
+  Touchable,
+  type TouchableProps,
+} from '../../design-system';
+import { ProductThumbnail } from '../ProductThumbnail';
+
+interface ProductRowLayoutProps extends Pick<
+  TouchableProps,
+  'label' | 'accessibilityHint'
+> {
+  product: ComponentProps<typeof ProductThumbnail>['product'] & {
+    name: string;
+  };
+  /** Leaves out the thumbnail. */
+  isCompact: boolean;
+  onPress?: () => void;
+  control: ReactNode;
+  /** Shown under the name. */
+  children: ReactNode;
+}
+
+/** A row of the catalogue or the basket: a pressable description beside a quantity control. */
+export function ProductRowLayout({
+  product,
+  isCompact,
+  control,
+  children,
+  ...touchableProps
+}: ProductRowLayoutProps): ReactNode {
+  const description = (
+    <>
+      {!isCompact && <ProductThumbnail product={product} />}
+      <Column fill style={styles.text}>
+        <Text variant="bodyStrong">{product.name}</Text>
+        {children}
+      </Column>
+    </>
+  );
+  return (
+    <Row gap="xs" style={styles.row}>
+      {touchableProps.onPress ? (
+        <Touchable style={styles.description} {...touchableProps}>
+          {description}
+        </Touchable>
+      ) : (
+        <Row accessible style={styles.description} fill>
+          {description}
+        </Row>
+      )}
+      {control}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.md },
+  description: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: 80,
+    paddingVertical: 10,
+  },
+  text: { gap: 1 },
+});

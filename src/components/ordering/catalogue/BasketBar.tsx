@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  Button,
+  type ButtonProps,
+  Row,
+  spacing,
+  SummaryCard,
+  Text,
+} from '../../../design-system';
+import { formatCount } from '../../../domain/quantities';
+import { formatOrderTotal } from '../../orders/OrderSummaryRow';
+import { usePricedBasket } from '../usePricedBasket';
+
+/** The running total that floats over the catalogue once the basket has a product. */
+export function BasketBar({ action }: { action: ButtonProps }): ReactNode {
+  const { basket, totals, catalogueQuery } = usePricedBasket();
+  if (basket.lines.length === 0 || !catalogueQuery.currentData) {
+    return null;
+  }
+  return (
+    <SummaryCard padding="sm">
+      <Row>
+        <Text
+          variant="labelMedium"
+          color="onGradient"
+          maxFontSizeMultiplier={1.4}
+          fill
+          style={styles.total}
+        >
+          <Text variant="label" color="onGradient" maxFontSizeMultiplier={1.4}>
+            {formatCount(basket.lines.length, 'product')}
+          </Text>
+          {` · ${formatOrderTotal(totals)}`}
+        </Text>
+        <Button variant="gold" size="small" {...action} />
+      </Row>
+    </SummaryCard>
+  );
+}
+
+const styles = StyleSheet.create({ total: { paddingLeft: spacing.sm } });

@@ -1,0 +1,154 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Store from 'lucide-react-native/icons/store';
+import { type ReactNode, useRef, useState } from 'react';
+import type { CatalogueProduct } from '../../../api/api.generated';
+import {
+  type ButtonProps,
+  Card,
+  Chip,
+  ChipRow,
+  Column,
+  EmptyState,
+  Row,
+  Screen,
+  SearchField,
+} from '../../../design-system';
+import { formatCount } from '../../../domain/quantities';
+import { useActiveContext } from '../../../hooks/useActiveContext';
+import { QueryList } from '../../QueryList';
+import { type Notice, Notices } from '../Notices';
+import { usePaneLayout } from '../usePaneLayout';
+import { useRefreshAll } from '../useRefreshAll';
+import { BasketBar } from './BasketBar';
+import { USUALS_ID } from './productGroups';
+import { ProductRow } from './ProductRow';
+import { ProductSheet } from './ProductSheet';
+import { useProductList } from './useProductList';
+
+function EmptyCatalogue({ searchText }: { searchText: string }): ReactNode {
+  return searchText ? (
+    <EmptyState
+      icon={SearchX}
+      title="No matching products"
+      message={`Nothing matches “${searchText.trim()}”. Try fewer words or the product code.`}
+    />
+  ) : (
+    <EmptyState
+      icon={Store}
+      title="No products available yet."
+      message="Products appear here once they have a price for this account."
+    />
+  );
+}
+
+interface CataloguePaneProps {
+  header: ReactNode;
+  deliveryCard?: ReactNode;
+  notices?: Notice[];
+  /** The button of the BasketBar, which a narrow window shows. */
+  basketAction: ButtonProps;
+}
+
+export function CataloguePane({
+  header,
+  deliveryCard,
+  notices = [],
+  basketAction,
+}: CataloguePaneProps): ReactNode {
+  const isStaff = useActiveContext().membership.role === 'staff';
+  const { hasBasketPanel, columnCount, isCompact } = usePaneLayout();
+  const list = useProductList();
+  const refreshAll = useRefreshAll(list.query);
+  const listRef = useRef<FlashListRef<CatalogueProduct>>(null);
+  const [openProductId, setOpenProductId] = useState<string>();
+  const allProducts = list.query.currentData?.products ?? [];
+  const openProduct = allProducts.find(({ id }) => id === openProductId);
+  const isGrid = columnCount > 1;
+
+  function renderProduct(product: CatalogueProduct): ReactNode {
+    const row = (
+      <ProductRow
+        product={product}
+        lastQuantity={list.selectedGroup?.lastQuantityById?.get(product.id)}
+        isCompact={isCompact}
+        onOpen={setOpenProductId}
+      />
+    );
+    return isGrid ? <Card padding="none">{row}</Card> : row;
+  }
+
+  const filters = list.products && allProducts.length > 0 && (
+    <>
+      <SearchField
+        placeholder={`Search ${formatCount(allProducts.length, 'product')}`}
+        value={list.searchText}
+        onChangeText={text => {
+          list.setSearchText(text);
+          listRef.current?.scrollToTop();
+        }}
+      />
+      <ChipRow>
+        {list.groups.map(group => (
+          <Chip
+            key={group.id}
+            label={
+              isStaff && group.id === USUALS_ID ? 'Their usuals' : group.label
+            }
+            icon={group.icon}
+            iconColor={group.iconColor}
+            isSelected={group === list.selectedGroup}
+            onPress={() => {
+              list.selectGroup(group.id);
+              listRef.current?.scrollToTop();
+            }}
+          />
+        ))}
+      </ChipRow>
+    </>
+  );
+
+  return (
+    <Screen
+      isFullWidth
+      header={
+        isGrid && deliveryCard ? (
+          <Row gap="md">
+            <Column fill>{header}</Column>
+            <Column fill>{deliveryCard}</Column>
+          </Row>
+        ) : (
+          header
+        )
+      }
+      toolbar={
+        <>
+          {!isGrid && deliveryCard}
+          {filters}
+        </>
+      }
+      footer={!hasBasketPanel && <BasketBar action={basketAction} />}
+    >
+      <QueryList
+        ref={listRef}
+        query={list.query}
+        items={list.products}
+        variant={isGrid ? 'cards' : 'grouped'}
+        numColumns={columnCount}
+        getKey={product => product.id}
+        renderItem={renderProduct}
+        header={
+          list.products && notices.length > 0 && <Notices notices={notices} />
+        }
+        empty={<EmptyCatalogue searchText={list.searchText} />}
+        onRefresh={refreshAll}
+      />
+      {openProduct && (
+        <ProductSheet
+          product={openProduct}
+          onClose={() => setOpenProductId(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

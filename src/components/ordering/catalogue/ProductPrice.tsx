@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { CatalogueProduct } from '../../../api/api.generated';
+import { Badge, Row, Text, type TextVariant } from '../../../design-system';
+import { formatMoney, formatUnitPrice } from '../../../domain/money';
+
+/** Returns the customer's usual price when an offer is lower. */
+function formatUsualPrice({
+  listPriceMinor,
+  unitPriceMinor,
+}: CatalogueProduct): string | undefined {
+  return listPriceMinor !== null && listPriceMinor > unitPriceMinor
+    ? formatMoney(listPriceMinor)
+    : undefined;
+}
+
+/** Returns the text of ProductPrice for a screen reader. */
+export function describePrice(product: CatalogueProduct): string {
+  const usualPrice = formatUsualPrice(product);
+  return [
+    formatUnitPrice(product),
+    product.isOffer && 'on offer',
+    usualPrice && `usually ${usualPrice}`,
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+interface ProductPriceProps {
+  product: CatalogueProduct;
+  variant?: TextVariant;
+}
+
+export function ProductPrice({
+  product,
+  variant = 'label',
+}: ProductPriceProps): ReactNode {
+  const usualPrice = formatUsualPrice(product);
+  return (
+    <Row wrap gap="none" style={styles.row}>
+      <Text variant={variant} color="brand">
+        {formatUnitPrice(product)}
+      </Text>
+      {product.isOffer && <Badge label="Offer" tone="warning" />}
+      {usualPrice ? (
+        <Text
+          variant="caption"
+          aria-label={`usually ${usualPrice}`}
+          style={styles.usualPrice}
+        >
+          {usualPrice}
+        </Text>
+      ) : null}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { columnGap: 6 },
+  usualPrice: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,115 @@
+import { useNavigation } from '@react-navigation/native';
+import { v4 as generateId } from 'uuid';
+import {
+  type Order,
+  type PlaceOrderRequest,
+  usePlaceOrderMutation,
+} from '../../../api/api.generated';
+import { toRequestError } from '../../../api/requestError';
+import { useDialogs } from '../../../design-system';
+import { formatDate } from '../../../domain/dates';
+import {
+  type Basket,
+  basketChanged,
+  basketCleared,
+} from '../../../store/baskets/basketsSlice';
+import { useAppDispatch } from '../../../store/storeHooks';
+import type { BasketSubmission, Warning } from '../basket/useBasketSubmission';
+import { useBasketScope } from '../BasketScope';
+import type { DeliveryChoice } from '../useDeliveryChoice';
+
+export function listDateWarnings({
+  missedDate,
+  selected,
+}: DeliveryChoice): Warning[] {
+  if (!missedDate || !selected) {
+    return [];
+  }
+  const nextDate = formatDate(selected.date);
+  return [
+    {
+      title: `Deliver on ${nextDate}?`,
+      message: `Orders for ${formatDate(missedDate)} have closed. Your basket is kept for ${nextDate}.`,
+      confirmLabel: `Place for ${nextDate}`,
+    },
+  ];
+}
+
+/** Returns a function that places the scope's basket. Any number of retries create one order. */
+export function usePlaceOrder(
+  { basket, submitBasket, submitContent }: BasketSubmission,
+  choice: DeliveryChoice,
+  onPlaced: (order: Order) => void,
+): () => Promise<void> {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const dialogs = useDialogs();
+  const { basketKey, siteId } = useBasketScope();
+  const [placeOrder] = usePlaceOrderMutation();
+
+  function changeBasket(changes: Partial<Basket>): void {
+    dispatch(basketChanged({ basketKey, changes }));
+  }
+
+  async function handleSuccess(order: Order): Promise<void> {
+    if (order.status !== 'cancelled') {
+      dispatch(basketCleared({ basketKey }));
+      return onPlaced(order);
+    }
+    changeBasket({ clientId: undefined });
+    await dialogs.requestChoice({
+      title: `Order ${order.number} was cancelled`,
+      message:
+        'Your earlier attempt went through, and that order was then cancelled. Place this basket again to make a new one.',
+      choices: [{ value: true, label: 'OK' }],
+    });
+  }
+
+  function handleFailure(error: unknown): void {
+    const { status, code, details } = toRequestError(error);
+    if (code === 'ORDER_EXISTS' && details?.orderId) {
+      changeBasket({ clientId: undefined });
+      return navigation.navigate('OrderEdit', { orderId: details.orderId });
+    }
+    // Only these statuses prove that no order exists for the request.
+    if (status === 400 || status === 409) {
+      changeBasket({ unconfirmedRequest: undefined });
+    }
+    throw error;
+  }
+
+  function sendRequest(request: PlaceOrderRequest): Promise<void> {
+    const { clientId, deliveryDate } = request;
+    changeBasket({ clientId, deliveryDate, unconfirmedRequest: request });
+    return placeOrder({ placeOrderRequest: request })
+      .unwrap()
+      .then(handleSuccess, handleFailure);
+  }
+
+  return async function placeBasket() {
+    const {
+      unconfirmedRequest,
+      clientId = generateId(),
+      repeatedFromId,
+    } = basket;
+    const deliveryDate = choice.selected?.date;
+    if (unconfirmedRequest) {
+      await submitContent(
+        content => sendRequest({ ...unconfirmedRequest, ...content }),
+        unconfirmedRequest,
+      );
+    } else if (deliveryDate) {
+      await submitBasket(
+        content =>
+          sendRequest({
+            ...content,
+            clientId,
+            siteId,
+            deliveryDate,
+            repeatedFromId,
+          }),
+        listDateWarnings(choice),
+      );
+    }
+  };
+}

@@ -1,0 +1,100 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { useMemo } from 'react';
+import {
+  type Catalogue,
+  type CatalogueProduct,
+  type OrderLine,
+  type RequestedLine,
+  useGetCatalogueQuery,
+} from '../../api/api.generated';
+import type { QueryState } from '../../api/QueryState';
+import type { BasketLine } from '../../domain/basketContent';
+import {
+  type BillableLine,
+  calculateTotals,
+  type Totals,
+} from '../../domain/lineAmounts';
+import { type Basket, selectBasket } from '../../store/baskets/basketsSlice';
+import { useAppSelector } from '../../store/storeHooks';
+import { useBasketScope } from './BasketScope';
+
+/** What a catalogue product and an order line's snapshot have in common. */
+export type BasketProduct = Pick<
+  CatalogueProduct,
+  keyof CatalogueProduct & keyof OrderLine
+>;
+
+interface BasketPricing {
+  /** The available lines, at the prices shown. */
+  requestedLines: RequestedLine[];
+  unavailableNames: string[];
+  totals: Totals;
+}
+
+interface PricedBasket extends BasketPricing {
+  basket: Basket;
+  catalogueQuery: QueryState<Catalogue>;
+  productsById: Map<string, BasketProduct>;
+}
+
+const indexProducts = weakMapMemoize(
+  (products: CatalogueProduct[] = [], orderLines: OrderLine[] = []) => {
+    const productsById = new Map<string, BasketProduct>(
+      products.map(product => [product.id, product]),
+    );
+    for (const line of orderLines) {
+      productsById.set(line.productId, {
+        ...productsById.get(line.productId),
+        ...line,
+      });
+    }
+    return productsById;
+  },
+);
+
+export function toBillableLine(
+  { unitPriceMinor, vatRate, soldByWeight, nominalWeightKg }: BasketProduct,
+  line: BasketLine,
+): BasketLine & BillableLine {
+  return { ...line, unitPriceMinor, vatRate, soldByWeight, nominalWeightKg };
+}
+
+function priceLines(
+  lines: BasketLine[],
+  productsById: Map<string, BasketProduct>,
+): BasketPricing {
+  const pricedLines = lines.flatMap(line => {
+    const product = productsById.get(line.productId);
+    return product ? [toBillableLine(product, line)] : [];
+  });
+  return {
+    requestedLines: pricedLines.map(
+      ({ productId, orderedQty, unitPriceMinor, note }) => ({
+        productId,
+        orderedQty,
+        unitPriceMinor,
+        note,
+      }),
+    ),
+    unavailableNames: lines
+      .filter(line => !productsById.has(line.productId))
+      .map(line => line.name),
+    totals: calculateTotals(pricedLines),
+  };
+}
+
+/** Prices the scope's basket from the catalogue, or from the edited order's own lines. */
+export function usePricedBasket(): PricedBasket {
+  const { basketKey, customerId, orderLines } = useBasketScope();
+  const basket = useAppSelector(state => selectBasket(state, basketKey));
+  const catalogueQuery = useGetCatalogueQuery({ customerId });
+  const productsById = indexProducts(
+    catalogueQuery.currentData?.products,
+    orderLines,
+  );
+  const pricing = useMemo(
+    () => priceLines(basket.lines, productsById),
+    [basket.lines, productsById],
+  );
+  return { basket, catalogueQuery, productsById, ...pricing };
+}
