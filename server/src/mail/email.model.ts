@@ -18,7 +18,7 @@ export interface EmailContent {
 }
 
 export interface EmailAttachment {
-  filename: string;
+  fileName: string;
   content: Buffer;
 }
 

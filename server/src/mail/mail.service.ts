@@ -37,7 +37,7 @@ export class MailService {
 
   /** Call from a job with EMAIL_JOB_OPTIONS, outside a transaction. Throws if a retry may succeed. */
   async sendEmail(email: Email): Promise<void> {
-    const { to, subject, supplier, attachments } = email;
+    const { to, subject, supplier, attachments = [] } = email;
     try {
       await this.transport.sendMail({
         from: {
@@ -49,13 +49,16 @@ export class MailService {
         subject,
         text: renderEmailText(email),
         html: renderEmailHtml(email),
-        attachments,
+        attachments: attachments.map(({ fileName, content }) => ({
+          filename: fileName,
+          content,
+        })),
       });
     } catch (error) {
       if (!unknownMailboxErrorSchema.safeParse(error).success) {
         throw error;
       }
-      this.logger.warn(`Recipient mailbox does not exist: subject=${subject}`);
+      this.logger.warn('Email discarded: the recipient mailbox does not exist');
     }
   }
 }

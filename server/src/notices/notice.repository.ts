@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 import { Database } from '../database/database.js';
 import type { Email } from '../mail/email.model.js';
-import type { NoticeKind, NoticePreferences } from './notices.dto.js';
+import type { NoticeKind, NoticePreferenceRequest, NoticePreferences } from './notices.dto.js';
 
 @Injectable()
 export class NoticeRepository {
@@ -18,13 +18,14 @@ export class NoticeRepository {
       .executeTakeFirstOrThrow();
   }
 
-  async updatePreferences(
+  async updatePreference(
     membershipId: string,
-    { disabledKinds }: NoticePreferences,
+    { kind, isEnabled }: NoticePreferenceRequest,
   ): Promise<void> {
+    const addedKinds = isEnabled ? [] : [kind];
     await this.database.query
       .updateTable('memberships')
-      .set({ disabledNoticeKinds: disabledKinds })
+      .set({ disabledNoticeKinds: sql`array_remove(disabled_notice_kinds, ${kind}) || ${addedKinds}::text[]` })
       .where('id', '=', membershipId)
       .execute();
   }

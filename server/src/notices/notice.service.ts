@@ -1,11 +1,12 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import type { Actor } from '../common/actor.js';
 import { Database } from '../database/database.js';
+import { DocumentPdfService } from '../documents/document-pdf.service.js';
 import { type JobDefinition, JobQueue } from '../jobs/job-queue.js';
-import type { EmailContent } from '../mail/email.model.js';
+import type { Email, EmailContent } from '../mail/email.model.js';
 import { EMAIL_JOB_OPTIONS, MailService } from '../mail/mail.service.js';
 import { NoticeRepository } from './notice.repository.js';
-import type { NoticeKind, NoticePreferences } from './notices.dto.js';
+import type { NoticeKind, NoticePreferenceRequest, NoticePreferences } from './notices.dto.js';
 
 /** An email to the users of one customer. */
 export interface Notice {
@@ -13,6 +14,8 @@ export interface Notice {
   customerId: string;
   kind: NoticeKind;
   content: EmailContent;
+  /** The document whose PDF is attached. */
+  documentId?: string;
 }
 
 /** Names the recipient by membership, so the queue holds no email address. */
@@ -28,6 +31,7 @@ export class NoticeService implements OnModuleInit {
 
   constructor(
     private readonly notices: NoticeRepository,
+    private readonly pdfs: DocumentPdfService,
     private readonly mail: MailService,
     private readonly jobs: JobQueue,
     private readonly database: Database,
@@ -41,12 +45,8 @@ export class NoticeService implements OnModuleInit {
     return this.notices.getPreferences(actor.membershipId);
   }
 
-  async updatePreferences(
-    actor: Actor,
-    preferences: NoticePreferences,
-  ): Promise<NoticePreferences> {
-    await this.notices.updatePreferences(actor.membershipId, preferences);
-    return preferences;
+  setPreference(actor: Actor, request: NoticePreferenceRequest): Promise<void> {
+    return this.notices.updatePreference(actor.membershipId, request);
   }
 
   /** Requires the staff or system role. Each recipient has a job, so a retry reaches no other. */
@@ -62,20 +62,36 @@ export class NoticeService implements OnModuleInit {
     );
   }
 
-  private async sendNotice({
+  private async sendNotice(notice: AddressedNotice): Promise<void> {
+    const email = await this.database.runAsSystem(notice.supplierId, () =>
+      this.createEmail(notice),
+    );
+    if (email) {
+      await this.mail.sendEmail(email);
+    }
+  }
+
+  /** Returns undefined if the membership was disabled after the job was enqueued. */
+  private async createEmail({
     supplierId,
     membershipId,
     content,
-  }: AddressedNotice): Promise<void> {
-    const addressing = await this.database.runAsSystem(supplierId, () =>
-      this.notices.findAddressing(supplierId, membershipId),
+    documentId,
+  }: AddressedNotice): Promise<Email | undefined> {
+    const addressing = await this.notices.findAddressing(
+      supplierId,
+      membershipId,
     );
-    if (addressing) {
-      await this.mail.sendEmail({
-        ...addressing,
-        ...content,
-        footer: 'Choose which emails you receive in Dawnrun, under About me.',
-      });
+    if (!addressing) {
+      return undefined;
     }
+    return {
+      ...addressing,
+      ...content,
+      footer: 'Choose which emails you receive in Dawnrun, under About me.',
+      attachments: documentId
+        ? [await this.pdfs.getPdf(supplierId, documentId)]
+        : [],
+    };
   }
 }

@@ -1,10 +1,11 @@
-import { Body, Controller, Get, Put } from '@nestjs/common';
+import { Body, Controller, Get, Post } from '@nestjs/common';
 import type { Actor } from '../common/actor.js';
 import { CurrentActor, Endpoint } from '../common/decorators.js';
 import { NoticeService } from './notice.service.js';
 import {
   type NoticePreferences,
-  noticePreferencesRequestSchema,
+  type NoticePreferenceRequest,
+noticePreferenceRequestSchema,
   noticePreferencesSchema,
 } from './notices.dto.js';
 
@@ -20,13 +21,13 @@ export class NoticesController {
     return this.notices.getPreferences(actor);
   }
 
-  @Put()
-  @Endpoint({ access: ['customer'], response: noticePreferencesSchema })
-  updateNoticePreferences(
+  @Post()
+  @Endpoint({ access: ['customer'] })
+  setNoticePreference(
     @CurrentActor() actor: Actor,
-    @Body({ schema: noticePreferencesRequestSchema })
-    request: NoticePreferences,
-  ): Promise<NoticePreferences> {
-    return this.notices.updatePreferences(actor, request);
+    @Body({ schema: noticePreferenceRequestSchema })
+    request: NoticePreferenceRequest,
+  ): Promise<void> {
+    return this.notices.setPreference(actor, request);
   }
 }

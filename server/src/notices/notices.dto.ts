@@ -1,27 +1,22 @@
 import { z } from 'zod';
 
-const noticeKindSchema = z
-  .enum([
-    'order_confirmed',
-    'order_adjusted',
-    'order_cancelled',
-    'not_delivered',
-    'invoice',
-    'standing_order',
-  ])
-  .meta({ id: 'NoticeKind' });
-
-const disabledKindsSchema = z
-  .array(noticeKindSchema)
-  .max(noticeKindSchema.options.length);
+const NOTICE_KINDS = [
+  'order_confirmed',
+  'order_adjusted',
+  'order_cancelled',
+  'not_delivered',
+  'invoice',
+  'standing_order',
+] as const;
 
 export const noticePreferencesSchema = z
-  .object({ disabledKinds: disabledKindsSchema })
+  .object({ disabledKinds: z.array(z.enum(NOTICE_KINDS).meta({ id: 'NoticeKind' })) })
   .meta({ id: 'NoticePreferences' });
 
-export const noticePreferencesRequestSchema = z
-  .object({ disabledKinds: disabledKindsSchema })
-  .meta({ id: 'NoticePreferencesRequest' });
+export const noticePreferenceRequestSchema = z
+  .object({ kind: z.enum(NOTICE_KINDS), isEnabled: z.boolean() })
+  .meta({ id: 'NoticePreferenceRequest' });
 
-export type NoticeKind = z.infer<typeof noticeKindSchema>;
+export type NoticeKind = (typeof NOTICE_KINDS)[number];
 export type NoticePreferences = z.infer<typeof noticePreferencesSchema>;
+export type NoticePreferenceRequest = z.infer<typeof noticePreferenceRequestSchema>;

@@ -6,13 +6,13 @@ export const cases: RouteCases = {
     target: 'collection',
     createRequest: () => ({ url: '/notice-preferences' }),
   },
-  updateNoticePreferences: {
+  setNoticePreference: {
     access: ['customer'],
     target: 'collection',
     createRequest: () => ({
-      method: 'PUT',
+      method: 'POST',
       url: '/notice-preferences',
-      body: { disabledKinds: ['invoice'] },
+      body: { kind: 'invoice', isEnabled: false },
     }),
   },
 };
