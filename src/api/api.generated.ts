@@ -564,14 +564,14 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: () => ({ url: `/notice-preferences` }),
     }),
-    updateNoticePreferences: build.mutation<
-      UpdateNoticePreferencesApiResponse,
-      UpdateNoticePreferencesApiArg
+    setNoticePreference: build.mutation<
+      SetNoticePreferenceApiResponse,
+      SetNoticePreferenceApiArg
     >({
       query: (queryArg) => ({
         url: `/notice-preferences`,
-        method: "PUT",
-        body: queryArg.noticePreferencesRequest,
+        method: "POST",
+        body: queryArg.noticePreferenceRequest,
       }),
     }),
     listOffers: build.query<ListOffersApiResponse, ListOffersApiArg>({
@@ -1150,10 +1150,9 @@ export type AddMembershipApiArg = {
 export type GetNoticePreferencesApiResponse =
   /** status 200 Success */ NoticePreferences;
 export type GetNoticePreferencesApiArg = void;
-export type UpdateNoticePreferencesApiResponse =
-  /** status 200 Success */ NoticePreferences;
-export type UpdateNoticePreferencesApiArg = {
-  noticePreferencesRequest: NoticePreferencesRequest;
+export type SetNoticePreferenceApiResponse = unknown;
+export type SetNoticePreferenceApiArg = {
+  noticePreferenceRequest: NoticePreferenceRequest;
 };
 export type ListOffersApiResponse = /** status 200 Success */ OfferPage;
 export type ListOffersApiArg = {
@@ -2137,8 +2136,15 @@ export type NoticeKind =
 export type NoticePreferences = {
   disabledKinds: NoticeKind[];
 };
-export type NoticePreferencesRequest = {
-  disabledKinds: NoticeKind[];
+export type NoticePreferenceRequest = {
+  kind:
+    | "order_confirmed"
+    | "order_adjusted"
+    | "order_cancelled"
+    | "not_delivered"
+    | "invoice"
+    | "standing_order";
+  isEnabled: boolean;
 };
 export type ProductSummary = {
   id: string;
@@ -2484,7 +2490,7 @@ export const {
   useAcceptInvitationMutation,
   useAddMembershipMutation,
   useGetNoticePreferencesQuery,
-  useUpdateNoticePreferencesMutation,
+  useSetNoticePreferenceMutation,
   useListOffersQuery,
   useCreateOfferMutation,
   useGetOfferQuery,

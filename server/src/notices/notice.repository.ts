@@ -3,7 +3,11 @@ import { sql } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 import { Database } from '../database/database.js';
 import type { Email } from '../mail/email.model.js';
-import type { NoticeKind, NoticePreferenceRequest, NoticePreferences } from './notices.dto.js';
+import type {
+  NoticeKind,
+  NoticePreferenceRequest,
+  NoticePreferences,
+} from './notices.dto.js';
 
 @Injectable()
 export class NoticeRepository {
@@ -25,7 +29,9 @@ export class NoticeRepository {
     const addedKinds = isEnabled ? [] : [kind];
     await this.database.query
       .updateTable('memberships')
-      .set({ disabledNoticeKinds: sql`array_remove(disabled_notice_kinds, ${kind}) || ${addedKinds}::text[]` })
+      .set({
+        disabledNoticeKinds: sql`array_remove(disabled_notice_kinds, ${kind}) || ${addedKinds}::text[]`,
+      })
       .where('id', '=', membershipId)
       .execute();
   }

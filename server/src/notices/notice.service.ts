@@ -6,7 +6,11 @@ import { type JobDefinition, JobQueue } from '../jobs/job-queue.js';
 import type { Email, EmailContent } from '../mail/email.model.js';
 import { EMAIL_JOB_OPTIONS, MailService } from '../mail/mail.service.js';
 import { NoticeRepository } from './notice.repository.js';
-import type { NoticeKind, NoticePreferenceRequest, NoticePreferences } from './notices.dto.js';
+import type {
+  NoticeKind,
+  NoticePreferenceRequest,
+  NoticePreferences,
+} from './notices.dto.js';
 
 /** An email to the users of one customer. */
 export interface Notice {

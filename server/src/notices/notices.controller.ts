@@ -5,7 +5,7 @@ import { NoticeService } from './notice.service.js';
 import {
   type NoticePreferences,
   type NoticePreferenceRequest,
-noticePreferenceRequestSchema,
+  noticePreferenceRequestSchema,
   noticePreferencesSchema,
 } from './notices.dto.js';
 

@@ -10,7 +10,9 @@ const NOTICE_KINDS = [
 ] as const;
 
 export const noticePreferencesSchema = z
-  .object({ disabledKinds: z.array(z.enum(NOTICE_KINDS).meta({ id: 'NoticeKind' })) })
+  .object({
+    disabledKinds: z.array(z.enum(NOTICE_KINDS).meta({ id: 'NoticeKind' })),
+  })
   .meta({ id: 'NoticePreferences' });
 
 export const noticePreferenceRequestSchema = z
@@ -19,4 +21,6 @@ export const noticePreferenceRequestSchema = z
 
 export type NoticeKind = (typeof NOTICE_KINDS)[number];
 export type NoticePreferences = z.infer<typeof noticePreferencesSchema>;
-export type NoticePreferenceRequest = z.infer<typeof noticePreferenceRequestSchema>;
+export type NoticePreferenceRequest = z.infer<
+  typeof noticePreferenceRequestSchema
+>;
