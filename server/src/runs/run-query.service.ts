@@ -2,6 +2,8 @@ import { Injectable } from '@nestjs/common';
 import type { Actor } from '../common/actor.js';
 import { NotFoundError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
+import { DocumentPdfService } from '../documents/document-pdf.service.js';
+import { createPdfFileName, type PdfFile } from '../pdf/pdf-file.js';
 import { RunPlanRepository } from './run-plan.repository.js';
 import type { Run, RunPlan, UnassignedOrder } from './runs.dto.js';
 
@@ -9,6 +11,7 @@ import type { Run, RunPlan, UnassignedOrder } from './runs.dto.js';
 export class RunQueryService {
   constructor(
     private readonly plans: RunPlanRepository,
+    private readonly pdfs: DocumentPdfService,
     private readonly clock: Clock,
   ) {}
 
@@ -28,6 +31,16 @@ export class RunQueryService {
       unassignedOrders: await this.listUnassignedOrders(actor, date),
       drivers: await this.plans.findActiveDrivers(supplierId),
       previousPlanDate: await this.plans.findPreviousPlanDate(supplierId, date),
+    };
+  }
+
+  async renderDeliveryNotes(actor: Actor, runId: string): Promise<PdfFile> {
+    const { name, date, stops } = await this.getRun(actor, runId);
+    // An order has two stops on a run when it is attempted again after a skip.
+    const orderIds = [...new Set(stops.map(stop => stop.orderId))];
+    return {
+      fileName: createPdfFileName(`Delivery notes ${name} ${date}`),
+      content: await this.pdfs.renderDeliveryNotes(actor.supplierId, orderIds),
     };
   }
 

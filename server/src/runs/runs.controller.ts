@@ -6,9 +6,11 @@ import {
   Post,
   Put,
   Query,
+  type StreamableFile,
 } from '@nestjs/common';
 import type { Actor } from '../common/actor.js';
 import { CurrentActor, Endpoint, IdParam } from '../common/decorators.js';
+import { createPdfResponse, PDF_CONTENT_TYPE } from '../pdf/pdf-file.js';
 import { RunCopyService } from './run-copy.service.js';
 import { RunLifecycleService } from './run-lifecycle.service.js';
 import { RunPlanningService } from './run-planning.service.js';
@@ -89,6 +91,15 @@ export class RunsController {
     @IdParam() id: string,
   ): Promise<void> {
     return this.planning.deleteRun(actor, id);
+  }
+
+  @Get('runs/:id/delivery-notes')
+  @Endpoint({ access: ['staff'], contentType: PDF_CONTENT_TYPE })
+  async downloadRunDeliveryNotes(
+    @CurrentActor() actor: Actor,
+    @IdParam() id: string,
+  ): Promise<StreamableFile> {
+    return createPdfResponse(await this.queries.renderDeliveryNotes(actor, id));
   }
 
   @Post('runs/:id/start')

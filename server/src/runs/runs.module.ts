@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { DocumentsModule } from '../documents/documents.module.js';
 import { OrdersModule } from '../orders/orders.module.js';
 import { RunCopyService } from './run-copy.service.js';
 import { RunLifecycleService } from './run-lifecycle.service.js';
@@ -22,7 +23,7 @@ const providers = [
 ];
 
 @Module({
-  imports: [OrdersModule],
+  imports: [DocumentsModule, OrdersModule],
   controllers: [RunsController],
   providers,
   exports: providers,

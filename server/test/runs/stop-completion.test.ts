@@ -45,7 +45,7 @@ it('acceptance 9: records a replayed completion once, with the reduced quantity'
   );
 });
 
-it('answers 200 to one clientId sent twice at once and again later', async () => {
+it('makes one delivery and one invoice of a clientId sent twice at once and again later', async () => {
   const tenant = await createTestTenant(server);
   const stop = await createDispatchedStop(tenant);
   const clientId = randomUUID();
@@ -56,11 +56,12 @@ it('answers 200 to one clientId sent twice at once and again later', async () =>
     await sendReport(),
   ];
 
-  const { events } = await fetchOrder(tenant, stop.order);
+  const { events, documents } = await fetchOrder(tenant, stop.order);
   expect(responses).toMatchObject(
     Array(3).fill({ status: 200, body: { conflictReason: null } }),
   );
   expect(events.filter(event => event.kind === 'delivered')).toHaveLength(1);
+  expect(documents.filter(({ kind }) => kind === 'invoice')).toHaveLength(1);
 });
 
 it('charges a weighed shortage pro rata', async () => {

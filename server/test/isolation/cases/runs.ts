@@ -104,6 +104,14 @@ export const cases: RouteCases = {
       return { method: 'DELETE', url: `/runs/${run.id}` };
     },
   },
+  downloadRunDeliveryNotes: {
+    access: ['staff'],
+    target: 'resource',
+    async createRequest(tenant) {
+      const { run } = await createPlannedStop(tenant);
+      return { method: 'GET', url: `/runs/${run.id}/delivery-notes` };
+    },
+  },
   startRun: {
     access: ['driver'],
     target: 'resource',
