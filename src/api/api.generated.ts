@@ -436,6 +436,14 @@ const injectedRtkApi = api.injectEndpoints({
         method: "DELETE",
       }),
     }),
+    downloadRunDeliveryNotes: build.query<
+      DownloadRunDeliveryNotesApiResponse,
+      DownloadRunDeliveryNotesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/runs/${encodeURIComponent(String(queryArg.id))}/delivery-notes`,
+      }),
+    }),
     startRun: build.mutation<StartRunApiResponse, StartRunApiArg>({
       query: (queryArg) => ({
         url: `/runs/${encodeURIComponent(String(queryArg.id))}/start`,
@@ -1077,6 +1085,11 @@ export type UpdateRunApiArg = {
 };
 export type DeleteRunApiResponse = unknown;
 export type DeleteRunApiArg = {
+  id: string;
+};
+export type DownloadRunDeliveryNotesApiResponse =
+  /** status 200 Success */ Blob;
+export type DownloadRunDeliveryNotesApiArg = {
   id: string;
 };
 export type StartRunApiResponse = unknown;
@@ -2474,6 +2487,7 @@ export const {
   useCopyPreviousRunsMutation,
   useUpdateRunMutation,
   useDeleteRunMutation,
+  useDownloadRunDeliveryNotesQuery,
   useStartRunMutation,
   useAddStopsMutation,
   useReorderStopsMutation,

@@ -5,6 +5,7 @@ import {
 } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
 import { generatedApi } from '../api/api.generated';
+import { addDeliveryQueueListener } from './deliveryQueue/deliveryQueueListener';
 import { addQueryCacheListeners } from './queryCache/queryCacheListeners';
 import { createRootReducer } from './rootReducer';
 import { restoreSession } from './session/sessionThunks';
@@ -20,6 +21,7 @@ export function createAppStore(dependencies: StoreDependencies): AppStore {
     StoreDependencies
   >({ extra: dependencies });
   addQueryCacheListeners(listeners.startListening, dependencies.device.storage);
+  addDeliveryQueueListener(listeners.startListening);
 
   const store = configureStore({
     reducer: createRootReducer(dependencies.device.storage),

@@ -8,6 +8,7 @@ import { generatedApi } from '../api/api.generated';
 import type { KeyValueStorage } from '../device/KeyValueStorage';
 import { basketsSlice } from './baskets/basketsSlice';
 import { connectionSlice } from './connectionSlice';
+import { deliveryQueueSlice } from './deliveryQueue/deliveryQueueSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { productPhotosSlice } from './productPhotos/productPhotosSlice';
 import { PERSISTED_SESSION_KEYS, sessionSlice } from './session/sessionSlice';
@@ -19,6 +20,7 @@ const reducers = {
   api: generatedApi.reducer,
   baskets: basketsSlice.reducer,
   connection: connectionSlice.reducer,
+  deliveryQueue: deliveryQueueSlice.reducer,
   preferences: preferencesSlice.reducer,
   productPhotos: productPhotosSlice.reducer,
   session: sessionSlice.reducer,

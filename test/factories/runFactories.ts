@@ -1,6 +1,9 @@
 import type { DriverRun, DriverStop } from '../../src/api/api.generated';
 
-export function createTestDriverStop(number: number, overrides: Partial<DriverStop> = {}): DriverStop {
+export function createTestDriverStop(
+  number: number,
+  overrides: Partial<DriverStop> = {},
+): DriverStop {
   return {
     id: `stop-${number}`,
     status: 'pending',
@@ -40,14 +43,19 @@ export function createTestDriverStop(number: number, overrides: Partial<DriverSt
 }
 
 /** Returns today's run, in progress, with `stopCount` pending stops. */
-export function createTestDriverRun(stopCount: number, overrides: Partial<DriverRun> = {}): DriverRun {
+export function createTestDriverRun(
+  stopCount: number,
+  overrides: Partial<DriverRun> = {},
+): DriverRun {
   return {
     id: 'run-1',
     name: 'Harbour run',
     date: '2027-01-11',
     status: 'in_progress',
     startedAt: '2027-01-11T20:00:00.000+00:00',
-    stops: Array.from({ length: stopCount }, (_, index) => createTestDriverStop(index + 1)),
+    stops: Array.from({ length: stopCount }, (_, index) =>
+      createTestDriverStop(index + 1),
+    ),
     ...overrides,
   };
 }

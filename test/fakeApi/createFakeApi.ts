@@ -12,6 +12,7 @@ import { addAuthRoutes } from './authRoutes';
 import { FakeApiServer } from './FakeApiServer';
 import { addOrderingRoutes } from './orderingRoutes';
 import { addOrderRoutes } from './orderRoutes';
+import { addRunRoutes, type FakeRunData } from './runRoutes';
 
 export type FakeApi = ReturnType<typeof createFakeApi>;
 
@@ -21,11 +22,14 @@ export function createFakeApi(role: Role = 'customer') {
   const data = {
     profile: createTestProfile([createTestMembership(role)]),
     orders: [] as Order[],
+    runs: [] as FakeRunData['runs'],
+    deliveryReports: [] as FakeRunData['deliveryReports'],
     catalogueProducts: [] as CatalogueProduct[],
     orderingTerms: createOrderingTerms(),
   };
   addAuthRoutes(server, data);
   addOrderRoutes(server, data);
   addOrderingRoutes(server, data);
+  addRunRoutes(server, data);
   return Object.assign(server, { data });
 }

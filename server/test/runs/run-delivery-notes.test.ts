@@ -11,7 +11,11 @@ it("renders the approved orders' notes in stop order", async () => {
   const tenant = await createTestTenant(server);
   const lastOrder = await createApprovedOrder(tenant, { note: 'Last stop' });
   const firstOrder = await createApprovedOrder(tenant, { note: 'First stop' });
-  const run = await createPlannedRun(tenant, [firstOrder, await createClosedOrder(tenant), lastOrder]);
+  const run = await createPlannedRun(tenant, [
+    firstOrder,
+    await createClosedOrder(tenant),
+    lastOrder,
+  ]);
 
   const response = await tenant.staff.get(`/runs/${run.id}/delivery-notes`);
 

@@ -16,7 +16,7 @@ const HALF_GAP = spacing.md / 2;
 
 export interface ScreenListProps<Item> extends Pick<
   FlashListProps<Item>,
-  'numColumns' | 'getItemType' | 'onEndReached'
+  'numColumns' | 'getItemType' | 'onEndReached' | 'onScroll'
 > {
   ref?: Ref<FlashListRef<Item>>;
   items: readonly Item[];

@@ -1,18 +1,23 @@
-import { type ReactNode, useContext } from 'react';
+import { type ReactNode, type Ref, useContext } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { Column } from '../components/Flex';
 import { spacing } from '../tokens/layout';
 import { ScreenContentContext } from './layoutContexts';
 import { useRefreshControl } from './useRefreshControl';
 
 interface ScreenScrollProps {
+  ref?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
   onRefresh?: () => unknown;
 }
 
 /** A Screen's scrolling content. It keeps the focused field clear of the keyboard and the footer. */
 export function ScreenScroll({
+  ref,
   children,
   onRefresh,
 }: ScreenScrollProps): ReactNode {
@@ -21,6 +26,7 @@ export function ScreenScroll({
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <KeyboardAwareScrollView
+      ref={ref}
       bottomOffset={footerHeight + spacing.xxl}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}

@@ -1,6 +1,11 @@
 import type { ListenerEffectAPI } from '@reduxjs/toolkit';
 import { dataInvalidated } from '../connectionSlice';
-import type { AppDispatch, RootState, StartListening, StoreDependencies } from '../storeTypes';
+import type {
+  AppDispatch,
+  RootState,
+  StartListening,
+  StoreDependencies,
+} from '../storeTypes';
 import {
   deliveryQueued,
   queueLoaded,
@@ -23,13 +28,18 @@ function selectSignedInUserId({ session }: RootState): string | undefined {
 
 /** The jitter keeps a fleet of phones from retrying together after an outage. */
 function calculateRetryDelayMs(attempts: number): number {
-  const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (attempts - 1), MAX_RETRY_DELAY_MS);
+  const delayMs = Math.min(
+    FIRST_RETRY_DELAY_MS * 2 ** (attempts - 1),
+    MAX_RETRY_DELAY_MS,
+  );
   return delayMs * (0.5 + Math.random() / 2);
 }
 
 async function loadQueue(userId: string, listener: Listener): Promise<void> {
   const { condition, dispatch, extra, pause } = listener;
-  const items = await pause(readDeliveries(extra.device.storage, userId).catch(() => null));
+  const items = await pause(
+    readDeliveries(extra.device.storage, userId).catch(() => null),
+  );
   if (items) {
     dispatch(queueLoaded(items));
   } else {
@@ -39,15 +49,23 @@ async function loadQueue(userId: string, listener: Listener): Promise<void> {
   }
 }
 
-async function replayNextDelivery({ condition, dispatch, getState, pause }: Listener): Promise<void> {
+async function replayNextDelivery({
+  condition,
+  dispatch,
+  getState,
+  pause,
+}: Listener): Promise<void> {
   const item = selectNextDelivery(getState());
   if (!item) {
-    await condition((_action, state) => selectNextDelivery(state) !== undefined);
+    await condition(
+      (_action, state) => selectNextDelivery(state) !== undefined,
+    );
     return;
   }
   // The revision changes on reconnection and on return to the foreground, also during the attempt.
   const { dataRevision } = getState().connection;
-  const hasRevisionChanged = (): boolean => getState().connection.dataRevision !== dataRevision;
+  const hasRevisionChanged = (): boolean =>
+    getState().connection.dataRevision !== dataRevision;
 
   const { status, attempts } = await pause(dispatch(sendDelivery(item)));
   if (status === 'pending' && !hasRevisionChanged()) {

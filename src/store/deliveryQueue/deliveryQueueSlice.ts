@@ -25,7 +25,9 @@ export const deliveryQueueSlice = createSlice({
       state.items.push(payload);
     },
     deliveryUpdated(state, { payload }: PayloadAction<PendingDelivery>) {
-      state.items = state.items.map(item => (item.clientId === payload.clientId ? payload : item));
+      state.items = state.items.map(item =>
+        item.clientId === payload.clientId ? payload : item,
+      );
     },
     deliveryDiscarded(state, { payload: clientId }: PayloadAction<string>) {
       state.items = state.items.filter(item => item.clientId !== clientId);
@@ -47,4 +49,5 @@ export const {
   queueLoadFailed,
   queueUnloaded,
 } = deliveryQueueSlice.actions;
-export const { selectNextDelivery, selectUnsentDeliveryCount } = deliveryQueueSlice.selectors;
+export const { selectNextDelivery, selectUnsentDeliveryCount } =
+  deliveryQueueSlice.selectors;

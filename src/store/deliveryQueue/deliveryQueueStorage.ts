@@ -20,11 +20,17 @@ function isExpired({ status, createdAt }: PendingDelivery): boolean {
   return status === 'sent' && ageMs > CACHE_RETENTION_SECONDS * 1000;
 }
 
-export function writeDelivery(storage: KeyValueStorage, item: PendingDelivery): Promise<void> {
+export function writeDelivery(
+  storage: KeyValueStorage,
+  item: PendingDelivery,
+): Promise<void> {
   return storage.setItem(getItemKey(item), JSON.stringify(item));
 }
 
-export function deleteDelivery(storage: KeyValueStorage, item: PendingDelivery): Promise<void> {
+export function deleteDelivery(
+  storage: KeyValueStorage,
+  item: PendingDelivery,
+): Promise<void> {
   return storage.removeItem(getItemKey(item));
 }
 
@@ -34,7 +40,9 @@ export async function readDeliveries(
   userId: string,
 ): Promise<PendingDelivery[]> {
   const keys = await storage.getAllKeys();
-  const values = await storage.getMany(keys.filter(key => key.startsWith(getUserPrefix(userId))));
+  const values = await storage.getMany(
+    keys.filter(key => key.startsWith(getUserPrefix(userId))),
+  );
   const items = Object.values(values)
     .filter(json => json !== null)
     .map((json): PendingDelivery => JSON.parse(json));

@@ -26,7 +26,9 @@ export type DriverAction = {
   runId: string;
   /** The name of the site, or of the run for a start. */
   title: string;
-} & ({ kind: 'start'; stopId?: undefined } | (StopOutcome & { stopId: string }));
+} & (
+  { kind: 'start'; stopId?: undefined } | (StopOutcome & { stopId: string })
+);
 
 export type PendingDelivery = DriverAction & {
   clientId: string;

@@ -26,11 +26,27 @@ function applyDelivery(stop: DriverStop, item: PendingDelivery): DriverStop {
     case 'start':
       return stop;
     case 'skip':
-      return { ...stop, status: 'skipped', completedAt, comment: item.payload.reason };
+      return {
+        ...stop,
+        status: 'skipped',
+        completedAt,
+        comment: item.payload.reason,
+      };
     case 'complete': {
-      const quantityById = new Map(item.payload.lines.map(line => [line.lineId, line.deliveredQty]));
-      const lines = stop.lines.map(line => ({ ...line, deliveredQty: quantityById.get(line.id) ?? 0 }));
-      return { ...stop, ...item.payload, status: 'delivered', completedAt, lines };
+      const quantityById = new Map(
+        item.payload.lines.map(line => [line.lineId, line.deliveredQty]),
+      );
+      const lines = stop.lines.map(line => ({
+        ...line,
+        deliveredQty: quantityById.get(line.id) ?? 0,
+      }));
+      return {
+        ...stop,
+        ...item.payload,
+        status: 'delivered',
+        completedAt,
+        lines,
+      };
     }
   }
 }
@@ -42,10 +58,13 @@ function trackStop(
 ): TrackedStop {
   const { conflict, status } = serverStop;
   // After staff settle an item's conflict, the server's stop is the outcome, even if it is pending.
-  const isSettled = conflict?.isSettled && conflict.clientId === latestItem?.clientId;
+  const isSettled =
+    conflict?.isSettled && conflict.clientId === latestItem?.clientId;
   const item = isSettled ? undefined : latestItem;
-  const stop = item && status === 'pending' ? applyDelivery(serverStop, item) : serverStop;
-  const hasOpenConflict = item?.conflict !== undefined || conflict?.isSettled === false;
+  const stop =
+    item && status === 'pending' ? applyDelivery(serverStop, item) : serverStop;
+  const hasOpenConflict =
+    item?.conflict !== undefined || conflict?.isSettled === false;
   return {
     ...stop,
     number,
@@ -57,8 +76,13 @@ function trackStop(
 function trackRun(run: DriverRun, items: PendingDelivery[]): TrackedRun {
   const runItems = items.filter(item => item.runId === run.id);
   const latestItemByStopId = new Map(runItems.map(item => [item.stopId, item]));
-  const stops = run.stops.map((stop, index) => trackStop(stop, index + 1, latestItemByStopId.get(stop.id)));
-  const startedAt = run.startedAt ?? runItems.find(item => item.kind === 'start')?.createdAt ?? null;
+  const stops = run.stops.map((stop, index) =>
+    trackStop(stop, index + 1, latestItemByStopId.get(stop.id)),
+  );
+  const startedAt =
+    run.startedAt ??
+    runItems.find(item => item.kind === 'start')?.createdAt ??
+    null;
   return {
     id: run.id,
     name: run.name,
@@ -72,7 +96,11 @@ function trackRun(run: DriverRun, items: PendingDelivery[]): TrackedRun {
 }
 
 /** `runs` may have been cached on an earlier day, so the server's rule for today applies again. */
-export function trackRuns(runs: DriverRun[], items: PendingDelivery[], today: string): TrackedRun[] {
+export function trackRuns(
+  runs: DriverRun[],
+  items: PendingDelivery[],
+  today: string,
+): TrackedRun[] {
   return runs
     .filter(run => run.stops.length > 0)
     .map(run => trackRun(run, items))
