@@ -12,6 +12,7 @@ import { addAuthRoutes } from './authRoutes';
 import { FakeApiServer } from './FakeApiServer';
 import { addOrderingRoutes } from './orderingRoutes';
 import { addOrderRoutes } from './orderRoutes';
+import { addStaffRoutes } from './staffRoutes';
 import { addRunRoutes, type FakeRunData } from './runRoutes';
 
 export type FakeApi = ReturnType<typeof createFakeApi>;
@@ -29,6 +30,7 @@ export function createFakeApi(role: Role = 'customer') {
   };
   addAuthRoutes(server, data);
   addOrderRoutes(server, data);
+  addStaffRoutes(server, data);
   addOrderingRoutes(server, data);
   addRunRoutes(server, data);
   return Object.assign(server, { data });

@@ -70,7 +70,7 @@ export function WeighByProductScreen({
         <DayProductDetail
           productId={productId}
           date={date}
-          onSaved={openNextProduct}
+          onCompleted={openNextProduct}
         />
       )}
       placeholder={{

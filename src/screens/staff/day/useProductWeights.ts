@@ -20,7 +20,8 @@ import { estimateWeight } from '../../../domain/weights';
 export interface ProductWeightsOptions {
   productId: string;
   date: string;
-  onSaved?: () => void;
+  /** Called after a save that leaves no weight missing. */
+  onCompleted?: () => void;
 }
 
 export interface ProductWeightsState {
@@ -62,7 +63,7 @@ function toOrderWeight(line: DayLine, field: WeightField): OrderWeight {
 export function useProductWeights({
   productId,
   date,
-  onSaved,
+  onCompleted,
 }: ProductWeightsOptions): ProductWeightsState {
   const showToast = useToast();
   const query = useGetDayProductQuery({ id: productId, date });
@@ -108,7 +109,9 @@ export function useProductWeights({
       weights.clearWeights();
       markSaved();
       showToast(`${formatCount(changedFields.length, 'weight')} saved`);
-      onSaved?.();
+      if (weights.weighedCount === weights.fields.length) {
+        onCompleted?.();
+      }
     }
   }
 
