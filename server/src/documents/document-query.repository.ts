@@ -7,23 +7,27 @@ import { matchSubstring } from '../database/expressions.js';
 import { documentKindSchema } from '../orders/orders.dto.js';
 import type { DocumentListQuery, DocumentSummary } from './documents.dto.js';
 
+const DOCUMENT_KINDS = documentKindSchema.options;
+const integerSchema = z.coerce.number().pipe(z.int32());
+
+// The cursor holds the index of the kind, whose name may contain the cursor's separator.
 const sortKeySchema = z.tuple([
   dateSchema,
-  z.coerce.number().pipe(z.int32()),
-  documentKindSchema,
-  z.coerce.number().pipe(z.int32()),
+  integerSchema,
+  integerSchema
+    .transform(index => DOCUMENT_KINDS[index])
+    .pipe(documentKindSchema),
+  integerSchema,
 ]);
 
 type DocumentSummaryRow = DocumentSummary & { number: number | null };
 
 /** An order has one current delivery note, so its missing number never decides the sequence. */
-export function getSortKey(
-  document: DocumentSummaryRow,
-): z.infer<typeof sortKeySchema> {
+export function getSortKey(document: DocumentSummaryRow): (string | number)[] {
   return [
     document.deliveryDate,
     document.orderNumber,
-    document.kind,
+    DOCUMENT_KINDS.indexOf(document.kind),
     document.number ?? 0,
   ];
 }
