@@ -3,6 +3,7 @@ import { AuthModule } from './auth/auth.module.js';
 import { CategoriesModule } from './categories/categories.module.js';
 import { CatalogueModule } from './catalogue/catalogue.module.js';
 import { CoreModule } from './core.module.js';
+import { CreditsModule } from './credits/credits.module.js';
 import { CustomersModule } from './customers/customers.module.js';
 import { DayViewModule } from './day-view/day-view.module.js';
 import { DeliveriesModule } from './deliveries/deliveries.module.js';
@@ -32,6 +33,7 @@ import { UsersModule } from './users/users.module.js';
     AuthModule,
     CatalogueModule,
     CategoriesModule,
+    CreditsModule,
     CustomersModule,
     DayViewModule,
     DeliveriesModule,
