@@ -240,6 +240,93 @@ const injectedRtkApi = api.injectEndpoints({
         method: "DELETE",
       }),
     }),
+    getCreditableInvoice: build.query<
+      GetCreditableInvoiceApiResponse,
+      GetCreditableInvoiceApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/orders/${encodeURIComponent(String(queryArg.id))}/creditable-invoice`,
+      }),
+    }),
+    createProblemReport: build.mutation<
+      CreateProblemReportApiResponse,
+      CreateProblemReportApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/orders/${encodeURIComponent(String(queryArg.id))}/problem-reports`,
+        method: "POST",
+        body: queryArg.problemReportRequest,
+      }),
+    }),
+    listProblemReports: build.query<
+      ListProblemReportsApiResponse,
+      ListProblemReportsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/problem-reports`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          filter: queryArg.filter,
+          orderId: queryArg.orderId,
+        },
+      }),
+    }),
+    countOpenProblemReports: build.query<
+      CountOpenProblemReportsApiResponse,
+      CountOpenProblemReportsApiArg
+    >({
+      query: () => ({ url: `/problem-reports/open-count` }),
+    }),
+    getProblemReport: build.query<
+      GetProblemReportApiResponse,
+      GetProblemReportApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/problem-reports/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    acceptProblemReport: build.mutation<
+      AcceptProblemReportApiResponse,
+      AcceptProblemReportApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/problem-reports/${encodeURIComponent(String(queryArg.id))}/accept`,
+        method: "POST",
+        body: queryArg.acceptReportRequest,
+      }),
+    }),
+    declineProblemReport: build.mutation<
+      DeclineProblemReportApiResponse,
+      DeclineProblemReportApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/problem-reports/${encodeURIComponent(String(queryArg.id))}/decline`,
+        method: "POST",
+        body: queryArg.declineReportRequest,
+      }),
+    }),
+    listDocuments: build.query<ListDocumentsApiResponse, ListDocumentsApiArg>({
+      query: (queryArg) => ({
+        url: `/documents`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          kind: queryArg.kind,
+          customerId: queryArg.customerId,
+          siteId: queryArg.siteId,
+          search: queryArg.search,
+        },
+      }),
+    }),
+    downloadDocument: build.query<
+      DownloadDocumentApiResponse,
+      DownloadDocumentApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/documents/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
     listCustomers: build.query<ListCustomersApiResponse, ListCustomersApiArg>({
       query: (queryArg) => ({
         url: `/customers`,
@@ -476,27 +563,6 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/stops/${encodeURIComponent(String(queryArg.id))}`,
         method: "DELETE",
-      }),
-    }),
-    listDocuments: build.query<ListDocumentsApiResponse, ListDocumentsApiArg>({
-      query: (queryArg) => ({
-        url: `/documents`,
-        params: {
-          cursor: queryArg.cursor,
-          limit: queryArg.limit,
-          kind: queryArg.kind,
-          customerId: queryArg.customerId,
-          siteId: queryArg.siteId,
-          search: queryArg.search,
-        },
-      }),
-    }),
-    downloadDocument: build.query<
-      DownloadDocumentApiResponse,
-      DownloadDocumentApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/documents/${encodeURIComponent(String(queryArg.id))}`,
       }),
     }),
     checkLiveness: build.query<CheckLivenessApiResponse, CheckLivenessApiArg>({
@@ -975,6 +1041,60 @@ export type DeleteCategoryApiResponse = unknown;
 export type DeleteCategoryApiArg = {
   id: string;
 };
+export type GetCreditableInvoiceApiResponse =
+  /** status 200 Success */ CreditableInvoice;
+export type GetCreditableInvoiceApiArg = {
+  id: string;
+};
+export type CreateProblemReportApiResponse =
+  /** status 200 Success */ ProblemReport;
+export type CreateProblemReportApiArg = {
+  id: string;
+  problemReportRequest: ProblemReportRequest;
+};
+export type ListProblemReportsApiResponse =
+  /** status 200 Success */ ProblemReportPage;
+export type ListProblemReportsApiArg = {
+  cursor?: string;
+  limit?: number;
+  /** The open filter lists the oldest first; the others, the latest */
+  filter?: "all" | "open" | "resolved";
+  orderId?: string;
+};
+export type CountOpenProblemReportsApiResponse =
+  /** status 200 Success */ ProblemReportCount;
+export type CountOpenProblemReportsApiArg = void;
+export type GetProblemReportApiResponse =
+  /** status 200 Success */ ProblemReport;
+export type GetProblemReportApiArg = {
+  id: string;
+};
+export type AcceptProblemReportApiResponse =
+  /** status 200 Success */ ProblemReport;
+export type AcceptProblemReportApiArg = {
+  id: string;
+  acceptReportRequest: AcceptReportRequest;
+};
+export type DeclineProblemReportApiResponse =
+  /** status 200 Success */ ProblemReport;
+export type DeclineProblemReportApiArg = {
+  id: string;
+  declineReportRequest: DeclineReportRequest;
+};
+export type ListDocumentsApiResponse = /** status 200 Success */ DocumentPage;
+export type ListDocumentsApiArg = {
+  cursor?: string;
+  limit?: number;
+  kind?: "delivery_note" | "invoice" | "credit_note";
+  customerId?: string;
+  siteId?: string;
+  /** Part of a document reference, order number or PO reference */
+  search?: string;
+};
+export type DownloadDocumentApiResponse = /** status 200 Success */ Blob;
+export type DownloadDocumentApiArg = {
+  id: string;
+};
 export type ListCustomersApiResponse = /** status 200 Success */ CustomerList;
 export type ListCustomersApiArg = {
   /** "all" includes archived customers */
@@ -1114,20 +1234,6 @@ export type MoveStopApiArg = {
 };
 export type RemoveStopApiResponse = unknown;
 export type RemoveStopApiArg = {
-  id: string;
-};
-export type ListDocumentsApiResponse = /** status 200 Success */ DocumentPage;
-export type ListDocumentsApiArg = {
-  cursor?: string;
-  limit?: number;
-  kind?: "delivery_note" | "invoice" | "credit_note";
-  customerId?: string;
-  siteId?: string;
-  /** Part of a document reference, order number or PO reference */
-  search?: string;
-};
-export type DownloadDocumentApiResponse = /** status 200 Success */ Blob;
-export type DownloadDocumentApiArg = {
   id: string;
 };
 export type CheckLivenessApiResponse = unknown;
@@ -1720,6 +1826,138 @@ export type CategoryRequest = {
 export type ReorderCategoriesRequest = {
   categoryIds: string[];
 };
+export type CreditableLine = {
+  productId: string;
+  name: string;
+  unit: string;
+  categoryIcon: CategoryIcon;
+  soldByWeight: boolean;
+  nominalWeightKg: number | null;
+  vatRate: number;
+  unitPriceMinor: number;
+  orderedQty: number;
+  approvedQty: number | null;
+  actualWeightKg: number | null;
+  invoicedQty: number;
+  creditedQty: number;
+  /** In other open reports */
+  pendingQty: number;
+  /** Invoiced, less credited and pending */
+  availableQty: number;
+};
+export type CreditableInvoice = {
+  reference: string;
+  orderNumber: number;
+  lines: CreditableLine[];
+};
+export type ProblemReportStatus = "open" | "accepted" | "declined";
+export type ProblemReason = "missing" | "damaged" | "other";
+export type ProblemReportLine = {
+  productId: string;
+  name: string;
+  unit: string;
+  categoryIcon: CategoryIcon;
+  soldByWeight: boolean;
+  nominalWeightKg: number | null;
+  vatRate: number;
+  unitPriceMinor: number;
+  orderedQty: number;
+  approvedQty: number | null;
+  actualWeightKg: number | null;
+  invoicedQty: number;
+  creditedQty: number;
+  /** In other open reports */
+  pendingQty: number;
+  /** Invoiced, less credited and pending */
+  availableQty: number;
+  reason: ProblemReason;
+  reportedQty: number;
+  acceptedQty: number | null;
+};
+export type ProblemReport = {
+  id: string;
+  status: ProblemReportStatus;
+  isRaisedByStaff: boolean;
+  reportedAt: string;
+  orderId: string;
+  orderNumber: number;
+  deliveryDate: string;
+  siteName: string;
+  productNames: string[];
+  creditNote: {
+    id: string;
+    reference: string;
+    /** Includes VAT, and is negative */
+    totalMinor: number;
+  } | null;
+  note: string;
+  response: string;
+  resolvedAt: string | null;
+  lines: ProblemReportLine[];
+};
+export type ProblemReportRequest = {
+  /** A retry with it returns the same report */
+  clientId: string;
+  note?: string;
+  lines: {
+    productId: string;
+    reason: "missing" | "damaged" | "other";
+    reportedQty: number;
+  }[];
+};
+export type ProblemReportSummary = {
+  id: string;
+  status: ProblemReportStatus;
+  isRaisedByStaff: boolean;
+  reportedAt: string;
+  orderId: string;
+  orderNumber: number;
+  deliveryDate: string;
+  siteName: string;
+  productNames: string[];
+  creditNote: {
+    id: string;
+    reference: string;
+    /** Includes VAT, and is negative */
+    totalMinor: number;
+  } | null;
+};
+export type ProblemReportPage = {
+  items: ProblemReportSummary[];
+  nextCursor?: string;
+};
+export type ProblemReportCount = {
+  count: number;
+};
+export type AcceptReportRequest = {
+  response?: string;
+  /** A reported line that is not listed is accepted in full */
+  lines?: {
+    productId: string;
+    acceptedQty: number;
+  }[];
+};
+export type DeclineReportRequest = {
+  response: string;
+};
+export type DocumentSummary = {
+  id: string;
+  kind: DocumentKind;
+  reference: string;
+  orderId: string;
+  orderNumber: number;
+  deliveryDate: string;
+  siteName: string;
+  issueDate: string;
+  dueDate: string | null;
+  /** Includes VAT. Negative for a credit note, null for a delivery note */
+  totalMinor: number | null;
+  createdAt: string;
+};
+export type DocumentPage = {
+  items: DocumentSummary[];
+  nextCursor?: string;
+};
 export type CustomerSummary = {
   id: string;
   name: string;
@@ -2095,24 +2333,6 @@ export type ReorderStopsRequest = {
 export type MoveStopRequest = {
   runId: string;
 };
-export type DocumentSummary = {
-  id: string;
-  kind: DocumentKind;
-  reference: string;
-  orderId: string;
-  orderNumber: number;
-  deliveryDate: string;
-  siteName: string;
-  issueDate: string;
-  dueDate: string | null;
-  /** Includes VAT. Negative for a credit note, null for a delivery note */
-  totalMinor: number | null;
-  createdAt: string;
-};
-export type DocumentPage = {
-  items: DocumentSummary[];
-  nextCursor?: string;
-};
 export type InvitationRequest = {
   email: string;
   role: "customer" | "staff" | "driver";
@@ -2462,6 +2682,15 @@ export const {
   useReorderCategoriesMutation,
   useUpdateCategoryMutation,
   useDeleteCategoryMutation,
+  useGetCreditableInvoiceQuery,
+  useCreateProblemReportMutation,
+  useListProblemReportsQuery,
+  useCountOpenProblemReportsQuery,
+  useGetProblemReportQuery,
+  useAcceptProblemReportMutation,
+  useDeclineProblemReportMutation,
+  useListDocumentsQuery,
+  useDownloadDocumentQuery,
   useListCustomersQuery,
   useCreateCustomerMutation,
   useGetCustomerQuery,
@@ -2493,8 +2722,6 @@ export const {
   useReorderStopsMutation,
   useMoveStopMutation,
   useRemoveStopMutation,
-  useListDocumentsQuery,
-  useDownloadDocumentQuery,
   useCheckLivenessQuery,
   useCheckReadinessQuery,
   useCreateInvitationMutation,

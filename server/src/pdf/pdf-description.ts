@@ -54,7 +54,7 @@ export interface PdfTableBlock {
 
 export interface PdfColumn {
   header: string;
-  /** In points. Columns without a width share what remains of 515. */
+  /** The minimum, in points. Columns without one share what remains of 515. */
   width?: number;
   align?: 'left' | 'right';
 }

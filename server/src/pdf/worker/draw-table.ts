@@ -115,19 +115,19 @@ function layOutTable(
   };
 }
 
-/** Widens a right-aligned column to its longest figure, which would be misread if it wrapped. */
+/** Widens a fixed column to its longest value, because a figure that wraps is misread. */
 function fitColumn(
   writer: PageWriter,
   column: PdfColumn,
   cells: CellContent[],
 ): PdfColumn {
-  if (column.align !== 'right' || column.width === undefined) {
+  if (column.width === undefined) {
     return column;
   }
-  const figureWidth = cells
+  const valueWidth = cells
     .flatMap(cell => (Array.isArray(cell) ? cell.slice(0, 1) : []))
-    .reduce((width, figure) => Math.max(width, writer.measureWidth(figure)), 0);
-  const requiredWidth = Math.ceil(figureWidth) + 2 * HORIZONTAL_PADDING;
+    .reduce((width, value) => Math.max(width, writer.measureWidth(value)), 0);
+  const requiredWidth = Math.ceil(valueWidth) + 2 * HORIZONTAL_PADDING;
   return {
     ...column,
     width: Math.max(column.width, Math.min(requiredWidth, MAX_FITTED_WIDTH)),
