@@ -8,8 +8,13 @@ import {
   type StreamableFile,
 } from '@nestjs/common';
 import type { Actor } from '../common/actor.js';
-import { CurrentActor, Endpoint, IdParam } from '../common/decorators.js';
-import { PHOTO_CONTENT_TYPE } from './photo-processing.js';
+import {
+  BodyLimit,
+  CurrentActor,
+  Endpoint,
+  IdParam,
+} from '../common/decorators.js';
+import { MAX_PHOTO_BYTES, PHOTO_CONTENT_TYPE } from './photo-processing.js';
 import {
   type CustomerPriceCollection,
   customerPriceCollectionSchema,
@@ -23,6 +28,9 @@ import {
   productSchema,
 } from './products.dto.js';
 import { ProductsService } from './products.service.js';
+
+/** Base64 adds a third to the photo; the rest is for the other fields. */
+const MAX_PRODUCT_BODY_BYTES = MAX_PHOTO_BYTES * 1.5;
 
 @Controller()
 export class ProductsController {
@@ -53,6 +61,7 @@ export class ProductsController {
   }
 
   @Post('products')
+  @BodyLimit(MAX_PRODUCT_BODY_BYTES)
   @Endpoint({ access: ['staff'], response: productSchema })
   createProduct(
     @CurrentActor() actor: Actor,
@@ -62,6 +71,7 @@ export class ProductsController {
   }
 
   @Put('products/:id')
+  @BodyLimit(MAX_PRODUCT_BODY_BYTES)
   @Endpoint({ access: ['staff'], response: productSchema })
   updateProduct(
     @CurrentActor() actor: Actor,
