@@ -1,12 +1,19 @@
+import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import type { ReactNode } from 'react';
-import { Header, Screen, ScreenScroll, Skeleton } from '../../../design-system';
+import { EditorLayout } from '../../../components/editor/EditorLayout';
+import { OfferEditor } from './OfferEditor';
+import { OfferList } from './OfferList';
 
 export function OffersScreen(): ReactNode {
   return (
-    <Screen header={<Header title="Offers" />}>
-      <ScreenScroll>
-        <Skeleton />
-      </ScreenScroll>
-    </Screen>
+    <EditorLayout
+      List={OfferList}
+      Editor={OfferEditor}
+      placeholder={{
+        icon: BadgePercent,
+        title: 'Choose an offer',
+        message: 'Its price, dates and customers appear here.',
+      }}
+    />
   );
 }

@@ -1,12 +1,23 @@
+import Tags from 'lucide-react-native/icons/tags';
 import type { ReactNode } from 'react';
-import { Header, Screen, ScreenScroll, Skeleton } from '../../../design-system';
+import { ListDetailLayout, useSelection } from '../../../design-system';
+import { PriceListDetail } from './PriceListDetail';
+import { PriceListIndex } from './PriceListIndex';
 
 export function PriceListsScreen(): ReactNode {
+  const selection = useSelection();
   return (
-    <Screen header={<Header title="PriceLists" />}>
-      <ScreenScroll>
-        <Skeleton />
-      </ScreenScroll>
-    </Screen>
+    <ListDetailLayout
+      selection={selection}
+      list={<PriceListIndex selection={selection} />}
+      renderDetail={id => (
+        <PriceListDetail id={id} onSelect={selection.selectId} />
+      )}
+      placeholder={{
+        icon: Tags,
+        title: 'Choose a price list',
+        message: 'Its prices and customers appear here.',
+      }}
+    />
   );
 }

@@ -1,12 +1,19 @@
+import Package from 'lucide-react-native/icons/package';
 import type { ReactNode } from 'react';
-import { Header, Screen, ScreenScroll, Skeleton } from '../../../design-system';
+import { EditorLayout } from '../../../components/editor/EditorLayout';
+import { ProductEditor } from './ProductEditor';
+import { ProductList } from './ProductList';
 
 export function ProductsScreen(): ReactNode {
   return (
-    <Screen header={<Header title="Products" />}>
-      <ScreenScroll>
-        <Skeleton />
-      </ScreenScroll>
-    </Screen>
+    <EditorLayout
+      List={ProductList}
+      Editor={ProductEditor}
+      placeholder={{
+        icon: Package,
+        title: 'Choose a product',
+        message: 'Its photo, prices and allergens appear here.',
+      }}
+    />
   );
 }

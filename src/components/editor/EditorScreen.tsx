@@ -1,0 +1,62 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import type { QueryState } from '../../api/QueryState';
+import {
+  ActionBar,
+  Banner,
+  Button,
+  Screen,
+  ScreenScroll,
+} from '../../design-system';
+import { ErrorBanner } from '../ErrorBanner';
+import { QueryView } from '../QueryView';
+
+export interface EditorState {
+  query: QueryState<unknown>;
+  /** The failure of the last save or deletion. */
+  error: unknown;
+  hasFieldErrors: boolean;
+  isSaving: boolean;
+  submitForm: () => Promise<void>;
+}
+
+interface EditorScreenProps {
+  header: ReactNode;
+  editor: EditorState;
+  saveLabel: string;
+  /** The form's fields, shown once `editor.query` has data. */
+  children: ReactNode;
+}
+
+export function EditorScreen({
+  header,
+  editor,
+  saveLabel,
+  children,
+}: EditorScreenProps): ReactNode {
+  const { query, error, hasFieldErrors, isSaving, submitForm } = editor;
+  const footer = (
+    <>
+      {hasFieldErrors && !error && (
+        <Banner tone="danger" message="Some details need correcting." />
+      )}
+      <ErrorBanner error={error} />
+      <ActionBar>
+        <Button
+          label={saveLabel}
+          icon={Check}
+          fill
+          isLoading={isSaving}
+          onPress={submitForm}
+        />
+      </ActionBar>
+    </>
+  );
+  return (
+    <Screen header={header} footer={query.currentData !== undefined && footer}>
+      <QueryView query={query}>
+        {() => <ScreenScroll>{children}</ScreenScroll>}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,25 @@
+import { getErrorMessage } from '../../api/errorMessages';
+import { type PromptDialogProps, useDialogs } from '../../design-system';
+
+interface NamePrompt extends Pick<
+  PromptDialogProps,
+  'title' | 'message' | 'initialText' | 'submitLabel'
+> {
+  label: string;
+  /** A rejection keeps the prompt open with its message. */
+  saveName: (name: string) => Promise<unknown>;
+}
+
+/** Returns a function that asks for a name and saves it. */
+export function useNamePrompt(): (prompt: NamePrompt) => void {
+  const dialogs = useDialogs();
+  return ({ label, saveName, ...prompt }) =>
+    dialogs.showPrompt({
+      ...prompt,
+      field: { label, maxLength: 120, selectTextOnFocus: true },
+      onSubmit: name =>
+        name === ''
+          ? 'Enter a name.'
+          : saveName(name).then(() => undefined, getErrorMessage),
+    });
+}

@@ -1,0 +1,53 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { type RefObject, useDeferredValue, useMemo, useState } from 'react';
+import type { ProductSummary } from '../../api/api.generated';
+import { createProductSearch } from '../../domain/productSearch';
+
+export interface ProductFilter<Status> {
+  searchText: string;
+  setSearchText: (text: string) => void;
+  /** The chosen chip: a category, a status that the screen applies to `matches`, or neither. */
+  scope: { categoryId?: string; status?: Status };
+  setScope: (scope: ProductFilter<Status>['scope']) => void;
+  /** The products that match the search text and the category. */
+  matches: ProductSummary[];
+}
+
+/** Filters `products` on the device, and returns the list to its top when the filter changes. */
+export function useProductFilter<Status>(
+  products: ProductSummary[] | undefined,
+  listRef: RefObject<FlashListRef<ProductSummary> | null>,
+): ProductFilter<Status> {
+  const [searchText, setSearchText] = useState('');
+  const [scope, setScope] = useState<ProductFilter<Status>['scope']>({});
+  const { categoryId } = scope;
+  const deferredText = useDeferredValue(searchText.trim());
+  const isSearching = deferredText !== '';
+
+  // Building the index is left until the first character, so that it does not delay the list.
+  const searchProducts = useMemo(
+    () => (isSearching && products ? createProductSearch(products) : undefined),
+    [isSearching, products],
+  );
+  const matches = useMemo(
+    () =>
+      (searchProducts?.(deferredText) ?? products ?? []).filter(
+        product => !categoryId || product.categoryId === categoryId,
+      ),
+    [categoryId, deferredText, products, searchProducts],
+  );
+
+  return {
+    searchText,
+    scope,
+    matches,
+    setSearchText(text) {
+      setSearchText(text);
+      listRef.current?.scrollToTop();
+    },
+    setScope(nextScope) {
+      setScope(nextScope);
+      listRef.current?.scrollToTop();
+    },
+  };
+}

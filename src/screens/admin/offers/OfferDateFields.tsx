@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { DateField } from '../../../components/DateField';
+import { Card, Row, SectionTitle, Text } from '../../../design-system';
+import { addDays, countDaysBetween } from '../../../domain/dates';
+import type { OfferForm } from './offerForm';
+
+export function OfferDateFields({ form }: { form: OfferForm }): ReactNode {
+  const { control } = form;
+  const { field: startsOn } = useController({ control, name: 'startsOn' });
+  const { field: endsOn, fieldState } = useController({
+    control,
+    name: 'endsOn',
+  });
+
+  /** A first day after the last day moves the whole period. */
+  function changeFirstDay(date: string): void {
+    if (date > endsOn.value) {
+      endsOn.onChange(
+        addDays(date, countDaysBetween(startsOn.value, endsOn.value)),
+      );
+    }
+    startsOn.onChange(date);
+  }
+
+  return (
+    <>
+      <SectionTitle title="Dates" />
+      <Card>
+        <Row align="flex-start">
+          <DateField
+            label="First day"
+            fill
+            value={startsOn.value}
+            onChange={changeFirstDay}
+          />
+          <DateField
+            label="Last day"
+            fill
+            value={endsOn.value}
+            onChange={endsOn.onChange}
+            isDateEnabled={date => date >= startsOn.value}
+            errorMessage={fieldState.error?.message}
+          />
+        </Row>
+        <Text variant="caption">
+          Applies to orders placed on these days, whenever they are delivered.
+        </Text>
+      </Card>
+    </>
+  );
+}

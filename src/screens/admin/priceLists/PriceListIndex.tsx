@@ -1,0 +1,132 @@
+import Tags from 'lucide-react-native/icons/tags';
+import type { ReactNode } from 'react';
+import {
+  type PriceListSummary,
+  useCreatePriceListMutation,
+  useListPriceListsQuery,
+} from '../../../api/api.generated';
+import { AddButton } from '../../../components/editor/AddButton';
+import { useNamePrompt } from '../../../components/editor/useNamePrompt';
+import { QueryList } from '../../../components/QueryList';
+import {
+  Badge,
+  Card,
+  Column,
+  EmptyState,
+  Header,
+  IconTile,
+  ProgressBar,
+  Row,
+  Screen,
+  type Selection,
+  Text,
+  Touchable,
+} from '../../../design-system';
+import { formatCount, formatQuantity } from '../../../domain/quantities';
+
+interface PriceListCardProps {
+  priceList: PriceListSummary;
+  selection: Selection;
+}
+
+function PriceListCard({
+  priceList,
+  selection,
+}: PriceListCardProps): ReactNode {
+  const { id, name, customerCount, pricedProductCount, unpricedProductCount } =
+    priceList;
+  const summary = `${formatCount(customerCount, 'customer')} · ${formatCount(pricedProductCount, 'price')}`;
+  const unpricedLabel = `${formatQuantity(unpricedProductCount)} unpriced`;
+  return (
+    <Touchable
+      label={`${name}, ${summary}, ${unpricedLabel}`}
+      onPress={() => selection.selectId(id)}
+    >
+      <Card isHighlighted={id === selection.selectedId}>
+        <Row gap="md">
+          <IconTile icon={Tags} />
+          <Column fill gap="xs">
+            <Row>
+              <Text variant="heading" fill>
+                {name}
+              </Text>
+              {unpricedProductCount > 0 && (
+                <Badge label={unpricedLabel} tone="warning" />
+              )}
+            </Row>
+            <Text variant="caption">{summary}</Text>
+          </Column>
+        </Row>
+        <ProgressBar
+          label="Priced products"
+          value={pricedProductCount}
+          total={pricedProductCount + unpricedProductCount}
+          color={unpricedProductCount > 0 ? 'brand' : 'successFill'}
+        />
+      </Card>
+    </Touchable>
+  );
+}
+
+export function PriceListIndex({
+  selection,
+}: {
+  selection: Selection;
+}): ReactNode {
+  const query = useListPriceListsQuery();
+  const promptForName = useNamePrompt();
+  const [createPriceList] = useCreatePriceListMutation();
+
+  function promptForPriceList(): void {
+    promptForName({
+      title: 'New price list',
+      message:
+        'It starts without prices. To start from another list, open that list and copy it.',
+      label: 'Price list name',
+      submitLabel: 'Create price list',
+      async saveName(name) {
+        const { id } = await createPriceList({
+          createPriceListRequest: { name },
+        }).unwrap();
+        if (!selection.isUnsavedRef.current) {
+          await selection.selectId(id);
+        }
+      },
+    });
+  }
+
+  return (
+    <Screen
+      header={
+        <Header
+          title="Price lists"
+          subtitle="Each customer is on one"
+          trailing={
+            <AddButton label="Add price list" onPress={promptForPriceList} />
+          }
+        />
+      }
+    >
+      <QueryList
+        query={query}
+        items={query.currentData?.items}
+        variant="cards"
+        getKey={priceList => priceList.id}
+        renderItem={priceList => (
+          <PriceListCard priceList={priceList} selection={selection} />
+        )}
+        empty={
+          <EmptyState
+            icon={Tags}
+            title="No price lists yet"
+            message="A customer sees the products that have a price on their list."
+            action={{
+              label: 'Add your first price list',
+              onPress: promptForPriceList,
+            }}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,106 @@
+import type { ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import {
+  type PriceListSummary,
+  type Product,
+  useCreatePriceListMutation,
+} from '../../../api/api.generated';
+import { ErrorBanner } from '../../../components/ErrorBanner';
+import {
+  Banner,
+  Button,
+  Card,
+  Field,
+  FormTextField,
+  SectionTitle,
+  SegmentedControl,
+  Text,
+} from '../../../design-system';
+import { useActiveContext } from '../../../hooks/useActiveContext';
+import type { ProductForm } from './productForm';
+
+const VAT_RATES = [0, 5, 20].map(value => ({ value, label: `${value}%` }));
+
+interface PriceFieldsProps {
+  form: ProductForm;
+  product: Product | undefined;
+  priceLists: PriceListSummary[];
+}
+
+function FirstPriceListButton(): ReactNode {
+  const [createPriceList, { error, isLoading, isSuccess }] =
+    useCreatePriceListMutation();
+  return (
+    <>
+      <Button
+        label="Create a Standard price list"
+        variant="secondary"
+        size="small"
+        isLoading={isLoading || isSuccess}
+        onPress={() =>
+          createPriceList({ createPriceListRequest: { name: 'Standard' } })
+        }
+      />
+      <ErrorBanner error={error} />
+    </>
+  );
+}
+
+export function PriceFields({
+  form,
+  product,
+  priceLists,
+}: PriceFieldsProps): ReactNode {
+  const { control } = form;
+  const { isVatRegistered } = useActiveContext().membership.supplier;
+  const { field: vatRate } = useController({ control, name: 'vatRate' });
+  const isSoldByWeight =
+    useWatch({ control, name: 'saleMethod' }) !== 'counted';
+
+  return (
+    <>
+      <SectionTitle title="Prices" />
+      <Card>
+        <Text variant="caption">
+          Excluding VAT. Customers see this product once their price list has a
+          price for it.
+        </Text>
+        {product && product.soldByWeight !== isSoldByWeight && (
+          <Banner
+            message={`Prices and offers will now be per ${isSoldByWeight ? 'kg' : 'item'}. Check that they are still right.`}
+          />
+        )}
+        {priceLists.length === 0 && <FirstPriceListButton />}
+        {priceLists.map(({ id, name }) => (
+          <FormTextField
+            key={id}
+            form={form}
+            name={`prices.${id}`}
+            label={`${name} price`}
+            prefix="£"
+            suffix={isSoldByWeight ? 'per kg' : 'each'}
+            placeholder="No price"
+            inputMode="decimal"
+            maxLength={14}
+            returnKeyType="done"
+          />
+        ))}
+        <Field
+          label="VAT rate"
+          hint={
+            isVatRegistered
+              ? undefined
+              : 'No VAT is charged until Business details has your VAT number.'
+          }
+        >
+          <SegmentedControl
+            label="VAT rate"
+            options={VAT_RATES}
+            value={vatRate.value}
+            onChange={vatRate.onChange}
+          />
+        </Field>
+      </Card>
+    </>
+  );
+}
