@@ -1,0 +1,3 @@
+<resources>
+    <color name="navy">#132B66</color>
+</resources>
