@@ -1,16 +1,21 @@
 import 'react-native-get-random-values';
-import { createElement } from 'react';
 import { AppRegistry, Platform } from 'react-native';
 import { name as appName } from './app.json';
 import { version as appVersion } from './package.json';
 import { App } from './src/App';
 import { createNativeDevice } from './src/device/native/createNativeDevice';
 
-const apiUrl =
-  Platform.OS === 'android' ? 'http://10.0.2.2:3000' : 'http://localhost:3000';
-const props = {
-  config: { apiUrl, appVersion },
-  device: createNativeDevice(apiUrl),
-};
+// The Android emulator reaches its host at 10.0.2.2. Release builds must set DAWNRUN_API_URL.
+const simulatorApiUrl = `http://${Platform.OS === 'android' ? '10.0.2.2' : 'localhost'}:3000`;
+const apiUrl = (process.env.DAWNRUN_API_URL ?? simulatorApiUrl).replace(
+  /\/$/,
+  '',
+);
+const config = { apiUrl, appVersion };
+const device = createNativeDevice(apiUrl);
 
-AppRegistry.registerComponent(appName, () => () => createElement(App, props));
+function NativeApp() {
+  return <App config={config} device={device} />;
+}
+
+AppRegistry.registerComponent(appName, () => NativeApp);
