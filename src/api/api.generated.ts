@@ -574,6 +574,41 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: () => ({ url: `/health/ready` }),
     }),
+    uploadImportFile: build.mutation<
+      UploadImportFileApiResponse,
+      UploadImportFileApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/imports`,
+        method: "POST",
+        body: queryArg.importUpload,
+      }),
+    }),
+    previewImport: build.mutation<
+      PreviewImportApiResponse,
+      PreviewImportApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/imports/${encodeURIComponent(String(queryArg.id))}/preview`,
+        method: "POST",
+        body: queryArg.importMapping,
+      }),
+    }),
+    applyImport: build.mutation<ApplyImportApiResponse, ApplyImportApiArg>({
+      query: (queryArg) => ({
+        url: `/imports/${encodeURIComponent(String(queryArg.id))}/apply`,
+        method: "POST",
+        body: queryArg.importMapping,
+      }),
+    }),
+    exportPriceList: build.query<
+      ExportPriceListApiResponse,
+      ExportPriceListApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/price-lists/${encodeURIComponent(String(queryArg.id))}/export`,
+      }),
+    }),
     createInvitation: build.mutation<
       CreateInvitationApiResponse,
       CreateInvitationApiArg
@@ -1240,6 +1275,24 @@ export type CheckLivenessApiResponse = unknown;
 export type CheckLivenessApiArg = void;
 export type CheckReadinessApiResponse = unknown;
 export type CheckReadinessApiArg = void;
+export type UploadImportFileApiResponse = /** status 200 Success */ ImportFile;
+export type UploadImportFileApiArg = {
+  importUpload: ImportUpload;
+};
+export type PreviewImportApiResponse = /** status 200 Success */ ImportReport;
+export type PreviewImportApiArg = {
+  id: string;
+  importMapping: ImportMapping;
+};
+export type ApplyImportApiResponse = /** status 200 Success */ ImportReport;
+export type ApplyImportApiArg = {
+  id: string;
+  importMapping: ImportMapping;
+};
+export type ExportPriceListApiResponse = /** status 200 Success */ Blob;
+export type ExportPriceListApiArg = {
+  id: string;
+};
 export type CreateInvitationApiResponse = unknown;
 export type CreateInvitationApiArg = {
   invitationRequest: InvitationRequest;
@@ -2333,6 +2386,109 @@ export type ReorderStopsRequest = {
 export type MoveStopRequest = {
   runId: string;
 };
+export type ImportField =
+  | "sku"
+  | "name"
+  | "price"
+  | "unit"
+  | "vatRate"
+  | "packSize"
+  | "category"
+  | "soldByWeight"
+  | "nominalWeightKg"
+  | "description"
+  | "allergens"
+  | "active"
+  | "customerName"
+  | "contactName"
+  | "contactEmail"
+  | "contactPhone"
+  | "priceList"
+  | "paymentTermsDays"
+  | "billingAddress"
+  | "billingPostcode"
+  | "notes"
+  | "siteName"
+  | "address"
+  | "addressLine2"
+  | "town"
+  | "county"
+  | "postcode"
+  | "sitePhone"
+  | "deliveryInstructions";
+export type ImportColumn = {
+  index: number;
+  heading: string;
+  samples: string[];
+  proposedField?: ImportField;
+};
+export type ImportFile = {
+  id: string;
+  /** Empty for a CSV file */
+  sheetName: string;
+  sheetNames: string[];
+  headerRowNumber: number | null;
+  rowCount: number;
+  columns: ImportColumn[];
+};
+export type ImportKind = "products" | "customers";
+export type ImportUpload = {
+  kind: ImportKind;
+  /** A CSV or XLSX file */
+  contentBase64: string;
+  /** Defaults to the sheet with the most recognised headings */
+  sheetName?: string;
+};
+export type ImportValue = string | number | boolean | string[];
+export type ImportChange = {
+  field: ImportField;
+  from?: ImportValue;
+  to: ImportValue;
+};
+export type ImportIssue = {
+  code:
+    | "missing_value"
+    | "invalid_value"
+    | "too_long"
+    | "duplicate"
+    | "conflicting_value"
+    | "ambiguous_match"
+    | "extra_cells";
+  field?: ImportField;
+  text?: string;
+  otherRowNumber?: number;
+};
+export type ImportRow = {
+  /** As a spreadsheet program shows it */
+  rowNumber: number;
+  name: string;
+  /** The SKU or the site name */
+  reference: string;
+  changes: ImportChange[];
+  issue?: ImportIssue;
+};
+export type ImportRowGroup = {
+  rowCount: number;
+  /** The first 1000 */
+  rows: ImportRow[];
+};
+export type ImportReport = {
+  added: ImportRowGroup;
+  changed: ImportRowGroup;
+  unchanged: ImportRowGroup;
+  skipped: ImportRowGroup;
+};
+export type ImportMapping = {
+  columnIndexByField: {
+    [key: string]: number;
+  };
+  /** Cell text for new records whose row has none */
+  defaultTextByField: {
+    [key: string]: string;
+  };
+  /** Receives the prices, or the new customers without a list. Created if missing. */
+  priceListName: string;
+};
 export type InvitationRequest = {
   email: string;
   role: "customer" | "staff" | "driver";
@@ -2724,6 +2880,10 @@ export const {
   useRemoveStopMutation,
   useCheckLivenessQuery,
   useCheckReadinessQuery,
+  useUploadImportFileMutation,
+  usePreviewImportMutation,
+  useApplyImportMutation,
+  useExportPriceListQuery,
   useCreateInvitationMutation,
   useResendInvitationMutation,
   useRevokeInvitationMutation,

@@ -1,0 +1,90 @@
+// The entry module of the import's worker threads.
+import { ApiError, type ErrorResponse } from '../common/api-error.js';
+import { serializeRecords } from '../database/record-set.js';
+import type {
+  ImportRecords,
+  ImportTable,
+  SerializedTable,
+} from './import-records.js';
+import type {
+  ImportFile,
+  ImportKind,
+  ImportMapping,
+  ImportReport,
+  ImportUpload,
+} from './imports.dto.js';
+import { CUSTOMER_FIELDS } from './planning/customer-fields.js';
+import { CustomerPlanner } from './planning/customer-planner.js';
+import { mapRows, planRows } from './planning/import-report.js';
+import { PRODUCT_FIELDS } from './planning/product-fields.js';
+import { ProductPlanner } from './planning/product-planner.js';
+import { HeaderMatcher } from './spreadsheet/header-matcher.js';
+import { readTable } from './spreadsheet/read-table.js';
+
+const FIELDS_BY_KIND = { products: PRODUCT_FIELDS, customers: CUSTOMER_FIELDS };
+const PLANNER_BY_KIND = {
+  products: ProductPlanner,
+  customers: CustomerPlanner,
+};
+
+export interface ParsedFile {
+  tableJson: string;
+  description: Omit<ImportFile, 'id'>;
+}
+
+/** An error is returned, because one that is thrown across threads loses its class. */
+export type ParseResult = ParsedFile | { error: ErrorResponse };
+
+export interface PlanRequest {
+  kind: ImportKind;
+  tableJson: string;
+  mapping: ImportMapping;
+  storedTables: SerializedTable[];
+}
+
+export interface ImportPlan {
+  report: ImportReport;
+  /** In the order in which foreign keys allow them to be written. */
+  changedTables: SerializedTable[];
+}
+
+export async function parseFile({
+  kind,
+  contentBase64,
+  sheetName,
+}: ImportUpload): Promise<ParseResult> {
+  try {
+    const { table, description } = await readTable(
+      Buffer.from(contentBase64, 'base64'),
+      new HeaderMatcher(FIELDS_BY_KIND[kind]),
+      sheetName,
+    );
+    return { tableJson: JSON.stringify(table), description };
+  } catch (error) {
+    if (error instanceof ApiError) {
+      return { error: error.toResponse() };
+    }
+    throw error;
+  }
+}
+
+export function planImport({
+  kind,
+  tableJson,
+  mapping,
+  storedTables,
+}: PlanRequest): ImportPlan {
+  const stored = Object.fromEntries(
+    storedTables.map(({ table, json }) => [table, JSON.parse(json)]),
+  ) as ImportRecords<ImportKind>;
+  const rows = mapRows(JSON.parse(tableJson), mapping);
+  const planner = new PLANNER_BY_KIND[kind](rows, mapping, stored);
+  const report = planRows(rows, planner);
+  const changedTables = Object.entries<object[]>(
+    planner.getChangedRecords(),
+  ).map(([table, records]) => ({
+    table: table as ImportTable,
+    json: serializeRecords(records),
+  }));
+  return { report, changedTables };
+}

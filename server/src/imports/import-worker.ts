@@ -1,0 +1,58 @@
+import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
+import { ApiError } from '../common/api-error.js';
+import { createWorkerPool } from '../common/worker-pool.js';
+import type {
+  ImportPlan,
+  ParsedFile,
+  ParseResult,
+  PlanRequest,
+} from './import-tasks.js';
+import type { ImportUpload } from './imports.dto.js';
+
+const TASK_TIMEOUT_MS = 30_000;
+
+function rejectOversizedFile(error: NodeJS.ErrnoException): never {
+  const isOverLimit =
+    error.name === 'AbortError' || error.code === 'ERR_WORKER_OUT_OF_MEMORY';
+  throw isOverLimit
+    ? new ApiError(
+        'FILE_UNREADABLE',
+        'Parsing exceeded the time or memory limit',
+      )
+    : error;
+}
+
+/** Runs import-tasks.ts in worker threads, so that a large file delays no other request. */
+@Injectable()
+export class ImportWorker implements OnApplicationShutdown {
+  private readonly pool = createWorkerPool(
+    new URL('import-tasks', import.meta.url),
+  );
+
+  async parseFile(upload: ImportUpload): Promise<ParsedFile> {
+    const result = await this.runTask<ParseResult>('parseFile', upload).catch(
+      rejectOversizedFile,
+    );
+    if ('error' in result) {
+      const { code, message, details } = result.error;
+      throw new ApiError(code, message, details);
+    }
+    return result;
+  }
+
+  planImport(request: PlanRequest): Promise<ImportPlan> {
+    return this.runTask('planImport', request);
+  }
+
+  onApplicationShutdown(): Promise<void> {
+    return this.pool.destroy();
+  }
+
+  private runTask<Result>(
+    name: 'parseFile' | 'planImport',
+    input: object,
+  ): Promise<Result> {
+    const signal = AbortSignal.timeout(TASK_TIMEOUT_MS);
+    return this.pool.run(input, { name, signal }) as Promise<Result>;
+  }
+}

@@ -1,0 +1,91 @@
+import { Injectable } from '@nestjs/common';
+import { type Insertable, type RawBuilder, sql } from 'kysely';
+import { Database } from '../database/database.js';
+import { parseRecordSet } from '../database/record-set.js';
+import type { ImportFiles } from '../database/tables.generated.js';
+import {
+  COLUMNS_BY_TABLE,
+  type ImportTable,
+  type SerializedTable,
+} from './import-records.js';
+import type { ImportKind } from './imports.dto.js';
+
+function joinColumns(columns: readonly string[]): RawBuilder<unknown> {
+  return sql.join(columns.map(column => sql.ref(column)));
+}
+
+@Injectable()
+export class ImportRepository {
+  constructor(private readonly database: Database) {}
+
+  async insertFile(file: Insertable<ImportFiles>): Promise<string> {
+    const { id } = await this.database.query
+      .insertInto('importFiles')
+      .values(file)
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    return id;
+  }
+
+  findFile(
+    supplierId: string,
+    id: string,
+  ): Promise<{ kind: ImportKind; tableJson: string } | undefined> {
+    return this.database.query
+      .selectFrom('importFiles')
+      .select(['kind', 'tableJson'])
+      .where('supplierId', '=', supplierId)
+      .where('id', '=', id)
+      .executeTakeFirst();
+  }
+
+  async deleteFilesBefore(supplierId: string, instant: string): Promise<void> {
+    await this.database.query
+      .deleteFrom('importFiles')
+      .where('supplierId', '=', supplierId)
+      .where('createdAt', '<', instant)
+      .execute();
+  }
+
+  /** Makes the supplier's other imports wait until the current transaction ends. */
+  async lockImports(supplierId: string): Promise<void> {
+    await sql`select pg_advisory_xact_lock(hashtextextended(${`import:${supplierId}`}, 0))`.execute(
+      this.database.query,
+    );
+  }
+
+  async readTable(
+    supplierId: string,
+    table: ImportTable,
+  ): Promise<SerializedTable> {
+    const properties = COLUMNS_BY_TABLE[table].map(
+      column => sql`${sql.lit(column)}, ${sql.ref(column)}`,
+    );
+    const { rows } = await sql<{ json: string }>`
+      select coalesce(json_agg(json_build_object(${sql.join(properties)})), '[]')::text as json
+      from ${sql.table(table)} where supplier_id = ${supplierId}`.execute(
+      this.database.query,
+    );
+    return { table, json: rows[0].json };
+  }
+
+  async upsertRecords(
+    supplierId: string,
+    { table, json }: SerializedTable,
+  ): Promise<void> {
+    const columns = COLUMNS_BY_TABLE[table];
+    const primaryKey =
+      table === 'priceListItems'
+        ? ['supplierId', 'priceListId', 'productId']
+        : ['id'];
+    const assignments = columns
+      .filter(column => !primaryKey.includes(column))
+      .map(column => sql`${sql.ref(column)} = excluded.${sql.ref(column)}`);
+    await sql`
+      insert into ${sql.table(table)} (supplier_id, ${joinColumns(columns)})
+      select ${supplierId}, ${joinColumns(columns)} from ${parseRecordSet(table, json)}
+      on conflict (${joinColumns(primaryKey)}) do update set ${sql.join(assignments)}`.execute(
+      this.database.query,
+    );
+  }
+}

@@ -1,0 +1,113 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import type { SupplierContext } from '../common/actor.js';
+import { ApiError, NotFoundError } from '../common/api-error.js';
+import { Clock } from '../common/clock.js';
+import { mapConstraintViolation } from '../database/constraint-errors.js';
+import { JobQueue } from '../jobs/job-queue.js';
+import { SupplierJobRunner } from '../jobs/supplier-job-runner.js';
+import { MAX_FILE_BYTES } from './import-limits.js';
+import { TABLES_BY_KIND } from './import-records.js';
+import type { ImportPlan } from './import-tasks.js';
+import { ImportWorker } from './import-worker.js';
+import { ImportRepository } from './import.repository.js';
+import type {
+  ImportFile,
+  ImportMapping,
+  ImportReport,
+  ImportUpload,
+} from './imports.dto.js';
+
+const FILE_RETENTION_MS = 24 * 60 * 60 * 1_000;
+
+const rejectDuplicateSku = mapConstraintViolation(
+  'products_sku_key',
+  () => new ApiError('SKU_TAKEN', 'A concurrent request took an imported SKU'),
+);
+
+@Injectable()
+export class ImportsService implements OnModuleInit {
+  constructor(
+    private readonly imports: ImportRepository,
+    private readonly worker: ImportWorker,
+    private readonly jobs: JobQueue,
+    private readonly runner: SupplierJobRunner,
+    private readonly clock: Clock,
+  ) {}
+
+  onModuleInit(): void {
+    this.jobs.registerJob({
+      name: 'delete-expired-import-files',
+      schedule: '30 * * * *',
+      execute: () =>
+        this.runner.runForEachSupplier(actor => this.deleteExpiredFiles(actor)),
+    });
+  }
+
+  async uploadFile(
+    { supplierId }: SupplierContext,
+    upload: ImportUpload,
+  ): Promise<ImportFile> {
+    if (Buffer.byteLength(upload.contentBase64, 'base64') > MAX_FILE_BYTES) {
+      throw new ApiError(
+        'PAYLOAD_TOO_LARGE',
+        `File exceeds ${MAX_FILE_BYTES} bytes`,
+      );
+    }
+    const { tableJson, description } = await this.worker.parseFile(upload);
+    const id = await this.imports.insertFile({
+      supplierId,
+      kind: upload.kind,
+      tableJson,
+      createdAt: this.clock.getNow(),
+    });
+    return { id, ...description };
+  }
+
+  async previewImport(
+    { supplierId }: SupplierContext,
+    id: string,
+    mapping: ImportMapping,
+  ): Promise<ImportReport> {
+    const { report } = await this.planImport(supplierId, id, mapping);
+    return report;
+  }
+
+  /** Plans again from the current data, so a repeated request changes nothing. */
+  async applyImport(
+    { supplierId }: SupplierContext,
+    id: string,
+    mapping: ImportMapping,
+  ): Promise<ImportReport> {
+    await this.imports.lockImports(supplierId);
+    const plan = await this.planImport(supplierId, id, mapping);
+    for (const table of plan.changedTables) {
+      await this.imports
+        .upsertRecords(supplierId, table)
+        .catch(rejectDuplicateSku);
+    }
+    return plan.report;
+  }
+
+  private async planImport(
+    supplierId: string,
+    id: string,
+    mapping: ImportMapping,
+  ): Promise<ImportPlan> {
+    const file = await this.imports.findFile(supplierId, id);
+    if (!file) {
+      throw new NotFoundError('Import file', id);
+    }
+    const storedTables = [];
+    for (const table of TABLES_BY_KIND[file.kind]) {
+      storedTables.push(await this.imports.readTable(supplierId, table));
+    }
+    return this.worker.planImport({ ...file, mapping, storedTables });
+  }
+
+  private deleteExpiredFiles({ supplierId }: SupplierContext): Promise<void> {
+    const expiry = new Date(
+      Date.parse(this.clock.getNow()) - FILE_RETENTION_MS,
+    );
+    return this.imports.deleteFilesBefore(supplierId, expiry.toISOString());
+  }
+}
