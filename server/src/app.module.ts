@@ -25,6 +25,7 @@ import { ReviewModule } from './review/review.module.js';
 import { RunsModule } from './runs/runs.module.js';
 import { SuppliersModule } from './suppliers/suppliers.module.js';
 import { UsersModule } from './users/users.module.js';
+import { StandingOrdersModule } from './standing-orders/standing-orders.module.js';
 
 @Module({
   imports: [
@@ -54,6 +55,7 @@ import { UsersModule } from './users/users.module.js';
     RunsModule,
     SuppliersModule,
     UsersModule,
+    StandingOrdersModule,
   ],
 })
 export class AppModule {}

@@ -946,6 +946,65 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.membershipRequest,
       }),
     }),
+    listStandingOrders: build.query<
+      ListStandingOrdersApiResponse,
+      ListStandingOrdersApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/standing-orders`,
+        params: {
+          siteId: queryArg.siteId,
+        },
+      }),
+    }),
+    createStandingOrder: build.mutation<
+      CreateStandingOrderApiResponse,
+      CreateStandingOrderApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/standing-orders`,
+        method: "POST",
+        body: queryArg.createStandingOrderRequest,
+      }),
+    }),
+    updateStandingOrder: build.mutation<
+      UpdateStandingOrderApiResponse,
+      UpdateStandingOrderApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/standing-orders/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PUT",
+        body: queryArg.updateStandingOrderRequest,
+      }),
+    }),
+    endStandingOrder: build.mutation<
+      EndStandingOrderApiResponse,
+      EndStandingOrderApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/standing-orders/${encodeURIComponent(String(queryArg.id))}`,
+        method: "DELETE",
+      }),
+    }),
+    pauseStandingOrder: build.mutation<
+      PauseStandingOrderApiResponse,
+      PauseStandingOrderApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/standing-orders/${encodeURIComponent(String(queryArg.id))}/pause`,
+        method: "PUT",
+        body: queryArg.pauseRequest,
+      }),
+    }),
+    resumeStandingOrder: build.mutation<
+      ResumeStandingOrderApiResponse,
+      ResumeStandingOrderApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/standing-orders/${encodeURIComponent(String(queryArg.id))}/pause`,
+        method: "DELETE",
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -1471,6 +1530,37 @@ export type UpdateMembershipApiArg = {
   id: string;
   membershipRequest: MembershipRequest;
 };
+export type ListStandingOrdersApiResponse =
+  /** status 200 Success */ StandingOrderList;
+export type ListStandingOrdersApiArg = {
+  siteId: string;
+};
+export type CreateStandingOrderApiResponse =
+  /** status 200 Success */ StandingOrder;
+export type CreateStandingOrderApiArg = {
+  createStandingOrderRequest: CreateStandingOrderRequest;
+};
+export type UpdateStandingOrderApiResponse =
+  /** status 200 Success */ StandingOrder;
+export type UpdateStandingOrderApiArg = {
+  id: string;
+  updateStandingOrderRequest: UpdateStandingOrderRequest;
+};
+export type EndStandingOrderApiResponse = unknown;
+export type EndStandingOrderApiArg = {
+  id: string;
+};
+export type PauseStandingOrderApiResponse =
+  /** status 200 Success */ StandingOrder;
+export type PauseStandingOrderApiArg = {
+  id: string;
+  pauseRequest: PauseRequest;
+};
+export type ResumeStandingOrderApiResponse =
+  /** status 200 Success */ StandingOrder;
+export type ResumeStandingOrderApiArg = {
+  id: string;
+};
 export type User = {
   id: string;
   email: string;
@@ -1533,6 +1623,7 @@ export type ErrorCode =
   | "PRICE_CHANGED"
   | "PRODUCT_UNAVAILABLE"
   | "VERSION_CONFLICT"
+  | "WEEKDAY_TAKEN"
   | "NOTHING_TO_APPROVE"
   | "WEIGHT_REQUIRED"
   | "ORDER_ALREADY_ON_RUN"
@@ -2809,6 +2900,67 @@ export type SupplierUserList = {
 export type MembershipRequest = {
   active: boolean;
 };
+export type StandingOrderLine = {
+  productId: string;
+  name: string;
+  orderedQty: number;
+  note: string;
+};
+export type OccurrenceOutcome =
+  | "placed"
+  | "order_exists"
+  | "account_on_hold"
+  | "no_delivery"
+  | "no_products"
+  | "total_too_large";
+export type StandingOrderOccurrence = {
+  deliveryDate: string;
+  outcome: OccurrenceOutcome;
+  order: {
+    id: string;
+    number: number;
+    status: OrderStatus;
+  } | null;
+  droppedProductNames: string[];
+};
+export type StandingOrder = {
+  id: string;
+  version: number;
+  siteName: string;
+  weekdays: number[];
+  note: string;
+  poReference: string;
+  pauseStartsOn: string | null;
+  pauseEndsOn: string | null;
+  /** The first date for which an order is still to be placed */
+  nextDeliveryDate: string | null;
+  lines: StandingOrderLine[];
+  /** The most recent, latest first */
+  occurrences: StandingOrderOccurrence[];
+};
+export type StandingOrderList = {
+  items: StandingOrder[];
+};
+export type CreateStandingOrderRequest = {
+  note?: string;
+  poReference?: string;
+  lines: RequestedLine[];
+  weekdays: number[];
+  /** Idempotency key: a retry updates the same standing order */
+  clientId: string;
+  siteId: string;
+};
+export type UpdateStandingOrderRequest = {
+  note?: string;
+  poReference?: string;
+  lines: RequestedLine[];
+  weekdays: number[];
+  version: number;
+};
+export type PauseRequest = {
+  startsOn: string;
+  endsOn: string;
+};
 export const {
   useLogInMutation,
   useLogOutMutation,
@@ -2925,4 +3077,10 @@ export const {
   useGetSetupStatusQuery,
   useListUsersQuery,
   useUpdateMembershipMutation,
+  useListStandingOrdersQuery,
+  useCreateStandingOrderMutation,
+  useUpdateStandingOrderMutation,
+  useEndStandingOrderMutation,
+  usePauseStandingOrderMutation,
+  useResumeStandingOrderMutation,
 } = injectedRtkApi;

@@ -55,6 +55,7 @@ const MESSAGE_BY_CODE: Record<
   PRODUCT_UNAVAILABLE: details =>
     `No longer available: ${listProductNames(details)}.`,
   VERSION_CONFLICT: 'This order changed; reload.',
+  WEEKDAY_TAKEN: 'One of those days already has a standing order.',
 
   // Review
   NOTHING_TO_APPROVE: 'Every line is 0. Cancel the order instead.',

@@ -1,0 +1,45 @@
+import type { StandingOrder } from '../../src/standing-orders/standing-orders.dto.js';
+import { createOrderRequest } from './order-factories.js';
+import type { TestTenant } from './tenant-factories.js';
+import { getSuccessBody } from './test-client.js';
+
+export const [TUESDAY, WEDNESDAY, FRIDAY] = [2, 3, 5];
+
+/** Returns a body for POST /standing-orders. Its Wednesday delivery is not yet due at NOW. */
+export function createStandingOrderRequest(
+  tenant: TestTenant,
+  overrides: Record<string, unknown> = {},
+) {
+  return createOrderRequest(tenant, {
+    deliveryDate: undefined,
+    weekdays: [WEDNESDAY],
+    ...overrides,
+  });
+}
+
+export async function sendStandingOrderRequest(
+  tenant: TestTenant,
+  overrides: Record<string, unknown> = {},
+) {
+  return tenant.customer.post(
+    '/standing-orders',
+    await createStandingOrderRequest(tenant, overrides),
+  );
+}
+
+export function createStandingOrder(
+  tenant: TestTenant,
+  overrides: Record<string, unknown> = {},
+): Promise<StandingOrder> {
+  return getSuccessBody(sendStandingOrderRequest(tenant, overrides));
+}
+
+export async function listStandingOrders({
+  customer,
+  siteId,
+}: TestTenant): Promise<StandingOrder[]> {
+  const { items } = await getSuccessBody(
+    customer.get(`/standing-orders?siteId=${siteId}`),
+  );
+  return items;
+}
