@@ -2026,6 +2026,7 @@ export type ProblemReport = {
   orderId: string;
   orderNumber: number;
   deliveryDate: string;
+  customerName: string;
   siteName: string;
   productNames: string[];
   creditNote: {
@@ -2057,6 +2058,7 @@ export type ProblemReportSummary = {
   orderId: string;
   orderNumber: number;
   deliveryDate: string;
+  customerName: string;
   siteName: string;
   productNames: string[];
   creditNote: {

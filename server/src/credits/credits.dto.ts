@@ -48,6 +48,7 @@ const problemReportSummarySchema = z
     orderId: z.uuid(),
     orderNumber: z.int(),
     deliveryDate: z.iso.date(),
+    customerName: z.string(),
     siteName: z.string(),
     productNames: z.array(z.string()),
     creditNote: z

@@ -76,6 +76,7 @@ export class ProblemReportQueryRepository {
     return this.database.query
       .selectFrom('problemReports as report')
       .innerJoin('orders', 'orders.id', 'report.orderId')
+      .innerJoin('customers', 'customers.id', 'orders.customerId')
       .innerJoin('sites', 'sites.id', 'orders.siteId')
       .select(eb => [
         'report.id',
@@ -88,6 +89,7 @@ export class ProblemReportQueryRepository {
         'report.orderId',
         'orders.number as orderNumber',
         'orders.deliveryDate',
+        'customers.name as customerName',
         'sites.name as siteName',
         sql<string[]>`array(
           select name

@@ -1,14 +1,7 @@
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import {
-  Chip,
-  ChipRow,
-  IconButton,
-  Screen,
-  SearchField,
-} from '../../design-system';
+import { Chip, ChipRow, Screen, SearchField } from '../../design-system';
 import { TabHeader } from '../ContextHeader';
+import { SearchToggle } from './SearchToggle';
 import type { TabSearch } from './useTabSearch';
 
 interface FilteredTabScreenProps<Filter> {
@@ -32,23 +25,20 @@ export function FilteredTabScreen<Filter>({
   onSelectFilter,
   children,
 }: FilteredTabScreenProps<Filter>): ReactNode {
-  const searchButton =
-    search.text === null ? (
-      <IconButton
-        icon={Search}
-        label={`Search ${title.toLowerCase()}`}
-        onPress={() => search.setText('')}
-      />
-    ) : (
-      <IconButton
-        icon={X}
-        label="Close search"
-        onPress={() => search.setText(null)}
-      />
-    );
   return (
     <Screen
-      header={<TabHeader title={title} trailing={searchButton} />}
+      header={
+        <TabHeader
+          title={title}
+          trailing={
+            <SearchToggle
+              label={`Search ${title.toLowerCase()}`}
+              value={search.text}
+              onChange={search.setText}
+            />
+          }
+        />
+      }
       toolbar={
         <>
           {search.text !== null && (

@@ -1,28 +1,41 @@
 import type { ReactNode } from 'react';
-import { useGetOrderQuery } from '../../api/api.generated';
-import {
-  Card,
-  Header,
-  ListRow,
-  Screen,
-  Text,
-  ValueRow,
-} from '../../design-system';
+import type { OrderLine } from '../../api/api.generated';
+import { Header, Screen } from '../../design-system';
 import { formatRelativeDate } from '../../domain/dates';
-import { getBilledQty } from '../../domain/lineAmounts';
-import { formatAmount } from '../../domain/money';
-import { formatCount } from '../../domain/quantities';
 import { useToday } from '../../hooks/useSupplierTime';
-import { ProductThumbnail } from '../ProductThumbnail';
+import { OrderProblemReports } from '../credits/OrderProblemReports';
+import { ErrorBanner } from '../ErrorBanner';
 import { QueryList } from '../QueryList';
+import { OrderActionBar, OrderActionMenu } from './detail/OrderActions';
+import { OrderLineRow } from './detail/OrderLineRow';
+import {
+  OrderDocuments,
+  OrderParticulars,
+  OrderTotals,
+  ProofOfDelivery,
+} from './detail/OrderSections';
+import { OrderStatusCard } from './detail/OrderStatusCard';
+import { OrderTimeline } from './detail/OrderTimeline';
+import { useOrderActions } from './detail/useOrderActions';
+import { usePolledOrder } from './detail/usePolledOrder';
 import { OrderStatusChip } from './OrderStatusChip';
-import { formatOrderTotal } from './OrderSummaryRow';
+import { useCutoffLock } from './useCutoffLock';
+
+/** The last row of the list, so that the totals share a card with the lines. */
+const TOTALS_ROW = 'totals';
 
 /** One order, as a screen or as the detail pane of a list. */
 export function OrderDetail({ orderId }: { orderId: string }): ReactNode {
   const today = useToday();
-  const query = useGetOrderQuery({ id: orderId });
-  const order = query.currentData;
+  const query = usePolledOrder(orderId);
+  const order = useCutoffLock(query.currentData);
+  const { barActions, menuActions, error, clearError } = useOrderActions(order);
+
+  function reloadOrder(): void {
+    clearError();
+    query.refetch();
+  }
+
   return (
     <Screen
       header={
@@ -32,28 +45,47 @@ export function OrderDetail({ orderId }: { orderId: string }): ReactNode {
           trailing={order && <OrderStatusChip status={order.status} />}
         />
       }
+      footer={
+        <>
+          <ErrorBanner error={error} onReload={reloadOrder} />
+          <OrderActionBar actions={barActions} />
+        </>
+      }
     >
-      <QueryList
+      <QueryList<OrderLine | typeof TOTALS_ROW>
         query={query}
-        items={order?.lines}
-        getKey={line => line.id}
-        renderItem={line => (
-          <ListRow
-            leading={<ProductThumbnail product={line} />}
-            title={line.name}
-            subtitle={formatCount(getBilledQty(line), line.unit)}
-            trailing={
-              <Text variant="label">
-                {formatAmount(line.lineTotalMinor, line.isEstimate)}
-              </Text>
-            }
-          />
-        )}
+        items={order && [...order.lines, TOTALS_ROW]}
+        getKey={row => (row === TOTALS_ROW ? row : row.id)}
+        renderItem={row =>
+          order &&
+          (row === TOTALS_ROW ? (
+            <OrderTotals order={order} />
+          ) : (
+            <OrderLineRow line={row} allLines={order.lines} />
+          ))
+        }
+        header={
+          order && (
+            <>
+              <OrderStatusCard
+                order={order}
+                fetchedAtMs={query.fulfilledTimeStamp ?? 0}
+              />
+              <OrderTimeline order={order} />
+            </>
+          )
+        }
         footer={
           order && (
-            <Card>
-              <ValueRow label="Total" value={formatOrderTotal(order)} isTotal />
-            </Card>
+            <>
+              <OrderParticulars order={order} />
+              <ProofOfDelivery attempt={order.lastDeliveryAttempt} />
+              <OrderDocuments documents={order.documents} />
+              {order.status === 'delivered' && (
+                <OrderProblemReports orderId={order.id} />
+              )}
+              <OrderActionMenu actions={menuActions} />
+            </>
           )
         }
       />

@@ -1,49 +1,54 @@
 import { useNavigation } from '@react-navigation/native';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import { type ReactNode, useState } from 'react';
-import { usePagedOrders } from '../../../api/pagedOrders';
-import { TabHeader } from '../../../components/ContextHeader';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
+import { FilteredTabScreen } from '../../../components/filters/FilteredTabScreen';
+import { useTrackedRepeat } from '../../../components/orders/useTrackedRepeat';
 import { QueryList } from '../../../components/QueryList';
-import {
-  Chip,
-  ChipRow,
-  EmptyState,
-  Screen,
-  type Selection,
-} from '../../../design-system';
-import { useActiveContext } from '../../../hooks/useActiveContext';
+import { EmptyState, type Selection } from '../../../design-system';
 import { useToday } from '../../../hooks/useSupplierTime';
 import { OrderCard } from './OrderCard';
+import { type OrderFilter, useOrderList } from './useOrderList';
 
-const FILTERS = [
-  { value: 'all', label: 'All', emptyTitle: 'No orders yet' },
-  { value: 'upcoming', label: 'Upcoming', emptyTitle: 'No upcoming orders' },
-  { value: 'delivered', label: 'Delivered', emptyTitle: 'No delivered orders' },
-  { value: 'cancelled', label: 'Cancelled', emptyTitle: 'No cancelled orders' },
-] as const;
+const EMPTY_TITLE_BY_FILTER: Record<OrderFilter, string> = {
+  all: 'No orders yet',
+  upcoming: 'No upcoming orders',
+  delivered: 'No delivered orders',
+  cancelled: 'No cancelled orders',
+};
 
 export function OrderList({ selection }: { selection: Selection }): ReactNode {
   const navigation = useNavigation();
-  const { site } = useActiveContext();
   const today = useToday();
-  const [filter, setFilter] = useState<(typeof FILTERS)[number]>(FILTERS[0]);
-  const query = usePagedOrders({ filter: filter.value, siteId: site?.id });
+  const { query, search, filters, filter, setFilter } = useOrderList();
+  const { repeatOrder, repeatingOrderId } = useTrackedRepeat();
+
+  const emptyState = search.term ? (
+    <EmptyState
+      icon={SearchX}
+      title="No matching orders"
+      message="Check the spelling, or try another filter."
+    />
+  ) : (
+    <EmptyState
+      icon={ReceiptText}
+      title={EMPTY_TITLE_BY_FILTER[filter]}
+      message="Orders for this site appear here once you place them."
+      action={{
+        label: 'Browse the catalogue',
+        onPress: () => navigation.navigate('Tabs', { screen: 'Catalogue' }),
+      }}
+    />
+  );
 
   return (
-    <Screen
-      header={<TabHeader title="Orders" />}
-      toolbar={
-        <ChipRow>
-          {FILTERS.map(option => (
-            <Chip
-              key={option.value}
-              label={option.label}
-              isSelected={option === filter}
-              onPress={() => setFilter(option)}
-            />
-          ))}
-        </ChipRow>
-      }
+    <FilteredTabScreen
+      title="Orders"
+      search={search}
+      searchPlaceholder="Product, order or PO number"
+      filters={filters}
+      selectedFilter={filter}
+      onSelectFilter={setFilter}
     >
       <QueryList
         query={query}
@@ -55,22 +60,13 @@ export function OrderList({ selection }: { selection: Selection }): ReactNode {
             order={order}
             today={today}
             isSelected={order.id === selection.selectedId}
+            isRepeating={order.id === repeatingOrderId}
             onOpen={() => selection.selectId(order.id)}
+            onRepeat={() => repeatOrder(order.id)}
           />
         )}
-        empty={
-          <EmptyState
-            icon={ReceiptText}
-            title={filter.emptyTitle}
-            message="Orders for this site appear here once you place them."
-            action={{
-              label: 'Browse the catalogue',
-              onPress: () =>
-                navigation.navigate('Tabs', { screen: 'Catalogue' }),
-            }}
-          />
-        }
+        empty={emptyState}
       />
-    </Screen>
+    </FilteredTabScreen>
   );
 }

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import type { ProblemReportSummary } from '../../api/api.generated';
+import {
+  Badge,
+  Column,
+  ListRow,
+  type ListRowProps,
+  Text,
+} from '../../design-system';
+import { formatMoney } from '../../domain/money';
+import { REPORT_STATUSES } from './problemLabels';
+
+/** Returns "Whole milk" or "Whole milk and 2 more". */
+export function describeReportedProducts({
+  productNames: [firstName, ...otherNames],
+}: ProblemReportSummary): string {
+  return otherNames.length > 0
+    ? `${firstName} and ${otherNames.length} more`
+    : firstName;
+}
+
+export function ProblemReportRow({
+  report,
+  ...rowProps
+}: ListRowProps & { report: ProblemReportSummary }): ReactNode {
+  const status = REPORT_STATUSES[report.status];
+  const creditText =
+    report.creditNote && formatMoney(Math.abs(report.creditNote.totalMinor));
+  return (
+    <ListRow
+      accessibilityLabel={[
+        rowProps.title,
+        rowProps.subtitle,
+        status.label,
+        creditText,
+      ]
+        .filter(Boolean)
+        .join(', ')}
+      trailing={
+        <Column align="flex-end" gap="xs">
+          <Badge {...status} />
+          {creditText ? (
+            <Text variant="label" color="brand">
+              {creditText}
+            </Text>
+          ) : null}
+        </Column>
+      }
+      {...rowProps}
+    />
+  );
+}

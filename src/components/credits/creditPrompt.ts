@@ -1,0 +1,12 @@
+import { formatMoney } from '../../domain/money';
+import type { NotePromptText } from '../useNotePrompt';
+
+export function describeCreditPrompt(totalMinor: number): NotePromptText {
+  return {
+    title: `Credit ${formatMoney(totalMinor)}?`,
+    message:
+      'The customer gets a credit note, which can’t be changed afterwards.',
+    fieldLabel: 'Note on the credit note',
+    submitLabel: 'Issue credit note',
+  };
+}

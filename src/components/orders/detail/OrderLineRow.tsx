@@ -1,0 +1,68 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Scale from 'lucide-react-native/icons/scale';
+import type { ReactNode } from 'react';
+import type { OrderLine } from '../../../api/api.generated';
+import { Badge, Column, ListRow, Text } from '../../../design-system';
+import { formatMoney } from '../../../domain/money';
+import { ProductThumbnail } from '../../ProductThumbnail';
+import { BatchBadge } from '../../review/BatchBadge';
+import {
+  describeCharge,
+  describeQuantityChanges,
+  describeShortage,
+} from './lineText';
+
+interface OrderLineRowProps {
+  line: OrderLine;
+  allLines: OrderLine[];
+}
+
+export function OrderLineRow({ line, allLines }: OrderLineRowProps): ReactNode {
+  const quantityChanges =
+    line.orderedQty > 0 ? describeQuantityChanges(line) : undefined;
+  return (
+    <ListRow
+      leading={<ProductThumbnail product={line} />}
+      title={line.name}
+      subtitle={describeCharge(line)}
+      trailing={
+        <Column align="flex-end">
+          {line.isEstimate && <Text variant="caption">est.</Text>}
+          <Text variant="label">{formatMoney(line.lineTotalMinor)}</Text>
+        </Column>
+      }
+    >
+      {quantityChanges ? (
+        <Text variant="caption">{quantityChanges}</Text>
+      ) : null}
+      {line.note ? <Text variant="caption">{`“${line.note}”`}</Text> : null}
+      {line.isShort && <Badge tone="warning" label={describeShortage(line)} />}
+      {line.isEstimate && (
+        <Badge icon={Scale} label="charged on actual weight" />
+      )}
+      <OriginBadge line={line} allLines={allLines} />
+      <BatchBadge batchReference={line.batchReference} />
+    </ListRow>
+  );
+}
+
+/** Marks a line that staff substituted or added. */
+function OriginBadge({ line, allLines }: OrderLineRowProps): ReactNode {
+  const replacedLine = allLines.find(
+    ({ productId }) => productId === line.substitutesProductId,
+  );
+  if (replacedLine) {
+    return (
+      <Badge
+        tone="purple"
+        icon={ArrowLeftRight}
+        label={`Instead of ${replacedLine.name}`}
+      />
+    );
+  }
+  return (
+    line.orderedQty === 0 && (
+      <Badge tone="purple" label="Added by the supplier" />
+    )
+  );
+}

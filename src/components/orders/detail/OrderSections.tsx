@@ -1,0 +1,106 @@
+import type { ReactNode } from 'react';
+import type {
+  DeliveryAttempt,
+  Order,
+  OrderDocument,
+} from '../../../api/api.generated';
+import {
+  Card,
+  Column,
+  Divider,
+  RowGroup,
+  SectionTitle,
+  Text,
+  ValueRow,
+} from '../../../design-system';
+import { formatAmount } from '../../../domain/money';
+import { DocumentRow } from '../../documents/DocumentRow';
+import { useOpenDocument } from '../../documents/useOpenDocument';
+import { SignatureView } from '../../signature/SignatureView';
+import { formatOrderTotal } from '../OrderSummaryRow';
+
+export function OrderTotals({ order }: { order: Order }): ReactNode {
+  const { netMinor, vatMinor, isEstimate } = order;
+  return (
+    <Column padding="lg" gap="xs">
+      {vatMinor > 0 && (
+        <>
+          <ValueRow
+            label="Subtotal"
+            value={formatAmount(netMinor, isEstimate)}
+          />
+          <ValueRow label="VAT" value={formatAmount(vatMinor, isEstimate)} />
+        </>
+      )}
+      <ValueRow label="Total" value={formatOrderTotal(order)} isTotal />
+    </Column>
+  );
+}
+
+export function OrderParticulars({ order }: { order: Order }): ReactNode {
+  return (
+    <Card gap="sm">
+      <ValueRow label="Site" value={order.siteName} />
+      {order.poReference ? (
+        <ValueRow label="PO reference" value={order.poReference} />
+      ) : null}
+      {order.note ? (
+        <>
+          <Divider />
+          <Column gap="xs">
+            <Text color="textSecondary">Order note</Text>
+            <Text variant="bodyMedium">{order.note}</Text>
+          </Column>
+        </>
+      ) : null}
+    </Card>
+  );
+}
+
+export function ProofOfDelivery({
+  attempt,
+}: {
+  attempt: DeliveryAttempt | null;
+}): ReactNode {
+  if (!attempt?.recipientName && !attempt?.signaturePath) {
+    return null;
+  }
+  return (
+    <>
+      <SectionTitle title="Proof of delivery" />
+      <Card>
+        {attempt.recipientName ? (
+          <ValueRow label="Received by" value={attempt.recipientName} />
+        ) : null}
+        {attempt.signaturePath ? (
+          <SignatureView path={attempt.signaturePath} />
+        ) : null}
+      </Card>
+    </>
+  );
+}
+
+export function OrderDocuments({
+  documents,
+}: {
+  documents: OrderDocument[];
+}): ReactNode {
+  const openDocument = useOpenDocument();
+  if (documents.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionTitle title="Documents" />
+      <RowGroup>
+        {documents.map(document => (
+          <DocumentRow
+            key={document.id}
+            document={document}
+            onPress={() => openDocument(document)}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import {
+  createTestLine,
+  createWeighedLine,
+} from '../../../../test/factories/orderFactories';
+import {
+  describeCharge,
+  describeQuantityChanges,
+  describeShortage,
+} from './lineText';
+
+it.each([
+  ['2 bottles × £1.68', createTestLine()],
+  ['2 packs · est. 2 kg × £8.00', createWeighedLine()],
+  [
+    '2 packs · 2.35 kg × £8.00',
+    createWeighedLine({ approvedQty: 2, actualWeightKg: 2.35 }),
+  ],
+  [
+    '2 packs · 2.35 kg × £8.00 × 2 ÷ 3',
+    createWeighedLine({
+      approvedQty: 3,
+      actualWeightKg: 2.35,
+      deliveredQty: 2,
+    }),
+  ],
+  [
+    '1.8 kg × £8.00',
+    createWeighedLine({
+      unit: 'kg',
+      approvedQty: 2.35,
+      actualWeightKg: 2.35,
+      deliveredQty: 1.8,
+    }),
+  ],
+  ['Not available', createTestLine({ approvedQty: 0 })],
+  ['Not delivered', createTestLine({ approvedQty: 2, deliveredQty: 0 })],
+])('describes a charge as "%s"', (expected, line) => {
+  expect(describeCharge(line)).toBe(expected);
+});
+
+it.each([
+  ['10 of 12 ordered', { orderedQty: 12, approvedQty: 10 }],
+  ['1.8 of 2.35 approved', { approvedQty: 2.35, deliveredQty: 1.8 }],
+])('describes a shortage as "%s"', (expected, quantities) => {
+  expect(describeShortage(createWeighedLine(quantities))).toBe(expected);
+});
+
+it('compares ordered, approved and delivered quantities', () => {
+  const line = createTestLine({
+    orderedQty: 12,
+    approvedQty: 11,
+    deliveredQty: 10,
+  });
+
+  expect(describeQuantityChanges(line)).toBe(
+    'Ordered 12 · approved 11 · delivered 10',
+  );
+});
+
+it('omits the comparison when the quantities are equal', () => {
+  const line = createTestLine({ approvedQty: 2, deliveredQty: 2 });
+
+  expect(describeQuantityChanges(line)).toBeUndefined();
+});

@@ -1,0 +1,102 @@
+import type {
+  Membership,
+  Order,
+  RunPosition,
+} from '../../../api/api.generated';
+import { formatDeadline } from '../../../domain/cutoff';
+import { formatCount } from '../../../domain/quantities';
+
+interface StatusSummary {
+  caption: string;
+  title: string;
+  detail?: string;
+}
+
+/** Returns the key fact about an order, in the words of the role that reads it. */
+export function summariseStatus(
+  order: Order,
+  { role, supplier }: Membership,
+  today: string,
+): StatusSummary {
+  const isStaff = role === 'staff';
+  const { lastDeliveryAttempt: attempt, shortLineCount } = order;
+  const shortage =
+    shortLineCount > 0
+      ? `${formatCount(shortLineCount, 'product')} short`
+      : undefined;
+  switch (order.status) {
+    case 'open':
+      return {
+        caption: 'Open for changes',
+        title: `Closes at ${formatDeadline(order.cutoffAt, today)}`,
+      };
+    case 'closed':
+      return {
+        caption: 'The cut-off has passed',
+        title: isStaff ? 'Waiting for review' : 'Being prepared',
+        detail: isStaff ? undefined : describeChangeContact(supplier),
+      };
+    case 'approved':
+      return attempt
+        ? {
+            caption: 'Waiting for another run',
+            title: 'Not delivered',
+            detail: quoteText(attempt.comment),
+          }
+        : {
+            caption: 'Checked and packed',
+            title: 'Ready for delivery',
+            detail: shortage,
+          };
+    case 'out_for_delivery':
+      return {
+        caption: 'On the way',
+        title: describeRunPosition(order.runPosition, isStaff),
+      };
+    case 'delivered':
+      return {
+        caption: attempt?.recipientName
+          ? `Received by ${attempt.recipientName}`
+          : 'Complete',
+        title: shortage ? `Delivered, ${shortage}` : 'Delivered in full',
+        detail: attempt?.comment
+          ? `Driver: ${quoteText(attempt.comment)}`
+          : undefined,
+      };
+    case 'cancelled':
+      return {
+        caption: 'Nothing to pay',
+        title: 'This order was cancelled',
+        detail: quoteText(order.cancelReason),
+      };
+  }
+}
+
+function describeRunPosition(
+  position: RunPosition | null,
+  isStaff: boolean,
+): string {
+  if (!position) {
+    return 'With the driver';
+  }
+  const { stopNumber, driverStopNumber } = position;
+  if (isStaff) {
+    return `Stop ${stopNumber}; driver at stop ${driverStopNumber}`;
+  }
+  return driverStopNumber > stopNumber
+    ? 'Your delivery is still to come'
+    : `You are stop ${stopNumber}; driver at stop ${driverStopNumber}`;
+}
+
+function describeChangeContact({
+  name,
+  contactPhone,
+}: Membership['supplier']): string {
+  return contactPhone
+    ? `To change it now, call ${name} on ${contactPhone}.`
+    : `To change it now, contact ${name}.`;
+}
+
+function quoteText(text: string | null): string | undefined {
+  return text ? `“${text}”` : undefined;
+}
