@@ -1,12 +1,21 @@
 import type { ReactNode } from 'react';
-import { Header, Screen, ScreenScroll, Skeleton } from '../../../design-system';
+import type { ScreenProps } from '../../../navigation/routeParams';
+import { FileImport } from './FileImport';
+import { FileStep } from './FileStep';
+import { useFileUpload } from './useFileUpload';
 
-export function ImportScreen(): ReactNode {
-  return (
-    <Screen header={<Header title="Import" />}>
-      <ScreenScroll>
-        <Skeleton />
-      </ScreenScroll>
-    </Screen>
+export function ImportScreen({
+  route: { params },
+}: ScreenProps<'Import'>): ReactNode {
+  const upload = useFileUpload(params.kind);
+  return upload.file ? (
+    <FileImport
+      key={upload.file.id}
+      params={params}
+      file={upload.file}
+      upload={upload}
+    />
+  ) : (
+    <FileStep kind={params.kind} upload={upload} />
   );
 }
