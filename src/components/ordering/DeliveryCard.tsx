@@ -64,12 +64,15 @@ export function DeliveryCard({
   hasChevron,
 }: DeliveryCardProps): ReactNode {
   const today = useToday();
-  const formatDeliveryDate = usePaneLayout().isCompact
-    ? formatDate
-    : formatRelativeDate;
+  const { columnCount, isCompact } = usePaneLayout();
+  const formatDeliveryDate = isCompact ? formatDate : formatRelativeDate;
   return (
-    <SummaryCard style={styles.card}>
-      <Row>
+    <SummaryCard
+      padding="none"
+      justify="center"
+      style={columnCount > 1 ? styles.headerHeight : styles.regularHeight}
+    >
+      <Row style={styles.content}>
         <Column fill>
           <Row gap="xs">
             <Text
@@ -94,7 +97,10 @@ export function DeliveryCard({
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: spacing.md, paddingBottom: spacing.md },
+  regularHeight: { minHeight: 70 },
+  // Over a grid, the card sits beside the header.
+  headerHeight: { minHeight: 60 },
+  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   countdown: { maxWidth: '55%', gap: 2 },
   // The font has no tabular figures, so without a fixed width the icon would move each second.
   ticking: { minWidth: 90 },

@@ -45,7 +45,7 @@ export function useDeliveryNotices({
       icon: ReceiptText,
       message: `Order ${openOrder.number} is open for ${formatDate(date)}.`,
       action: {
-        label: 'Edit',
+        label: 'Change',
         onPress: () =>
           navigation.navigate('OrderEdit', { orderId: openOrder.id }),
       },

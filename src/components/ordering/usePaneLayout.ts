@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TWO_PANE_MIN_WIDTH, useIsWide } from '../../design-system';
 
 const MAX_PANEL_WIDTH = 392;
-const PANEL_WIDTH_RATIO = 0.47;
+const PANEL_WIDTH_RATIO = 0.48;
 /** A narrower pane has no room for a thumbnail beside a name and a stepper. */
 const MIN_REGULAR_WIDTH = 355;
 

@@ -31,8 +31,7 @@ interface BasketPricing {
   totals: Totals;
 }
 
-interface PricedBasket extends BasketPricing {
-  basket: Basket;
+interface PricedLines extends BasketPricing {
   catalogueQuery: QueryState<Catalogue>;
   productsById: Map<string, BasketProduct>;
 }
@@ -83,18 +82,26 @@ function priceLines(
   };
 }
 
-/** Prices the scope's basket from the catalogue, or from the edited order's own lines. */
-export function usePricedBasket(): PricedBasket {
-  const { basketKey, customerId, orderLines } = useBasketScope();
-  const basket = useAppSelector(state => selectBasket(state, basketKey));
+/** Prices `lines` from the customer's catalogue. A product in `orderLines` keeps that line's price. */
+export function usePricedLines(
+  customerId: string,
+  lines: BasketLine[],
+  orderLines?: OrderLine[],
+): PricedLines {
   const catalogueQuery = useGetCatalogueQuery({ customerId });
   const productsById = indexProducts(
     catalogueQuery.currentData?.products,
     orderLines,
   );
   const pricing = useMemo(
-    () => priceLines(basket.lines, productsById),
-    [basket.lines, productsById],
+    () => priceLines(lines, productsById),
+    [lines, productsById],
   );
-  return { basket, catalogueQuery, productsById, ...pricing };
+  return { catalogueQuery, productsById, ...pricing };
+}
+
+export function usePricedBasket(): PricedLines & { basket: Basket } {
+  const { basketKey, customerId, orderLines } = useBasketScope();
+  const basket = useAppSelector(state => selectBasket(state, basketKey));
+  return { basket, ...usePricedLines(customerId, basket.lines, orderLines) };
 }

@@ -34,7 +34,7 @@ export interface BasketPaneProps {
   notices?: Notice[];
   /** Shown above the lines. */
   fields?: ReactNode;
-  /** A ListRow under the order's notes. */
+  /** A ListRow under the totals. */
   extraRow?: ReactNode;
   footnote?: string;
   footer: ReactNode;
@@ -84,20 +84,22 @@ export function BasketPane({
     ),
     footer: lines && (
       <>
-        {(!isEmpty || props.extraRow) && (
-          <RowGroup>
-            {!isEmpty && props.hasBrowseRow && !isPanel && (
-              <ListRow
-                leading={<Icon icon={Plus} color="brand" />}
-                title="Add products"
-                onPress={onBrowse}
-              />
-            )}
-            {!isEmpty && <OrderNotesRow basket={basket} />}
-            {props.extraRow}
-          </RowGroup>
+        {!isEmpty && (
+          <>
+            <RowGroup>
+              {props.hasBrowseRow && !isPanel && (
+                <ListRow
+                  leading={<Icon icon={Plus} color="brand" />}
+                  title="Add products"
+                  onPress={onBrowse}
+                />
+              )}
+              <OrderNotesRow basket={basket} />
+            </RowGroup>
+            <BasketTotals totals={totals} footnote={props.footnote} />
+          </>
         )}
-        {!isEmpty && <BasketTotals totals={totals} footnote={props.footnote} />}
+        {props.extraRow ? <RowGroup>{props.extraRow}</RowGroup> : null}
       </>
     ),
   };

@@ -10,10 +10,12 @@ import {
 } from '../../../design-system';
 import { formatCount } from '../../../domain/quantities';
 import { formatOrderTotal } from '../../orders/OrderSummaryRow';
+import { usePaneLayout } from '../usePaneLayout';
 import { usePricedBasket } from '../usePricedBasket';
 
 /** The running total that floats over the catalogue once the basket has a product. */
 export function BasketBar({ action }: { action: ButtonProps }): ReactNode {
+  const { isCompact } = usePaneLayout();
   const { basket, totals, catalogueQuery } = usePricedBasket();
   if (basket.lines.length === 0 || !catalogueQuery.currentData) {
     return null;
@@ -31,7 +33,8 @@ export function BasketBar({ action }: { action: ButtonProps }): ReactNode {
           <Text variant="label" color="onGradient" maxFontSizeMultiplier={1.4}>
             {formatCount(basket.lines.length, 'product')}
           </Text>
-          {` · ${formatOrderTotal(totals)}`}
+          {isCompact ? '\n' : ' · '}
+          {formatOrderTotal(totals)}
         </Text>
         <Button variant="gold" size="small" {...action} />
       </Row>

@@ -6,24 +6,20 @@ import type { CatalogueProduct } from '../../../api/api.generated';
 import {
   type ButtonProps,
   Card,
-  Chip,
-  ChipRow,
   Column,
   EmptyState,
   Row,
   Screen,
-  SearchField,
 } from '../../../design-system';
-import { formatCount } from '../../../domain/quantities';
-import { useActiveContext } from '../../../hooks/useActiveContext';
 import { QueryList } from '../../QueryList';
 import { type Notice, Notices } from '../Notices';
 import { usePaneLayout } from '../usePaneLayout';
 import { useRefreshAll } from '../useRefreshAll';
 import { BasketBar } from './BasketBar';
-import { USUALS_ID } from './productGroups';
+import { CatalogueFilters } from './CatalogueFilters';
 import { ProductRow } from './ProductRow';
 import { ProductSheet } from './ProductSheet';
+import { useListColumnCount } from './useListColumnCount';
 import { useProductList } from './useProductList';
 
 function EmptyCatalogue({ searchText }: { searchText: string }): ReactNode {
@@ -56,11 +52,11 @@ export function CataloguePane({
   notices = [],
   basketAction,
 }: CataloguePaneProps): ReactNode {
-  const isStaff = useActiveContext().membership.role === 'staff';
-  const { hasBasketPanel, columnCount, isCompact } = usePaneLayout();
+  const layout = usePaneLayout();
   const list = useProductList();
   const refreshAll = useRefreshAll(list.query);
   const listRef = useRef<FlashListRef<CatalogueProduct>>(null);
+  const columnCount = useListColumnCount(listRef, layout.columnCount);
   const [openProductId, setOpenProductId] = useState<string>();
   const allProducts = list.query.currentData?.products ?? [];
   const openProduct = allProducts.find(({ id }) => id === openProductId);
@@ -71,42 +67,12 @@ export function CataloguePane({
       <ProductRow
         product={product}
         lastQuantity={list.selectedGroup?.lastQuantityById?.get(product.id)}
-        isCompact={isCompact}
+        isCompact={layout.isCompact}
         onOpen={setOpenProductId}
       />
     );
     return isGrid ? <Card padding="none">{row}</Card> : row;
   }
-
-  const filters = list.products && allProducts.length > 0 && (
-    <>
-      <SearchField
-        placeholder={`Search ${formatCount(allProducts.length, 'product')}`}
-        value={list.searchText}
-        onChangeText={text => {
-          list.setSearchText(text);
-          listRef.current?.scrollToTop();
-        }}
-      />
-      <ChipRow>
-        {list.groups.map(group => (
-          <Chip
-            key={group.id}
-            label={
-              isStaff && group.id === USUALS_ID ? 'Their usuals' : group.label
-            }
-            icon={group.icon}
-            iconColor={group.iconColor}
-            isSelected={group === list.selectedGroup}
-            onPress={() => {
-              list.selectGroup(group.id);
-              listRef.current?.scrollToTop();
-            }}
-          />
-        ))}
-      </ChipRow>
-    </>
-  );
 
   return (
     <Screen
@@ -124,10 +90,13 @@ export function CataloguePane({
       toolbar={
         <>
           {!isGrid && deliveryCard}
-          {filters}
+          <CatalogueFilters
+            list={list}
+            onChange={() => listRef.current?.scrollToTop()}
+          />
         </>
       }
-      footer={!hasBasketPanel && <BasketBar action={basketAction} />}
+      footer={!layout.hasBasketPanel && <BasketBar action={basketAction} />}
     >
       <QueryList
         ref={listRef}

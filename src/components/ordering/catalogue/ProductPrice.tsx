@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { CatalogueProduct } from '../../../api/api.generated';
-import { Badge, Row, Text, type TextVariant } from '../../../design-system';
+import { Badge, Text, type TextVariant } from '../../../design-system';
 import { formatMoney, formatUnitPrice } from '../../../domain/money';
 
 /** Returns the customer's usual price when an offer is lower. */
@@ -37,7 +37,7 @@ export function ProductPrice({
 }: ProductPriceProps): ReactNode {
   const usualPrice = formatUsualPrice(product);
   return (
-    <Row wrap gap="none" style={styles.row}>
+    <View style={styles.row}>
       <Text variant={variant} color="brand">
         {formatUnitPrice(product)}
       </Text>
@@ -51,11 +51,16 @@ export function ProductPrice({
           {usualPrice}
         </Text>
       ) : null}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { columnGap: 6 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+  },
   usualPrice: { textDecorationLine: 'line-through' },
 });

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import {
   type Catalogue,
@@ -16,7 +16,7 @@ import {
   type ProductGroup,
 } from './productGroups';
 
-interface ProductList {
+export interface ProductList {
   query: QueryState<Catalogue>;
   groups: ProductGroup[];
   selectedGroup: ProductGroup | undefined;
@@ -38,7 +38,7 @@ export function useProductList(): ProductList {
   useRevalidation(usualsQuery);
   const [chosenGroupId, setChosenGroupId] = useState<string>();
   const [searchText, setSearchText] = useState('');
-  const searchTerms = useDeferredValue(searchText.trim());
+  const searchTerms = searchText.trim();
 
   // The usuals decide which group opens first, so the list waits for their first response.
   const [hasUsualsSettled, setHasUsualsSettled] = useState(false);

@@ -1,11 +1,19 @@
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import type { ReactNode } from 'react';
 import type { Order } from '../../../api/api.generated';
-import { Button, Header, useDialogs } from '../../../design-system';
+import {
+  Button,
+  Header,
+  Icon,
+  ListRow,
+  useDialogs,
+} from '../../../design-system';
 import { formatDeadline } from '../../../domain/cutoff';
 import { useActiveContext } from '../../../hooks/useActiveContext';
 import { useToday } from '../../../hooks/useSupplierTime';
 import { basketCleared } from '../../../store/baskets/basketsSlice';
 import { useAppDispatch } from '../../../store/storeHooks';
+import { useStartStandingOrder } from '../../standingOrders/useStartStandingOrder';
 import { BasketActionBar } from '../basket/BasketActionBar';
 import { BasketPane } from '../basket/BasketPane';
 import {
@@ -88,13 +96,14 @@ export function NewOrderBasket({
 }: NewOrderBasketProps): ReactNode {
   const today = useToday();
   const { supplier } = useActiveContext().membership;
-  const { siteName } = useBasketScope();
+  const site = useBasketScope();
   const choice = useDeliveryChoice();
   const deliveryNotices = useDeliveryNotices(choice);
   const hasOpenOrder = Boolean(choice.selected?.openOrder);
   // A basket that joins an open order need not reach the minimum by itself.
   const submission = useBasketSubmission(hasOpenOrder ? 0 : undefined);
   const placeBasket = usePlaceOrder(submission, choice, onPlaced);
+  const startStandingOrder = useStartStandingOrder('basket');
   const { lines, unconfirmedRequest } = submission.basket;
   const clearButton = lines.length > 0 && <ClearBasketButton />;
   const canOrder = choice.selected && !choice.termsQuery.currentData?.onHold;
@@ -104,7 +113,7 @@ export function NewOrderBasket({
       header={
         <Header
           title="Basket"
-          subtitle={`${supplier.name} · ${siteName}`}
+          subtitle={`${supplier.name} · ${site.siteName}`}
           trailing={clearButton}
         />
       }
@@ -113,6 +122,17 @@ export function NewOrderBasket({
       panelAction={clearButton}
       notices={[...listBasketNotices(submission, choice), ...deliveryNotices]}
       emptyTitle="Your basket is empty"
+      extraRow={
+        lines.length > 0 && (
+          <ListRow
+            leading={<Icon icon={CalendarSync} color="brand" />}
+            title="Make this a standing order"
+            onPress={() =>
+              startStandingOrder({ ...site, ...submission.basket })
+            }
+          />
+        )
+      }
       footnote={describeDeadline(choice, today)}
       onBrowse={onBrowse}
       footer={

@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import { useStandingOrderNotices } from '../../standingOrders/useStandingOrderNotices';
+import { useBasketScope } from '../BasketScope';
 import { CataloguePane } from '../catalogue/CataloguePane';
 import { DeliveryDatePicker } from '../DeliveryDatePicker';
 import { useDeliveryChoice } from '../useDeliveryChoice';
@@ -17,11 +19,15 @@ export function NewOrderCatalogue({
   const { hasBasketPanel } = usePaneLayout();
   const choice = useDeliveryChoice();
   const deliveryNotices = useDeliveryNotices(choice);
+  const standingOrderNotices = useStandingOrderNotices(useBasketScope().siteId);
   return (
     <CataloguePane
       header={header}
       deliveryCard={<DeliveryDatePicker choice={choice} />}
-      notices={hasBasketPanel ? [] : deliveryNotices}
+      notices={[
+        ...(hasBasketPanel ? [] : deliveryNotices),
+        ...standingOrderNotices,
+      ]}
       basketAction={{ label: 'View basket', onPress: onViewBasket }}
     />
   );

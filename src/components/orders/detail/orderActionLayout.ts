@@ -1,6 +1,6 @@
 import type { OrderAction, OrderStatus } from '../../../api/api.generated';
 
-export type ActionName = OrderAction | 'document' | 'report';
+export type ActionName = OrderAction | 'document' | 'report' | 'standingOrder';
 
 interface ActionLayout {
   /** From left to right; the last is the main action. */
@@ -11,19 +11,25 @@ interface ActionLayout {
 // These tables only position the controls. The order's allowedActions enables them.
 
 export const CUSTOMER_ACTION_LAYOUTS: Record<OrderStatus, ActionLayout> = {
-  open: { bar: ['cancel', 'edit'], menu: [] },
-  closed: { bar: ['edit', 'repeat'], menu: [] },
-  approved: { bar: ['document', 'repeat'], menu: [] },
-  out_for_delivery: { bar: ['document', 'repeat'], menu: [] },
-  delivered: { bar: ['document', 'repeat'], menu: ['report'] },
-  cancelled: { bar: ['repeat'], menu: [] },
+  open: { bar: ['cancel', 'edit'], menu: ['standingOrder'] },
+  closed: { bar: ['edit', 'repeat'], menu: ['standingOrder'] },
+  approved: { bar: ['document', 'repeat'], menu: ['standingOrder'] },
+  out_for_delivery: { bar: ['document', 'repeat'], menu: ['standingOrder'] },
+  delivered: { bar: ['document', 'repeat'], menu: ['report', 'standingOrder'] },
+  cancelled: { bar: ['repeat'], menu: ['standingOrder'] },
 };
 
 export const STAFF_ACTION_LAYOUTS: Record<OrderStatus, ActionLayout> = {
-  open: { bar: ['cancel', 'edit'], menu: [] },
-  closed: { bar: ['edit', 'approve'], menu: ['repeat', 'cancel'] },
-  approved: { bar: ['reopen', 'document'], menu: ['repeat', 'cancel'] },
-  out_for_delivery: { bar: ['repeat', 'document'], menu: [] },
-  delivered: { bar: ['repeat', 'document'], menu: ['report'] },
-  cancelled: { bar: ['repeat'], menu: [] },
+  open: { bar: ['cancel', 'edit'], menu: ['standingOrder'] },
+  closed: {
+    bar: ['edit', 'approve'],
+    menu: ['repeat', 'standingOrder', 'cancel'],
+  },
+  approved: {
+    bar: ['reopen', 'document'],
+    menu: ['repeat', 'standingOrder', 'cancel'],
+  },
+  out_for_delivery: { bar: ['repeat', 'document'], menu: ['standingOrder'] },
+  delivered: { bar: ['repeat', 'document'], menu: ['report', 'standingOrder'] },
+  cancelled: { bar: ['repeat'], menu: ['standingOrder'] },
 };

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import FileText from 'lucide-react-native/icons/file-text';
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
@@ -11,6 +12,7 @@ import { useActiveContext } from '../../../hooks/useActiveContext';
 import { useAppSelector } from '../../../store/storeHooks';
 import { DOCUMENT_KINDS } from '../../documents/documentKinds';
 import { useOpenDocument } from '../../documents/useOpenDocument';
+import { useStartStandingOrder } from '../../standingOrders/useStartStandingOrder';
 import { useCancelOrder } from '../useCancelOrder';
 import { useTrackedRepeat } from '../useTrackedRepeat';
 import {
@@ -38,6 +40,7 @@ export function useOrderActions(order: Order | undefined): OrderActions {
   const isOnline = useAppSelector(state => state.connection.isOnline);
   const openDocument = useOpenDocument();
   const { repeatOrder, repeatingOrderId } = useTrackedRepeat();
+  const startStandingOrder = useStartStandingOrder('order');
   const { cancelOrder } = useCancelOrder();
   const { reopenOrder, isReopening, ...errorState } = useReopenOrder();
   if (!order) {
@@ -85,6 +88,13 @@ export function useOrderActions(order: Order | undefined): OrderActions {
       isLoading: repeatingOrderId === orderId,
       disabled: isDisabled('repeat'),
       onPress: () => repeatOrder(orderId),
+    },
+    standingOrder: {
+      label: 'Make this a standing order',
+      description: 'Have these products ordered every week',
+      icon: CalendarSync,
+      disabled: !isOnline,
+      onPress: () => startStandingOrder(order),
     },
     document: {
       label: DOCUMENT_KINDS[documentKind].label,

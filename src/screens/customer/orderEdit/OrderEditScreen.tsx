@@ -1,50 +1,39 @@
 import type { ReactNode } from 'react';
 import { useGetOrderQuery } from '../../../api/api.generated';
 import { BasketScope } from '../../../components/ordering/BasketScope';
+import { useCutoffLock } from '../../../components/orders/useCutoffLock';
 import { QueryPlaceholder } from '../../../components/QueryView';
 import { Header, Screen, ScreenScroll } from '../../../design-system';
-import { hasPassed } from '../../../domain/cutoff';
-import { useActiveContext } from '../../../hooks/useActiveContext';
 import { useRevalidation } from '../../../hooks/useRevalidation';
-import { useSupplierTime } from '../../../hooks/useSupplierTime';
 import type { ScreenProps } from '../../../navigation/routeParams';
 import { OrderEditor } from './OrderEditor';
 
 export function OrderEditScreen({
   route,
 }: ScreenProps<'OrderEdit'>): ReactNode {
-  const { role } = useActiveContext().membership;
   const query = useGetOrderQuery({ id: route.params.orderId });
   useRevalidation(query);
-  const order = query.currentData;
-  const isPastCutoff = useSupplierTime(
-    now => order && hasPassed(order.cutoffAt, now),
-  );
+  const order = useCutoffLock(query.currentData);
 
   if (!order) {
     return (
-      <Screen header={<Header title="Edit order" />}>
+      <Screen header={<Header title="Change order" />}>
         <ScreenScroll>
           <QueryPlaceholder query={query} />
         </ScreenScroll>
       </Screen>
     );
   }
-  const isReadOnly =
-    !order.allowedActions.includes('edit') ||
-    (role === 'customer' && isPastCutoff);
   return (
     <BasketScope
       site={order}
       draftKey={`order:${order.id}`}
       orderLines={order.lines}
-      isReadOnly={isReadOnly}
+      isReadOnly={!order.allowedActions.includes('edit')}
     >
       <OrderEditor
         order={order}
-        status={
-          order.status === 'open' && isPastCutoff ? 'closed' : order.status
-        }
+
         fetchOrder={async () => (await query.refetch()).data ?? order}
       />
     </BasketScope>

@@ -31,14 +31,11 @@ function listReadOnlyNotices(status: OrderStatus, edit: OrderEdit): Notice[] {
 
 interface OrderEditorProps {
   order: Order;
-  /** Closed as soon as the cut-off passes, before the next fetch says so. */
-  status: OrderStatus;
   fetchOrder: () => Promise<Order>;
 }
 
 export function OrderEditor({
   order,
-  status,
   fetchOrder,
 }: OrderEditorProps): ReactNode {
   const { isReadOnly } = useBasketScope();
@@ -47,9 +44,9 @@ export function OrderEditor({
     <BasketEditor
       header={
         <Header
-          title={`Edit order ${order.number}`}
+          title={`Change order ${order.number}`}
           subtitle={order.siteName}
-          trailing={<OrderStatusChip status={status} />}
+          trailing={<OrderStatusChip status={order.status} />}
         />
       }
       deliveryCard={
@@ -59,7 +56,7 @@ export function OrderEditor({
         />
       }
       panelTitle={`Order ${order.number}`}
-      notices={isReadOnly ? listReadOnlyNotices(status, edit) : []}
+      notices={isReadOnly ? listReadOnlyNotices(order.status, edit) : []}
       fields={
         !isReadOnly &&
         edit.offeredBasket && (

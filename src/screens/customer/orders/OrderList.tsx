@@ -3,8 +3,10 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { FilteredTabScreen } from '../../../components/filters/FilteredTabScreen';
+import { useActiveSite } from '../../../components/ordering/BasketScope';
 import { useTrackedRepeat } from '../../../components/orders/useTrackedRepeat';
 import { QueryList } from '../../../components/QueryList';
+import { StandingOrdersLink } from '../../../components/standingOrders/StandingOrdersLink';
 import { EmptyState, type Selection } from '../../../design-system';
 import { useToday } from '../../../hooks/useSupplierTime';
 import { OrderCard } from './OrderCard';
@@ -19,6 +21,7 @@ const EMPTY_TITLE_BY_FILTER: Record<OrderFilter, string> = {
 
 export function OrderList({ selection }: { selection: Selection }): ReactNode {
   const navigation = useNavigation();
+  const site = useActiveSite();
   const today = useToday();
   const { query, search, filters, filter, setFilter } = useOrderList();
   const { repeatOrder, repeatingOrderId } = useTrackedRepeat();
@@ -65,6 +68,7 @@ export function OrderList({ selection }: { selection: Selection }): ReactNode {
             onRepeat={() => repeatOrder(order.id)}
           />
         )}
+        header={site && !search.term && <StandingOrdersLink site={site} />}
         empty={emptyState}
       />
     </FilteredTabScreen>

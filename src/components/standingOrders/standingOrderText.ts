@@ -1,0 +1,33 @@
+import type {
+  OccurrenceOutcome,
+  StandingOrderOccurrence,
+} from '../../api/api.generated';
+import { formatWeekdays, getWeekdayName } from '../../domain/weekdays';
+
+const SKIP_REASONS: Record<Exclude<OccurrenceOutcome, 'placed'>, string> = {
+  order_exists: 'the site already had an order',
+  account_on_hold: 'the account was on hold',
+  no_delivery: 'no delivery that day',
+  no_products: 'none of its products was available',
+  total_too_large: 'its total was too large',
+};
+
+/** Returns "Every Tuesday" or "Mon, Wed and Fri". */
+export function describeSchedule(weekdays: number[]): string {
+  return weekdays.length === 1
+    ? `Every ${getWeekdayName(weekdays[0])}`
+    : formatWeekdays(weekdays);
+}
+
+/** Returns undefined for an occurrence that was placed in full. */
+export function describeOccurrenceProblem({
+  outcome,
+  droppedProductNames,
+}: StandingOrderOccurrence): string | undefined {
+  if (outcome !== 'placed') {
+    return `Skipped: ${SKIP_REASONS[outcome]}.`;
+  }
+  return droppedProductNames.length > 0
+    ? `Unavailable, so left out: ${droppedProductNames.join('; ')}.`
+    : undefined;
+}

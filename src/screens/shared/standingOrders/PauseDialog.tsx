@@ -1,0 +1,74 @@
+import { type ReactNode, useState } from 'react';
+import {
+  type StandingOrder,
+  usePauseStandingOrderMutation,
+} from '../../../api/api.generated';
+import { DateField } from '../../../components/DateField';
+import { ErrorBanner } from '../../../components/ErrorBanner';
+import { Banner, Button, Dialog, Text, useToast } from '../../../design-system';
+import { addDays } from '../../../domain/dates';
+import { useToday } from '../../../hooks/useSupplierTime';
+import { describePlacedOrders } from './standingOrderStatus';
+
+const DEFAULT_PAUSE_DAYS = 7;
+
+interface PauseDialogProps {
+  standingOrder: StandingOrder;
+  onClose: () => void;
+}
+
+export function PauseDialog({
+  standingOrder,
+  onClose,
+}: PauseDialogProps): ReactNode {
+  const today = useToday();
+  const showToast = useToast();
+  const [pauseStandingOrder, { isLoading, error }] =
+    usePauseStandingOrderMutation();
+  const [startsOn, setStartsOn] = useState(today);
+  const [chosenEndsOn, setEndsOn] = useState('');
+  const endsOn =
+    chosenEndsOn >= startsOn
+      ? chosenEndsOn
+      : addDays(startsOn, DEFAULT_PAUSE_DAYS - 1);
+  const placedOrders = describePlacedOrders(standingOrder, startsOn, endsOn);
+
+  async function savePause(): Promise<void> {
+    const result = await pauseStandingOrder({
+      id: standingOrder.id,
+      pauseRequest: { startsOn, endsOn },
+    });
+    if (!result.error) {
+      showToast('Standing order paused');
+      onClose();
+    }
+  }
+
+  return (
+    <Dialog title="Pause deliveries" onClose={onClose}>
+      <Text color="textSecondary">
+        Nothing is ordered for these dates. It starts again by itself
+        afterwards.
+      </Text>
+      <DateField
+        label="First day"
+        value={startsOn}
+        onChange={setStartsOn}
+        isDateEnabled={date => date >= today}
+      />
+      <DateField
+        label="Last day"
+        value={endsOn}
+        onChange={setEndsOn}
+        isDateEnabled={date => date >= startsOn}
+      />
+      {placedOrders ? <Banner message={placedOrders} /> : null}
+      <ErrorBanner error={error} />
+      <Button
+        label="Pause these dates"
+        isLoading={isLoading}
+        onPress={savePause}
+      />
+    </Dialog>
+  );
+}
