@@ -1,12 +1,38 @@
+import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
-import { Header, Screen, ScreenScroll, Skeleton } from '../../../design-system';
+import { ListDetailLayout, useSelection } from '../../../design-system';
+import { CustomerList } from './CustomerList';
+import { CustomerDetail } from './detail/CustomerDetail';
+import { NewCustomerForm } from './forms/NewCustomerForm';
+
+const NEW_CUSTOMER_ID = 'new';
 
 export function CustomersScreen(): ReactNode {
+  const selection = useSelection();
   return (
-    <Screen header={<Header title="Customers" />}>
-      <ScreenScroll>
-        <Skeleton />
-      </ScreenScroll>
-    </Screen>
+    <ListDetailLayout
+      selection={selection}
+      list={
+        <CustomerList
+          selection={selection}
+          onAdd={() => selection.selectId(NEW_CUSTOMER_ID)}
+        />
+      }
+      renderDetail={id =>
+        id === NEW_CUSTOMER_ID ? (
+          <NewCustomerForm onCreated={selection.selectId} />
+        ) : (
+          <CustomerDetail
+            customerId={id}
+            onDeleted={() => selection.selectId(null)}
+          />
+        )
+      }
+      placeholder={{
+        icon: UsersRound,
+        title: 'Choose a customer',
+        message: 'Their sites, contacts, orders and documents appear here.',
+      }}
+    />
   );
 }
