@@ -1,12 +1,65 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { Header, Screen, ScreenScroll, Skeleton } from '../../../design-system';
+import { FormProvider, useForm } from 'react-hook-form';
+import {
+  type BusinessDetails,
+  useGetBusinessDetailsQuery,
+  useUpdateBusinessDetailsMutation,
+} from '../../../api/api.generated';
+import { FormLoader } from '../../../components/forms/FormLoader';
+import { FormScreen, KEEP_EDITS } from '../../../components/forms/FormScreen';
+import { useCloseWithToast } from '../../../components/forms/useCloseWithToast';
+import { Header } from '../../../design-system';
+import { BusinessFields } from './BusinessFields';
+import {
+  businessFormSchema,
+  createBusinessFormValues,
+  toBusinessDetailsInput,
+} from './businessFormValues';
+import { InvoiceFields } from './InvoiceFields';
+
+const TITLE = 'Business details';
+
+function BusinessDetailsForm({
+  details,
+}: {
+  details: BusinessDetails;
+}): ReactNode {
+  const closeWithToast = useCloseWithToast();
+  const [updateBusinessDetails] = useUpdateBusinessDetailsMutation();
+  const form = useForm({
+    resolver: zodResolver(businessFormSchema),
+    values: createBusinessFormValues(details),
+    resetOptions: KEEP_EDITS,
+  });
+  return (
+    <FormScreen
+      header={<Header title={TITLE} subtitle={details.name} />}
+      form={form}
+      submitLabel="Save details"
+      saveValues={values =>
+        updateBusinessDetails({
+          businessDetailsInput: toBusinessDetailsInput(
+            values,
+            details.hasInvoices,
+          ),
+        }).unwrap()
+      }
+      onSaved={() => closeWithToast('Business details saved')}
+    >
+      <FormProvider {...form}>
+        <BusinessFields timezones={details.availableTimezones} />
+        <InvoiceFields hasInvoices={details.hasInvoices} />
+      </FormProvider>
+    </FormScreen>
+  );
+}
 
 export function BusinessDetailsScreen(): ReactNode {
+  const query = useGetBusinessDetailsQuery();
   return (
-    <Screen header={<Header title="BusinessDetails" />}>
-      <ScreenScroll>
-        <Skeleton />
-      </ScreenScroll>
-    </Screen>
+    <FormLoader title={TITLE} query={query}>
+      {details => <BusinessDetailsForm details={details} />}
+    </FormLoader>
   );
 }

@@ -1,12 +1,30 @@
 import type { ReactNode } from 'react';
-import { Header, Screen, ScreenScroll, Skeleton } from '../../../design-system';
+import { useGetSetupStatusQuery } from '../../../api/api.generated';
+import { TabHeader } from '../../../components/ContextHeader';
+import { QueryBoundary } from '../../../components/QueryView';
+import { Screen, ScreenScroll } from '../../../design-system';
+import { AdminMenu } from './AdminMenu';
+import { BusinessCard } from './BusinessCard';
+import { SetupChecklist } from './SetupChecklist';
+import { SETUP_STEPS } from './setupSteps';
 
+/** The menu needs no data, so it does not wait for the set-up status. */
 export function AdminScreen(): ReactNode {
+  const query = useGetSetupStatusQuery();
+  const status = query.currentData;
+  const nextStep = SETUP_STEPS.find(step => !status?.[step.statusKey]);
   return (
-    <Screen header={<Header title="Admin" />}>
-      <ScreenScroll>
-        <Skeleton />
-      </ScreenScroll>
+    <Screen header={<TabHeader title="Admin" />}>
+      <QueryBoundary query={query}>
+        <ScreenScroll onRefresh={query.refetch}>
+          {status && nextStep ? (
+            <SetupChecklist status={status} nextStep={nextStep} />
+          ) : (
+            <BusinessCard isSetupComplete={!nextStep} />
+          )}
+          <AdminMenu />
+        </ScreenScroll>
+      </QueryBoundary>
     </Screen>
   );
 }

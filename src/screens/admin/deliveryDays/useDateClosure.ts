@@ -1,0 +1,119 @@
+import { useState } from 'react';
+import {
+  type OrderSummary,
+  useCancelDateOrdersMutation,
+  useCloseDeliveryDateMutation,
+  useListUndeliveredOrdersQuery,
+  useMoveDateOrdersMutation,
+} from '../../../api/api.generated';
+import { getErrorMessage } from '../../../api/errorMessages';
+import type { QueryState } from '../../../api/QueryState';
+import { toRequestError } from '../../../api/requestError';
+import { useCloseWithToast } from '../../../components/forms/useCloseWithToast';
+import { useToast } from '../../../design-system';
+import { formatDate } from '../../../domain/dates';
+import { formatCount } from '../../../domain/quantities';
+
+export interface DateClosure {
+  query: QueryState<unknown>;
+  orders: OrderSummary[] | undefined;
+  selectedIds: ReadonlySet<string>;
+  isAllSelected: boolean;
+  toggleOrder: (orderId: string) => void;
+  toggleAll: () => void;
+  moveOrders: (newDate: string) => Promise<void>;
+  /** Resolves with an error message for the reason dialog, or undefined on success. */
+  cancelOrders: (reason: string) => Promise<string | undefined>;
+  closeDate: () => Promise<void>;
+  isSaving: boolean;
+  errorMessage: string | undefined;
+}
+
+/** An order that has left on a run can be neither moved nor cancelled. */
+export function isOrderSelectable(order: OrderSummary): boolean {
+  return order.allowedActions.includes('cancel');
+}
+
+export function useDateClosure(date: string): DateClosure {
+  const showToast = useToast();
+  const closeWithToast = useCloseWithToast();
+  const query = useListUndeliveredOrdersQuery({ date });
+  const [moveDateOrders, moveState] = useMoveDateOrdersMutation();
+  const [cancelDateOrders] = useCancelDateOrdersMutation();
+  const [closeDeliveryDate, closeState] = useCloseDeliveryDateMutation();
+  // Orders start selected, including any that arrive later.
+  const [excludedIds, setExcludedIds] = useState<string[]>([]);
+  const [errorMessage, setErrorMessage] = useState<string>();
+
+  const orders = query.currentData?.items;
+  const selectableIds = (orders ?? [])
+    .filter(isOrderSelectable)
+    .map(order => order.id);
+  const orderIds = selectableIds.filter(id => !excludedIds.includes(id));
+  const isAllSelected = orderIds.length === selectableIds.length;
+
+  /** Also refetches, because a rejection usually means that the list is out of date. */
+  function handleRejection(error: unknown): string {
+    query.refetch();
+    const { code, details } = toRequestError(error);
+    const blockedOrder = orders?.find(order => order.id === details?.orderId);
+    if (code === 'ORDER_EXISTS' && blockedOrder) {
+      return `Nothing was moved: ${blockedOrder.siteName} already has an open order for that date. Untick it, or choose another date.`;
+    }
+    return getErrorMessage(error);
+  }
+
+  function handleSuccess(outcome: string): void {
+    showToast(`${formatCount(orderIds.length, 'order')} ${outcome}`);
+    setErrorMessage(undefined);
+    setExcludedIds([]);
+  }
+
+  return {
+    query,
+    orders,
+    selectedIds: new Set(orderIds),
+    isAllSelected,
+    isSaving: moveState.isLoading || closeState.isLoading,
+    errorMessage,
+    toggleOrder: orderId =>
+      setExcludedIds(ids =>
+        ids.includes(orderId)
+          ? ids.filter(id => id !== orderId)
+          : [...ids, orderId],
+      ),
+    toggleAll: () => setExcludedIds(isAllSelected ? selectableIds : []),
+    async moveOrders(newDate) {
+      const { error } = await moveDateOrders({
+        date,
+        moveOrdersInput: { orderIds, newDate },
+      });
+      if (error) {
+        setErrorMessage(handleRejection(error));
+      } else {
+        handleSuccess(`moved to ${formatDate(newDate)}`);
+      }
+    },
+    async cancelOrders(reason) {
+      if (reason === '') {
+        return 'Enter a reason.';
+      }
+      const { error } = await cancelDateOrders({
+        date,
+        cancelOrdersInput: { orderIds, reason },
+      });
+      if (error) {
+        return handleRejection(error);
+      }
+      handleSuccess('cancelled');
+    },
+    async closeDate() {
+      const { error } = await closeDeliveryDate({ date });
+      if (error) {
+        setErrorMessage(handleRejection(error));
+      } else {
+        closeWithToast(`${formatDate(date)} is closed`);
+      }
+    },
+  };
+}
