@@ -1,10 +1,7 @@
 import { createOpenOrder } from './support/order-factories.js';
 import { createTestProduct } from './support/product-factories.js';
-import {
-  findScheduledDay,
-  openDate,
-  readOrder,
-} from './support/schedule-actions.js';
+import { createDeliveredOrder, fetchOrder } from './support/run-factories.js';
+import { findScheduledDay, openDate } from './support/schedule-actions.js';
 import {
   createBusinessDetailsInput,
   createPatternInput,
@@ -59,6 +56,33 @@ it.each([
   });
 });
 
+describe('the first invoice number', () => {
+  it('numbers the first invoice', async () => {
+    const tenant = await createTestTenant(server);
+    await saveDetails(tenant, { firstInvoiceNumber: 412 });
+
+    const { documents } = await createDeliveredOrder(tenant);
+
+    expect(documents.at(-1)).toMatchObject({
+      kind: 'invoice',
+      reference: 'HF-0412',
+    });
+  });
+
+  it('returns 409 and keeps the counter once an invoice exists', async () => {
+    const tenant = await createTestTenant(server);
+    await createDeliveredOrder(tenant);
+
+    const { body } = await saveDetails(tenant, { firstInvoiceNumber: 412 });
+
+    expect(body.code).toBe('INVOICE_NUMBER_LOCKED');
+    expect((await tenant.staff.get('/supplier')).body).toMatchObject({
+      nextInvoiceNumber: 2,
+      hasInvoices: true,
+    });
+  });
+});
+
 describe('changing the time zone', () => {
   const timezone = 'America/New_York';
 
@@ -68,7 +92,7 @@ describe('changing the time zone', () => {
 
     await saveDetails(tenant, { timezone });
 
-    expect((await readOrder(tenant, order)).cutoffAt).toBe(
+    expect((await fetchOrder(tenant, order)).cutoffAt).toBe(
       '2027-01-11T22:00:00.000-05:00',
     );
   });

@@ -2,7 +2,12 @@ import {
   createClosedOrder,
   createOpenOrder,
 } from './support/order-factories.js';
-import { closeDate, readOrder } from './support/schedule-actions.js';
+import {
+  createDispatchedStop,
+  createPlannedStop,
+  fetchOrder,
+} from './support/run-factories.js';
+import { closeDate } from './support/schedule-actions.js';
 import {
   createTestSite,
   createTestTenant,
@@ -47,7 +52,7 @@ describe('moving orders', () => {
 
     await moveOrders(tenant, [order]);
 
-    expect(await readOrder(tenant, order)).toMatchObject({
+    expect(await fetchOrder(tenant, order)).toMatchObject({
       status: 'open',
       deliveryDate: NEXT_DATE,
       cutoffAt: '2027-01-12T22:00:00.000+00:00',
@@ -60,7 +65,7 @@ describe('moving orders', () => {
 
     await moveOrders(tenant, [order]);
 
-    expect((await readOrder(tenant, order)).events.at(-1)).toMatchObject({
+    expect((await fetchOrder(tenant, order)).events.at(-1)).toMatchObject({
       kind: 'rescheduled',
       actorName: 'Test staff',
     });
@@ -72,10 +77,39 @@ describe('moving orders', () => {
 
     await moveOrders(tenant, [order]);
 
-    expect(await readOrder(tenant, order)).toMatchObject({
+    expect(await fetchOrder(tenant, order)).toMatchObject({
       status: 'closed',
       deliveryDate: NEXT_DATE,
     });
+  });
+
+  it('reissues the delivery note of an approved order', async () => {
+    const tenant = await createTestTenant(server);
+    const { order } = await createPlannedStop(tenant);
+
+    await moveOrders(tenant, [order]);
+
+    const { documents } = await fetchOrder(tenant, order);
+    expect(documents).toMatchObject([{ kind: 'delivery_note' }]);
+    expect(documents[0].id).not.toBe(order.documents[0].id);
+  });
+
+  it('removes the order from its planned run', async () => {
+    const tenant = await createTestTenant(server);
+    const { order, run } = await createPlannedStop(tenant);
+
+    await moveOrders(tenant, [order]);
+
+    expect((await tenant.staff.get(`/runs/${run.id}`)).body.stops).toEqual([]);
+  });
+
+  it('rejects an order that is out for delivery', async () => {
+    const tenant = await createTestTenant(server);
+    const { order } = await createDispatchedStop(tenant);
+
+    expect((await moveOrders(tenant, [order])).body.code).toBe(
+      'INVALID_TRANSITION',
+    );
   });
 
   it('allows the date to close afterwards', async () => {
@@ -109,7 +143,7 @@ describe('moving orders', () => {
 
     await moveOrders(tenant, [movableOrder, blockedOrder]);
 
-    expect((await readOrder(tenant, movableOrder)).deliveryDate).toBe(
+    expect((await fetchOrder(tenant, movableOrder)).deliveryDate).toBe(
       DELIVERY_DATE,
     );
   });
@@ -150,7 +184,7 @@ describe('cancelling orders', () => {
 
     await cancelOrders(tenant, [order], 'Snow');
 
-    expect(await readOrder(tenant, order)).toMatchObject({
+    expect(await fetchOrder(tenant, order)).toMatchObject({
       status: 'cancelled',
       cancelReason: 'Snow',
     });

@@ -3,11 +3,11 @@ import {
   createOrderRequest,
   sendOrderRequest,
 } from './support/order-factories.js';
+import { fetchOrder } from './support/run-factories.js';
 import {
   closeDate,
   findScheduledDay,
   openDate,
-  readOrder,
 } from './support/schedule-actions.js';
 import { createPatternInput } from './support/supplier-inputs.js';
 import { createTestTenant } from './support/tenant-factories.js';
@@ -114,7 +114,7 @@ describe('changing a cut-off', () => {
     await openDate(tenant, DELIVERY_DATE, '23:00');
     server.clock.setNow(AFTER_CUTOFF);
 
-    expect((await readOrder(tenant, order)).status).toBe('open');
+    expect((await fetchOrder(tenant, order)).status).toBe('open');
   });
 
   it('closes open orders when the new cut-off has passed', async () => {
@@ -123,7 +123,7 @@ describe('changing a cut-off', () => {
 
     await openDate(tenant, DELIVERY_DATE, '20:00');
 
-    expect((await readOrder(tenant, order)).status).toBe('closed');
+    expect((await fetchOrder(tenant, order)).status).toBe('closed');
   });
 
   it("closes the date's orders before it moves a passed cut-off later", async () => {
@@ -133,7 +133,7 @@ describe('changing a cut-off', () => {
 
     await openDate(tenant, DELIVERY_DATE, '23:00');
 
-    expect((await readOrder(tenant, order)).status).toBe('closed');
+    expect((await fetchOrder(tenant, order)).status).toBe('closed');
   });
 
   it('accepts new orders after a passed cut-off moves later', async () => {

@@ -2,11 +2,11 @@ import {
   createOpenOrder,
   sendOrderRequest,
 } from './support/order-factories.js';
+import { fetchOrder } from './support/run-factories.js';
 import {
   closeDate,
   findScheduledDay,
   openDate,
-  readOrder,
 } from './support/schedule-actions.js';
 import { createPatternInput } from './support/supplier-inputs.js';
 import { createTestTenant } from './support/tenant-factories.js';
@@ -59,7 +59,7 @@ it('applies a new cut-off to open orders', async () => {
 
   await savePattern(tenant, [TUESDAY], '23:30');
 
-  expect((await readOrder(tenant, order)).cutoffAt).toBe(
+  expect((await fetchOrder(tenant, order)).cutoffAt).toBe(
     '2027-01-11T23:30:00.000+00:00',
   );
 });

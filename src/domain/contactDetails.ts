@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { MAX_NAME_LENGTH } from './limits';
 
-export const MAX_NAME_LENGTH = 120;
 const MAX_ADDRESS_LINE_COUNT = 6;
 const UK_POSTCODE_PATTERN = /^([A-Z]{1,2}\d[A-Z\d]?|GIR)\d[A-Z]{2}$/i;
 

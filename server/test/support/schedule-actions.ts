@@ -21,7 +21,3 @@ export async function findScheduledDay({ staff }: TestTenant, date: string) {
   const { days } = await getSuccessBody(staff.get('/delivery-schedule'));
   return days.find(day => day.date === date);
 }
-
-export function readOrder({ staff }: TestTenant, { id }: { id: string }) {
-  return getSuccessBody(staff.get(`/orders/${id}`));
-}

@@ -1,5 +1,5 @@
 import type { TextInputProps } from 'react-native';
-import { MAX_NAME_LENGTH } from '../../domain/contactDetails';
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../domain/limits';
 
 /** The keyboard and length limit for each kind of text. */
 export const INPUT_PROPS = {
@@ -27,5 +27,5 @@ export const INPUT_PROPS = {
     maxLength: 9,
     returnKeyType: 'done',
   },
-  note: { multiline: true, maxLength: 1_000 },
+  note: { multiline: true, maxLength: MAX_NOTE_LENGTH },
 } satisfies Record<string, TextInputProps>;

@@ -4,7 +4,7 @@ import {
   useListCustomersQuery,
 } from '../../../api/api.generated';
 import type { QueryState } from '../../../api/QueryState';
-import { createTextSearch } from '../../../domain/productSearch';
+import { createProductSearch } from '../../../domain/productSearch';
 
 interface CustomerFilter {
   label: string;
@@ -50,9 +50,11 @@ export function useCustomerList(): CustomerListState {
   const allCustomers = query.currentData?.items;
   const searchCustomers = useMemo(
     () =>
-      createTextSearch(
-        allCustomers ?? [],
-        ({ name, contactName }) => `${name} ${contactName}`,
+      createProductSearch(
+        (allCustomers ?? []).map(customer => ({
+          ...customer,
+          sku: customer.contactName,
+        })),
       ),
     [allCustomers],
   );
