@@ -43,7 +43,11 @@ export function ListDetailLayout({
   const insets = useSafeAreaInsets();
   const tabBar = useContext(TabBarContext);
   const isListCovered = !isWide && selectedId !== null;
-  const closeDetail = isListCovered ? () => selectId(null) : undefined;
+  const closeDetail = isListCovered
+    ? () => {
+        selectId(null);
+      }
+    : undefined;
   useHardwareBack(isFocused ? closeDetail : undefined);
 
   useEffect(() => {

@@ -1,30 +1,47 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useCountOpenProblemReportsQuery } from '../../../api/api.generated';
 import {
+  Badge,
   Column,
   IconTile,
   ListRow,
   Row,
   RowGroup,
   SectionTitle,
+  type Tone,
   useIsWide,
 } from '../../../design-system';
-import { MENU_COLUMNS, type MenuSection } from './menuSections';
+import { useRevalidation } from '../../../hooks/useRevalidation';
+import {
+  createMenuColumns,
+  type MenuItem,
+  type MenuSection,
+} from './menuSections';
+
+function MenuRow({ item, tone }: { item: MenuItem; tone: Tone }): ReactNode {
+  const navigation = useNavigation();
+  const { title, subtitle, icon, openCount, action } = item;
+  const badgeLabel = openCount ? `${openCount} open` : undefined;
+  return (
+    <ListRow
+      leading={<IconTile icon={icon} tone={tone} />}
+      title={title}
+      subtitle={subtitle}
+      accessibilityLabel={`${title}, ${badgeLabel ?? subtitle}`}
+      trailing={badgeLabel && <Badge label={badgeLabel} tone="warning" />}
+      onPress={() => navigation.dispatch(action)}
+    />
+  );
+}
 
 function MenuGroup({ section }: { section: MenuSection }): ReactNode {
-  const navigation = useNavigation();
   return (
     <>
       <SectionTitle title={section.title} />
       <RowGroup>
-        {section.items.map(({ title, subtitle, icon, action }) => (
-          <ListRow
-            key={title}
-            leading={<IconTile icon={icon} tone={section.tone} />}
-            title={title}
-            subtitle={subtitle}
-            onPress={() => navigation.dispatch(action)}
-          />
+        {section.items.map(item => (
+          <MenuRow key={item.title} item={item} tone={section.tone} />
         ))}
       </RowGroup>
     </>
@@ -33,7 +50,10 @@ function MenuGroup({ section }: { section: MenuSection }): ReactNode {
 
 export function AdminMenu(): ReactNode {
   const isWide = useIsWide();
-  const columns = MENU_COLUMNS.map((sections, index) => (
+  const reportQuery = useCountOpenProblemReportsQuery();
+  useRevalidation(reportQuery);
+  const openReportCount = reportQuery.currentData?.count ?? 0;
+  const columns = createMenuColumns(openReportCount).map((sections, index) => (
     <Column key={index} gap="md" fill={isWide}>
       {sections.map(section => (
         <MenuGroup key={section.title} section={section} />

@@ -4,6 +4,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileUser from 'lucide-react-native/icons/file-user';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import Package from 'lucide-react-native/icons/package';
 import Route from 'lucide-react-native/icons/route';
 import Tags from 'lucide-react-native/icons/tags';
@@ -13,6 +14,8 @@ import { type AdminLink, createNavigateAction } from './adminLinks';
 
 export interface MenuItem extends AdminLink {
   icon: IconComponent;
+  /** How many items wait for staff. */
+  openCount?: number;
 }
 
 export interface MenuSection {
@@ -92,7 +95,7 @@ const businessSection: MenuSection = {
 
 const importSection: MenuSection = {
   title: 'From a spreadsheet',
-  tone: 'green',
+  tone: 'blue',
   items: [
     {
       title: 'Import products',
@@ -109,8 +112,26 @@ const importSection: MenuSection = {
   ],
 };
 
-/** Side by side in a wide window, and one after the other in a narrow one. */
-export const MENU_COLUMNS = [
-  [catalogueSection, deliverySection],
-  [businessSection, importSection],
-];
+function createMoneySection(openReportCount: number): MenuSection {
+  return {
+    title: 'Money',
+    tone: 'green',
+    items: [
+      {
+        title: 'Problems and credits',
+        subtitle: 'Missing or damaged goods',
+        icon: MessageSquareWarning,
+        openCount: openReportCount,
+        action: createNavigateAction('ProblemReports'),
+      },
+    ],
+  };
+}
+
+/** The columns stand side by side in a wide window, and one after the other in a narrow one. */
+export function createMenuColumns(openReportCount: number): MenuSection[][] {
+  return [
+    [catalogueSection, deliverySection],
+    [createMoneySection(openReportCount), businessSection, importSection],
+  ];
+}

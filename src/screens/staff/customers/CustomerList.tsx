@@ -1,11 +1,10 @@
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { TabHeader } from '../../../components/ContextHeader';
+import { AddButton } from '../../../components/editor/AddButton';
 import { QueryList } from '../../../components/QueryList';
 import {
   Chip,
   ChipRow,
-  IconButton,
   Screen,
   SearchField,
   type Selection,
@@ -48,14 +47,7 @@ export function CustomerList({
       header={
         <TabHeader
           title="Customers"
-          trailing={
-            <IconButton
-              icon={Plus}
-              variant="primary"
-              label="New customer"
-              onPress={onAdd}
-            />
-          }
+          trailing={<AddButton label="New customer" onPress={onAdd} />}
         />
       }
       toolbar={!list.hasNoCustomers && toolbar}

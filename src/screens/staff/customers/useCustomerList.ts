@@ -4,7 +4,7 @@ import {
   useListCustomersQuery,
 } from '../../../api/api.generated';
 import type { QueryState } from '../../../api/QueryState';
-import { createProductSearch } from '../../../domain/productSearch';
+import { createTextSearch } from '../../../domain/textSearch';
 
 interface CustomerFilter {
   label: string;
@@ -50,11 +50,9 @@ export function useCustomerList(): CustomerListState {
   const allCustomers = query.currentData?.items;
   const searchCustomers = useMemo(
     () =>
-      createProductSearch(
-        (allCustomers ?? []).map(customer => ({
-          ...customer,
-          sku: customer.contactName,
-        })),
+      createTextSearch(
+        allCustomers ?? [],
+        ({ name, contactName }) => `${name} ${contactName}`,
       ),
     [allCustomers],
   );

@@ -1,48 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactNode } from 'react';
 import type { Customer } from '../../../../api/api.generated';
 import {
-  type IconComponent,
+  type Contact,
+  type ContactKind,
+  ContactRow,
+  EMAIL,
+  PHONE,
+} from '../../../../components/contacts/ContactRow';
+import {
   IconTile,
   ListRow,
   RowGroup,
   SectionTitle,
-  type Tone,
-  useToast,
 } from '../../../../design-system';
-import { useDevice } from '../../../../device/DeviceServices';
-import { createPhoneUrl } from '../../../../domain/contactDetails';
 
-interface ContactKind {
-  verb: string;
-  icon: IconComponent;
-  tone: Tone;
-  createUrl: (address: string) => string;
-}
-
-interface Contact {
-  kind: ContactKind;
-  name: string;
-  /** A phone number or an email address. */
-  address: string;
-}
-
-const PHONE: ContactKind = {
-  verb: 'Call',
-  icon: Phone,
-  tone: 'green',
-  createUrl: createPhoneUrl,
-};
-const EMAIL: ContactKind = {
-  verb: 'Email',
-  icon: Mail,
-  tone: 'blue',
-  createUrl: email => `mailto:${email}`,
-};
 const USER: ContactKind = { ...EMAIL, icon: UserRound, tone: 'purple' };
 
 function listContacts(customer: Customer): Contact[] {
@@ -55,27 +30,6 @@ function listContacts(customer: Customer): Contact[] {
     { kind: EMAIL, name, address: customer.contactEmail },
     ...siteContacts,
   ].filter(contact => contact.address !== '');
-}
-
-function ContactRow({ kind, name, address }: Contact): ReactNode {
-  const { links, clipboard } = useDevice();
-  const showToast = useToast();
-
-  // A tablet may have no phone or mail app.
-  function copyAddress(): void {
-    clipboard.setString(address);
-    showToast(`Copied ${address}`);
-  }
-
-  return (
-    <ListRow
-      leading={<IconTile icon={kind.icon} tone={kind.tone} />}
-      title={name}
-      subtitle={address}
-      accessibilityLabel={`${kind.verb} ${name}, ${address}`}
-      onPress={() => links.openUrl(kind.createUrl(address)).catch(copyAddress)}
-    />
-  );
 }
 
 export function ContactSection({
@@ -118,13 +72,7 @@ export function ContactSection({
           title="Invite someone"
           titleColor="brand"
           subtitle={hasUsers ? undefined : 'Nobody here has signed in yet'}
-          onPress={() =>
-            navigation.navigate('InviteUser', {
-              role: 'customer',
-              customerId,
-              email: hasUsers ? undefined : customer.contactEmail,
-            })
-          }
+          onPress={() => navigation.navigate('Users')}
         />
       </RowGroup>
     </>

@@ -1,0 +1,60 @@
+import Mail from 'lucide-react-native/icons/mail';
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactNode } from 'react';
+import {
+  type IconComponent,
+  IconTile,
+  ListRow,
+  type Tone,
+  useToast,
+} from '../../design-system';
+import { useDevice } from '../../device/DeviceServices';
+import { createPhoneUrl } from '../../domain/contactDetails';
+
+export interface ContactKind {
+  verb: string;
+  icon: IconComponent;
+  tone: Tone;
+  createUrl: (address: string) => string;
+}
+
+export interface Contact {
+  kind: ContactKind;
+  name: string;
+  /** A phone number or an email address. */
+  address: string;
+}
+
+export const PHONE: ContactKind = {
+  verb: 'Call',
+  icon: Phone,
+  tone: 'green',
+  createUrl: createPhoneUrl,
+};
+export const EMAIL: ContactKind = {
+  verb: 'Email',
+  icon: Mail,
+  tone: 'blue',
+  createUrl: email => `mailto:${email}`,
+};
+
+export function ContactRow({ kind, name, address }: Contact): ReactNode {
+  const { links, clipboard } = useDevice();
+  const showToast = useToast();
+
+  // A tablet may have no phone or mail app.
+  function copyAddress(): void {
+    clipboard.setString(address);
+    showToast(`Copied ${address}`);
+  }
+
+  return (
+    <ListRow
+      leading={<IconTile icon={kind.icon} tone={kind.tone} />}
+      title={name}
+      subtitle={address}
+      accessibilityLabel={`${kind.verb} ${name}, ${address}`}
+      onPress={() => links.openUrl(kind.createUrl(address)).catch(copyAddress)}
+    />
+  );
+}

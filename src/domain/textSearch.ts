@@ -1,0 +1,75 @@
+import UFuzzy from '@leeoniya/ufuzzy';
+
+const MIN_TYPO_TERM_LENGTH = 3;
+
+const typoMatcher = new UFuzzy({
+  intraMode: 1,
+  intraChars: '\\S',
+  intraRules(term) {
+    const isWord = term.length >= MIN_TYPO_TERM_LENGTH && !/\d/.test(term);
+    // In a short term, a wrong, extra or first letter would match unrelated words.
+    const isLongWord = isWord && term.length > MIN_TYPO_TERM_LENGTH;
+    return {
+      intraSlice: [term.length > 5 ? 0 : 1, Infinity],
+      intraIns: isWord ? 1 : 0,
+      intraTrn: isWord ? 1 : 0,
+      intraSub: isLongWord ? 1 : 0,
+      intraDel: isLongWord ? 1 : 0,
+    };
+  },
+  // The defaults use Intl, which Hermes implements with slow platform calls. Nothing is sorted.
+  toLower: text => text.toLowerCase(),
+  compare: () => 0,
+});
+
+function normalizeText(text: string): string {
+  return UFuzzy.latinize(text.toLowerCase())
+    .replace(/['’"]/g, '')
+    .replace(/[^ -~]/g, character =>
+      character.normalize('NFD').replace(/[\u0300-\u036f]/g, ''),
+    );
+}
+
+/** Returns the indexes of the texts that contain `term` or, when none does, `term` with one typo. */
+function findMatchingIndexes(texts: string[], term: string): Set<number> {
+  const exactIndexes = [...texts.keys()].filter(index =>
+    texts[index].includes(term),
+  );
+  return new Set(
+    exactIndexes.length > 0 ? exactIndexes : typoMatcher.filter(texts, term),
+  );
+}
+
+/** A whole word scores 2 and the start of a word 1, so "ham" ranks Ham above Champagne. */
+function calculateScore(text: string, terms: string[]): number {
+  return terms
+    .flatMap(term => [` ${term}`, ` ${term} `])
+    .filter(pattern => text.includes(pattern)).length;
+}
+
+/**
+ * Returns a function that searches `items` by `getText`, best match first. It ignores case,
+ * accents and word order, and forgives one typo per word.
+ */
+export function createTextSearch<Item>(
+  items: readonly Item[],
+  getText: (item: Item) => string,
+): (searchText: string) => Item[] {
+  const texts = items.map(item =>
+    normalizeText(` ${getText(item)} `).replaceAll(',', ' '),
+  );
+  return function searchItems(searchText) {
+    const terms = normalizeText(searchText)
+      .split(/[\s,]+/)
+      .filter(Boolean);
+    const indexSets = terms.map(term => findMatchingIndexes(texts, term));
+    return [...texts.keys()]
+      .filter(index => indexSets.every(indexes => indexes.has(index)))
+      .map(index => ({ index, score: calculateScore(texts[index], terms) }))
+      .sort(
+        (first, second) =>
+          second.score - first.score || first.index - second.index,
+      )
+      .map(({ index }) => items[index]);
+  };
+}
