@@ -12,7 +12,8 @@ const HERMES_DIRECTORY_BY_HOST = {
 const hermesCompiler = `node_modules/hermes-compiler/hermesc/${HERMES_DIRECTORY_BY_HOST[process.platform]}/hermesc`;
 
 function assertNoDevelopmentSources(sourceMapPath) {
-  const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  const { sections } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  const sources = sections.flatMap(section => section.map.sources);
   const developmentSources = sources.filter(source =>
     /^(dev|e2e|server|test)[\\/]/.test(relative('.', source)),
   );
