@@ -17,6 +17,14 @@ export interface OrderEvent {
 type OrderEventListener = (event: OrderEvent) => Promise<void>;
 
 /**
+ * An order closes at its cut-off, however much later that is recorded. Staff can move a cut-off
+ * to before the placement, which the timeline must not show as closing first.
+ */
+function getClosingTime({ cutoffAt, placedAt }: OrderRow): string {
+  return Date.parse(cutoffAt) < Date.parse(placedAt) ? placedAt : cutoffAt;
+}
+
+/**
  * Writes the order timeline, and lets other features react without this one importing them.
  * Listeners run one at a time, in the transaction and under the database role of the change.
  */
@@ -42,8 +50,7 @@ export class OrderEventService {
         customerId: order.customerId,
         orderId: order.id,
         kind,
-        // An order closes at its cut-off, however much later that is recorded.
-        occurredAt: kind === 'closed' ? order.cutoffAt : occurredAt,
+        occurredAt: kind === 'closed' ? getClosingTime(order) : occurredAt,
         actorUserId: user?.userId,
         actorName: user?.displayName,
         actorRole: user?.role,
