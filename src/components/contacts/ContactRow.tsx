@@ -5,6 +5,7 @@ import {
   type IconComponent,
   IconTile,
   ListRow,
+  Text,
   type Tone,
   useToast,
 } from '../../design-system';
@@ -54,6 +55,11 @@ export function ContactRow({ kind, name, address }: Contact): ReactNode {
       title={name}
       subtitle={address}
       accessibilityLabel={`${kind.verb} ${name}, ${address}`}
+      trailing={
+        <Text variant="label" color="brand">
+          {kind.verb}
+        </Text>
+      }
       onPress={() => links.openUrl(kind.createUrl(address)).catch(copyAddress)}
     />
   );

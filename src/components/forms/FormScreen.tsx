@@ -3,14 +3,11 @@ import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import type { ErrorCode } from '../../api/api.generated';
 import { toRequestError } from '../../api/requestError';
 import {
-  ActionBar,
-  Banner,
-  Button,
   Screen,
   ScreenScroll,
   useUnsavedChangesGuard,
 } from '../../design-system';
-import { ErrorBanner } from '../ErrorBanner';
+import { FormFooter } from './FormFooter';
 
 /** With useForm's `values`, a refetch updates only the fields that the user has not edited. */
 export const KEEP_EDITS = {
@@ -72,22 +69,15 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
     <Screen
       header={header}
       footer={
-        <>
-          {Object.keys(errors).length > 0 ? (
-            <Banner tone="danger" message="Check the marked fields." />
-          ) : (
-            <ErrorBanner error={saveError} onRetry={submitForm} />
-          )}
-          <ActionBar>
-            {secondaryButton}
-            <Button
-              label={submitLabel}
-              isLoading={isSubmitting}
-              fill
-              onPress={submitForm}
-            />
-          </ActionBar>
-        </>
+        <FormFooter
+          submitLabel={submitLabel}
+          error={saveError}
+          hasFieldErrors={Object.keys(errors).length > 0}
+          isSaving={isSubmitting}
+          onSubmit={submitForm}
+          onRetry={submitForm}
+          secondaryButton={secondaryButton}
+        />
       }
     >
       <ScreenScroll>{children}</ScreenScroll>

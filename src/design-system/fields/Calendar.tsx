@@ -22,7 +22,9 @@ export interface CalendarProps {
   onChange: (date: string) => void;
   isDateEnabled?: (date: string) => boolean;
   /** A dot under the date, and the words that a screen reader adds for it. */
-  getMarker?: (date: string) => { color: ColorName; label: string } | undefined;
+  getMarker?: (
+    date: string,
+  ) => { color: ColorName; label: string; isCrossedOut?: boolean } | undefined;
   onMonthChange?: (date: string) => void;
 }
 
@@ -58,6 +60,7 @@ function CalendarDay({ date }: { date?: DateData }): ReactNode {
         variant="bodyStrong"
         color={isSelected ? 'onPrimary' : 'text'}
         maxFontSizeMultiplier={1.3}
+        style={marker?.isCrossedOut && styles.crossedOut}
       >
         {day}
       </Text>
@@ -146,6 +149,7 @@ const useStyles = createStylesHook(colors => ({
   },
   today: { backgroundColor: colors.brandTint },
   selected: { backgroundColor: colors.primary },
+  crossedOut: { textDecorationLine: 'line-through' },
   marker: {
     position: 'absolute',
     bottom: 5,

@@ -15,6 +15,7 @@ interface DayKind {
   tone: Tone;
   /** The colour of the calendar's dot. */
   color: ColorName;
+  isCrossedOut?: boolean;
 }
 
 export const DAY_KINDS = {
@@ -36,7 +37,13 @@ export const DAY_KINDS = {
     tone: 'purple',
     color: 'purple',
   },
-  closed: { label: 'Closed', icon: CalendarX, tone: 'danger', color: 'danger' },
+  closed: {
+    label: 'Closed',
+    icon: CalendarX,
+    tone: 'danger',
+    color: 'danger',
+    isCrossedOut: true,
+  },
 } satisfies Record<string, DayKind>;
 
 export function getDayKind(

@@ -37,6 +37,25 @@ describe('the list', () => {
 });
 
 describe('the detail', () => {
+  it('opens the catalogue of a site for a phone order', async () => {
+    const { api } = await openCustomers();
+    await pressControl(/^The Anchor/);
+
+    await pressControl('Place an order for Quayside');
+
+    expect(api.getRequests('GET /catalogue')[0].query).toMatchObject({
+      siteId: 'site-1',
+    });
+  });
+
+  it('disables ordering for an account on hold', async () => {
+    await openCustomers([createTestCustomer({ onHold: true })]);
+
+    await pressControl(/^The Anchor/);
+
+    expect(screen.getByLabelText('Place an order for Quayside')).toBeDisabled();
+  });
+
   it('calls a contact', async () => {
     const { device } = await openCustomers();
     await pressControl(/^The Anchor/);

@@ -42,10 +42,10 @@ export function AccountSection({
 }): ReactNode {
   const navigation = useNavigation();
   const { id: customerId, minimumOrderMinor, deliveryWeekdays } = customer;
-  const billingAddress = formatAddress(
-    customer.billingAddressLines,
-    customer.billingPostcode,
-  );
+  const billingAddress =
+    customer.billingAddressLines.length > 0
+      ? formatAddress(customer.billingAddressLines, customer.billingPostcode)
+      : 'The delivery site';
   return (
     <>
       <EditableSectionTitle
@@ -77,10 +77,7 @@ export function AccountSection({
             customer.paymentTermsDays ?? customer.defaultPaymentTermsDays,
           )}
         />
-        <ValueRow
-          label="Bill to"
-          value={billingAddress || 'The delivery site'}
-        />
+        <ValueRow label="Bill to" value={billingAddress} />
       </Card>
     </>
   );

@@ -8,7 +8,7 @@ import { DocumentRow } from '../../../../components/documents/DocumentRow';
 import { useOpenDocument } from '../../../../components/documents/useOpenDocument';
 import { OrderSummaryRow } from '../../../../components/orders/OrderSummaryRow';
 import { QueryList } from '../../../../components/QueryList';
-import { EmptyState } from '../../../../design-system';
+import { EmptyState, Text } from '../../../../design-system';
 import { formatDate } from '../../../../domain/dates';
 import { useToday } from '../../../../hooks/useSupplierTime';
 
@@ -27,18 +27,21 @@ export function CustomerOrders({
       query={query}
       items={query.currentData}
       getKey={order => order.id}
-      renderItem={order => {
-        const date = formatDate(order.deliveryDate, today);
-        return (
-          <OrderSummaryRow
-            order={order}
-            title={hasSeveralSites ? `${date} · ${order.siteName}` : date}
-            onPress={() =>
-              navigation.navigate('OrderDetail', { orderId: order.id })
-            }
-          />
-        );
-      }}
+      renderItem={order => (
+        <OrderSummaryRow
+          order={order}
+          title={formatDate(order.deliveryDate, today)}
+          onPress={() =>
+            navigation.navigate('OrderDetail', { orderId: order.id })
+          }
+        >
+          {hasSeveralSites && (
+            <Text variant="caption" color="text">
+              {order.siteName}
+            </Text>
+          )}
+        </OrderSummaryRow>
+      )}
       empty={
         <EmptyState
           icon={ReceiptText}

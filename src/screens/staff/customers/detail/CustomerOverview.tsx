@@ -32,7 +32,7 @@ export function CustomerOverview({
       {onHold && !archived && (
         <Banner
           icon={CirclePause}
-          message="On hold. They can’t order until you lift the hold in Trading terms."
+          message="On hold. No orders can be placed until you lift the hold in Trading terms."
         />
       )}
       <SummaryCard>

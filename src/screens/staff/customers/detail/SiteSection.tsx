@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -28,6 +29,7 @@ function SiteCard({
 }): ReactNode {
   const navigation = useNavigation();
   const siteKey = { customerId: customer.id, siteId: site.id };
+  const orderSite = { ...siteKey, siteName: site.name };
   return (
     <Card>
       <Row gap="md" align="flex-start">
@@ -53,17 +55,22 @@ function SiteCard({
       {!site.archived && !customer.archived && (
         <Row wrap>
           <Button
+            label="Standing orders"
+            accessibilityLabel={`Standing orders for ${site.name}`}
+            icon={CalendarSync}
+            variant="secondary"
+            size="small"
+            fill
+            onPress={() => navigation.navigate('StandingOrders', orderSite)}
+          />
+          <Button
             label="Place an order"
             accessibilityLabel={`Place an order for ${site.name}`}
             icon={ShoppingBasket}
             size="small"
+            disabled={customer.onHold}
             fill
-            onPress={() =>
-              navigation.navigate('PhoneOrder', {
-                ...siteKey,
-                siteName: site.name,
-              })
-            }
+            onPress={() => navigation.navigate('PhoneOrder', orderSite)}
           />
         </Row>
       )}

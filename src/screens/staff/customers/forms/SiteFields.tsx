@@ -14,7 +14,7 @@ export function SiteFields(): ReactNode {
     <>
       <FormCard
         icon={MapPin}
-        tone="red"
+        tone="blue"
         title="Delivery site"
         description="Where the orders go"
       >

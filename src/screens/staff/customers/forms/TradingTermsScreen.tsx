@@ -61,7 +61,7 @@ function TradingTermsForm({ customer }: { customer: Customer }): ReactNode {
           label="Minimum order"
           prefix="£"
           suffix="before VAT"
-          placeholder="None"
+          placeholder="0.00"
           keyboardType="decimal-pad"
           returnKeyType="done"
         />
@@ -76,7 +76,7 @@ function TradingTermsForm({ customer }: { customer: Customer }): ReactNode {
           form={form}
           name="isWeekdayLimited"
           title="Only on certain days"
-          subtitle="For a customer on a round you don’t drive daily"
+          subtitle="Such as the days you drive their way"
         />
         {form.watch('isWeekdayLimited') && (
           <WeekdayPicker
@@ -92,7 +92,7 @@ function TradingTermsForm({ customer }: { customer: Customer }): ReactNode {
           form={form}
           name="onHold"
           title="Account on hold"
-          subtitle="Stops new orders. Orders already placed still go ahead."
+          subtitle="Stops new orders and changes. Orders already placed still go ahead."
         />
       </FormCard>
     </FormScreen>

@@ -3,20 +3,15 @@ import type {
   Customer,
   TradingTermsInput,
 } from '../../../../api/api.generated';
-import { formatMoneyInput, parseMoney } from '../../../../domain/money';
-
-const MAX_ORDER_TOTAL_MINOR = 1_000_000_000;
+import { formatMoneyInput } from '../../../../domain/money';
+import { parsePrice } from '../../../../domain/prices';
 
 export const tradingTermsFormSchema = z
   .object({
     minimumOrder: z
       .string()
-      .transform(text => parseMoney(text.trim() || '0'))
-      .pipe(
-        z
-          .number('Enter an amount, like 50.00.')
-          .max(MAX_ORDER_TOTAL_MINOR, 'Enter at most £10 million.'),
-      ),
+      .transform(text => parsePrice(text.trim() || '0'))
+      .pipe(z.number('Enter an amount, like 50.00.')),
     isWeekdayLimited: z.boolean(),
     weekdays: z.array(z.number()),
     onHold: z.boolean(),

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { ActionBar, Banner, Button } from '../../design-system';
+import { ErrorBanner } from '../ErrorBanner';
+
+interface FormFooterProps {
+  submitLabel: string;
+  /** The failure of the last request. */
+  error: unknown;
+  hasFieldErrors: boolean;
+  isSaving: boolean;
+  onSubmit: () => Promise<void>;
+  /** Offered after a connection error. */
+  onRetry?: () => unknown;
+  secondaryButton?: ReactNode;
+}
+
+/** A form's submit button, under the reason why the last attempt failed. */
+export function FormFooter({
+  submitLabel,
+  error,
+  hasFieldErrors,
+  isSaving,
+  onSubmit,
+  onRetry,
+  secondaryButton,
+}: FormFooterProps): ReactNode {
+  return (
+    <>
+      {hasFieldErrors && !error && (
+        <Banner tone="danger" message="Some details need correcting." />
+      )}
+      <ErrorBanner error={error} onRetry={onRetry} />
+      <ActionBar>
+        {secondaryButton}
+        <Button
+          label={submitLabel}
+          isLoading={isSaving}
+          fill
+          onPress={onSubmit}
+        />
+      </ActionBar>
+    </>
+  );
+}
