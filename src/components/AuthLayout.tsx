@@ -1,37 +1,70 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { type ReactNode, useContext } from 'react';
 import { StatusBar, useWindowDimensions } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
+  BackActionContext,
   Column,
   createStylesHook,
   Gradient,
   gradients,
+  IconButton,
   Logo,
   radius,
   RisingSun,
+  Row,
   spacing,
   Text,
   useIsWide,
 } from '../design-system';
 
-const SUN_MIN_WINDOW_HEIGHT = 720;
-const KEYBOARD_CLEARANCE = 100;
+const SUN_MIN_WINDOW_HEIGHT = 800;
+const TAGLINE_MIN_WINDOW_HEIGHT = 660;
+const KEYBOARD_CLEARANCE = 120;
+
+interface AuthLayoutProps {
+  title: string;
+  description?: string;
+  children: ReactNode;
+}
+
+/** Shrinks in a short window, to leave room for the form. */
+function Masthead(): ReactNode {
+  const styles = useStyles();
+  const { height } = useWindowDimensions();
+  if (height < TAGLINE_MIN_WINDOW_HEIGHT) {
+    return (
+      <Row style={styles.lastLine}>
+        <Logo size={44} />
+        <Text variant="display" color="onGradient" allowFontScaling={false}>
+          Dawnrun
+        </Text>
+      </Row>
+    );
+  }
+  return (
+    <>
+      <Logo size={72} />
+      <Text variant="hero" color="onGradient" allowFontScaling={false}>
+        Dawnrun
+      </Text>
+      <Text color="onGradientSecondary" align="center" style={styles.lastLine}>
+        Order tonight. Delivered by morning.
+      </Text>
+      {height >= SUN_MIN_WINDOW_HEIGHT && <RisingSun />}
+    </>
+  );
+}
 
 /** The night sky and the name, over a panel that holds a signed-out screen's form. */
-export function AuthLayout({
-  title,
-  children,
-}: {
-  title: string;
-  children: ReactNode;
-}): ReactNode {
+export function AuthLayout({ title, description, children }: AuthLayoutProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const isFocused = useIsFocused();
-  const { height } = useWindowDimensions();
+  const goBack = useContext(BackActionContext);
   return (
     <Column fill style={styles.background}>
       {isFocused && <StatusBar barStyle="light-content" />}
@@ -51,18 +84,7 @@ export function AuthLayout({
           justify="flex-end"
           style={!isWide && styles.grow}
         >
-          <Logo size={72} />
-          <Text variant="hero" color="onGradient">
-            Dawnrun
-          </Text>
-          <Text
-            color="onGradientSecondary"
-            align="center"
-            style={styles.tagline}
-          >
-            Order tonight. Delivered by morning.
-          </Text>
-          {height >= SUN_MIN_WINDOW_HEIGHT && <RisingSun />}
+          <Masthead />
         </Column>
         <Column
           gap="lg"
@@ -74,9 +96,13 @@ export function AuthLayout({
               : { paddingBottom: insets.bottom + spacing.xxl },
           ]}
         >
-          <Text role="heading" variant="display">
-            {title}
-          </Text>
+          <Row gap="md">
+            {goBack && <IconButton icon={ChevronLeft} label="Back" onPress={goBack} />}
+            <Text role="heading" variant={goBack ? 'title' : 'display'} fill>
+              {title}
+            </Text>
+          </Row>
+          {description ? <Text color="textSecondary">{description}</Text> : null}
           {children}
         </Column>
       </KeyboardAwareScrollView>
@@ -89,7 +115,7 @@ const useStyles = createStylesHook(colors => ({
   content: { flexGrow: 1 },
   centred: { justifyContent: 'center' },
   grow: { flexGrow: 1 },
-  tagline: { marginBottom: spacing.lg },
+  lastLine: { marginBottom: spacing.lg },
   panel: {
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

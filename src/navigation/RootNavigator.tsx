@@ -1,7 +1,9 @@
 import { type ReactNode, useMemo } from 'react';
 import { ActiveContext } from '../hooks/useActiveContext';
+import { useMembershipRemovalToast } from '../hooks/useMembershipRemovalToast';
 import { ContextPickerScreen } from '../screens/account/contextPicker/ContextPickerScreen';
 import { LaunchScreen } from '../screens/auth/launch/LaunchScreen';
+import { UnlockScreen } from '../screens/auth/unlock/UnlockScreen';
 import { selectMembership } from '../store/session/sessionSlice';
 import { useAppSelector } from '../store/storeHooks';
 import { memberScreens } from './memberScreens';
@@ -10,6 +12,7 @@ import { ScreenStack } from './ScreenStack';
 
 /** Each stack has its own key, so no screen state carries over to another context. */
 export function RootNavigator(): ReactNode {
+  useMembershipRemovalToast();
   const { status, user, siteId, cacheMembershipId } = useAppSelector(
     state => state.session,
   );
@@ -27,6 +30,9 @@ export function RootNavigator(): ReactNode {
 
   if (status === 'starting') {
     return <LaunchScreen />;
+  }
+  if (status === 'locked') {
+    return <ScreenStack key="unlock" screens={{ Unlock: UnlockScreen }} />;
   }
   if (status !== 'signedIn') {
     return <ScreenStack key="auth" screens={authScreens} />;

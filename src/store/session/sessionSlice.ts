@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import {
   generatedApi,
   type LoginResponse,
@@ -13,9 +13,12 @@ import {
 } from '../../api/apiActions';
 
 export interface SessionState {
-  status: 'starting' | 'signedOut' | 'expired' | 'signedIn';
+  /** 'locked' waits for biometric unlock. The three after it show the sign-in screen. */
+  status: 'starting' | 'locked' | 'unlockFailed' | 'expired' | 'signedOut' | 'signedIn';
   /** Persisted only in the keychain. */
   token: string | null;
+  /** Decides how the next token is saved. The keychain's access control enforces the lock. */
+  isBiometricEnabled: boolean;
   user: User | null;
   memberships: Membership[];
   membershipId: string | null;
@@ -25,6 +28,7 @@ export interface SessionState {
 }
 
 export const PERSISTED_SESSION_KEYS: (keyof SessionState)[] = [
+  'isBiometricEnabled',
   'user',
   'memberships',
   'membershipId',
@@ -34,6 +38,7 @@ export const PERSISTED_SESSION_KEYS: (keyof SessionState)[] = [
 const initialState: SessionState = {
   status: 'starting',
   token: null,
+  isBiometricEnabled: false,
   user: null,
   memberships: [],
   membershipId: null,
@@ -60,6 +65,12 @@ function setProfile(state: SessionState, { user, memberships }: Profile): void {
   setMemberships(state, memberships);
 }
 
+const isProfileResponse = isAnyOf(
+  generatedApi.endpoints.getProfile.matchFulfilled,
+  generatedApi.endpoints.updateProfile.matchFulfilled,
+  generatedApi.endpoints.addMembership.matchFulfilled,
+);
+
 export const sessionSlice = createSlice({
   name: 'session',
   initialState,
@@ -70,9 +81,21 @@ export const sessionSlice = createSlice({
       setProfile(state, payload);
     },
     tokenRestored(state, { payload: token }: PayloadAction<string | null>) {
-      // The iOS keychain outlives an uninstall, so a token without a stored user is ignored.
-      state.token = state.user ? token : null;
-      state.status = state.token ? 'signedIn' : 'signedOut';
+      state.token = token;
+      state.status = token ? 'signedIn' : 'signedOut';
+    },
+    unlockRequired(state) {
+      state.status = 'locked';
+      state.isBiometricEnabled = true;
+    },
+    unlockFailed(state) {
+      state.status = 'unlockFailed';
+    },
+    unlockSkipped(state) {
+      state.status = 'signedOut';
+    },
+    biometricSettingChanged(state, { payload }: PayloadAction<boolean>) {
+      state.isBiometricEnabled = payload;
     },
     contextChosen(
       state,
@@ -104,7 +127,7 @@ export const sessionSlice = createSlice({
         state.cacheMembershipId = null;
       })
       .addMatcher(
-        generatedApi.endpoints.getProfile.matchFulfilled,
+        isProfileResponse,
         (state, { payload }) => {
           if (payload.user.id === state.user?.id) {
             setProfile(state, payload);
@@ -117,6 +140,6 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { contextChosen, signedIn, signedOut, tokenRestored } =
+export const { biometricSettingChanged, contextChosen, signedIn, signedOut, tokenRestored, unlockFailed, unlockRequired, unlockSkipped } =
   sessionSlice.actions;
 export const { selectMembership } = sessionSlice.selectors;

@@ -1,12 +1,39 @@
 import type { ReactNode } from 'react';
-import { Header, Screen, ScreenScroll, Skeleton } from '../../../design-system';
+import { StyleSheet } from 'react-native';
+import { SignOutButton } from '../../../components/account/SignOutButton';
+import { TabHeader } from '../../../components/ContextHeader';
+import { Column, Screen, ScreenScroll, Text, useIsWide } from '../../../design-system';
+import { useAppConfig } from '../../../hooks/useAppConfig';
+import { MembershipSection } from './MembershipSection';
+import { PreferenceSection } from './PreferenceSection';
+import { PrivacySection } from './PrivacySection';
+import { ProfileCard } from './ProfileCard';
+import { SecuritySection } from './SecuritySection';
 
 export function AboutMeScreen(): ReactNode {
+  const { appVersion } = useAppConfig();
+  const isWide = useIsWide();
   return (
-    <Screen header={<Header title="AboutMe" />}>
+    <Screen header={<TabHeader title="About me" />}>
       <ScreenScroll>
-        <Skeleton />
+        <ProfileCard />
+        <Column gap="md" style={isWide && styles.columns}>
+          <Column gap="md" fill={isWide}>
+            <MembershipSection />
+            <PreferenceSection />
+          </Column>
+          <Column gap="md" fill={isWide}>
+            <SecuritySection />
+            <PrivacySection />
+          </Column>
+        </Column>
+        <SignOutButton />
+        <Text variant="caption" align="center">
+          Dawnrun {appVersion}
+        </Text>
       </ScreenScroll>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ columns: { flexDirection: 'row' } });

@@ -1,71 +1,38 @@
-import { useNavigation } from '@react-navigation/native';
+import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
-import type { Membership } from '../../../api/api.generated';
-import { ROLE_LABELS } from '../../../components/roleLabels';
-import {
-  Avatar,
-  ChoiceRow,
-  Header,
-  RowGroup,
-  Screen,
-  ScreenScroll,
-} from '../../../design-system';
-import { contextChosen } from '../../../store/session/sessionSlice';
-import { useAppDispatch, useAppSelector } from '../../../store/storeHooks';
+import { useGetProfileQuery } from '../../../api/api.generated';
+import { AcceptInvitationRow } from '../../../components/account/AcceptInvitationRow';
+import { SignOutButton } from '../../../components/account/SignOutButton';
+import { EmptyState, Header, RowGroup, Screen, ScreenScroll } from '../../../design-system';
+import { useAppSelector } from '../../../store/storeHooks';
+import { SupplierChoices } from './SupplierChoices';
 
-function MembershipChoices({
-  membership,
-}: {
-  membership: Membership;
-}): ReactNode {
-  const navigation = useNavigation();
-  const dispatch = useAppDispatch();
-  const session = useAppSelector(state => state.session);
-  const sites = membership.sites.length > 0 ? membership.sites : [undefined];
-  return (
-    <RowGroup>
-      {sites.map(site => {
-        const siteId = site?.id ?? null;
-        const isChosen =
-          membership.id === session.membershipId && siteId === session.siteId;
-        return (
-          <ChoiceRow
-            key={siteId}
-            leading={<Avatar name={membership.supplier.name} />}
-            title={membership.supplier.name}
-            subtitle={[ROLE_LABELS[membership.role], site?.name]
-              .filter(Boolean)
-              .join(' · ')}
-            isChecked={isChosen}
-            onPress={() =>
-              isChosen
-                ? navigation.goBack()
-                : dispatch(
-                    contextChosen({ membershipId: membership.id, siteId }),
-                  )
-            }
-          />
-        );
-      })}
-    </RowGroup>
-  );
-}
-
+/** Lists the stored memberships, so it works offline. The query only refreshes them. */
 export function ContextPickerScreen(): ReactNode {
-  const memberships = useAppSelector(state => state.session.memberships);
+  const { user, memberships, membershipId } = useAppSelector(state => state.session);
+  const { isFetching, refetch } = useGetProfileQuery();
+  const supplierIds = [...new Set(memberships.map(({ supplier }) => supplier.id))];
   return (
-    <Screen
-      header={
-        <Header
-          title="Choose an account"
-          subtitle="You can switch at any time"
-        />
-      }
-    >
-      <ScreenScroll>
-        {memberships.map(membership => (
-          <MembershipChoices key={membership.id} membership={membership} />
+    <Screen header={<Header title="Choose an account" subtitle={user?.email} />}>
+      <ScreenScroll onRefresh={refetch}>
+        {supplierIds.map(supplierId => (
+          <SupplierChoices
+            key={supplierId}
+            memberships={memberships.filter(({ supplier }) => supplier.id === supplierId)}
+          />
         ))}
+        {memberships.length === 0 && (
+          <EmptyState
+            icon={Store}
+            title="Your access has ended"
+            message="Your supplier has disabled this account. Ask them to enable it again."
+            action={{ label: 'Check again', variant: 'secondary', isLoading: isFetching, onPress: refetch }}
+          />
+        )}
+        <RowGroup>
+          <AcceptInvitationRow />
+        </RowGroup>
+        {membershipId === null && <SignOutButton />}
       </ScreenScroll>
     </Screen>
   );

@@ -1,41 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { CURRENT_PASSWORD_FIELD_PROPS, EMAIL_FIELD_PROPS } from '../../../components/account/fieldProps';
 import { AuthLayout } from '../../../components/AuthLayout';
 import { ErrorBanner } from '../../../components/ErrorBanner';
-import { Button, FormTextField, Text } from '../../../design-system';
+import { Button, Column, FormTextField, Row, Text } from '../../../design-system';
+import type { ScreenProps } from '../../../navigation/routeParams';
+import { SignInReasonBanner } from './SignInReasonBanner';
 import { useSignInForm } from './useSignInForm';
 
-export function SignInScreen(): ReactNode {
-  const { form, error, submitForm } = useSignInForm();
+export function SignInScreen({ route }: ScreenProps<'SignIn'>): ReactNode {
+  const navigation = useNavigation();
+  const passwordResetEmail = route.params?.passwordResetEmail;
+  const { form, error, isSubmitting, submitForm } = useSignInForm(passwordResetEmail);
+
+  function openWithEmail(routeName: 'ForgotPassword' | 'InvitationCode'): void {
+    navigation.navigate(routeName, { email: form.getValues('email') });
+  }
+
   return (
     <AuthLayout title="Sign in">
+      <SignInReasonBanner isPasswordReset={passwordResetEmail !== undefined} />
+      <FormTextField {...EMAIL_FIELD_PROPS} form={form} name="email" nextName="password" />
       <FormTextField
-        form={form}
-        name="email"
-        nextName="password"
-        label="Email"
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
-      <FormTextField
+        {...CURRENT_PASSWORD_FIELD_PROPS}
         form={form}
         name="password"
-        label="Password"
-        isPassword
-        autoComplete="current-password"
         returnKeyType="go"
-        onSubmitEditing={() => submitForm()}
+        onSubmitEditing={submitForm}
       />
       <ErrorBanner error={error} onRetry={submitForm} />
-      <Button
-        label="Sign in"
-        isLoading={form.formState.isSubmitting}
-        onPress={submitForm}
-      />
-      <Text variant="caption" align="center">
-        No account? Your supplier sets one up for you.
-      </Text>
+      <Column gap="sm">
+        <Button label="Sign in" isLoading={isSubmitting} onPress={submitForm} />
+        <Row justify="space-between" gap="none" wrap>
+          <Button label="Forgot password?" variant="link" size="small" onPress={() => openWithEmail('ForgotPassword')} />
+          <Button label="I have an invitation" variant="link" size="small" onPress={() => openWithEmail('InvitationCode')} />
+        </Row>
+        <Text variant="caption" align="center">
+          No account? Your supplier sets one up for you.
+        </Text>
+      </Column>
     </AuthLayout>
   );
 }

@@ -1,0 +1,44 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import type { ReactNode } from 'react';
+import { Button, useDialogs } from '../../design-system';
+import { formatCount } from '../../domain/quantities';
+import { selectUnsentDeliveryCount } from '../../store/deliveryQueue/deliveryQueueSlice';
+import { endSession } from '../../store/session/sessionThunks';
+import { useAppDispatch, useAppSelector } from '../../store/storeHooks';
+
+export function SignOutButton(): ReactNode {
+  const dispatch = useAppDispatch();
+  const dialogs = useDialogs();
+  const unsentCount = useAppSelector(selectUnsentDeliveryCount);
+  const isCustomer = useAppSelector(state =>
+    state.session.memberships.some(({ role }) => role === 'customer'),
+  );
+  const question =
+    unsentCount > 0
+      ? {
+          title: `${formatCount(unsentCount, 'delivery')} not sent`,
+          message:
+            'What you recorded stays on this device, but can’t be sent until you sign in here again.',
+          confirmLabel: 'Sign out anyway',
+        }
+      : {
+          title: 'Sign out?',
+          message: isCustomer
+            ? 'Your baskets are removed from this device. Orders you have placed are kept.'
+            : 'You will need your password and a connection to sign in again.',
+          confirmLabel: 'Yes, sign out',
+        };
+
+  async function confirmSignOut(): Promise<void> {
+    const isConfirmed = await dialogs.requestConfirmation({
+      ...question,
+      cancelLabel: 'Stay signed in',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await dispatch(endSession());
+    }
+  }
+
+  return <Button label="Sign out" variant="danger" icon={LogOut} onPress={confirmSignOut} />;
+}

@@ -1,0 +1,42 @@
+import type { TextFieldProps } from '../../design-system';
+import { MIN_PASSWORD_LENGTH } from '../../domain/credentialSchemas';
+import { MAX_NAME_LENGTH } from '../../domain/limits';
+
+export const EMAIL_FIELD_PROPS: TextFieldProps = {
+  label: 'Email',
+  inputMode: 'email',
+  autoComplete: 'username',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  maxLength: 254,
+};
+
+export const NAME_FIELD_PROPS: TextFieldProps = {
+  label: 'Your name',
+  autoComplete: 'name',
+  autoCapitalize: 'words',
+  autoCorrect: false,
+  maxLength: MAX_NAME_LENGTH,
+};
+
+export const CODE_FIELD_PROPS: TextFieldProps = {
+  label: 'Code',
+  placeholder: 'XXXXX-XXXXX',
+  autoComplete: 'one-time-code',
+  autoCapitalize: 'characters',
+  autoCorrect: false,
+  maxLength: 20,
+};
+
+export const CURRENT_PASSWORD_FIELD_PROPS: TextFieldProps = {
+  label: 'Password',
+  isPassword: true,
+  autoComplete: 'current-password',
+};
+
+export const NEW_PASSWORD_FIELD_PROPS: TextFieldProps = {
+  label: 'New password',
+  hint: `At least ${MIN_PASSWORD_LENGTH} characters. Three random words work well.`,
+  isPassword: true,
+  autoComplete: 'new-password',
+};
