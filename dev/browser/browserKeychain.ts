@@ -17,14 +17,17 @@ export const browserKeychain: Keychain = {
   },
   deleteToken: async () => removeTokens(),
   getBiometryType: async () => 'faceId',
-  hasProtectedToken: async () => localStorage.getItem(PROTECTED_TOKEN_KEY) !== null,
+  hasProtectedToken: async () =>
+    localStorage.getItem(PROTECTED_TOKEN_KEY) !== null,
   async readProtectedToken() {
     const token = localStorage.getItem(PROTECTED_TOKEN_KEY);
     if (!token) {
       return { error: 'unavailable' };
     }
     // eslint-disable-next-line no-alert
-    const isMatch = window.confirm('Simulated Face ID: OK matches, Cancel fails.');
+    const isMatch = window.confirm(
+      'Simulated Face ID: OK matches, Cancel fails.',
+    );
     return isMatch ? { token } : { error: 'failed' };
   },
   async saveProtectedToken(token) {

@@ -59,7 +59,11 @@ function Masthead(): ReactNode {
 }
 
 /** The night sky and the name, over a panel that holds a signed-out screen's form. */
-export function AuthLayout({ title, description, children }: AuthLayoutProps): ReactNode {
+export function AuthLayout({
+  title,
+  description,
+  children,
+}: AuthLayoutProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
@@ -97,12 +101,16 @@ export function AuthLayout({ title, description, children }: AuthLayoutProps): R
           ]}
         >
           <Row gap="md">
-            {goBack && <IconButton icon={ChevronLeft} label="Back" onPress={goBack} />}
+            {goBack && (
+              <IconButton icon={ChevronLeft} label="Back" onPress={goBack} />
+            )}
             <Text role="heading" variant={goBack ? 'title' : 'display'} fill>
               {title}
             </Text>
           </Row>
-          {description ? <Text color="textSecondary">{description}</Text> : null}
+          {description ? (
+            <Text color="textSecondary">{description}</Text>
+          ) : null}
           {children}
         </Column>
       </KeyboardAwareScrollView>

@@ -4,8 +4,7 @@ export type BiometryType = 'faceId' | 'touchId' | 'fingerprint' | 'other';
 export type BiometricError = 'cancelled' | 'failed' | 'unavailable';
 
 export type BiometricResult =
-  | { token: string; error?: undefined }
-  | { error: BiometricError };
+  { token: string; error?: undefined } | { error: BiometricError };
 
 /** Holds one session token: unprotected, or protected by biometric access control. */
 export interface Keychain {

@@ -12,8 +12,14 @@ export const emailSchema = z
   .trim()
   .toLowerCase()
   .pipe(z.email('Enter an email address, like name@example.com.'));
-export const codeSchema = z.string().trim().min(1, 'Enter the code from the email.');
-export const currentPasswordSchema = passwordTextSchema.min(1, 'Enter your password.');
+export const codeSchema = z
+  .string()
+  .trim()
+  .min(1, 'Enter the code from the email.');
+export const currentPasswordSchema = passwordTextSchema.min(
+  1,
+  'Enter your password.',
+);
 export const newPasswordSchema = passwordTextSchema.min(
   MIN_PASSWORD_LENGTH,
   `Use at least ${MIN_PASSWORD_LENGTH} characters.`,

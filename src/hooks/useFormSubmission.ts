@@ -15,7 +15,9 @@ export interface FormSubmission<Values extends FieldValues> {
 export function useFormSubmission<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   sendValues: (values: Values) => Promise<void>,
-  fieldByErrorCode: Partial<Record<RequestError['code'], FieldPath<Values>>> = {},
+  fieldByErrorCode: Partial<
+    Record<RequestError['code'], FieldPath<Values>>
+  > = {},
 ): FormSubmission<Values> {
   const [error, setError] = useState<unknown>();
   const isPending = useRef(false);
@@ -31,7 +33,11 @@ export function useFormSubmission<Values extends FieldValues>(
     } catch (submitError) {
       const fieldName = fieldByErrorCode[toRequestError(submitError).code];
       if (fieldName) {
-        form.setError(fieldName, { message: getErrorMessage(submitError) }, { shouldFocus: true });
+        form.setError(
+          fieldName,
+          { message: getErrorMessage(submitError) },
+          { shouldFocus: true },
+        );
       } else {
         setError(submitError);
       }

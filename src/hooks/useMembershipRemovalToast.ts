@@ -14,8 +14,14 @@ export function useMembershipRemovalToast(): void {
     const previous = previousMembership.current;
     previousMembership.current = membership;
     // With no membership left, the user has signed out or the context picker explains.
-    if (previous && memberships.length > 0 && memberships.every(({ id }) => id !== previous.id)) {
-      showToast(`Your ${previous.role} access to ${previous.supplier.name} has ended`);
+    if (
+      previous &&
+      memberships.length > 0 &&
+      memberships.every(({ id }) => id !== previous.id)
+    ) {
+      showToast(
+        `Your ${previous.role} access to ${previous.supplier.name} has ended`,
+      );
     }
   }, [membership, memberships, showToast]);
 }

@@ -1,4 +1,8 @@
-import type { BiometricError, BiometryType, Keychain } from '../../src/device/Keychain';
+import type {
+  BiometricError,
+  BiometryType,
+  Keychain,
+} from '../../src/device/Keychain';
 
 interface FakeKeychain extends Keychain {
   biometryType: BiometryType | null;
@@ -24,7 +28,9 @@ export function createFakeKeychain(): FakeKeychain {
       if (!entry?.isProtected) {
         return { error: 'unavailable' };
       }
-      return keychain.promptError ? { error: keychain.promptError } : { token: entry.token };
+      return keychain.promptError
+        ? { error: keychain.promptError }
+        : { token: entry.token };
     },
     async saveProtectedToken(token) {
       if (keychain.promptError) {

@@ -1,6 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Avatar, Column, createStylesHook, radius, Row, SummaryCard, Text } from '../../design-system';
+import {
+  Avatar,
+  Column,
+  createStylesHook,
+  radius,
+  Row,
+  SummaryCard,
+  Text,
+} from '../../design-system';
 
 interface IdentityCardProps {
   name: string;
@@ -8,7 +16,11 @@ interface IdentityCardProps {
   trailing?: ReactNode;
 }
 
-export function IdentityCard({ name, detail, trailing }: IdentityCardProps): ReactNode {
+export function IdentityCard({
+  name,
+  detail,
+  trailing,
+}: IdentityCardProps): ReactNode {
   const styles = useStyles();
   return (
     <SummaryCard>

@@ -14,7 +14,9 @@ export function PrivacyPolicyRow(): ReactNode {
       title="Privacy policy"
       subtitle="No adverts, no tracking"
       onPress={() =>
-        links.openInAppBrowser(`${apiUrl}/privacy`).catch(() => showToast('No browser could open the policy'))
+        links
+          .openInAppBrowser(`${apiUrl}/privacy`)
+          .catch(() => showToast('No browser could open the policy'))
       }
     />
   );

@@ -16,7 +16,7 @@ export function SignOutButton(): ReactNode {
   const question =
     unsentCount > 0
       ? {
-          title: `${formatCount(unsentCount, 'delivery')} not sent`,
+          title: `${formatCount(unsentCount, 'delivery update')} not sent`,
           message:
             'What you recorded stays on this device, but can’t be sent until you sign in here again.',
           confirmLabel: 'Sign out anyway',
@@ -40,5 +40,12 @@ export function SignOutButton(): ReactNode {
     }
   }
 
-  return <Button label="Sign out" variant="danger" icon={LogOut} onPress={confirmSignOut} />;
+  return (
+    <Button
+      label="Sign out"
+      variant="danger"
+      icon={LogOut}
+      onPress={confirmSignOut}
+    />
+  );
 }

@@ -10,7 +10,12 @@ import {
   setGenericPassword,
   STORAGE_TYPE,
 } from 'react-native-keychain';
-import type { BiometricError, BiometricResult, BiometryType, Keychain } from '../Keychain';
+import type {
+  BiometricError,
+  BiometricResult,
+  BiometryType,
+  Keychain,
+} from '../Keychain';
 
 const USERNAME = 'session';
 
@@ -74,7 +79,9 @@ export const nativeKeychain: Keychain = {
   async readProtectedToken() {
     try {
       const credentials = await getGenericPassword(PROTECTED_ENTRY);
-      return credentials ? { token: credentials.password } : { error: 'unavailable' };
+      return credentials
+        ? { token: credentials.password }
+        : { error: 'unavailable' };
     } catch (error) {
       return handleBiometricError(error);
     }

@@ -3,7 +3,9 @@ import type { AppThunk } from '../storeTypes';
 import { biometricSettingChanged } from './sessionSlice';
 
 /** Resolves with the prompt's error, if any, in which case the token stays unprotected. */
-export function enableBiometricUnlock(): AppThunk<Promise<BiometricError | undefined>> {
+export function enableBiometricUnlock(): AppThunk<
+  Promise<BiometricError | undefined>
+> {
   return async (dispatch, getState, { device: { keychain } }) => {
     const { token } = getState().session;
     if (!token) {
@@ -11,7 +13,9 @@ export function enableBiometricUnlock(): AppThunk<Promise<BiometricError | undef
     }
     const saveResult = await keychain.saveProtectedToken(token);
     // iOS prompts only on a read. Android's prompt stays valid for 5 seconds, so it is not repeated.
-    const { error } = saveResult.error ? saveResult : await keychain.readProtectedToken();
+    const { error } = saveResult.error
+      ? saveResult
+      : await keychain.readProtectedToken();
     if (error) {
       await dispatch(disableBiometricUnlock());
     } else {

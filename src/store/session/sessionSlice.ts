@@ -14,7 +14,13 @@ import {
 
 export interface SessionState {
   /** 'locked' waits for biometric unlock. The three after it show the sign-in screen. */
-  status: 'starting' | 'locked' | 'unlockFailed' | 'expired' | 'signedOut' | 'signedIn';
+  status:
+    | 'starting'
+    | 'locked'
+    | 'unlockFailed'
+    | 'expired'
+    | 'signedOut'
+    | 'signedIn';
   /** Persisted only in the keychain. */
   token: string | null;
   /** Decides how the next token is saved. The keychain's access control enforces the lock. */
@@ -126,20 +132,25 @@ export const sessionSlice = createSlice({
       .addMatcher(generatedApi.util.resetApiState.match, state => {
         state.cacheMembershipId = null;
       })
-      .addMatcher(
-        isProfileResponse,
-        (state, { payload }) => {
-          if (payload.user.id === state.user?.id) {
-            setProfile(state, payload);
-          }
-        },
-      ),
+      .addMatcher(isProfileResponse, (state, { payload }) => {
+        if (payload.user.id === state.user?.id) {
+          setProfile(state, payload);
+        }
+      }),
   selectors: {
     selectMembership: (state): Membership | undefined =>
       state.memberships.find(({ id }) => id === state.membershipId),
   },
 });
 
-export const { biometricSettingChanged, contextChosen, signedIn, signedOut, tokenRestored, unlockFailed, unlockRequired, unlockSkipped } =
-  sessionSlice.actions;
+export const {
+  biometricSettingChanged,
+  contextChosen,
+  signedIn,
+  signedOut,
+  tokenRestored,
+  unlockFailed,
+  unlockRequired,
+  unlockSkipped,
+} = sessionSlice.actions;
 export const { selectMembership } = sessionSlice.selectors;

@@ -1,7 +1,13 @@
 import type { LoginResponse } from '../../api/api.generated';
 import { sendRequest } from '../../api/sendRequest';
 import type { AppThunk } from '../storeTypes';
-import { biometricSettingChanged, signedIn, signedOut, tokenRestored, unlockRequired } from './sessionSlice';
+import {
+  biometricSettingChanged,
+  signedIn,
+  signedOut,
+  tokenRestored,
+  unlockRequired,
+} from './sessionSlice';
 
 export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { device: { keychain } }) => {
@@ -38,7 +44,10 @@ export function startSession(response: LoginResponse): AppThunk<Promise<void>> {
 export function endSession(): AppThunk<Promise<void>> {
   return (dispatch, getState, { httpClient }) => {
     // Signing out would abort a request made through RTK Query.
-    sendRequest({ httpClient, dispatch, getState }, { method: 'POST', url: '/auth/logout' });
+    sendRequest(
+      { httpClient, dispatch, getState },
+      { method: 'POST', url: '/auth/logout' },
+    );
     return dispatch(clearUserData());
   };
 }
@@ -60,6 +69,9 @@ function storeToken(token: string): AppThunk<Promise<void>> {
 function clearUserData(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { device }) => {
     dispatch(signedOut());
-    await Promise.all([device.keychain.deleteToken(), device.files.deleteDownloads()]);
+    await Promise.all([
+      device.keychain.deleteToken(),
+      device.files.deleteDownloads(),
+    ]);
   };
 }

@@ -2,7 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SignOutButton } from '../../../components/account/SignOutButton';
 import { TabHeader } from '../../../components/ContextHeader';
-import { Column, Screen, ScreenScroll, Text, useIsWide } from '../../../design-system';
+import {
+  Column,
+  Screen,
+  ScreenScroll,
+  Text,
+  useIsWide,
+} from '../../../design-system';
 import { useAppConfig } from '../../../hooks/useAppConfig';
 import { MembershipSection } from './MembershipSection';
 import { PreferenceSection } from './PreferenceSection';

@@ -2,7 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { AcceptInvitationRow } from '../../../components/account/AcceptInvitationRow';
 import { describeAccess } from '../../../components/account/describeAccess';
-import { Avatar, Badge, ListRow, MIN_TOUCH_SIZE, RowGroup, SectionTitle } from '../../../design-system';
+import {
+  Avatar,
+  Badge,
+  ListRow,
+  MIN_TOUCH_SIZE,
+  RowGroup,
+  SectionTitle,
+} from '../../../design-system';
 import { useAppSelector } from '../../../store/storeHooks';
 
 export function MembershipSection(): ReactNode {
@@ -15,10 +22,16 @@ export function MembershipSection(): ReactNode {
         {memberships.map(membership => (
           <ListRow
             key={membership.id}
-            leading={<Avatar name={membership.supplier.name} size={MIN_TOUCH_SIZE} />}
+            leading={
+              <Avatar name={membership.supplier.name} size={MIN_TOUCH_SIZE} />
+            }
             title={membership.supplier.name}
             subtitle={describeAccess(membership)}
-            trailing={membership.id === membershipId ? <Badge label="Current" tone="success" /> : undefined}
+            trailing={
+              membership.id === membershipId ? (
+                <Badge label="Current" tone="success" />
+              ) : undefined
+            }
             onPress={() => navigation.navigate('ContextPicker')}
           />
         ))}

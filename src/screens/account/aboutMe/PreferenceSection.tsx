@@ -3,7 +3,14 @@ import Bell from 'lucide-react-native/icons/bell';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconTile, ListRow, RowGroup, SectionTitle, SegmentedControl, spacing } from '../../../design-system';
+import {
+  IconTile,
+  ListRow,
+  RowGroup,
+  SectionTitle,
+  SegmentedControl,
+  spacing,
+} from '../../../design-system';
 import { useActiveContext } from '../../../hooks/useActiveContext';
 import { preferencesChanged } from '../../../store/preferencesSlice';
 import { useAppDispatch, useAppSelector } from '../../../store/storeHooks';
@@ -19,13 +26,19 @@ function AppearanceRow(): ReactNode {
   const appearance = useAppSelector(state => state.preferences.appearance);
   return (
     <>
-      <ListRow leading={<IconTile icon={SunMoon} tone="purple" />} title="Appearance" subtitle="Auto follows your device" />
+      <ListRow
+        leading={<IconTile icon={SunMoon} tone="purple" />}
+        title="Appearance"
+        subtitle="Auto follows your device"
+      />
       <View style={styles.control}>
         <SegmentedControl
           label="Appearance"
           options={APPEARANCE_OPTIONS}
           value={appearance}
-          onChange={value => dispatch(preferencesChanged({ appearance: value }))}
+          onChange={value =>
+            dispatch(preferencesChanged({ appearance: value }))
+          }
         />
       </View>
     </>

@@ -2,7 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactNode } from 'react';
 import { PrivacyPolicyRow } from '../../../components/account/PrivacyPolicyRow';
-import { IconTile, ListRow, RowGroup, SectionTitle } from '../../../design-system';
+import {
+  IconTile,
+  ListRow,
+  RowGroup,
+  SectionTitle,
+} from '../../../design-system';
 
 export function PrivacySection(): ReactNode {
   const navigation = useNavigation();

@@ -37,7 +37,14 @@ export function ProfileCard(): ReactNode {
     <IdentityCard
       name={user.displayName}
       detail={user.email}
-      trailing={<IconButton icon={Pencil} label="Change your name" variant="onGradient" onPress={showNamePrompt} />}
+      trailing={
+        <IconButton
+          icon={Pencil}
+          label="Change your name"
+          variant="onGradient"
+          onPress={showNamePrompt}
+        />
+      }
     />
   );
 }

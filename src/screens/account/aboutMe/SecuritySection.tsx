@@ -2,7 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
 import { useBiometry } from '../../../components/account/useBiometry';
-import { Banner, IconTile, ListRow, RowGroup, SectionTitle, SwitchRow } from '../../../design-system';
+import {
+  Banner,
+  IconTile,
+  ListRow,
+  RowGroup,
+  SectionTitle,
+  SwitchRow,
+} from '../../../design-system';
 import { useBiometricSetting } from './useBiometricSetting';
 
 export function SecuritySection(): ReactNode {
@@ -31,7 +38,12 @@ export function SecuritySection(): ReactNode {
           onPress={() => navigation.navigate('ChangePassword')}
         />
       </RowGroup>
-      {hasFailed && <Banner tone="danger" message="Your device couldn’t confirm that change. Try again." />}
+      {hasFailed && (
+        <Banner
+          tone="danger"
+          message="Your device couldn’t confirm that change. Try again."
+        />
+      )}
     </>
   );
 }

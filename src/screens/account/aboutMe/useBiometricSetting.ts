@@ -1,5 +1,8 @@
 import { useState } from 'react';
-import { disableBiometricUnlock, enableBiometricUnlock } from '../../../store/session/biometricThunks';
+import {
+  disableBiometricUnlock,
+  enableBiometricUnlock,
+} from '../../../store/session/biometricThunks';
 import { useAppDispatch, useAppSelector } from '../../../store/storeHooks';
 
 interface BiometricSetting {
@@ -16,10 +19,17 @@ export function useBiometricSetting(): BiometricSetting {
 
   async function setEnabled(shouldEnable: boolean): Promise<void> {
     setStatus('saving');
-    const change = shouldEnable ? dispatch(enableBiometricUnlock()) : dispatch(disableBiometricUnlock());
+    const change = shouldEnable
+      ? dispatch(enableBiometricUnlock())
+      : dispatch(disableBiometricUnlock());
     const error = await change.catch(() => 'failed');
     setStatus(error && error !== 'cancelled' ? 'failed' : 'idle');
   }
 
-  return { isEnabled, isSaving: status === 'saving', hasFailed: status === 'failed', setEnabled };
+  return {
+    isEnabled,
+    isSaving: status === 'saving',
+    hasFailed: status === 'failed',
+    setEnabled,
+  };
 }

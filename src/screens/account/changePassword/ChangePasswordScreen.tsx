@@ -1,33 +1,71 @@
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { zodResolver } from '@hookform/resolvers/zod';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
-import { CURRENT_PASSWORD_FIELD_PROPS, NEW_PASSWORD_FIELD_PROPS } from '../../../components/account/fieldProps';
-import { ErrorBanner } from '../../../components/ErrorBanner';
-import { ActionBar, Banner, Button, Card, FormTextField, Header, Screen, ScreenScroll } from '../../../design-system';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { useChangePasswordMutation } from '../../../api/api.generated';
+import {
+  CURRENT_PASSWORD_FIELD_PROPS,
+  NEW_PASSWORD_FIELD_PROPS,
+} from '../../../components/account/fieldProps';
+import { FormCard } from '../../../components/forms/FormCard';
+import { FormScreen } from '../../../components/forms/FormScreen';
+import { useCloseWithToast } from '../../../components/forms/useCloseWithToast';
+import { FormTextField, Header } from '../../../design-system';
+import {
+  currentPasswordSchema,
+  newPasswordSchema,
+} from '../../../domain/credentialSchemas';
 import { useActiveContext } from '../../../hooks/useActiveContext';
-import { useChangePasswordForm } from './useChangePasswordForm';
+
+const changePasswordSchema = z.object({
+  currentPassword: currentPasswordSchema,
+  newPassword: newPasswordSchema,
+});
 
 export function ChangePasswordScreen(): ReactNode {
   const { user } = useActiveContext();
-  const { form, error, isSubmitting, submitForm } = useChangePasswordForm();
+  const closeWithToast = useCloseWithToast();
+  const [changePassword] = useChangePasswordMutation();
+  const form = useForm({
+    resolver: zodResolver(changePasswordSchema),
+    defaultValues: { currentPassword: '', newPassword: '' },
+  });
   return (
-    <Screen
+    <FormScreen
       header={<Header title="Change password" subtitle={user.email} />}
-      footer={
-        <>
-          <ErrorBanner error={error} onRetry={submitForm} />
-          <ActionBar>
-            <Button label="Save new password" fill isLoading={isSubmitting} onPress={submitForm} />
-          </ActionBar>
-        </>
+      form={form}
+      submitLabel="Save new password"
+      saveValues={changePasswordRequest =>
+        changePassword({ changePasswordRequest }).unwrap()
       }
+      onSaved={() => closeWithToast('Password changed')}
+      fieldError={{
+        code: 'PASSWORD_INCORRECT',
+        name: 'currentPassword',
+        message: 'That isn’t your current password.',
+      }}
     >
-      <ScreenScroll>
-        <Card gap="lg">
-          <FormTextField {...CURRENT_PASSWORD_FIELD_PROPS} label="Current password" form={form} name="currentPassword" nextName="newPassword" />
-          <FormTextField {...NEW_PASSWORD_FIELD_PROPS} form={form} name="newPassword" returnKeyType="done" onSubmitEditing={submitForm} />
-        </Card>
-        <Banner tone="brand" icon={ShieldCheck} message="You stay signed in here, and are signed out on every other device." />
-      </ScreenScroll>
-    </Screen>
+      <FormCard
+        icon={KeyRound}
+        tone="blue"
+        title="Your password"
+        description="Changing it signs you out on every other device."
+      >
+        <FormTextField
+          {...CURRENT_PASSWORD_FIELD_PROPS}
+          label="Current password"
+          form={form}
+          name="currentPassword"
+          nextName="newPassword"
+        />
+        <FormTextField
+          {...NEW_PASSWORD_FIELD_PROPS}
+          form={form}
+          name="newPassword"
+          returnKeyType="done"
+        />
+      </FormCard>
+    </FormScreen>
   );
 }

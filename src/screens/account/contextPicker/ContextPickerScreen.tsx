@@ -3,22 +3,36 @@ import type { ReactNode } from 'react';
 import { useGetProfileQuery } from '../../../api/api.generated';
 import { AcceptInvitationRow } from '../../../components/account/AcceptInvitationRow';
 import { SignOutButton } from '../../../components/account/SignOutButton';
-import { EmptyState, Header, RowGroup, Screen, ScreenScroll } from '../../../design-system';
+import {
+  EmptyState,
+  Header,
+  RowGroup,
+  Screen,
+  ScreenScroll,
+} from '../../../design-system';
 import { useAppSelector } from '../../../store/storeHooks';
 import { SupplierChoices } from './SupplierChoices';
 
 /** Lists the stored memberships, so it works offline. The query only refreshes them. */
 export function ContextPickerScreen(): ReactNode {
-  const { user, memberships, membershipId } = useAppSelector(state => state.session);
+  const { user, memberships, membershipId } = useAppSelector(
+    state => state.session,
+  );
   const { isFetching, refetch } = useGetProfileQuery();
-  const supplierIds = [...new Set(memberships.map(({ supplier }) => supplier.id))];
+  const supplierIds = [
+    ...new Set(memberships.map(({ supplier }) => supplier.id)),
+  ];
   return (
-    <Screen header={<Header title="Choose an account" subtitle={user?.email} />}>
+    <Screen
+      header={<Header title="Choose an account" subtitle={user?.email} />}
+    >
       <ScreenScroll onRefresh={refetch}>
         {supplierIds.map(supplierId => (
           <SupplierChoices
             key={supplierId}
-            memberships={memberships.filter(({ supplier }) => supplier.id === supplierId)}
+            memberships={memberships.filter(
+              ({ supplier }) => supplier.id === supplierId,
+            )}
           />
         ))}
         {memberships.length === 0 && (
@@ -26,7 +40,12 @@ export function ContextPickerScreen(): ReactNode {
             icon={Store}
             title="Your access has ended"
             message="Your supplier has disabled this account. Ask them to enable it again."
-            action={{ label: 'Check again', variant: 'secondary', isLoading: isFetching, onPress: refetch }}
+            action={{
+              label: 'Check again',
+              variant: 'secondary',
+              isLoading: isFetching,
+              onPress: refetch,
+            }}
           />
         )}
         <RowGroup>

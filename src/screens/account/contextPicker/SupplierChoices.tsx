@@ -23,12 +23,16 @@ function ContextRow({ membership, site }: ContextChoice): ReactNode {
   const dispatch = useAppDispatch();
   const context = { membershipId: membership.id, siteId: site?.id ?? null };
   const isChosen = useAppSelector(
-    ({ session }) => session.membershipId === context.membershipId && session.siteId === context.siteId,
+    ({ session }) =>
+      session.membershipId === context.membershipId &&
+      session.siteId === context.siteId,
   );
   const roleLabel = ROLE_LABELS[membership.role];
   const siteLabel = site?.name ?? membership.customerName;
   const subtitleByRole = {
-    customer: site ? `${roleLabel} · ${site.addressLines[0]}, ${site.postcode}` : `${roleLabel} · No delivery site yet`,
+    customer: site
+      ? `${roleLabel} · ${site.addressLines[0]}, ${site.postcode}`
+      : `${roleLabel} · No delivery site yet`,
     staff: 'Orders, runs and admin',
     driver: 'Your delivery runs',
   };
@@ -39,19 +43,28 @@ function ContextRow({ membership, site }: ContextChoice): ReactNode {
       subtitle={subtitleByRole[membership.role]}
       accessibilityLabel={`${membership.supplier.name}, ${[roleLabel, siteLabel].filter(Boolean).join(' · ')}`}
       isChecked={isChosen}
-      onPress={() => (isChosen ? navigation.goBack() : dispatch(contextChosen(context)))}
+      onPress={() =>
+        isChosen ? navigation.goBack() : dispatch(contextChosen(context))
+      }
     />
   );
 }
 
 /** One supplier's name over a choice for each role and site. */
-export function SupplierChoices({ memberships }: { memberships: Membership[] }): ReactNode {
+export function SupplierChoices({
+  memberships,
+}: {
+  memberships: Membership[];
+}): ReactNode {
   return (
     <>
       <SectionTitle title={memberships[0].supplier.name} />
       <RowGroup>
         {memberships.flatMap(listChoices).map(choice => (
-          <ContextRow key={choice.site?.id ?? choice.membership.id} {...choice} />
+          <ContextRow
+            key={choice.site?.id ?? choice.membership.id}
+            {...choice}
+          />
         ))}
       </RowGroup>
     </>

@@ -2,7 +2,16 @@ import type { ReactNode } from 'react';
 import { useGetNoticePreferencesQuery } from '../../../api/api.generated';
 import { ErrorBanner } from '../../../components/ErrorBanner';
 import { QueryView } from '../../../components/QueryView';
-import { Header, IconTile, RowGroup, Screen, ScreenScroll, SummaryCard, SwitchRow, Text } from '../../../design-system';
+import {
+  Header,
+  IconTile,
+  RowGroup,
+  Screen,
+  ScreenScroll,
+  SummaryCard,
+  SwitchRow,
+  Text,
+} from '../../../design-system';
 import { useActiveContext } from '../../../hooks/useActiveContext';
 import { NOTICE_OPTIONS } from './noticeOptions';
 import { useNoticeChoices } from './useNoticeChoices';
@@ -13,7 +22,12 @@ export function EmailNoticesScreen(): ReactNode {
   const { choices, error, saveChoice } = useNoticeChoices();
   return (
     <Screen
-      header={<Header title="Email notices" subtitle={`${membership.supplier.name} · ${membership.customerName}`} />}
+      header={
+        <Header
+          title="Email notices"
+          subtitle={`${membership.supplier.name} · ${membership.customerName}`}
+        />
+      }
       footer={<ErrorBanner error={error} />}
     >
       <QueryView query={query}>

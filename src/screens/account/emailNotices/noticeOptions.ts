@@ -16,10 +16,46 @@ interface NoticeOption {
 }
 
 export const NOTICE_OPTIONS: NoticeOption[] = [
-  { kind: 'order_confirmed', title: 'Order confirmed', subtitle: 'A copy of each new order', icon: CircleCheck, tone: 'green' },
-  { kind: 'order_adjusted', title: 'Shortages and substitutions', subtitle: 'Changes made at approval', icon: ArrowLeftRight, tone: 'orange' },
-  { kind: 'order_cancelled', title: 'Cancelled by the supplier', subtitle: 'With their reason', icon: CircleX, tone: 'red' },
-  { kind: 'not_delivered', title: 'Not delivered', subtitle: 'If the driver couldn’t deliver', icon: Truck, tone: 'red' },
-  { kind: 'invoice', title: 'Invoices', subtitle: 'The PDF, after each delivery', icon: FileText, tone: 'blue' },
-  { kind: 'standing_order', title: 'Standing orders', subtitle: 'If one can’t be placed in full', icon: Repeat, tone: 'purple' },
+  {
+    kind: 'order_confirmed',
+    title: 'Order confirmed',
+    subtitle: 'A copy of each new order',
+    icon: CircleCheck,
+    tone: 'green',
+  },
+  {
+    kind: 'order_adjusted',
+    title: 'Shortages and substitutions',
+    subtitle: 'Changes made at approval',
+    icon: ArrowLeftRight,
+    tone: 'orange',
+  },
+  {
+    kind: 'order_cancelled',
+    title: 'Cancelled by the supplier',
+    subtitle: 'With their reason',
+    icon: CircleX,
+    tone: 'red',
+  },
+  {
+    kind: 'not_delivered',
+    title: 'Not delivered',
+    subtitle: 'If the driver couldn’t deliver',
+    icon: Truck,
+    tone: 'red',
+  },
+  {
+    kind: 'invoice',
+    title: 'Invoices',
+    subtitle: 'The PDF, after each delivery',
+    icon: FileText,
+    tone: 'blue',
+  },
+  {
+    kind: 'standing_order',
+    title: 'Standing orders',
+    subtitle: 'If one can’t be placed in full',
+    icon: Repeat,
+    tone: 'purple',
+  },
 ];

@@ -1,5 +1,8 @@
 import { useState } from 'react';
-import { type NoticeKind, useSetNoticePreferenceMutation } from '../../../api/api.generated';
+import {
+  type NoticeKind,
+  useSetNoticePreferenceMutation,
+} from '../../../api/api.generated';
 
 type Choices = Partial<Record<NoticeKind, boolean>>;
 
@@ -16,10 +19,15 @@ export function useNoticeChoices(): NoticeChoices {
   const [choices, setChoices] = useState<Choices>({});
   const [error, setError] = useState<unknown>();
 
-  async function saveChoice(kind: NoticeKind, isEnabled: boolean): Promise<void> {
+  async function saveChoice(
+    kind: NoticeKind,
+    isEnabled: boolean,
+  ): Promise<void> {
     setError(undefined);
     setChoices(current => ({ ...current, [kind]: isEnabled }));
-    const result = await setNoticePreference({ noticePreferenceRequest: { kind, isEnabled } });
+    const result = await setNoticePreference({
+      noticePreferenceRequest: { kind, isEnabled },
+    });
     if (result.error) {
       setError(result.error);
       setChoices(current => ({ ...current, [kind]: undefined }));

@@ -1,38 +1,78 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { describeAccess } from '../../../components/account/describeAccess';
-import { CURRENT_PASSWORD_FIELD_PROPS, NAME_FIELD_PROPS, NEW_PASSWORD_FIELD_PROPS } from '../../../components/account/fieldProps';
+import {
+  CURRENT_PASSWORD_FIELD_PROPS,
+  NAME_FIELD_PROPS,
+  NEW_PASSWORD_FIELD_PROPS,
+} from '../../../components/account/fieldProps';
 import { AuthLayout } from '../../../components/AuthLayout';
 import { ErrorBanner } from '../../../components/ErrorBanner';
-import { Avatar, Button, FormTextField, ListRow, RowGroup } from '../../../design-system';
+import {
+  Avatar,
+  Button,
+  FormTextField,
+  ListRow,
+  RowGroup,
+} from '../../../design-system';
 import type { ScreenProps } from '../../../navigation/routeParams';
 import { useAcceptInvitationForm } from './useAcceptInvitationForm';
 
-export function AcceptInvitationScreen({ route }: ScreenProps<'AcceptInvitation'>): ReactNode {
+export function AcceptInvitationScreen({
+  route,
+}: ScreenProps<'AcceptInvitation'>): ReactNode {
   const navigation = useNavigation();
   const { email, preview } = route.params;
   const { supplierName, hasAccount } = preview;
-  const { form, error, isSubmitting, submitForm } = useAcceptInvitationForm(route.params);
+  const { form, error, isSubmitting, submitForm } = useAcceptInvitationForm(
+    route.params,
+  );
   return (
     <AuthLayout
       title={hasAccount ? 'Welcome back' : 'Set up your account'}
-      description={hasAccount ? 'Enter your Dawnrun password to add this to your account.' : undefined}
+      description={
+        hasAccount
+          ? 'Enter your Dawnrun password to add this to your account.'
+          : undefined
+      }
     >
       <RowGroup>
-        <ListRow leading={<Avatar name={supplierName} />} title={supplierName} subtitle={describeAccess(preview)} />
+        <ListRow
+          leading={<Avatar name={supplierName} />}
+          title={supplierName}
+          subtitle={describeAccess(preview)}
+        />
       </RowGroup>
-      {!hasAccount && <FormTextField {...NAME_FIELD_PROPS} form={form} name="displayName" nextName="password" />}
+      {!hasAccount && (
+        <FormTextField
+          {...NAME_FIELD_PROPS}
+          form={form}
+          name="displayName"
+          nextName="password"
+        />
+      )}
       <FormTextField
-        {...(hasAccount ? CURRENT_PASSWORD_FIELD_PROPS : NEW_PASSWORD_FIELD_PROPS)}
+        {...(hasAccount
+          ? CURRENT_PASSWORD_FIELD_PROPS
+          : NEW_PASSWORD_FIELD_PROPS)}
         form={form}
         name="password"
         returnKeyType="go"
         onSubmitEditing={submitForm}
       />
       <ErrorBanner error={error} onRetry={submitForm} />
-      <Button label="Accept invitation" isLoading={isSubmitting} onPress={submitForm} />
+      <Button
+        label="Accept invitation"
+        isLoading={isSubmitting}
+        onPress={submitForm}
+      />
       {hasAccount && (
-        <Button label="Forgot password?" variant="link" size="small" onPress={() => navigation.navigate('ForgotPassword', { email })} />
+        <Button
+          label="Forgot password?"
+          variant="link"
+          size="small"
+          onPress={() => navigation.navigate('ForgotPassword', { email })}
+        />
       )}
     </AuthLayout>
   );

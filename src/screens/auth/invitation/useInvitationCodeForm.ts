@@ -2,13 +2,21 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { type PreviewInvitationRequest, usePreviewInvitationMutation } from '../../../api/api.generated';
+import {
+  type PreviewInvitationRequest,
+  usePreviewInvitationMutation,
+} from '../../../api/api.generated';
 import { codeSchema, emailSchema } from '../../../domain/credentialSchemas';
-import { type FormSubmission, useFormSubmission } from '../../../hooks/useFormSubmission';
+import {
+  type FormSubmission,
+  useFormSubmission,
+} from '../../../hooks/useFormSubmission';
 
 const invitationCodeSchema = z.object({ email: emailSchema, code: codeSchema });
 
-export function useInvitationCodeForm(initialEmail: string): FormSubmission<PreviewInvitationRequest> {
+export function useInvitationCodeForm(
+  initialEmail: string,
+): FormSubmission<PreviewInvitationRequest> {
   const navigation = useNavigation();
   const [previewInvitation] = usePreviewInvitationMutation();
   const form = useForm({
@@ -18,7 +26,9 @@ export function useInvitationCodeForm(initialEmail: string): FormSubmission<Prev
   return useFormSubmission(
     form,
     async values => {
-      const preview = await previewInvitation({ previewInvitationRequest: values }).unwrap();
+      const preview = await previewInvitation({
+        previewInvitationRequest: values,
+      }).unwrap();
       navigation.navigate('AcceptInvitation', { ...values, preview });
     },
     { CODE_INVALID: 'code' },

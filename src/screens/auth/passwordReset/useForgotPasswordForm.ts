@@ -2,13 +2,21 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { type ResetCodeRequest, useRequestResetCodeMutation } from '../../../api/api.generated';
+import {
+  type ResetCodeRequest,
+  useRequestResetCodeMutation,
+} from '../../../api/api.generated';
 import { emailSchema } from '../../../domain/credentialSchemas';
-import { type FormSubmission, useFormSubmission } from '../../../hooks/useFormSubmission';
+import {
+  type FormSubmission,
+  useFormSubmission,
+} from '../../../hooks/useFormSubmission';
 
 const forgotPasswordSchema = z.object({ email: emailSchema });
 
-export function useForgotPasswordForm(initialEmail: string): FormSubmission<ResetCodeRequest> {
+export function useForgotPasswordForm(
+  initialEmail: string,
+): FormSubmission<ResetCodeRequest> {
   const navigation = useNavigation();
   const [requestResetCode] = useRequestResetCodeMutation();
   const form = useForm({

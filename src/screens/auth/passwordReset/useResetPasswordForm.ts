@@ -3,12 +3,23 @@ import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useResetPasswordMutation } from '../../../api/api.generated';
-import { codeSchema, newPasswordSchema } from '../../../domain/credentialSchemas';
-import { type FormSubmission, useFormSubmission } from '../../../hooks/useFormSubmission';
+import {
+  codeSchema,
+  newPasswordSchema,
+} from '../../../domain/credentialSchemas';
+import {
+  type FormSubmission,
+  useFormSubmission,
+} from '../../../hooks/useFormSubmission';
 
-const resetPasswordSchema = z.object({ code: codeSchema, newPassword: newPasswordSchema });
+const resetPasswordSchema = z.object({
+  code: codeSchema,
+  newPassword: newPasswordSchema,
+});
 
-export function useResetPasswordForm(email: string): FormSubmission<z.infer<typeof resetPasswordSchema>> {
+export function useResetPasswordForm(
+  email: string,
+): FormSubmission<z.infer<typeof resetPasswordSchema>> {
   const navigation = useNavigation();
   const [resetPassword] = useResetPasswordMutation();
   const form = useForm({
@@ -18,8 +29,12 @@ export function useResetPasswordForm(email: string): FormSubmission<z.infer<type
   return useFormSubmission(
     form,
     async values => {
-      await resetPassword({ resetPasswordRequest: { email, ...values } }).unwrap();
-      navigation.reset({ routes: [{ name: 'SignIn', params: { passwordResetEmail: email } }] });
+      await resetPassword({
+        resetPasswordRequest: { email, ...values },
+      }).unwrap();
+      navigation.reset({
+        routes: [{ name: 'SignIn', params: { passwordResetEmail: email } }],
+      });
     },
     { CODE_INVALID: 'code' },
   );

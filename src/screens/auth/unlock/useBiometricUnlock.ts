@@ -1,6 +1,10 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useDevice } from '../../../device/DeviceServices';
-import { tokenRestored, unlockFailed, unlockSkipped } from '../../../store/session/sessionSlice';
+import {
+  tokenRestored,
+  unlockFailed,
+  unlockSkipped,
+} from '../../../store/session/sessionSlice';
 import { useAppDispatch } from '../../../store/storeHooks';
 
 const MAX_FAILURE_COUNT = 3;

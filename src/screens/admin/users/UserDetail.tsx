@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import type { SupplierUser } from '../../../api/api.generated';
+import { describeAccess } from '../../../components/account/describeAccess';
+import { IdentityCard } from '../../../components/account/IdentityCard';
+import { RoleTile } from '../../../components/account/RoleTile';
+import {
+  Banner,
+  Card,
+  Header,
+  ListRow,
+  RowGroup,
+  Screen,
+  ScreenScroll,
+  Badge,
+  ValueRow,
+} from '../../../design-system';
+import { formatDate, getLocalDate } from '../../../domain/dates';
+import { useToday } from '../../../hooks/useSupplierTime';
+import { InvitationActions } from './InvitationActions';
+import { MembershipActions } from './MembershipActions';
+import { ROLE_DESCRIPTIONS } from './roleDescriptions';
+import { isInvitation, USER_STATUSES } from './userStatuses';
+
+export function UserDetail({ user }: { user: SupplierUser }): ReactNode {
+  const today = useToday();
+  const { label, tone, explanation } = USER_STATUSES[user.status];
+  const isPending = isInvitation(user);
+  return (
+    <Screen
+      header={
+        <Header
+          title={isPending ? 'Invitation' : 'User'}
+          trailing={<Badge label={label} tone={tone} />}
+        />
+      }
+      footer={
+        isPending ? (
+          <InvitationActions user={user} />
+        ) : (
+          <MembershipActions user={user} />
+        )
+      }
+    >
+      <ScreenScroll>
+        <IdentityCard
+          name={user.displayName ?? user.email.split('@')[0]}
+          detail={user.email}
+        />
+        {explanation ? <Banner tone={tone} message={explanation} /> : null}
+        <RowGroup>
+          <ListRow
+            leading={<RoleTile role={user.role} />}
+            title={describeAccess(user)}
+            subtitle={ROLE_DESCRIPTIONS[user.role]}
+          />
+        </RowGroup>
+        <Card>
+          <ValueRow
+            label={isPending ? 'First invited' : 'Joined'}
+            value={formatDate(getLocalDate(user.createdAt), today)}
+          />
+          {user.status === 'invited' && user.expiresAt !== null && (
+            <ValueRow
+              label="Code expires"
+              value={formatDate(getLocalDate(user.expiresAt), today)}
+            />
+          )}
+        </Card>
+      </ScreenScroll>
+    </Screen>
+  );
+}

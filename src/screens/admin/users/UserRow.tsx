@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import type { SupplierUser } from '../../../api/api.generated';
+import { describeAccess } from '../../../components/account/describeAccess';
+import { RoleTile } from '../../../components/account/RoleTile';
+import { Badge, ListRow, Row, Text } from '../../../design-system';
+import { useActiveContext } from '../../../hooks/useActiveContext';
+import { USER_STATUSES } from './userStatuses';
+
+interface UserRowProps {
+  user: SupplierUser;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function UserRow({ user, ...rowProps }: UserRowProps): ReactNode {
+  const { membership } = useActiveContext();
+  const { label, tone } = USER_STATUSES[user.status];
+  const title = user.displayName ?? user.email;
+  return (
+    <ListRow
+      leading={<RoleTile role={user.role} />}
+      title={title}
+      accessibilityLabel={`${title}, ${describeAccess(user)}, ${label}`}
+      {...rowProps}
+    >
+      <Row>
+        {user.status !== 'active' && <Badge label={label} tone={tone} />}
+        {user.id === membership.id && <Badge label="You" tone="success" />}
+        <Text variant="caption" numberOfLines={1} fill>
+          {describeAccess(user)}
+        </Text>
+      </Row>
+    </ListRow>
+  );
+}

@@ -1,0 +1,41 @@
+import type { SupplierUser } from '../../../api/api.generated';
+import { isInvitation } from './userStatuses';
+
+export interface UserFilter {
+  label: string;
+  emptyTitle: string;
+  includesUser: (user: SupplierUser) => boolean;
+}
+
+export const USER_FILTERS: UserFilter[] = [
+  { label: 'All', emptyTitle: 'No users yet', includesUser: () => true },
+  {
+    label: 'Invited',
+    emptyTitle: 'No invitations waiting',
+    includesUser: isInvitation,
+  },
+  {
+    label: 'Customers',
+    emptyTitle: 'No customer users yet',
+    includesUser: ({ role }) => role === 'customer',
+  },
+  {
+    label: 'Staff',
+    emptyTitle: 'No staff yet',
+    includesUser: ({ role }) => role === 'staff',
+  },
+  {
+    label: 'Drivers',
+    emptyTitle: 'No drivers yet',
+    includesUser: ({ role }) => role === 'driver',
+  },
+  {
+    label: 'Disabled',
+    emptyTitle: 'Nobody is disabled',
+    includesUser: ({ status }) => status === 'disabled',
+  },
+];
+
+export function getSearchableText({ displayName, email, customerName }: SupplierUser): string {
+  return [displayName, email, customerName].join(' ');
+}
