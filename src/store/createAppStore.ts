@@ -8,6 +8,7 @@ import { generatedApi } from '../api/api.generated';
 import { addDeliveryQueueListener } from './deliveryQueue/deliveryQueueListener';
 import { addQueryCacheListeners } from './queryCache/queryCacheListeners';
 import { createRootReducer } from './rootReducer';
+import { addSessionListeners } from './session/sessionListeners';
 import { restoreSession } from './session/sessionThunks';
 import type { AppDispatch, RootState, StoreDependencies } from './storeTypes';
 
@@ -22,6 +23,7 @@ export function createAppStore(dependencies: StoreDependencies): AppStore {
   >({ extra: dependencies });
   addQueryCacheListeners(listeners.startListening, dependencies.device.storage);
   addDeliveryQueueListener(listeners.startListening);
+  addSessionListeners(listeners.startListening);
 
   const store = configureStore({
     reducer: createRootReducer(dependencies.device.storage),

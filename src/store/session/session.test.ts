@@ -158,7 +158,9 @@ describe('sign-out', () => {
 
   it('warns about unsent deliveries', async () => {
     const api = createFakeApi('driver');
-    api.data.runs.push(createTestDriverRun(1, { status: 'planned', startedAt: null }));
+    api.data.runs.push(
+      createTestDriverRun(1, { status: 'planned', startedAt: null }),
+    );
     await setOnline(api, await launchSignedIn(api), false);
     await pressControl('Start run');
 

@@ -42,7 +42,10 @@ export function UserList({ query, selection }: UserListProps): ReactNode {
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState(USER_FILTERS[0]);
   const users = query.currentData?.items;
-  const searchUsers = useMemo(() => users && createTextSearch(users, getSearchableText), [users]);
+  const searchUsers = useMemo(
+    () => users && createTextSearch(users, getSearchableText),
+    [users],
+  );
 
   function openInvitationForm(): void {
     navigation.navigate('InviteUser');

@@ -36,6 +36,10 @@ export const USER_FILTERS: UserFilter[] = [
   },
 ];
 
-export function getSearchableText({ displayName, email, customerName }: SupplierUser): string {
+export function getSearchableText({
+  displayName,
+  email,
+  customerName,
+}: SupplierUser): string {
   return [displayName, email, customerName].join(' ');
 }
