@@ -64,3 +64,15 @@ export interface SerializedTable {
   table: ImportTable;
   json: string;
 }
+
+/** Returns the prices of one list by product id. */
+export function indexPrices(
+  items: ImportRecord<'priceListItems'>[],
+  priceListId: string | undefined,
+): Map<string, number> {
+  return new Map(
+    items
+      .filter(item => item.priceListId === priceListId)
+      .map(item => [item.productId, item.unitPriceMinor]),
+  );
+}

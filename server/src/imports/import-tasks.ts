@@ -18,6 +18,7 @@ import { CustomerPlanner } from './planning/customer-planner.js';
 import { mapRows, planRows } from './planning/import-report.js';
 import { PRODUCT_FIELDS } from './planning/product-fields.js';
 import { ProductPlanner } from './planning/product-planner.js';
+import { formatPriceListCsv } from './price-list-csv.js';
 import { HeaderMatcher } from './spreadsheet/header-matcher.js';
 import { readTable } from './spreadsheet/read-table.js';
 
@@ -48,6 +49,16 @@ export interface ImportPlan {
   changedTables: SerializedTable[];
 }
 
+export interface ExportRequest {
+  priceListId: string;
+  storedTables: SerializedTable[];
+}
+
+function parseTables(tables: SerializedTable[]): ImportRecords<ImportKind> {
+  const entries = tables.map(({ table, json }) => [table, JSON.parse(json)]);
+  return Object.fromEntries(entries);
+}
+
 export async function parseFile({
   kind,
   contentBase64,
@@ -74,9 +85,7 @@ export function planImport({
   mapping,
   storedTables,
 }: PlanRequest): ImportPlan {
-  const stored = Object.fromEntries(
-    storedTables.map(({ table, json }) => [table, JSON.parse(json)]),
-  ) as ImportRecords<ImportKind>;
+  const stored = parseTables(storedTables);
   const rows = mapRows(JSON.parse(tableJson), mapping);
   const planner = new PLANNER_BY_KIND[kind](rows, mapping, stored);
   const report = planRows(rows, planner);
@@ -87,4 +96,11 @@ export function planImport({
     json: serializeRecords(records),
   }));
   return { report, changedTables };
+}
+
+export function exportPriceList({
+  priceListId,
+  storedTables,
+}: ExportRequest): string {
+  return formatPriceListCsv(parseTables(storedTables), priceListId);
 }

@@ -2,6 +2,7 @@ import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import { ApiError } from '../common/api-error.js';
 import { createWorkerPool } from '../common/worker-pool.js';
 import type {
+  ExportRequest,
   ImportPlan,
   ParsedFile,
   ParseResult,
@@ -10,6 +11,9 @@ import type {
 import type { ImportUpload } from './imports.dto.js';
 
 const TASK_TIMEOUT_MS = 30_000;
+
+/** A request holds a database connection while its task waits, so a long queue would drain the pool. */
+export const MAX_PENDING_TASK_COUNT = 4;
 
 function rejectOversizedFile(error: NodeJS.ErrnoException): never {
   const isOverLimit =
@@ -25,6 +29,7 @@ function rejectOversizedFile(error: NodeJS.ErrnoException): never {
 /** Runs import-tasks.ts in worker threads, so that a large file delays no other request. */
 @Injectable()
 export class ImportWorker implements OnApplicationShutdown {
+  private pendingTaskCount = 0;
   private readonly pool = createWorkerPool(
     new URL('import-tasks', import.meta.url),
   );
@@ -44,15 +49,30 @@ export class ImportWorker implements OnApplicationShutdown {
     return this.runTask('planImport', request);
   }
 
+  exportPriceList(request: ExportRequest): Promise<string> {
+    return this.runTask('exportPriceList', request);
+  }
+
   onApplicationShutdown(): Promise<void> {
     return this.pool.destroy();
   }
 
-  private runTask<Result>(
-    name: 'parseFile' | 'planImport',
+  private async runTask<Result>(
+    name: 'parseFile' | 'planImport' | 'exportPriceList',
     input: object,
   ): Promise<Result> {
-    const signal = AbortSignal.timeout(TASK_TIMEOUT_MS);
-    return this.pool.run(input, { name, signal }) as Promise<Result>;
+    if (this.pendingTaskCount >= MAX_PENDING_TASK_COUNT) {
+      throw new ApiError(
+        'SERVICE_UNAVAILABLE',
+        `Import workers are busy: pendingTaskCount=${this.pendingTaskCount}`,
+      );
+    }
+    this.pendingTaskCount += 1;
+    try {
+      const signal = AbortSignal.timeout(TASK_TIMEOUT_MS);
+      return (await this.pool.run(input, { name, signal })) as Result;
+    } finally {
+      this.pendingTaskCount -= 1;
+    }
   }
 }

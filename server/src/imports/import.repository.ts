@@ -7,11 +7,25 @@ import {
   COLUMNS_BY_TABLE,
   type ImportTable,
   type SerializedTable,
+  TABLES_BY_KIND,
 } from './import-records.js';
 import type { ImportKind } from './imports.dto.js';
 
 function joinColumns(columns: readonly string[]): RawBuilder<unknown> {
   return sql.join(columns.map(column => sql.ref(column)));
+}
+
+function selectAsJson(
+  supplierId: string,
+  table: ImportTable,
+): RawBuilder<SerializedTable> {
+  const properties = COLUMNS_BY_TABLE[table].map(
+    column => sql`${sql.lit(column)}, ${sql.ref(column)}`,
+  );
+  return sql`
+    select ${sql.lit(table)} as "table",
+      coalesce(json_agg(json_build_object(${sql.join(properties)})), '[]')::text as json
+    from ${sql.table(table)} where supplier_id = ${supplierId}`;
 }
 
 @Injectable()
@@ -54,19 +68,18 @@ export class ImportRepository {
     );
   }
 
-  async readTable(
+  async readTables(
     supplierId: string,
-    table: ImportTable,
-  ): Promise<SerializedTable> {
-    const properties = COLUMNS_BY_TABLE[table].map(
-      column => sql`${sql.lit(column)}, ${sql.ref(column)}`,
+    kind: ImportKind,
+  ): Promise<SerializedTable[]> {
+    const selects = TABLES_BY_KIND[kind].map(table =>
+      selectAsJson(supplierId, table),
     );
-    const { rows } = await sql<{ json: string }>`
-      select coalesce(json_agg(json_build_object(${sql.join(properties)})), '[]')::text as json
-      from ${sql.table(table)} where supplier_id = ${supplierId}`.execute(
-      this.database.query,
-    );
-    return { table, json: rows[0].json };
+    const { rows } =
+      await sql<SerializedTable>`${sql.join(selects, sql` union all `)}`.execute(
+        this.database.query,
+      );
+    return rows;
   }
 
   async upsertRecords(

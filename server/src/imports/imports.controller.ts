@@ -24,14 +24,10 @@ import {
   importUploadSchema,
 } from './imports.dto.js';
 import { ImportsService } from './imports.service.js';
-import { PriceExportService } from './price-export.service.js';
 
 @Controller()
 export class ImportsController {
-  constructor(
-    private readonly imports: ImportsService,
-    private readonly priceExport: PriceExportService,
-  ) {}
+  constructor(private readonly imports: ImportsService) {}
 
   @Post('imports')
   @BodyLimit(MAX_UPLOAD_BODY_BYTES)
@@ -69,6 +65,6 @@ export class ImportsController {
     @CurrentActor() actor: Actor,
     @IdParam() id: string,
   ): Promise<StreamableFile> {
-    return this.priceExport.exportPriceList(actor, id);
+    return this.imports.exportPriceList(actor, id);
   }
 }

@@ -3,17 +3,9 @@ import { ImportWorker } from './import-worker.js';
 import { ImportRepository } from './import.repository.js';
 import { ImportsController } from './imports.controller.js';
 import { ImportsService } from './imports.service.js';
-import { PriceExportRepository } from './price-export.repository.js';
-import { PriceExportService } from './price-export.service.js';
 
 @Module({
   controllers: [ImportsController],
-  providers: [
-    ImportRepository,
-    ImportsService,
-    ImportWorker,
-    PriceExportRepository,
-    PriceExportService,
-  ],
+  providers: [ImportRepository, ImportsService, ImportWorker],
 })
 export class ImportsModule {}

@@ -1,12 +1,13 @@
-import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { Injectable, type OnModuleInit, StreamableFile } from '@nestjs/common';
 import type { SupplierContext } from '../common/actor.js';
 import { ApiError, NotFoundError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
 import { mapConstraintViolation } from '../database/constraint-errors.js';
+import { Database } from '../database/database.js';
+import { assertRowsExist } from '../database/supplier-rows.js';
 import { JobQueue } from '../jobs/job-queue.js';
 import { SupplierJobRunner } from '../jobs/supplier-job-runner.js';
 import { MAX_FILE_BYTES } from './import-limits.js';
-import { TABLES_BY_KIND } from './import-records.js';
 import type { ImportPlan } from './import-tasks.js';
 import { ImportWorker } from './import-worker.js';
 import { ImportRepository } from './import.repository.js';
@@ -27,6 +28,7 @@ const rejectDuplicateSku = mapConstraintViolation(
 @Injectable()
 export class ImportsService implements OnModuleInit {
   constructor(
+    private readonly database: Database,
     private readonly imports: ImportRepository,
     private readonly worker: ImportWorker,
     private readonly jobs: JobQueue,
@@ -88,6 +90,26 @@ export class ImportsService implements OnModuleInit {
     return plan.report;
   }
 
+  async exportPriceList(
+    { supplierId }: SupplierContext,
+    priceListId: string,
+  ): Promise<StreamableFile> {
+    await assertRowsExist(this.database.query, {
+      table: 'priceLists',
+      supplierId,
+      ids: [priceListId],
+    });
+    const storedTables = await this.imports.readTables(supplierId, 'products');
+    const csv = await this.worker.exportPriceList({
+      priceListId,
+      storedTables,
+    });
+    return new StreamableFile(Buffer.from(csv), {
+      type: 'text/csv; charset=utf-8',
+      disposition: 'attachment; filename="price-list.csv"',
+    });
+  }
+
   private async planImport(
     supplierId: string,
     id: string,
@@ -97,10 +119,7 @@ export class ImportsService implements OnModuleInit {
     if (!file) {
       throw new NotFoundError('Import file', id);
     }
-    const storedTables = [];
-    for (const table of TABLES_BY_KIND[file.kind]) {
-      storedTables.push(await this.imports.readTable(supplierId, table));
-    }
+    const storedTables = await this.imports.readTables(supplierId, file.kind);
     return this.worker.planImport({ ...file, mapping, storedTables });
   }
 

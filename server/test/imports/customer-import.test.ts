@@ -1,5 +1,6 @@
 import { importCustomers } from '../support/import-factories.js';
 import {
+  createTestCustomer,
   createTestSite,
   createTestTenant,
   type TestTenant,
@@ -63,6 +64,17 @@ it('changes nothing on a second import', async () => {
   const report = await importCustomers(tenant, TWO_SITES);
 
   expect(report.unchanged.rowCount).toBe(2);
+});
+
+it('matches a customer whose name has another style of apostrophe', async () => {
+  const tenant = await createTestTenant(server);
+  await createTestCustomer(tenant, { name: 'O’Neill’s' });
+
+  await importCustomers(tenant, ['Customer,Contact', "O'Neill's,Aoife"]);
+
+  expect(await fetchCustomer(tenant, 'O’Neill’s')).toMatchObject({
+    contactName: 'Aoife',
+  });
 });
 
 it('matches a site by postcode when the row has no site name', async () => {

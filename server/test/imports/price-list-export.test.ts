@@ -28,7 +28,7 @@ it('writes UTF-8 with a byte order mark and CRLF line endings', async () => {
   const csv = await exportPriceList(tenant);
 
   expect(csv.toString()).toBe(
-    '\uFEFFSKU,Name,Category,Unit,Pack size,Sold by weight,Nominal weight (kg),VAT rate,Price ex VAT (£)\r\n' +
+    '\uFEFFSKU,Name,Category,Unit,Pack size,Sold by weight,Typical weight (kg),VAT rate,Price ex VAT (£)\r\n' +
       'DA-4,Crème fraîche,,bottle,,No,,0%,1.68\r\n',
   );
 });

@@ -67,6 +67,7 @@ it.each([
 it.each([
   ['Net 30', 30],
   ['14 days', 14],
+  ['30.0', 30],
   ['30 days EOM', undefined],
 ])('parseDayCount reads %j as %j', (text, expected) => {
   expect(parseDayCount(text)).toBe(expected);

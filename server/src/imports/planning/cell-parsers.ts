@@ -89,7 +89,7 @@ export function parseBoolean(text: string): boolean | undefined {
 
 /** Returns the day count for "30", "30 days" and "Net 30". */
 export function parseDayCount(text: string): number | undefined {
-  const match = /^(?:net\s?)?(\d+)(?:\s?days?)?$/i.exec(text);
+  const match = /^(?:net\s?)?(\d+)(?:\.0{1,2})?(?:\s?days?)?$/i.exec(text);
   return match ? Number(match[1]) : undefined;
 }
 

@@ -2,7 +2,6 @@ import { isDeepStrictEqual } from 'node:util';
 import { postcodeSchema } from '../../common/contact-schemas.js';
 import type { ImportRecord, ImportRecords } from '../import-records.js';
 import type { ImportField, ImportMapping } from '../imports.dto.js';
-import { joinLines } from './cell-parsers.js';
 import { CUSTOMER_FIELDS, type CustomerValues } from './customer-fields.js';
 import {
   mergeCustomer,
@@ -20,7 +19,7 @@ import {
   type ReportedValues,
   type RowPlan,
 } from './import-report.js';
-import { NameIndex, toMatchKey } from './name-index.js';
+import { NameIndex, toNameKey } from './name-index.js';
 
 type Customer = ImportRecord<'customers'>;
 
@@ -35,10 +34,6 @@ const SHARED_FIELDS = [
   'billingPostcode',
   'notes',
 ] as const;
-
-function toNameKey(name = ''): string {
-  return toMatchKey(joinLines(name));
-}
 
 function getOnlyMatch<Match>(
   field: ImportField,

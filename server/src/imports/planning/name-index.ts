@@ -5,9 +5,9 @@ interface NamedRecord {
   name: string;
 }
 
-/** Names and SKUs match whatever their case. */
-export function toMatchKey(text: string): string {
-  return text.toLowerCase();
+/** Ignores case, spacing and the curly apostrophe that phone keyboards type. */
+export function toNameKey(name = ''): string {
+  return name.toLowerCase().replaceAll(/\s+/g, ' ').replaceAll('’', "'");
 }
 
 /** Finds categories or price lists by name, and collects those that have to be created. */
@@ -21,7 +21,7 @@ export class NameIndex {
   }
 
   findByName(name: string): NamedRecord | undefined {
-    return this.recordByKey.get(toMatchKey(name));
+    return this.recordByKey.get(toNameKey(name));
   }
 
   findName(id: string | null): string | undefined {
@@ -40,7 +40,7 @@ export class NameIndex {
   }
 
   private addRecord(record: NamedRecord): void {
-    this.recordByKey.set(toMatchKey(record.name), record);
+    this.recordByKey.set(toNameKey(record.name), record);
     this.recordById.set(record.id, record);
   }
 }

@@ -92,6 +92,7 @@ export const PRODUCT_FIELDS = {
   },
   nominalWeightKg: {
     headings: [
+      'Typical weight kg',
       'Nominal weight kg',
       'Nominal weight',
       'Typical weight',

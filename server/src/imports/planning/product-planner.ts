@@ -6,7 +6,11 @@ import {
   LOOSE_GOODS_UNIT,
   productInputSchema,
 } from '../../products/product-input.js';
-import type { ImportRecord, ImportRecords } from '../import-records.js';
+import {
+  type ImportRecord,
+  type ImportRecords,
+  indexPrices,
+} from '../import-records.js';
 import type { ImportMapping } from '../imports.dto.js';
 import {
   type FieldValues,
@@ -22,7 +26,7 @@ import {
   type ReportedValues,
   type RowPlan,
 } from './import-report.js';
-import { NameIndex, toMatchKey } from './name-index.js';
+import { NameIndex } from './name-index.js';
 import { PRODUCT_FIELDS } from './product-fields.js';
 
 type Product = ImportRecord<'products'>;
@@ -30,6 +34,10 @@ type ProductValues = Omit<
   FieldValues<typeof PRODUCT_FIELDS>,
   'price' | 'category'
 >;
+
+function toSkuKey(sku = ''): string {
+  return sku.toLowerCase();
+}
 
 function createProduct(values: ProductValues): Product {
   return {
@@ -90,9 +98,9 @@ export class ProductPlanner implements Planner {
   ) {
     this.categories = new NameIndex(stored.categories);
     this.priceLists = new NameIndex(stored.priceLists);
-    this.rowsBySku = Map.groupBy(rows, row => toMatchKey(row.texts.sku ?? ''));
+    this.rowsBySku = Map.groupBy(rows, row => toSkuKey(row.texts.sku));
     this.productBySku = new Map(
-      stored.products.map(product => [toMatchKey(product.sku), product]),
+      stored.products.map(product => [toSkuKey(product.sku), product]),
     );
     this.paddedSkuByNumber = new Map(
       stored.products
@@ -100,17 +108,13 @@ export class ProductPlanner implements Planner {
         .map(({ sku }) => [sku.replace(/^0+/, ''), sku]),
     );
     const priceList = this.priceLists.findByName(mapping.priceListName);
-    this.priceByProductId = new Map(
-      stored.priceListItems
-        .filter(item => item.priceListId === priceList?.id)
-        .map(item => [item.productId, item.unitPriceMinor]),
-    );
+    this.priceByProductId = indexPrices(stored.priceListItems, priceList?.id);
   }
 
   describeRow({ texts }: MappedRow): { name: string; reference: string } {
     const { sku = '', name } = texts;
     return {
-      name: name ?? this.productBySku.get(toMatchKey(sku))?.name ?? '',
+      name: name ?? this.productBySku.get(toSkuKey(sku))?.name ?? '',
       reference: sku,
     };
   }
@@ -165,7 +169,7 @@ export class ProductPlanner implements Planner {
   }
 
   private matchProduct(row: MappedRow): Product | undefined {
-    const key = toMatchKey(requireValue('sku', row.texts.sku));
+    const key = toSkuKey(requireValue('sku', row.texts.sku));
     assertUniqueRow(row, this.rowsBySku.get(key), 'sku');
     const product = this.productBySku.get(key);
     // Excel drops leading zeros, so "123" may be a new product or the existing "00123".
