@@ -3,6 +3,7 @@ import type {
   CategoryIcon,
   Customers,
   MembershipRole,
+  ProblemReason,
   Sites,
   Suppliers,
 } from '../../src/database/tables.generated.js';
@@ -50,6 +51,20 @@ export interface DemoRoute {
   awaitsReviewToday?: boolean;
 }
 
+export interface DemoStandingOrder extends DemoStop {
+  weekdays: number[];
+}
+
+/** A problem with one unit of a product in the site's latest delivery. */
+export interface DemoProblem {
+  siteName: string;
+  sku: string;
+  reason: ProblemReason;
+  note: string;
+  /** Present when staff have accepted the report. */
+  response?: string;
+}
+
 export interface DemoSupplier {
   id: string;
   details: Insertable<Suppliers>;
@@ -61,6 +76,8 @@ export interface DemoSupplier {
   customers: DemoCustomer[];
   members: DemoMember[];
   routes: DemoRoute[];
+  standingOrders: DemoStandingOrder[];
+  problems: DemoProblem[];
 }
 
 export const DEMO_TIMEZONE = 'Europe/London';

@@ -5,6 +5,7 @@ import { HARBOUR_FOODS } from './data/harbour-foods.js';
 import { MENDIP_ROASTERS } from './data/mendip-roasters.js';
 import { DemoApplication } from './demo-application.js';
 import { DEMO_TIMEZONE } from './demo-supplier.js';
+import { seedCustomerRequests } from './history/customer-requests.js';
 import { HISTORY_DAY_COUNT, seedHistory } from './history/seed-history.js';
 import { insertSupplier } from './insert-supplier.js';
 import { insertMissingDeliveryDays, renewOffers } from './renew-dates.js';
@@ -28,11 +29,12 @@ export async function seedDemoData(
     return;
   }
 
+  const isFirstStart = existing.length === 0;
   const today = toLocalDate(now, DEMO_TIMEZONE);
   const historyStart = addDays(today, -HISTORY_DAY_COUNT);
   await database.transaction().execute(async transaction => {
     for (const supplier of DEMO_SUPPLIERS) {
-      if (existing.length === 0) {
+      if (isFirstStart) {
         await insertSupplier(transaction, supplier);
       }
       await insertMissingDeliveryDays(transaction, supplier, historyStart);
@@ -44,5 +46,8 @@ export async function seedDemoData(
   await using application = await DemoApplication.create(config, now);
   for (const supplier of DEMO_SUPPLIERS) {
     await seedHistory(application, supplier);
+    if (isFirstStart) {
+      await seedCustomerRequests({ application, supplier });
+    }
   }
 }

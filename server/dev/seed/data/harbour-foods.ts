@@ -59,6 +59,44 @@ export const HARBOUR_FOODS: DemoSupplier = {
   ],
   customers: HARBOUR_CUSTOMERS,
   routes: HARBOUR_ROUTES,
+  standingOrders: [
+    {
+      siteName: 'Park Row Hotel',
+      weekdays: [1, 3, 5],
+      quantityBySku: { 'DA-001': 18, 'DA-009': 6, 'BA-001': 3 },
+    },
+    {
+      siteName: 'Park Row Townhouse',
+      weekdays: [6],
+      quantityBySku: { 'DA-001': 6, 'BA-003': 4, 'FI-007': 1 },
+    },
+    {
+      siteName: 'Mill Lane Café',
+      weekdays: [2, 4],
+      quantityBySku: { 'DA-001': 8, 'DA-009': 3, 'BA-001': 2 },
+    },
+  ],
+  problems: [
+    {
+      siteName: 'The Anchor, Quayside',
+      sku: 'DA-001',
+      reason: 'damaged',
+      note: 'One bottle had split.',
+      response: 'Sorry, Sam. Credited in full.',
+    },
+    {
+      siteName: 'Park Row Hotel',
+      sku: 'DA-009',
+      reason: 'damaged',
+      note: 'The bottom tray was crushed.',
+    },
+    {
+      siteName: 'Park Row Townhouse',
+      sku: 'DA-001',
+      reason: 'missing',
+      note: 'We counted one bottle fewer than the delivery note.',
+    },
+  ],
   members: [
     {
       email: 'staff@harbour.example',

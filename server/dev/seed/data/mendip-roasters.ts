@@ -56,6 +56,8 @@ export const MENDIP_ROASTERS: DemoSupplier = {
       ],
     },
   ],
+  standingOrders: [],
+  problems: [],
   members: [
     { email: 'staff@mendip.example', displayName: 'Owen Price', role: 'staff' },
     {

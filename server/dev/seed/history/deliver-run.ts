@@ -9,7 +9,7 @@ import {
   type DemoDay,
   impersonateMember,
   impersonateStaff,
-} from './demo-day.js';
+} from './demo-context.js';
 
 const RUN_START_TIME = '06:05';
 const MINUTES_PER_STOP = 18;

@@ -8,10 +8,11 @@ import { getDemoId } from '../demo-ids.js';
 import { addJitter, getFraction } from '../demo-random.js';
 import { type DemoStop, getCustomerOfSite } from '../demo-supplier.js';
 import {
+  type DemoContext,
   type DemoDay,
-  impersonateMember,
+  impersonateBuyer,
   impersonateStaff,
-} from './demo-day.js';
+} from './demo-context.js';
 
 const ORDER_PROBABILITY = 0.55;
 const LINE_PROBABILITY = 0.65;
@@ -40,8 +41,8 @@ function hasDemand(
   );
 }
 
-async function createLines(
-  { application, supplier, date }: DemoDay,
+export async function createLines(
+  { application, supplier, date }: DemoContext & { date: string },
   { siteName, quantityBySku }: DemoStop,
   actor: Actor,
 ): Promise<RequestedLine[]> {
@@ -70,18 +71,13 @@ async function createLines(
     }));
 }
 
-/** Staff take the order by phone for a customer without a login. */
 async function placeOrder(
   day: DemoDay,
   stop: DemoStop,
   clientId: string,
 ): Promise<void> {
   const { application, supplier, date } = day;
-  const customer = getCustomerOfSite(supplier, stop.siteName);
-  const actor = await impersonateMember(
-    day,
-    member => member.customerName === customer.name,
-  );
+  const actor = await impersonateBuyer(day, stop.siteName);
   await application.getService(OrderPlacementService).createOrderOnce(actor, {
     clientId,
     siteId: getDemoId(supplier.id, 'site', stop.siteName),

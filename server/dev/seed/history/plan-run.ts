@@ -8,7 +8,7 @@ import { RunPlanningService } from '../../../src/runs/run-planning.service.js';
 import { getDemoId } from '../demo-ids.js';
 import { addJitter, getFraction } from '../demo-random.js';
 import { DEMO_TIMEZONE, type DemoRoute } from '../demo-supplier.js';
-import { type DemoDay, impersonateStaff } from './demo-day.js';
+import { type DemoDay, impersonateStaff } from './demo-context.js';
 
 const REVIEW_START_TIME = '04:30';
 const MINUTES_PER_REVIEW = 4;

@@ -10,7 +10,7 @@ import {
   type DemoSupplier,
 } from '../demo-supplier.js';
 import { deliverRun } from './deliver-run.js';
-import { type DemoDay, impersonateStaff } from './demo-day.js';
+import { type DemoDay, impersonateStaff } from './demo-context.js';
 import { placeOrders } from './place-orders.js';
 import { planRun } from './plan-run.js';
 
