@@ -1,7 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { Button, Header, Screen } from '../../design-system';
+import { formatDate } from '../../domain/dates';
 import { sumLineAmounts } from '../../domain/lineAmounts';
+import { formatDestination } from '../../domain/orderNames';
 import { formatCount } from '../../domain/quantities';
 import { ErrorBanner } from '../ErrorBanner';
 import { OrderDetail } from '../orders/OrderDetail';
@@ -78,8 +80,8 @@ export function OrderReview({
   );
   const header = order ? (
     <Header
-      title={order.siteName}
-      subtitle={`Order ${order.number} · ${queuePosition ?? order.customerName}`}
+      title={formatDestination(order)}
+      subtitle={`Order ${order.number} · ${queuePosition ?? formatDate(order.deliveryDate)}`}
       trailing={
         draft.hasChanges ? saveButton : <OrderStatusChip status="closed" />
       }

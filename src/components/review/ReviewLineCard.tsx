@@ -67,15 +67,17 @@ function LineHeading({
       style={styles.heading}
     >
       <ProductThumbnail product={line} />
-      <Column fill style={styles.name}>
-        <Text variant="bodyStrong">{line.name}</Text>
-        <Text variant="caption">{describeLine(line)}</Text>
-      </Column>
-      <Column align="flex-end">
-        <Text variant="heading">{total}</Text>
-        {line.isEstimate && <Text variant="caption">est.</Text>}
-      </Column>
-      <Icon icon={EllipsisVertical} color="textSecondary" size={18} />
+<Column fill style={styles.text}>
+<Row gap="xs" align="flex-start">
+<Text variant="bodyStrong" fill>{line.name}</Text>
+<Text variant="bodyStrong" maxFontSizeMultiplier={1.3}>
+{line.isEstimate && <Text variant="caption">est. </Text>}
+{total}
+</Text>
+<Icon icon={EllipsisVertical} color="textSecondary" />
+</Row>
+<Text variant="caption">{describeLine(line)}</Text>
+</Column>
     </Touchable>
   );
 }
@@ -152,12 +154,6 @@ export function ReviewLineCard({
 
 const styles = StyleSheet.create({
   card: { padding: 14 },
-  heading: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 2,
-    marginRight: -spacing.sm,
-    marginBottom: 2,
-  },
-  name: { gap: 2, marginLeft: spacing.sm, marginRight: spacing.xs },
+heading: { flexDirection: 'row', alignItems: 'center', gap: 10, marginRight: -spacing.sm, marginBottom: 2 },
+ text: { gap: 2 },
 });

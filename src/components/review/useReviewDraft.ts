@@ -6,6 +6,7 @@ import { useDraftValues } from '../../hooks/useDraftValues';
 import { useWeightEntry } from '../weighing/useWeightEntry';
 import {
   applyLineChanges,
+  arrangeLines,
   createAddedLine,
   createWeightTarget,
   getQuantityDifference,
@@ -31,14 +32,7 @@ export function useReviewDraft(savedLines: ReviewLine[]): ReviewDraft {
   const changes = useDraftValues<LineChanges>();
   const [addedLines, setAddedLines] = useState<ReviewLine[]>([]);
 
-  const baseLines = [
-    ...savedLines,
-    ...addedLines.filter(
-      ({ productId }) =>
-        changes.valueById[productId]?.approvedQty &&
-        savedLines.every(line => line.productId !== productId),
-    ),
-  ];
+  const baseLines = arrangeLines(savedLines, addedLines, changes.valueById);
   const weights = useWeightEntry<ReviewLine>(
     baseLines.flatMap(
       (line, index) =>

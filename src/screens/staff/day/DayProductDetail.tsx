@@ -1,22 +1,21 @@
 import Check from 'lucide-react-native/icons/check';
 import Package from 'lucide-react-native/icons/package';
 import type { ReactNode } from 'react';
+import { generatedApi } from '../../../api/api.generated';
 import { ErrorBanner } from '../../../components/ErrorBanner';
 import { QueryList } from '../../../components/QueryList';
-import { BATCH_REFERENCE_FIELD } from '../../../components/review/BatchBadge';
 import { WeighingFooter } from '../../../components/weighing/WeighingFooter';
 import {
   Button,
-  Card,
   EmptyState,
   Header,
   Screen,
-  TextField,
 } from '../../../design-system';
 import { formatRelativeDate } from '../../../domain/dates';
 import { formatCount, formatWeight } from '../../../domain/quantities';
 import { useToday } from '../../../hooks/useSupplierTime';
 import { DayLineRow } from './DayLineRow';
+import { ProductSummary } from './ProductSummary';
 import {
   type ProductWeightsOptions,
   type ProductWeightsState,
@@ -61,6 +60,8 @@ export function DayProductDetail(props: ProductWeightsOptions): ReactNode {
   const today = useToday();
   const state = useProductWeights(props);
   const { product, weights } = state;
+  const { currentData: dayView } = generatedApi.endpoints.getDayView.useQueryState({ date: props.date });
+  const totals = dayView?.products.filter(({ productId }) => productId === props.productId) ?? [];
   const isWeighable = weights.fields.length > 0;
   const subtitle = [
     formatRelativeDate(props.date, today),
@@ -95,18 +96,7 @@ export function DayProductDetail(props: ProductWeightsOptions): ReactNode {
         items={product?.lines}
         getKey={line => line.orderId}
         renderItem={line => <DayLineRow line={line} weights={weights} />}
-        header={
-          isWeighable && (
-            <Card>
-              <TextField
-                {...BATCH_REFERENCE_FIELD}
-                hint="Optional. Saved with each weight you enter."
-                value={state.batchReference}
-                onChangeText={state.setBatchReference}
-              />
-            </Card>
-          )
-        }
+header={totals.length > 0 && <ProductSummary totals={totals} state={state} />}
         empty={
           <EmptyState
             icon={Package}

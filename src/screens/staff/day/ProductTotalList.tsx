@@ -12,6 +12,7 @@ import {
   inflectNoun,
   isLooseGoods,
 } from '../../../domain/quantities';
+import { formatTotalWeight } from './ProductSummary';
 
 /** Returns ["46 packs", "est. 47.2 kg"] or ["214", "bottles"]. */
 function describeTotal(product: ProductTotal): [string, string] {
@@ -24,7 +25,7 @@ function describeTotal(product: ProductTotal): [string, string] {
   }
   return [
     formatCount(quantity, unit),
-    `${isWeightEstimate ? 'est. ' : ''}${formatWeight(weightKg)}`,
+    formatTotalWeight(weightKg, isWeightEstimate),
   ];
 }
 

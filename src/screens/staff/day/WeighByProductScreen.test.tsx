@@ -42,7 +42,9 @@ it('saves the weights of several orders in one request', async () => {
 
 it('saves a batch reference with only the weights that were entered', async () => {
   const { api } = await openMince();
+  await pressControl('Add batch reference');
   await enterText('Batch reference', 'LOT-7');
+  await pressControl('Done');
   await enterWeight('order 1001', '2.35');
 
   await pressControl('Save');

@@ -68,16 +68,7 @@ export function QueueSummary({
             onPress={() => navigation.navigate('WeighByProduct', { date })}
           />
         )}
-        {readyCount > 0 && (
-          <Button
-            label="Approve all ready"
-            variant="gold"
-            size="small"
-            fill
-            isLoading={bulkApproval.isApproving}
-            onPress={bulkApproval.approveReadyOrders}
-          />
-        )}
+<Button label="Approve all ready" variant={readyCount > 0 ? 'gold' : 'onGradient'} size="small" fill disabled={readyCount === 0} isLoading={bulkApproval.isApproving} onPress={bulkApproval.approveReadyOrders} />
       </Row>
     </SummaryCard>
   );

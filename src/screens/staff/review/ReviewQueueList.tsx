@@ -3,6 +3,7 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { TabHeader } from '../../../components/ContextHeader';
+import { OpenProblemsBanner } from '../../../components/credits/OpenProblemsBanner';
 import { ErrorBanner } from '../../../components/ErrorBanner';
 import { SearchToggle } from '../../../components/filters/SearchToggle';
 import { QueryList } from '../../../components/QueryList';
@@ -56,9 +57,10 @@ export function ReviewQueueList({
   const bulkApproval = useBulkApproval(orders, selection);
   const hasSummary = date !== undefined && !searchText;
 
-  const header = (notice || hasSummary || dates.length > 1) && (
+  const header = (
     <>
       {notice}
+<OpenProblemsBanner />
       {dates.length > 1 && (
         <ChipRow>
           {dates.map(option => (
