@@ -5,6 +5,9 @@ it.each([
   ['Park Row Hotels', 'Park Row Townhouse', 'Park Row Townhouse'],
   ['The Anchor', 'The kitchen', 'The Anchor, The kitchen'],
   ['Ox', 'Bar', 'Ox, Bar'],
-])('formats customer %p at site %p as %p', (customerName, siteName, expected) => {
-  expect(formatDestination({ customerName, siteName })).toBe(expected);
-});
+])(
+  'formats customer %p at site %p as %p',
+  (customerName, siteName, expected) => {
+    expect(formatDestination({ customerName, siteName })).toBe(expected);
+  },
+);

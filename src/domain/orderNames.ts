@@ -7,14 +7,18 @@ interface Destination {
 const MIN_IDENTIFYING_WORD_LENGTH = 4;
 
 function identifiesCustomer({ customerName, siteName }: Destination): boolean {
-  const firstWord = customerName.split(' ').find(word => word.length >= MIN_IDENTIFYING_WORD_LENGTH);
+  const firstWord = customerName
+    .split(' ')
+    .find(word => word.length >= MIN_IDENTIFYING_WORD_LENGTH);
   return siteName.includes(firstWord ?? customerName);
 }
 
 /** Returns the site's name, after the customer's when it is as general as "Main kitchen". */
 export function formatDestination(destination: Destination): string {
   const { customerName, siteName } = destination;
-  return identifiesCustomer(destination) ? siteName : `${customerName}, ${siteName}`;
+  return identifiesCustomer(destination)
+    ? siteName
+    : `${customerName}, ${siteName}`;
 }
 
 /** Keeps the orders whose customer, site or number contains `searchText`. */
@@ -24,6 +28,8 @@ export function filterOrders<Order extends Destination & { number: number }>(
 ): Order[] {
   const text = searchText?.trim().toLowerCase() ?? '';
   return orders.filter(order =>
-    `${order.customerName} ${order.siteName} ${order.number}`.toLowerCase().includes(text),
+    `${order.customerName} ${order.siteName} ${order.number}`
+      .toLowerCase()
+      .includes(text),
   );
 }

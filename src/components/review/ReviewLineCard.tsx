@@ -67,17 +67,19 @@ function LineHeading({
       style={styles.heading}
     >
       <ProductThumbnail product={line} />
-<Column fill style={styles.text}>
-<Row gap="xs" align="flex-start">
-<Text variant="bodyStrong" fill>{line.name}</Text>
-<Text variant="bodyStrong" maxFontSizeMultiplier={1.3}>
-{line.isEstimate && <Text variant="caption">est. </Text>}
-{total}
-</Text>
-<Icon icon={EllipsisVertical} color="textSecondary" />
-</Row>
-<Text variant="caption">{describeLine(line)}</Text>
-</Column>
+      <Column fill style={styles.text}>
+        <Row gap="xs" align="flex-start">
+          <Text variant="bodyStrong" fill>
+            {line.name}
+          </Text>
+          <Text variant="bodyStrong" maxFontSizeMultiplier={1.3}>
+            {line.isEstimate && <Text variant="caption">est. </Text>}
+            {total}
+          </Text>
+          <Icon icon={EllipsisVertical} color="textSecondary" />
+        </Row>
+        <Text variant="caption">{describeLine(line)}</Text>
+      </Column>
     </Touchable>
   );
 }
@@ -154,6 +156,12 @@ export function ReviewLineCard({
 
 const styles = StyleSheet.create({
   card: { padding: 14 },
-heading: { flexDirection: 'row', alignItems: 'center', gap: 10, marginRight: -spacing.sm, marginBottom: 2 },
- text: { gap: 2 },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    marginRight: -spacing.sm,
+    marginBottom: 2,
+  },
+  text: { gap: 2 },
 });

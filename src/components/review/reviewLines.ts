@@ -39,18 +39,35 @@ export function createAddedLine({
 }
 
 /** Merges the unsaved added lines into the order. An added substitute follows the line it replaces. */
-export function arrangeLines(savedLines: ReviewLine[], addedLines: ReviewLine[], changesByProductId: Partial<Record<string, LineChanges>>): ReviewLine[] {
-  const savedIndexByProductId = new Map(savedLines.map((line, index) => [line.productId, index]));
-  const unsavedLines = addedLines.filter(({ productId }) => changesByProductId[productId]?.approvedQty && !savedIndexByProductId.has(productId));
+export function arrangeLines(
+  savedLines: ReviewLine[],
+  addedLines: ReviewLine[],
+  changesByProductId: Partial<Record<string, LineChanges>>,
+): ReviewLine[] {
+  const savedIndexByProductId = new Map(
+    savedLines.map((line, index) => [line.productId, index]),
+  );
+  const unsavedLines = addedLines.filter(
+    ({ productId }) =>
+      changesByProductId[productId]?.approvedQty &&
+      !savedIndexByProductId.has(productId),
+  );
 
   function getSortKey(line: ReviewLine, index: number): number {
-    const replacedId = changesByProductId[line.productId]?.substitutesProductId ?? line.substitutesProductId;
-    return replacedId && line.orderedQty === 0 ? (savedIndexByProductId.get(replacedId) ?? index) : index;
+    const replacedId =
+      changesByProductId[line.productId]?.substitutesProductId ??
+      line.substitutesProductId;
+    return replacedId && line.orderedQty === 0
+      ? (savedIndexByProductId.get(replacedId) ?? index)
+      : index;
   }
 
   return [...savedLines, ...unsavedLines]
     .map((line, index) => ({ line, index, sortKey: getSortKey(line, index) }))
-    .sort((first, second) => first.sortKey - second.sortKey || first.index - second.index)
+    .sort(
+      (first, second) =>
+        first.sortKey - second.sortKey || first.index - second.index,
+    )
     .map(({ line }) => line);
 }
 

@@ -1,6 +1,7 @@
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import Building2 from 'lucide-react-native/icons/building-2';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileUser from 'lucide-react-native/icons/file-user';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
@@ -117,6 +118,12 @@ function createMoneySection(openReportCount: number): MenuSection {
     title: 'Money',
     tone: 'green',
     items: [
+      {
+        title: 'Accounts',
+        subtitle: 'Sales figures and the Xero export',
+        icon: ChartColumn,
+        action: createNavigateAction('Accounts'),
+      },
       {
         title: 'Problems and credits',
         subtitle: 'Missing or damaged goods',

@@ -5,12 +5,7 @@ import { generatedApi } from '../../../api/api.generated';
 import { ErrorBanner } from '../../../components/ErrorBanner';
 import { QueryList } from '../../../components/QueryList';
 import { WeighingFooter } from '../../../components/weighing/WeighingFooter';
-import {
-  Button,
-  EmptyState,
-  Header,
-  Screen,
-} from '../../../design-system';
+import { Button, EmptyState, Header, Screen } from '../../../design-system';
 import { formatRelativeDate } from '../../../domain/dates';
 import { formatCount, formatWeight } from '../../../domain/quantities';
 import { useToday } from '../../../hooks/useSupplierTime';
@@ -60,8 +55,12 @@ export function DayProductDetail(props: ProductWeightsOptions): ReactNode {
   const today = useToday();
   const state = useProductWeights(props);
   const { product, weights } = state;
-  const { currentData: dayView } = generatedApi.endpoints.getDayView.useQueryState({ date: props.date });
-  const totals = dayView?.products.filter(({ productId }) => productId === props.productId) ?? [];
+  const { currentData: dayView } =
+    generatedApi.endpoints.getDayView.useQueryState({ date: props.date });
+  const totals =
+    dayView?.products.filter(
+      ({ productId }) => productId === props.productId,
+    ) ?? [];
   const isWeighable = weights.fields.length > 0;
   const subtitle = [
     formatRelativeDate(props.date, today),
@@ -96,7 +95,9 @@ export function DayProductDetail(props: ProductWeightsOptions): ReactNode {
         items={product?.lines}
         getKey={line => line.orderId}
         renderItem={line => <DayLineRow line={line} weights={weights} />}
-header={totals.length > 0 && <ProductSummary totals={totals} state={state} />}
+        header={
+          totals.length > 0 && <ProductSummary totals={totals} state={state} />
+        }
         empty={
           <EmptyState
             icon={Package}

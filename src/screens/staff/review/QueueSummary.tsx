@@ -68,7 +68,15 @@ export function QueueSummary({
             onPress={() => navigation.navigate('WeighByProduct', { date })}
           />
         )}
-<Button label="Approve all ready" variant={readyCount > 0 ? 'gold' : 'onGradient'} size="small" fill disabled={readyCount === 0} isLoading={bulkApproval.isApproving} onPress={bulkApproval.approveReadyOrders} />
+        <Button
+          label="Approve all ready"
+          variant={readyCount > 0 ? 'gold' : 'onGradient'}
+          size="small"
+          fill
+          disabled={readyCount === 0}
+          isLoading={bulkApproval.isApproving}
+          onPress={bulkApproval.approveReadyOrders}
+        />
       </Row>
     </SummaryCard>
   );

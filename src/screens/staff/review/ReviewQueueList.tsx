@@ -60,7 +60,7 @@ export function ReviewQueueList({
   const header = (
     <>
       {notice}
-<OpenProblemsBanner />
+      <OpenProblemsBanner />
       {dates.length > 1 && (
         <ChipRow>
           {dates.map(option => (
