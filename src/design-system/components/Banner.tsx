@@ -44,7 +44,9 @@ export function Banner({
       {action && (
         <Touchable
           label={action.label}
-          onPress={() => action.onPress()}
+          onPress={() => {
+            action.onPress();
+          }}
           style={styles.action}
         >
           <Text variant="label" color={foreground} style={styles.actionLabel}>

@@ -63,7 +63,9 @@ export function ListRow({
       aria-label={
         accessibilityLabel ?? (subtitle ? `${title}, ${subtitle}` : title)
       }
-      onPress={() => onPress()}
+      onPress={() => {
+        onPress();
+      }}
       style={({ pressed }) => [
         styles.row,
         isSelected && styles.selected,
