@@ -1,10 +1,17 @@
 import type { DriverRun, DriverStop } from '../../api/api.generated';
-import type { PendingDelivery } from './pendingDelivery';
+import { formatDestination } from '../../domain/orderNames';
+import type { PendingDelivery, RecordedLine } from './pendingDelivery';
+
+type StopDelivery = Exclude<PendingDelivery, { kind: 'start' }>;
 
 export type SyncStatus = PendingDelivery['status'] | 'conflict';
 
 export interface TrackedStop extends DriverStop {
   number: number;
+  title: string;
+  /** Empty unless the stop is delivered. */
+  recordedLines: RecordedLine[];
+  shortLineCount: number;
   isDone: boolean;
   /** Undefined when this device recorded nothing for the stop. */
   syncStatus: SyncStatus | undefined;
@@ -13,48 +20,34 @@ export interface TrackedStop extends DriverStop {
 /** A run from the server, with what the driver has recorded on this device laid over it. */
 export interface TrackedRun extends Pick<DriverRun, 'id' | 'name' | 'date'> {
   isStarted: boolean;
-  startedAt: string | null;
   stops: TrackedStop[];
   doneCount: number;
   /** Undefined once every stop is done. */
   currentStop: TrackedStop | undefined;
 }
 
-function applyDelivery(stop: DriverStop, item: PendingDelivery): DriverStop {
+type RecordedStop = DriverStop & Pick<TrackedStop, 'recordedLines'>;
+
+function readServerRecord(stop: DriverStop): RecordedStop {
+  const lines = stop.status === 'delivered' ? stop.lines : [];
+  const recordedLines = lines.map(line => ({ ...line, lineId: line.id, deliveredQty: line.deliveredQty ?? 0 }));
+  return { ...stop, recordedLines };
+}
+
+function applyLocalRecord(stop: DriverStop, item: StopDelivery): RecordedStop {
   const completedAt = item.createdAt;
-  switch (item.kind) {
-    case 'start':
-      return stop;
-    case 'skip':
-      return {
-        ...stop,
-        status: 'skipped',
-        completedAt,
-        comment: item.payload.reason,
-      };
-    case 'complete': {
-      const quantityById = new Map(
-        item.payload.lines.map(line => [line.lineId, line.deliveredQty]),
-      );
-      const lines = stop.lines.map(line => ({
-        ...line,
-        deliveredQty: quantityById.get(line.id) ?? 0,
-      }));
-      return {
-        ...stop,
-        ...item.payload,
-        status: 'delivered',
-        completedAt,
-        lines,
-      };
-    }
+  if (item.kind === 'skip') {
+    const comment = item.payload.reason;
+    return { ...stop, status: 'skipped', completedAt, comment, recordedLines: [] };
   }
+  const { lines: recordedLines, ...details } = item.payload;
+  return { ...stop, ...details, status: 'delivered', completedAt, recordedLines };
 }
 
 function trackStop(
   serverStop: DriverStop,
   number: number,
-  latestItem: PendingDelivery | undefined,
+  latestItem: StopDelivery | undefined,
 ): TrackedStop {
   const { conflict, status } = serverStop;
   // After staff settle an item's conflict, the server's stop is the outcome, even if it is pending.
@@ -62,12 +55,15 @@ function trackStop(
     conflict?.isSettled && conflict.clientId === latestItem?.clientId;
   const item = isSettled ? undefined : latestItem;
   const stop =
-    item && status === 'pending' ? applyDelivery(serverStop, item) : serverStop;
+    item && status === 'pending' ? applyLocalRecord(serverStop, item) : readServerRecord(serverStop);
   const hasOpenConflict =
     item?.conflict !== undefined || conflict?.isSettled === false;
+  const { name: siteName, customerName } = stop.site;
   return {
     ...stop,
     number,
+    title: formatDestination({ siteName, customerName }),
+    shortLineCount: stop.recordedLines.filter(line => line.deliveredQty < line.approvedQty).length,
     isDone: stop.status !== 'pending' || hasOpenConflict,
     syncStatus: hasOpenConflict ? 'conflict' : item?.status,
   };
@@ -75,20 +71,15 @@ function trackStop(
 
 function trackRun(run: DriverRun, items: PendingDelivery[]): TrackedRun {
   const runItems = items.filter(item => item.runId === run.id);
-  const latestItemByStopId = new Map(runItems.map(item => [item.stopId, item]));
+  const latestItemByStopId = new Map(runItems.filter(item => item.kind !== 'start').map(item => [item.stopId, item]));
   const stops = run.stops.map((stop, index) =>
     trackStop(stop, index + 1, latestItemByStopId.get(stop.id)),
   );
-  const startedAt =
-    run.startedAt ??
-    runItems.find(item => item.kind === 'start')?.createdAt ??
-    null;
   return {
     id: run.id,
     name: run.name,
     date: run.date,
-    isStarted: startedAt !== null,
-    startedAt,
+    isStarted: run.startedAt !== null || runItems.some(item => item.kind === 'start'),
     stops,
     doneCount: stops.filter(stop => stop.isDone).length,
     currentStop: stops.find(stop => !stop.isDone),

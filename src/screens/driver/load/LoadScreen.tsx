@@ -1,12 +1,64 @@
+import PackageCheck from 'lucide-react-native/icons/package-check';
 import type { ReactNode } from 'react';
-import { Header, Screen, ScreenScroll, Skeleton } from '../../../design-system';
+import { TabHeader } from '../../../components/ContextHeader';
+import { DriverRunPlaceholder } from '../../../components/runs/DriverRunPlaceholder';
+import { RunSwitcher } from '../../../components/runs/RunSwitcher';
+import { SyncBadge } from '../../../components/runs/SyncBadge';
+import { useDriverRuns } from '../../../components/runs/useDriverRuns';
+import { EmptyState, Screen, ScreenList, SummaryCard, Text } from '../../../design-system';
+import { formatDate } from '../../../domain/dates';
+import { formatCount } from '../../../domain/quantities';
+import type { TrackedRun, TrackedStop } from '../../../store/deliveryQueue/trackedRuns';
+import { LoadCard } from './LoadCard';
+
+function LoadSummary({ run, stops }: { run: TrackedRun; stops: TrackedStop[] }): ReactNode {
+  const productCount = stops.reduce((sum, stop) => sum + stop.lines.length, 0);
+  return (
+    <SummaryCard accessible gap="xs">
+      <Text variant="labelMedium" color="onGradientSecondary">
+        {`${run.name} · ${formatDate(run.date)}`}
+      </Text>
+      <Text variant="display" color="onGradient">
+        {run.doneCount > 0 ? 'Still on the van' : 'Last stop first'}
+      </Text>
+      <Text variant="bodyStrong" color="gold">
+        {`${formatCount(productCount, 'product')} for ${formatCount(stops.length, 'stop')}`}
+      </Text>
+    </SummaryCard>
+  );
+}
 
 export function LoadScreen(): ReactNode {
+  const { query, runs, run, selectRun } = useDriverRuns();
+  const stops = run?.stops.filter(stop => stop.status !== 'delivered').reverse() ?? [];
   return (
-    <Screen header={<Header title="Load" />}>
-      <ScreenScroll>
-        <Skeleton />
-      </ScreenScroll>
+    <Screen header={<TabHeader title="Load" trailing={<SyncBadge />} />}>
+      <ScreenList
+        items={stops}
+        variant="cards"
+        getKey={stop => stop.id}
+        renderItem={stop => <LoadCard stop={stop} />}
+        onRefresh={query.refetch}
+        header={
+          run && (
+            <>
+              <RunSwitcher runs={runs} run={run} selectRun={selectRun} />
+              {stops.length > 0 && <LoadSummary run={run} stops={stops} />}
+            </>
+          )
+        }
+        empty={
+          run ? (
+            <EmptyState
+              icon={PackageCheck}
+              title="The van is empty"
+              message="Everything on this run has been delivered."
+            />
+          ) : (
+            <DriverRunPlaceholder query={query} runs={runs} />
+          )
+        }
+      />
     </Screen>
   );
 }

@@ -1,12 +1,44 @@
-import type { ReactNode } from 'react';
-import { Header, Screen, ScreenScroll, Skeleton } from '../../../design-system';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { type ReactNode, useEffect } from 'react';
+import { useDriverRuns } from '../../../components/runs/useDriverRuns';
+import { ListDetailLayout, useIsWide, useSelection } from '../../../design-system';
+import { StopDetail } from './StopDetail';
+import { StopList } from './StopList';
 
 export function RunScreen(): ReactNode {
+  const driverRuns = useDriverRuns();
+  const { runs = [], run, selectRun } = driverRuns;
+  const selection = useSelection();
+  const { selectedId, selectId } = selection;
+  const isWide = useIsWide();
+  const currentStopId = run?.currentStop?.id;
+
+  useEffect(() => {
+    if (isWide && selectedId === null && currentStopId) {
+      selectId(currentStopId);
+    }
+  }, [currentStopId, isWide, selectedId, selectId]);
+
+  function closeRecordedStop(runId: string): void {
+    // Choosing the run keeps its summary in view after its last stop.
+    selectRun(runId);
+    selectId(null);
+  }
+
+  const list = <StopList driverRuns={driverRuns} selection={selection} />;
+  if (!run && selectedId === null) {
+    return list;
+  }
   return (
-    <Screen header={<Header title="Run" />}>
-      <ScreenScroll>
-        <Skeleton />
-      </ScreenScroll>
-    </Screen>
+    <ListDetailLayout
+      selection={selection}
+      list={list}
+      renderDetail={stopId => <StopDetail runs={runs} stopId={stopId} onRecorded={closeRecordedStop} />}
+      placeholder={{
+        icon: MapPin,
+        title: 'Choose a stop',
+        message: 'Its address and what you delivered appear here.',
+      }}
+    />
   );
 }

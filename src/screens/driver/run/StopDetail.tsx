@@ -1,0 +1,34 @@
+import { type ReactNode, useState } from 'react';
+import { SyncBadge } from '../../../components/runs/SyncBadge';
+import { Header } from '../../../design-system';
+import type { TrackedRun } from '../../../store/deliveryQueue/trackedRuns';
+import { PendingStop } from './PendingStop';
+import { RecordedStop } from './RecordedStop';
+
+interface StopDetailProps {
+  runs: TrackedRun[];
+  stopId: string;
+  onRecorded: (runId: string) => void;
+}
+
+export function StopDetail({ runs, stopId, onRecorded }: StopDetailProps): ReactNode {
+  const currentRun = runs.find(({ stops }) => stops.some(({ id }) => id === stopId));
+  // A refresh can remove the stop after the goods were handed over; the driver can still report it.
+  const [run, setRun] = useState(currentRun);
+  if (currentRun && currentRun !== run) {
+    setRun(currentRun);
+  }
+  const stop = run?.stops.find(({ id }) => id === stopId);
+  if (!run || !stop) {
+    return null;
+  }
+
+  const header = (
+    <Header title={`Stop ${stop.number} of ${run.stops.length}`} subtitle={stop.title} trailing={<SyncBadge />} />
+  );
+  return stop.isDone ? (
+    <RecordedStop header={header} stop={stop} />
+  ) : (
+    <PendingStop header={header} run={run} stop={stop} isRemoved={!currentRun} onRecorded={() => onRecorded(run.id)} />
+  );
+}
