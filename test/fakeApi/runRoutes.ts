@@ -47,6 +47,10 @@ export function recordReport(
   return deliveryReports[deliveryReports.length - 1];
 }
 
+export function listReportedStopIds({ data }: { data: FakeRunData }) {
+  return data.deliveryReports.map(report => report.stopId);
+}
+
 export function addRunRoutes(server: FakeApiServer, data: FakeRunData) {
   server.setHandler('GET /runs/today', (): DriverRunList => ({
     items: data.runs,

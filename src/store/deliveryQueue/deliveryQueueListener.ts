@@ -7,7 +7,6 @@ import type {
   StoreDependencies,
 } from '../storeTypes';
 import {
-  deliveryQueued,
   queueLoaded,
   queueLoadFailed,
   queueUnloaded,
@@ -70,7 +69,7 @@ async function replayNextDelivery({
   const { status, attempts } = await pause(dispatch(sendDelivery(item)));
   if (status === 'pending' && !hasRevisionChanged()) {
     await condition(
-      action => hasRevisionChanged() || deliveryQueued.match(action),
+      hasRevisionChanged,
       calculateRetryDelayMs(attempts),
     );
   } else if (!selectNextDelivery(getState())) {

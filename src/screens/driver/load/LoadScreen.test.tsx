@@ -1,0 +1,24 @@
+import { screen } from '@testing-library/react-native';
+import { completeStops, launchDriver } from '../../../../test/driverActions';
+import { pressControl } from '../../../../test/renderApp';
+
+function listSiteNames() {
+  return screen.getAllByText(/^Site \d$/).map(text => text.props.children);
+}
+
+it('lists the last stop first', async () => {
+  await launchDriver(3);
+
+  await pressControl('Load');
+
+  expect(listSiteNames()).toEqual(['Site 3', 'Site 2', 'Site 1']);
+});
+
+it('omits a delivered stop', async () => {
+  await launchDriver(2);
+  await completeStops(1);
+
+  await pressControl('Load');
+
+  expect(listSiteNames()).toEqual(['Site 2']);
+});
