@@ -22,22 +22,39 @@ export async function createSignedInStore(
   device: DeviceServices,
   adapter: AxiosAdapter = api.adapter,
 ) {
-  const store = createAppStore({ device, httpClient: axios.create({ adapter }) });
+  const store = createAppStore({
+    device,
+    httpClient: axios.create({ adapter }),
+  });
   await flushPromises();
   await signInStore(store, api);
   return store;
 }
 
-export async function enqueueCompletions(store: AppStore, ...stopNumbers: number[]) {
+export async function enqueueCompletions(
+  store: AppStore,
+  ...stopNumbers: number[]
+) {
   for (const number of stopNumbers) {
-    const line = { lineId: `line-${number}`, name: 'Whole milk', unit: 'bottle', approvedQty: 3, deliveredQty: 3 };
+    const line = {
+      lineId: `line-${number}`,
+      name: 'Whole milk',
+      unit: 'bottle',
+      approvedQty: 3,
+      deliveredQty: 3,
+    };
     await store.dispatch(
       enqueueDelivery({
         kind: 'complete',
         runId: 'run-1',
         stopId: `stop-${number}`,
         title: `Site ${number}`,
-        payload: { lines: [line], comment: '', recipientName: '', signaturePath: null },
+        payload: {
+          lines: [line],
+          comment: '',
+          recipientName: '',
+          signaturePath: null,
+        },
       }),
     );
     await flushPromises();

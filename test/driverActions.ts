@@ -5,14 +5,20 @@ import { launchSignedIn, pressControl, setOnline } from './renderApp';
 
 export const NOT_STARTED = { status: 'planned', startedAt: null } as const;
 
-export async function launchDriver(stopCount: number, overrides: Partial<DriverRun> = {}) {
+export async function launchDriver(
+  stopCount: number,
+  overrides: Partial<DriverRun> = {},
+) {
   const api = createFakeApi('driver');
   const run = createTestDriverRun(stopCount, overrides);
   api.data.runs.push(run);
   return { api, run, device: await launchSignedIn(api) };
 }
 
-export async function launchOfflineDriver(stopCount: number, overrides: Partial<DriverRun> = {}) {
+export async function launchOfflineDriver(
+  stopCount: number,
+  overrides: Partial<DriverRun> = {},
+) {
   const { api, run, device } = await launchDriver(stopCount, overrides);
   await setOnline(api, device, false);
   return { api, run, device };

@@ -1,6 +1,11 @@
 import { ANDROID_MAPS_APPS, IOS_MAPS_APPS } from './mapsApps';
 
-const ADDRESS = { addressLines: ['Café & Bar #2'], postcode: 'BS1 6QA', lat: null, lng: null };
+const ADDRESS = {
+  addressLines: ['Café & Bar #2'],
+  postcode: 'BS1 6QA',
+  lat: null,
+  lng: null,
+};
 const ENCODED_ADDRESS = 'Caf%C3%A9%20%26%20Bar%20%232%2C%20BS1%206QA';
 
 it('passes the encoded address of a site without coordinates', () => {

@@ -14,8 +14,15 @@ export interface MapsApp {
   createUrl: (destination: Destination) => string;
 }
 
-function encodeDestination({ addressLines, postcode, lat, lng }: Destination): string {
-  return lat === null ? encodeURIComponent(formatAddress(addressLines, postcode)) : `${lat},${lng}`;
+function encodeDestination({
+  addressLines,
+  postcode,
+  lat,
+  lng,
+}: Destination): string {
+  return lat === null
+    ? encodeURIComponent(formatAddress(addressLines, postcode))
+    : `${lat},${lng}`;
 }
 
 const WAZE: MapsApp = {
@@ -29,7 +36,8 @@ export const IOS_MAPS_APPS: MapsApp[] = [
   {
     id: 'apple',
     name: 'Apple Maps',
-    createUrl: destination => `maps://?daddr=${encodeDestination(destination)}&dirflg=d`,
+    createUrl: destination =>
+      `maps://?daddr=${encodeDestination(destination)}&dirflg=d`,
   },
   {
     id: 'google',
@@ -44,7 +52,8 @@ export const ANDROID_MAPS_APPS: MapsApp[] = [
   {
     id: 'google',
     name: 'Google Maps',
-    createUrl: destination => `google.navigation:q=${encodeDestination(destination)}`,
+    createUrl: destination =>
+      `google.navigation:q=${encodeDestination(destination)}`,
   },
   WAZE,
   {

@@ -1,5 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { DriverLine } from '../../api/api.generated';
 import {
   ActionBar,
   Banner,
@@ -11,7 +13,6 @@ import {
   TextField,
   useUnsavedChangesGuard,
 } from '../../design-system';
-import type { DriverLine } from '../../api/api.generated';
 import { MAX_NOTE_LENGTH } from '../../domain/limits';
 import type { StopOutcome } from '../../store/deliveryQueue/pendingDelivery';
 import { DeliveryLineRow } from './DeliveryLineRow';
@@ -44,7 +45,8 @@ export function DeliveryForm({
   describeError,
   onSaved,
 }: DeliveryFormProps): ReactNode {
-  const { completion, isDirty, setQuantity, updateDetails } = useDeliveryDraft(lines);
+  const { completion, isDirty, setQuantity, updateDetails } =
+    useDeliveryDraft(lines);
   const markSaved = useUnsavedChangesGuard(isDirty);
   const [isSkipping, setIsSkipping] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
@@ -74,10 +76,19 @@ export function DeliveryForm({
 
   const footer = (
     <>
-      {errorMessage && !isSkipping ? <Banner tone="danger" message={errorMessage} /> : null}
+      {errorMessage && !isSkipping ? (
+        <Banner tone="danger" message={errorMessage} />
+      ) : null}
       {blockingAction ?? (
         <ActionBar>
-          <Button label="Can’t deliver" variant="secondary" disabled={isSaving} onPress={() => setIsSkipping(true)} />
+          <View style={styles.skipButton}>
+            <Button
+              label="Can’t deliver"
+              variant="secondary"
+              disabled={isSaving}
+              onPress={() => setIsSkipping(true)}
+            />
+          </View>
           <Button
             label="Complete"
             icon={Check}
@@ -132,10 +143,15 @@ export function DeliveryForm({
           initialDetails={completion.comment}
           errorMessage={errorMessage}
           isSubmitting={isSaving}
-          onSubmit={reason => submitOutcome({ kind: 'skip', payload: { reason } })}
+          onSubmit={reason =>
+            submitOutcome({ kind: 'skip', payload: { reason } })
+          }
           onClose={() => setIsSkipping(false)}
         />
       )}
     </Screen>
   );
 }
+
+// In a narrow window the two-word label wraps, so that Complete does not.
+const styles = StyleSheet.create({ skipButton: { maxWidth: '42%' } });

@@ -11,16 +11,34 @@ interface DeliveryLineRowProps {
   onChange: (deliveredQty: number) => void;
 }
 
-export function DeliveryLineRow({ line, deliveredQty, onChange }: DeliveryLineRowProps): ReactNode {
+export function DeliveryLineRow({
+  line,
+  deliveredQty,
+  onChange,
+}: DeliveryLineRowProps): ReactNode {
   const { name, unit, approvedQty } = line;
   const isShort = deliveredQty < approvedQty;
   return (
     <ListRow
       title={name}
-      subtitle={isShort ? undefined : `${formatCount(approvedQty, unit)} on the note`}
-      trailing={<QuantityStepper product={line} value={deliveredQty} max={approvedQty} onChange={onChange} />}
+      subtitle={
+        isShort ? undefined : `${formatCount(approvedQty, unit)} on the note`
+      }
+      trailing={
+        <QuantityStepper
+          product={line}
+          value={deliveredQty}
+          max={approvedQty}
+          onChange={onChange}
+        />
+      }
     >
-      {isShort && <Badge tone="warning" label={describeShortage({ approvedQty, deliveredQty })} />}
+      {isShort && (
+        <Badge
+          tone="warning"
+          label={describeShortage({ approvedQty, deliveredQty })}
+        />
+      )}
     </ListRow>
   );
 }

@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 import { Badge, Column, Row, Text, ValueRow } from '../../design-system';
 import { formatCount } from '../../domain/quantities';
-import type { Completion, RecordedLine } from '../../store/deliveryQueue/pendingDelivery';
+import type {
+  Completion,
+  RecordedLine,
+} from '../../store/deliveryQueue/pendingDelivery';
 import { LineNote } from '../review/LineNote';
 import { SignatureView } from '../signature/SignatureView';
 import { describeShortage } from './describeStops';
@@ -11,18 +14,29 @@ function RecordedLineRow({ line }: { line: RecordedLine }): ReactNode {
     <Row accessible align="flex-start" gap="md">
       <Column fill gap="xs">
         <Text>{line.name}</Text>
-        {line.deliveredQty < line.approvedQty && <Badge tone="warning" label={describeShortage(line)} />}
+        {line.deliveredQty < line.approvedQty && (
+          <Badge tone="warning" label={describeShortage(line)} />
+        )}
         {line.deliveredQty > line.approvedQty && (
-          <Badge tone="danger" label={`${formatCount(line.approvedQty, line.unit)} on the order`} />
+          <Badge
+            tone="danger"
+            label={`${formatCount(line.approvedQty, line.unit)} on the order`}
+          />
         )}
       </Column>
-      <Text variant="bodyStrong">{formatCount(line.deliveredQty, line.unit)}</Text>
+      <Text variant="bodyStrong">
+        {formatCount(line.deliveredQty, line.unit)}
+      </Text>
     </Row>
   );
 }
 
 /** What was recorded at a stop, as rows for a Card or a Sheet. */
-export function DeliveryRecord({ record }: { record: Partial<Completion> }): ReactNode {
+export function DeliveryRecord({
+  record,
+}: {
+  record: Partial<Completion>;
+}): ReactNode {
   const { lines = [], comment = '', recipientName, signaturePath } = record;
   return (
     <>
@@ -30,7 +44,9 @@ export function DeliveryRecord({ record }: { record: Partial<Completion> }): Rea
         <RecordedLineRow key={line.lineId} line={line} />
       ))}
       <LineNote note={comment} />
-      {recipientName ? <ValueRow label="Received by" value={recipientName} /> : null}
+      {recipientName ? (
+        <ValueRow label="Received by" value={recipientName} />
+      ) : null}
       {signaturePath ? <SignatureView path={signaturePath} /> : null}
     </>
   );

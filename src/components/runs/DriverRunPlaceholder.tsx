@@ -8,7 +8,10 @@ import { QueryPlaceholder } from '../QueryView';
 import type { DriverRuns } from './useDriverRuns';
 
 /** What a driver's tab shows while it has no run. */
-export function DriverRunPlaceholder({ query, runs }: Pick<DriverRuns, 'query' | 'runs'>): ReactNode {
+export function DriverRunPlaceholder({
+  query,
+  runs,
+}: Pick<DriverRuns, 'query' | 'runs'>): ReactNode {
   const dispatch = useAppDispatch();
   const queueStatus = useAppSelector(state => state.deliveryQueue.status);
   if (queueStatus === 'unreadable') {

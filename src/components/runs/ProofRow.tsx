@@ -1,6 +1,14 @@
 import Signature from 'lucide-react-native/icons/signature';
 import { type ReactNode, useState } from 'react';
-import { Button, Dialog, Icon, ListRow, Row, RowGroup, TextField } from '../../design-system';
+import {
+  Button,
+  Dialog,
+  Icon,
+  ListRow,
+  Row,
+  RowGroup,
+  TextField,
+} from '../../design-system';
 import { MAX_NAME_LENGTH } from '../../domain/limits';
 import { SignaturePad } from '../signature/SignaturePad';
 import type { DeliveryProof } from './useDeliveryDraft';
@@ -49,11 +57,16 @@ function ProofDialog({ proof, onChange }: ProofProps): ReactNode {
   );
 }
 
-function describeProof({ recipientName, signaturePath }: DeliveryProof): string {
+function describeProof({
+  recipientName,
+  signaturePath,
+}: DeliveryProof): string {
   if (signaturePath) {
     return recipientName ? `Signed by ${recipientName}` : 'Signed';
   }
-  return recipientName ? `Received by ${recipientName}` : 'Add a name or signature';
+  return recipientName
+    ? `Received by ${recipientName}`
+    : 'Add a name or signature';
 }
 
 export function ProofRow({ proof, onChange }: ProofProps): ReactNode {
@@ -68,7 +81,12 @@ export function ProofRow({ proof, onChange }: ProofProps): ReactNode {
     <>
       <RowGroup>
         <ListRow
-          leading={<Icon icon={Signature} color={proof.signaturePath ? 'success' : 'brand'} />}
+          leading={
+            <Icon
+              icon={Signature}
+              color={proof.signaturePath ? 'success' : 'brand'}
+            />
+          }
           title={describeProof(proof)}
           onPress={() => setIsOpen(true)}
         />

@@ -6,7 +6,11 @@ import { useToday } from '../../hooks/useSupplierTime';
 import type { DriverRuns } from './useDriverRuns';
 
 /** Shown only to a driver with several runs. */
-export function RunSwitcher({ runs = [], run, selectRun }: Omit<DriverRuns, 'query'>): ReactNode {
+export function RunSwitcher({
+  runs = [],
+  run,
+  selectRun,
+}: Omit<DriverRuns, 'query'>): ReactNode {
   const today = useToday();
   if (runs.length < 2) {
     return null;

@@ -5,8 +5,12 @@ import { Column, Row, Text } from '../../design-system';
 function Total({ label, count }: { label: string; count: number }): ReactNode {
   return (
     <Column accessible aria-label={`${label}: ${count}`} fill>
-      <Text variant="display" color="onGradient">{count}</Text>
-      <Text variant="caption" color="onGradientSecondary">{label}</Text>
+      <Text variant="display" color="onGradient">
+        {count}
+      </Text>
+      <Text variant="caption" color="onGradientSecondary">
+        {label}
+      </Text>
     </Column>
   );
 }
@@ -17,8 +21,12 @@ interface RunTotalsProps {
 }
 
 /** The outcomes of a run's stops, for a SummaryCard. */
-export function RunTotals({ stops, shortStopCount }: RunTotalsProps): ReactNode {
-  const countStops = (status: StopStatus): number => stops.filter(stop => stop.status === status).length;
+export function RunTotals({
+  stops,
+  shortStopCount,
+}: RunTotalsProps): ReactNode {
+  const countStops = (status: StopStatus): number =>
+    stops.filter(stop => stop.status === status).length;
   return (
     <Row align="flex-start" gap="xs">
       <Total label="Delivered" count={countStops('delivered')} />

@@ -1,8 +1,22 @@
 import { type ReactNode, useState } from 'react';
-import { Banner, Button, Chip, Dialog, Row, Text, TextField } from '../../design-system';
+import {
+  Banner,
+  Button,
+  Chip,
+  Dialog,
+  Row,
+  Text,
+  TextField,
+} from '../../design-system';
 import { MAX_NOTE_LENGTH } from '../../domain/limits';
 
-const COMMON_REASONS = ['Nobody there', 'No access', 'Refused', 'Not on the van', 'Out of time'];
+const COMMON_REASONS = [
+  'Nobody there',
+  'No access',
+  'Refused',
+  'Not on the van',
+  'Out of time',
+];
 
 interface SkipDialogProps {
   initialDetails: string;
@@ -13,14 +27,22 @@ interface SkipDialogProps {
   onClose: () => void;
 }
 
-export function SkipDialog({ initialDetails, errorMessage, isSubmitting, onSubmit, onClose }: SkipDialogProps): ReactNode {
+export function SkipDialog({
+  initialDetails,
+  errorMessage,
+  isSubmitting,
+  onSubmit,
+  onClose,
+}: SkipDialogProps): ReactNode {
   const [commonReason, setCommonReason] = useState('');
   const [details, setDetails] = useState(initialDetails);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const reason = [commonReason, details.trim()].filter(Boolean).join('. ');
   const isTooLong = reason.length > MAX_NOTE_LENGTH;
   const isValid = reason !== '' && !isTooLong;
-  const validationMessage = isTooLong ? 'Shorten the details a little.' : 'Choose a reason or type one.';
+  const validationMessage = isTooLong
+    ? 'Shorten the details a little.'
+    : 'Choose a reason or type one.';
 
   async function submitReason(): Promise<void> {
     setWasSubmitted(true);
@@ -53,7 +75,12 @@ export function SkipDialog({ initialDetails, errorMessage, isSubmitting, onSubmi
         multiline
       />
       {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
-      <Button label="Mark as not delivered" variant="danger" isLoading={isSubmitting} onPress={submitReason} />
+      <Button
+        label="Mark as not delivered"
+        variant="danger"
+        isLoading={isSubmitting}
+        onPress={submitReason}
+      />
     </Dialog>
   );
 }

@@ -15,7 +15,9 @@ export function SyncBadge(): ReactNode {
     <Badge
       tone="warning"
       icon={isOffline ? WifiOff : CloudUpload}
-      label={pendingItems.length > 0 ? `${pendingItems.length} to send` : 'Offline'}
+      label={
+        pendingItems.length > 0 ? `${pendingItems.length} to send` : 'Offline'
+      }
     />
   );
 }

@@ -1,5 +1,8 @@
 import Big from 'big.js';
-import type { DeliveryConflictReason, StopStatus } from '../../api/api.generated';
+import type {
+  DeliveryConflictReason,
+  StopStatus,
+} from '../../api/api.generated';
 import { formatTime } from '../../domain/dates';
 import { formatQuantity } from '../../domain/quantities';
 
@@ -13,11 +16,16 @@ export const CONFLICT_DESCRIPTIONS: Record<DeliveryConflictReason, string> = {
 
 /** The position is the count of delivered and skipped stops, plus 1. */
 export function describePosition(doneCount: number, stopCount: number): string {
-  return doneCount < stopCount ? `Stop ${doneCount + 1} of ${stopCount}` : 'Run finished';
+  return doneCount < stopCount
+    ? `Stop ${doneCount + 1} of ${stopCount}`
+    : 'Run finished';
 }
 
 /** Returns "1 short of 3". */
-export function describeShortage(line: { approvedQty: number; deliveredQty: number }): string {
+export function describeShortage(line: {
+  approvedQty: number;
+  deliveredQty: number;
+}): string {
   const shortQty = Big(line.approvedQty).minus(line.deliveredQty).toNumber();
   return `${formatQuantity(shortQty)} short of ${formatQuantity(line.approvedQty)}`;
 }
@@ -34,5 +42,7 @@ export function describeOutcome(
   if (status === 'skipped') {
     return `Not delivered ${time}`;
   }
-  return shortLineCount > 0 ? `Delivered ${time} · ${shortLineCount} short` : `Delivered ${time}`;
+  return shortLineCount > 0
+    ? `Delivered ${time} · ${shortLineCount} short`
+    : `Delivered ${time}`;
 }

@@ -14,7 +14,9 @@ interface DeliveryDraft {
 
 /** Holds only what the user changed, so a refetch of `lines` overwrites nothing. */
 export function useDeliveryDraft(lines: DriverLine[]): DeliveryDraft {
-  const [quantities, setQuantities] = useState<Partial<Record<string, number>>>({});
+  const [quantities, setQuantities] = useState<Partial<Record<string, number>>>(
+    {},
+  );
   const [details, setDetails] = useState<DeliveryDetails>({
     comment: '',
     recipientName: '',
@@ -32,7 +34,9 @@ export function useDeliveryDraft(lines: DriverLine[]): DeliveryDraft {
     isDirty:
       Object.values(details).some(Boolean) ||
       recordedLines.some(line => line.deliveredQty < line.approvedQty),
-    setQuantity: (lineId, quantity) => setQuantities(current => ({ ...current, [lineId]: quantity })),
-    updateDetails: changes => setDetails(current => ({ ...current, ...changes })),
+    setQuantity: (lineId, quantity) =>
+      setQuantities(current => ({ ...current, [lineId]: quantity })),
+    updateDetails: changes =>
+      setDetails(current => ({ ...current, ...changes })),
   };
 }

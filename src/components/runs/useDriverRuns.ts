@@ -4,7 +4,10 @@ import type { QueryState } from '../../api/QueryState';
 import { useLivePolling } from '../../hooks/useLivePolling';
 import { useRevalidation } from '../../hooks/useRevalidation';
 import { useToday } from '../../hooks/useSupplierTime';
-import { type TrackedRun, trackRuns } from '../../store/deliveryQueue/trackedRuns';
+import {
+  type TrackedRun,
+  trackRuns,
+} from '../../store/deliveryQueue/trackedRuns';
 import { useAppSelector } from '../../store/storeHooks';
 
 export interface DriverRuns {
@@ -24,7 +27,10 @@ export function useDriverRuns(): DriverRuns {
   const today = useToday();
   const [selectedRunId, selectRun] = useState<string>();
   const runs = useMemo(
-    () => (serverRuns && status === 'loaded' ? trackRuns(serverRuns, items, today) : undefined),
+    () =>
+      serverRuns && status === 'loaded'
+        ? trackRuns(serverRuns, items, today)
+        : undefined,
     [serverRuns, status, items, today],
   );
   const run =

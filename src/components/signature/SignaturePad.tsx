@@ -1,7 +1,19 @@
-import { type Dispatch, type ReactNode, type SetStateAction, useRef, useState } from 'react';
+import {
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+  useRef,
+  useState,
+} from 'react';
 import { type GestureResponderEvent, View } from 'react-native';
 import { createStylesHook, radius, spacing, Text } from '../../design-system';
-import { extendStroke, type Point, SIGNATURE_HEIGHT, SIGNATURE_WIDTH, startStroke } from './signaturePath';
+import {
+  extendStroke,
+  type Point,
+  SIGNATURE_HEIGHT,
+  SIGNATURE_WIDTH,
+  startStroke,
+} from './signaturePath';
 import { SignatureStrokes } from './SignatureView';
 
 interface SignaturePadProps {
@@ -12,7 +24,10 @@ interface SignaturePadProps {
 /** Takes its parent's width, and shrinks in a short window. It must not be inside a scroll view. */
 export function SignaturePad({ path, setPath }: SignaturePadProps): ReactNode {
   const styles = useStyles();
-  const [frame, setFrame] = useState({ width: SIGNATURE_WIDTH / 2, height: SIGNATURE_HEIGHT / 2 });
+  const [frame, setFrame] = useState({
+    width: SIGNATURE_WIDTH / 2,
+    height: SIGNATURE_HEIGHT / 2,
+  });
   // On Android, locationX becomes relative to another view once the finger leaves the pad.
   const pageOrigin = useRef<Point>({ x: 0, y: 0 });
   const widthScale = frame.width / SIGNATURE_WIDTH;
@@ -49,10 +64,15 @@ export function SignaturePad({ path, setPath }: SignaturePadProps): ReactNode {
         onResponderTerminationRequest={() => false}
         onResponderGrant={handleTouchStart}
         onResponderMove={handleTouchMove}
-        style={[styles.pad, { width: SIGNATURE_WIDTH * scale, height: SIGNATURE_HEIGHT * scale }]}
+        style={[
+          styles.pad,
+          { width: SIGNATURE_WIDTH * scale, height: SIGNATURE_HEIGHT * scale },
+        ]}
       >
         <View style={styles.baseline}>
-          <Text variant="caption" maxFontSizeMultiplier={1.2}>Sign above the line</Text>
+          <Text variant="caption" maxFontSizeMultiplier={1.2}>
+            Sign above the line
+          </Text>
         </View>
         {path ? <SignatureStrokes path={path} /> : null}
       </View>

@@ -1,8 +1,15 @@
 import { type AxiosAdapter, AxiosError } from 'axios';
 import * as fc from 'fast-check';
-import { createSignedInStore, enqueueCompletions, flushPromises } from '../../../test/deliveryQueueStore';
+import {
+  createSignedInStore,
+  enqueueCompletions,
+  flushPromises,
+} from '../../../test/deliveryQueueStore';
 import { createTestDriverRun } from '../../../test/factories/runFactories';
-import { createFakeApi, type FakeApi } from '../../../test/fakeApi/createFakeApi';
+import {
+  createFakeApi,
+  type FakeApi,
+} from '../../../test/fakeApi/createFakeApi';
 import { listReportedStopIds } from '../../../test/fakeApi/runRoutes';
 import { createFakeDevice } from '../../../test/fakeDevice/createFakeDevice';
 import { REQUEST_TIMEOUT_MS } from '../../api/sendRequest';
@@ -34,7 +41,9 @@ function createFaultyAdapter(api: FakeApi, faults: Fault[]): AxiosAdapter {
 
 async function runScenario(steps: Step[], faults: Fault[]) {
   const api = createFakeApi('driver');
-  api.data.runs.push(createTestDriverRun(steps.filter(step => step === 'complete').length));
+  api.data.runs.push(
+    createTestDriverRun(steps.filter(step => step === 'complete').length),
+  );
   const device = createFakeDevice();
   const adapter = createFaultyAdapter(api, faults);
   let store = await createSignedInStore(api, device, adapter);
@@ -55,7 +64,9 @@ async function runScenario(steps: Step[], faults: Fault[]) {
       await jest.advanceTimersByTimeAsync(10_000);
     }
   }
-  await jest.advanceTimersByTimeAsync(faults.length * (REQUEST_TIMEOUT_MS + MAX_RETRY_DELAY_MS));
+  await jest.advanceTimersByTimeAsync(
+    faults.length * (REQUEST_TIMEOUT_MS + MAX_RETRY_DELAY_MS),
+  );
   return { api, store };
 }
 
@@ -67,7 +78,9 @@ it('records each delivery once, in order, under any drops, duplicates and restar
       async (steps, faults) => {
         const { api, store } = await runScenario(steps, faults);
 
-        expect(listReportedStopIds(api)).toEqual(api.data.runs[0].stops.map(stop => stop.id));
+        expect(listReportedStopIds(api)).toEqual(
+          api.data.runs[0].stops.map(stop => stop.id),
+        );
         expect(selectUnsentDeliveryCount(store.getState())).toBe(0);
       },
     ),

@@ -1,9 +1,20 @@
-import { createSignedInStore, enqueueCompletions, flushPromises, signInStore } from '../../../test/deliveryQueueStore';
+import {
+  createSignedInStore,
+  enqueueCompletions,
+  flushPromises,
+  signInStore,
+} from '../../../test/deliveryQueueStore';
 import { createTestMembership } from '../../../test/factories/profileFactories';
 import { createTestDriverRun } from '../../../test/factories/runFactories';
-import { createFakeApi, type FakeApi } from '../../../test/fakeApi/createFakeApi';
+import {
+  createFakeApi,
+  type FakeApi,
+} from '../../../test/fakeApi/createFakeApi';
 import { FakeApiError } from '../../../test/fakeApi/FakeApiServer';
-import { listReportedStopIds, recordReport } from '../../../test/fakeApi/runRoutes';
+import {
+  listReportedStopIds,
+  recordReport,
+} from '../../../test/fakeApi/runRoutes';
 import { createFakeDevice } from '../../../test/fakeDevice/createFakeDevice';
 import { serverClockMeasured } from '../../api/apiActions';
 import { CACHE_RETENTION_SECONDS } from '../../api/baseApi';
@@ -45,16 +56,19 @@ it('raises attempts without limit while the network is unreachable', async () =>
   expect(item.attempts).toBeGreaterThan(100);
 });
 
-it.each([408, 429, 500, 503])('resumes in order after a delay following a %i', async status => {
-  const { api, store } = await createDriverStore();
-  failOnce(api, 'stop-1', new FakeApiError(status));
-  await enqueueCompletions(store, 1, 2);
-  expect(listReportedStopIds(api)).toEqual([]);
+it.each([408, 429, 500, 503])(
+  'resumes in order after a delay following a %i',
+  async status => {
+    const { api, store } = await createDriverStore();
+    failOnce(api, 'stop-1', new FakeApiError(status));
+    await enqueueCompletions(store, 1, 2);
+    expect(listReportedStopIds(api)).toEqual([]);
 
-  await jest.advanceTimersByTimeAsync(MAX_RETRY_DELAY_MS);
+    await jest.advanceTimersByTimeAsync(MAX_RETRY_DELAY_MS);
 
-  expect(listReportedStopIds(api)).toEqual(['stop-1', 'stop-2']);
-});
+    expect(listReportedStopIds(api)).toEqual(['stop-1', 'stop-2']);
+  },
+);
 
 it('replays at once when the app returns to the foreground', async () => {
   const { api, store } = await createDriverStore('unreachable');
@@ -99,7 +113,9 @@ it('replays under the recording membership after a context switch', async () => 
 
   await jest.advanceTimersByTimeAsync(MAX_RETRY_DELAY_MS);
 
-  expect(api.getRequests(COMPLETE_ROUTE)).toMatchObject([{ headers: { 'X-Membership-Id': 'membership-driver' } }]);
+  expect(api.getRequests(COMPLETE_ROUTE)).toMatchObject([
+    { headers: { 'X-Membership-Id': 'membership-driver' } },
+  ]);
 });
 
 it('pauses when the session expires and resumes after sign-in', async () => {
@@ -136,7 +152,9 @@ it('keeps an item for its own user while a different user is signed in', async (
 
 it("sends the time of recording, corrected for the device's clock", async () => {
   const { api, store } = await createDriverStore('unreachable');
-  store.dispatch(serverClockMeasured({ skewMs: 5 * 60_000, utcOffsetMinutes: 0 }));
+  store.dispatch(
+    serverClockMeasured({ skewMs: 5 * 60_000, utcOffsetMinutes: 0 }),
+  );
   await enqueueCompletions(store, 1);
   await jest.advanceTimersByTimeAsync(10 * 60_000);
   api.mode = 'normal';
@@ -155,7 +173,9 @@ it('deletes only sent items once the cache retention has passed', async () => {
 
   const restartedStore = await createSignedInStore(api, device);
 
-  expect(restartedStore.getState().deliveryQueue.items).toMatchObject([{ stopId: 'stop-2' }]);
+  expect(restartedStore.getState().deliveryQueue.items).toMatchObject([
+    { stopId: 'stop-2' },
+  ]);
 });
 
 it('reads the queue again after a failed read', async () => {
@@ -163,7 +183,9 @@ it('reads the queue again after a failed read', async () => {
   await enqueueCompletions(store, 1);
   store.dispatch(signedOut());
   api.mode = 'normal';
-  const getMany = jest.spyOn(device.storage, 'getMany').mockRejectedValue(new Error('I/O error'));
+  const getMany = jest
+    .spyOn(device.storage, 'getMany')
+    .mockRejectedValue(new Error('I/O error'));
   await signInStore(store, api);
   getMany.mockRestore();
 

@@ -68,10 +68,7 @@ async function replayNextDelivery({
 
   const { status, attempts } = await pause(dispatch(sendDelivery(item)));
   if (status === 'pending' && !hasRevisionChanged()) {
-    await condition(
-      hasRevisionChanged,
-      calculateRetryDelayMs(attempts),
-    );
+    await condition(hasRevisionChanged, calculateRetryDelayMs(attempts));
   } else if (!selectNextDelivery(getState())) {
     dispatch(dataInvalidated());
   }

@@ -21,6 +21,8 @@ export const selectSyncSummary = createSelector(
     isOffline,
     pendingItems: items.filter(item => item.status === 'pending'),
     rejectedItems: items.filter(item => item.status === 'rejected'),
-    conflictItems: items.filter(item => item.conflict?.isAcknowledged === false),
+    conflictItems: items.filter(
+      item => item.conflict?.isAcknowledged === false,
+    ),
   }),
 );

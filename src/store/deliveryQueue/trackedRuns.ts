@@ -30,7 +30,11 @@ type RecordedStop = DriverStop & Pick<TrackedStop, 'recordedLines'>;
 
 function readServerRecord(stop: DriverStop): RecordedStop {
   const lines = stop.status === 'delivered' ? stop.lines : [];
-  const recordedLines = lines.map(line => ({ ...line, lineId: line.id, deliveredQty: line.deliveredQty ?? 0 }));
+  const recordedLines = lines.map(line => ({
+    ...line,
+    lineId: line.id,
+    deliveredQty: line.deliveredQty ?? 0,
+  }));
   return { ...stop, recordedLines };
 }
 
@@ -38,10 +42,22 @@ function applyLocalRecord(stop: DriverStop, item: StopDelivery): RecordedStop {
   const completedAt = item.createdAt;
   if (item.kind === 'skip') {
     const comment = item.payload.reason;
-    return { ...stop, status: 'skipped', completedAt, comment, recordedLines: [] };
+    return {
+      ...stop,
+      status: 'skipped',
+      completedAt,
+      comment,
+      recordedLines: [],
+    };
   }
   const { lines: recordedLines, ...details } = item.payload;
-  return { ...stop, ...details, status: 'delivered', completedAt, recordedLines };
+  return {
+    ...stop,
+    ...details,
+    status: 'delivered',
+    completedAt,
+    recordedLines,
+  };
 }
 
 function trackStop(
@@ -55,7 +71,9 @@ function trackStop(
     conflict?.isSettled && conflict.clientId === latestItem?.clientId;
   const item = isSettled ? undefined : latestItem;
   const stop =
-    item && status === 'pending' ? applyLocalRecord(serverStop, item) : readServerRecord(serverStop);
+    item && status === 'pending'
+      ? applyLocalRecord(serverStop, item)
+      : readServerRecord(serverStop);
   const hasOpenConflict =
     item?.conflict !== undefined || conflict?.isSettled === false;
   const { name: siteName, customerName } = stop.site;
@@ -63,7 +81,9 @@ function trackStop(
     ...stop,
     number,
     title: formatDestination({ siteName, customerName }),
-    shortLineCount: stop.recordedLines.filter(line => line.deliveredQty < line.approvedQty).length,
+    shortLineCount: stop.recordedLines.filter(
+      line => line.deliveredQty < line.approvedQty,
+    ).length,
     isDone: stop.status !== 'pending' || hasOpenConflict,
     syncStatus: hasOpenConflict ? 'conflict' : item?.status,
   };
@@ -71,7 +91,11 @@ function trackStop(
 
 function trackRun(run: DriverRun, items: PendingDelivery[]): TrackedRun {
   const runItems = items.filter(item => item.runId === run.id);
-  const latestItemByStopId = new Map(runItems.filter(item => item.kind !== 'start').map(item => [item.stopId, item]));
+  const latestItemByStopId = new Map(
+    runItems
+      .filter(item => item.kind !== 'start')
+      .map(item => [item.stopId, item]),
+  );
   const stops = run.stops.map((stop, index) =>
     trackStop(stop, index + 1, latestItemByStopId.get(stop.id)),
   );
@@ -79,7 +103,8 @@ function trackRun(run: DriverRun, items: PendingDelivery[]): TrackedRun {
     id: run.id,
     name: run.name,
     date: run.date,
-    isStarted: run.startedAt !== null || runItems.some(item => item.kind === 'start'),
+    isStarted:
+      run.startedAt !== null || runItems.some(item => item.kind === 'start'),
     stops,
     doneCount: stops.filter(stop => stop.isDone).length,
     currentStop: stops.find(stop => !stop.isDone),

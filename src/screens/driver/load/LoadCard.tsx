@@ -2,13 +2,26 @@ import type { ReactNode } from 'react';
 import type { DriverLine } from '../../../api/api.generated';
 import { ProductThumbnail } from '../../../components/ProductThumbnail';
 import { StopMarker } from '../../../components/runs/StopMarker';
-import { Badge, Column, createStylesHook, ListRow, RowGroup, Text } from '../../../design-system';
-import { formatQuantity, formatWeight, inflectNoun, isLooseGoods } from '../../../domain/quantities';
+import {
+  Badge,
+  Column,
+  createStylesHook,
+  ListRow,
+  RowGroup,
+  Text,
+} from '../../../design-system';
+import {
+  formatQuantity,
+  formatWeight,
+  inflectNoun,
+  isLooseGoods,
+} from '../../../domain/quantities';
 import type { TrackedStop } from '../../../store/deliveryQueue/trackedRuns';
 
 function LoadLineRow({ line }: { line: DriverLine }): ReactNode {
   const { name, packSize, unit, approvedQty, actualWeightKg } = line;
-  const weight = actualWeightKg && !isLooseGoods(line) && formatWeight(actualWeightKg);
+  const weight =
+    actualWeightKg && !isLooseGoods(line) && formatWeight(actualWeightKg);
   return (
     <ListRow
       leading={<ProductThumbnail product={line} size={36} />}
@@ -34,8 +47,12 @@ export function LoadCard({ stop }: { stop: TrackedStop }): ReactNode {
           titleColor="brand"
           subtitle={`Stop ${stop.number} · Order ${stop.orderNumber}`}
         >
-          {stop.status === 'skipped' && <Badge tone="danger" label="Not delivered" />}
-          {stop.status === 'pending' && !stop.isApproved && <Badge tone="warning" label="Waiting for approval" />}
+          {stop.status === 'skipped' && (
+            <Badge tone="danger" label="Not delivered" />
+          )}
+          {stop.status === 'pending' && !stop.isApproved && (
+            <Badge tone="warning" label="Waiting for approval" />
+          )}
         </ListRow>
       </Column>
       {stop.lines.map(line => (

@@ -5,13 +5,28 @@ import { DriverRunPlaceholder } from '../../../components/runs/DriverRunPlacehol
 import { RunSwitcher } from '../../../components/runs/RunSwitcher';
 import { SyncBadge } from '../../../components/runs/SyncBadge';
 import { useDriverRuns } from '../../../components/runs/useDriverRuns';
-import { EmptyState, Screen, ScreenList, SummaryCard, Text } from '../../../design-system';
+import {
+  EmptyState,
+  Screen,
+  ScreenList,
+  SummaryCard,
+  Text,
+} from '../../../design-system';
 import { formatDate } from '../../../domain/dates';
 import { formatCount } from '../../../domain/quantities';
-import type { TrackedRun, TrackedStop } from '../../../store/deliveryQueue/trackedRuns';
+import type {
+  TrackedRun,
+  TrackedStop,
+} from '../../../store/deliveryQueue/trackedRuns';
 import { LoadCard } from './LoadCard';
 
-function LoadSummary({ run, stops }: { run: TrackedRun; stops: TrackedStop[] }): ReactNode {
+function LoadSummary({
+  run,
+  stops,
+}: {
+  run: TrackedRun;
+  stops: TrackedStop[];
+}): ReactNode {
   const productCount = stops.reduce((sum, stop) => sum + stop.lines.length, 0);
   return (
     <SummaryCard accessible gap="xs">
@@ -30,7 +45,8 @@ function LoadSummary({ run, stops }: { run: TrackedRun; stops: TrackedStop[] }):
 
 export function LoadScreen(): ReactNode {
   const { query, runs, run, selectRun } = useDriverRuns();
-  const stops = run?.stops.filter(stop => stop.status !== 'delivered').reverse() ?? [];
+  const stops =
+    run?.stops.filter(stop => stop.status !== 'delivered').reverse() ?? [];
   return (
     <Screen header={<TabHeader title="Load" trailing={<SyncBadge />} />}>
       <ScreenList

@@ -6,10 +6,25 @@ import { getErrorMessage } from '../../../api/errorMessages';
 import { DeliveryRecord } from '../../../components/runs/DeliveryRecord';
 import { CONFLICT_DESCRIPTIONS } from '../../../components/runs/describeStops';
 import { StopMarker } from '../../../components/runs/StopMarker';
-import { Badge, Banner, Button, Card, Column, IconTile, Row, Text, useDialogs, useToast } from '../../../design-system';
+import {
+  Badge,
+  Banner,
+  Button,
+  Card,
+  Column,
+  IconTile,
+  Row,
+  Text,
+  useDialogs,
+  useToast,
+} from '../../../design-system';
 import { formatInstant } from '../../../domain/dates';
 import { useToday } from '../../../hooks/useSupplierTime';
-import { acknowledgeConflict, discardDelivery, retryDelivery } from '../../../store/deliveryQueue/deliveryQueueThunks';
+import {
+  acknowledgeConflict,
+  discardDelivery,
+  retryDelivery,
+} from '../../../store/deliveryQueue/deliveryQueueThunks';
 import type { PendingDelivery } from '../../../store/deliveryQueue/pendingDelivery';
 import { useAppDispatch } from '../../../store/storeHooks';
 
@@ -27,21 +42,40 @@ function RejectionActions({ item }: { item: PendingDelivery }): ReactNode {
   async function confirmDiscard(): Promise<void> {
     const isConfirmed = await dialogs.requestConfirmation({
       title: 'Discard this record?',
-      message: 'It exists only on this phone. Tell the office what happened first, so they can record it for you.',
+      message:
+        'It exists only on this phone. Tell the office what happened first, so they can record it for you.',
       confirmLabel: 'Discard record',
       isDestructive: true,
     });
     if (isConfirmed) {
-      await dispatch(discardDelivery(item)).catch(() => showToast('This phone couldn’t discard that. Try again.'));
+      await dispatch(discardDelivery(item)).catch(() =>
+        showToast('This phone couldn’t discard that. Try again.'),
+      );
     }
   }
 
   return (
     <>
-      <Banner tone="danger" message={`Not sent. ${getErrorMessage(item.error)}`} />
+      <Banner
+        tone="danger"
+        message={`Not sent. ${getErrorMessage(item.error)}`}
+      />
       <Row>
-        <Button label="Discard" accessibilityLabel={`Discard ${item.title}`} variant="danger" size="small" onPress={confirmDiscard} fill />
-        <Button label="Retry" accessibilityLabel={`Retry ${item.title}`} size="small" onPress={() => dispatch(retryDelivery(item))} fill />
+        <Button
+          label="Discard"
+          accessibilityLabel={`Discard ${item.title}`}
+          variant="danger"
+          size="small"
+          onPress={confirmDiscard}
+          fill
+        />
+        <Button
+          label="Retry"
+          accessibilityLabel={`Retry ${item.title}`}
+          size="small"
+          onPress={() => dispatch(retryDelivery(item))}
+          fill
+        />
       </Row>
     </>
   );
@@ -59,17 +93,24 @@ export function OutboxCard({ item }: { item: PendingDelivery }): ReactNode {
           <Text variant="heading">{item.title}</Text>
           <Text variant="caption">{`${label} ${formatInstant(item.createdAt, today)}`}</Text>
         </Column>
-        {item.status === 'pending' && <Badge label="To send" tone="warning" icon={CloudUpload} />}
+        {item.status === 'pending' && (
+          <Badge label="To send" tone="warning" icon={CloudUpload} />
+        )}
       </Row>
       {item.kind === 'complete' && <DeliveryRecord record={item.payload} />}
-      {item.kind === 'skip' && <DeliveryRecord record={{ comment: item.payload.reason }} />}
+      {item.kind === 'skip' && (
+        <DeliveryRecord record={{ comment: item.payload.reason }} />
+      )}
       {item.status === 'rejected' && <RejectionActions item={item} />}
       {item.conflict && (
         <Banner
           icon={Info}
           tone="brand"
           message={`${CONFLICT_DESCRIPTIONS[item.conflict.reason]} The office has your record and will settle it.`}
-          action={{ label: 'Got it', onPress: () => dispatch(acknowledgeConflict(item)) }}
+          action={{
+            label: 'Got it',
+            onPress: () => dispatch(acknowledgeConflict(item)),
+          }}
         />
       )}
     </Card>

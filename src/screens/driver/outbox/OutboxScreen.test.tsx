@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { launchDriver, openStop } from '../../../../test/driverActions';
 import { listReportedStopIds } from '../../../../test/fakeApi/runRoutes';
-import { enterText, pressControl, restartApp } from '../../../../test/renderApp';
+import {
+  enterText,
+  pressControl,
+  restartApp,
+} from '../../../../test/renderApp';
 
 async function launchWithRejectedItem() {
   const { api, device } = await launchDriver(2);

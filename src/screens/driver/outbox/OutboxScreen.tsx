@@ -2,7 +2,14 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
 import { SyncBadge } from '../../../components/runs/SyncBadge';
-import { ActionBar, Button, EmptyState, Header, Screen, ScreenList } from '../../../design-system';
+import {
+  ActionBar,
+  Button,
+  EmptyState,
+  Header,
+  Screen,
+  ScreenList,
+} from '../../../design-system';
 import { dataInvalidated } from '../../../store/connectionSlice';
 import { selectSyncSummary } from '../../../store/deliveryQueue/syncSummary';
 import { useAppDispatch, useAppSelector } from '../../../store/storeHooks';
@@ -10,14 +17,20 @@ import { OutboxCard } from './OutboxCard';
 
 export function OutboxScreen(): ReactNode {
   const dispatch = useAppDispatch();
-  const { pendingItems, rejectedItems, conflictItems } = useAppSelector(selectSyncSummary);
+  const { pendingItems, rejectedItems, conflictItems } =
+    useAppSelector(selectSyncSummary);
   return (
     <Screen
       header={<Header title="Saved on this phone" trailing={<SyncBadge />} />}
       footer={
         pendingItems.length > 0 && (
           <ActionBar>
-            <Button label="Send now" icon={CloudUpload} onPress={() => dispatch(dataInvalidated())} fill />
+            <Button
+              label="Send now"
+              icon={CloudUpload}
+              onPress={() => dispatch(dataInvalidated())}
+              fill
+            />
           </ActionBar>
         )
       }

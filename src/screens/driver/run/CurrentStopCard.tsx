@@ -1,9 +1,19 @@
 import Navigation from 'lucide-react-native/icons/navigation';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
-import { Banner, Button, Column, Row, SummaryCard, Text } from '../../../design-system';
+import {
+  Banner,
+  Button,
+  Column,
+  Row,
+  SummaryCard,
+  Text,
+} from '../../../design-system';
 import { formatAddress } from '../../../domain/contactDetails';
-import type { TrackedRun, TrackedStop } from '../../../store/deliveryQueue/trackedRuns';
+import type {
+  TrackedRun,
+  TrackedStop,
+} from '../../../store/deliveryQueue/trackedRuns';
 import { RunHeading } from './RunHeading';
 import { useMapsApp } from './useMapsApp';
 import { useStartRun } from './useStartRun';
@@ -14,7 +24,11 @@ interface CurrentStopCardProps {
   onOpenStop: (stopId: string) => void;
 }
 
-export function CurrentStopCard({ run, stop, onOpenStop }: CurrentStopCardProps): ReactNode {
+export function CurrentStopCard({
+  run,
+  stop,
+  onOpenStop,
+}: CurrentStopCardProps): ReactNode {
   const { site } = stop;
   const { openDirections } = useMapsApp(site);
   const { startRun, errorMessage } = useStartRun(run);
@@ -22,17 +36,37 @@ export function CurrentStopCard({ run, stop, onOpenStop }: CurrentStopCardProps)
     <SummaryCard>
       <RunHeading run={run} />
       <Column accessible>
-        <Text variant="title" color="onGradient">{stop.title}</Text>
-        <Text color="onGradientSecondary">{formatAddress(site.addressLines, site.postcode)}</Text>
+        <Text variant="title" color="onGradient">
+          {stop.title}
+        </Text>
+        <Text color="onGradientSecondary">
+          {formatAddress(site.addressLines, site.postcode)}
+        </Text>
       </Column>
       {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
       {run.isStarted ? (
         <Row>
-          <Button label="Navigate" variant="gold" icon={Navigation} onPress={openDirections} fill />
-          <Button label="Open stop" variant="onGradient" onPress={() => onOpenStop(stop.id)} fill />
+          <Button
+            label="Navigate"
+            variant="gold"
+            icon={Navigation}
+            onPress={openDirections}
+            fill
+          />
+          <Button
+            label="Open stop"
+            variant="onGradient"
+            onPress={() => onOpenStop(stop.id)}
+            fill
+          />
         </Row>
       ) : (
-        <Button label="Start run" variant="gold" icon={Play} onPress={startRun} />
+        <Button
+          label="Start run"
+          variant="gold"
+          icon={Play}
+          onPress={startRun}
+        />
       )}
     </SummaryCard>
   );

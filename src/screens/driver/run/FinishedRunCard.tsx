@@ -13,11 +13,18 @@ export function FinishedRunCard({ run }: { run: TrackedRun }): ReactNode {
   return (
     <SummaryCard>
       <RunHeading run={run} />
-      <RunTotals stops={run.stops} shortStopCount={run.stops.filter(stop => stop.shortLineCount > 0).length} />
+      <RunTotals
+        stops={run.stops}
+        shortStopCount={
+          run.stops.filter(stop => stop.shortLineCount > 0).length
+        }
+      />
       <Row>
         <Icon icon={isAllSent ? CloudCheck : CloudUpload} color="gold" />
         <Text variant="label" color="gold" fill>
-          {isAllSent ? 'The office has everything.' : 'Keep Dawnrun open until everything is sent.'}
+          {isAllSent
+            ? 'The office has everything.'
+            : 'Keep Dawnrun open until everything is sent.'}
         </Text>
       </Row>
     </SummaryCard>

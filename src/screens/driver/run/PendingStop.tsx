@@ -6,7 +6,10 @@ import { DeliveryForm } from '../../../components/runs/DeliveryForm';
 import { ActionBar, Banner, Button, EmptyState } from '../../../design-system';
 import { enqueueDelivery } from '../../../store/deliveryQueue/deliveryQueueThunks';
 import type { StopOutcome } from '../../../store/deliveryQueue/pendingDelivery';
-import type { TrackedRun, TrackedStop } from '../../../store/deliveryQueue/trackedRuns';
+import type {
+  TrackedRun,
+  TrackedStop,
+} from '../../../store/deliveryQueue/trackedRuns';
 import { useAppDispatch } from '../../../store/storeHooks';
 import { SiteCard } from './SiteCard';
 import { STORAGE_ERROR_MESSAGE, useStartRun } from './useStartRun';
@@ -17,7 +20,12 @@ function StartRunBar({ run }: { run: TrackedRun }): ReactNode {
     <>
       {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
       <ActionBar>
-        <Button label="Start run to deliver" icon={Play} onPress={startRun} fill />
+        <Button
+          label="Start run to deliver"
+          icon={Play}
+          onPress={startRun}
+          fill
+        />
       </ActionBar>
     </>
   );
@@ -31,12 +39,20 @@ interface PendingStopProps {
   onRecorded: () => void;
 }
 
-export function PendingStop({ header, run, stop, isRemoved, onRecorded }: PendingStopProps): ReactNode {
+export function PendingStop({
+  header,
+  run,
+  stop,
+  isRemoved,
+  onRecorded,
+}: PendingStopProps): ReactNode {
   const dispatch = useAppDispatch();
   const { id: stopId, title } = stop;
 
   function saveOutcome(outcome: StopOutcome): Promise<void> {
-    return dispatch(enqueueDelivery({ ...outcome, runId: run.id, stopId, title }));
+    return dispatch(
+      enqueueDelivery({ ...outcome, runId: run.id, stopId, title }),
+    );
   }
 
   function closeStop(): void {

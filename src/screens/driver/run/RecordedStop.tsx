@@ -3,12 +3,26 @@ import type { ReactNode } from 'react';
 import { DeliveryRecord } from '../../../components/runs/DeliveryRecord';
 import { describeOutcome } from '../../../components/runs/describeStops';
 import { StopMarker } from '../../../components/runs/StopMarker';
-import { Banner, Card, Divider, Row, Screen, ScreenScroll, Text } from '../../../design-system';
+import {
+  Banner,
+  Card,
+  Divider,
+  Row,
+  Screen,
+  ScreenScroll,
+  Text,
+} from '../../../design-system';
 import type { TrackedStop } from '../../../store/deliveryQueue/trackedRuns';
 import { SiteCard } from './SiteCard';
 import { SyncBanners } from './SyncBanners';
 
-export function RecordedStop({ header, stop }: { header: ReactNode; stop: TrackedStop }): ReactNode {
+export function RecordedStop({
+  header,
+  stop,
+}: {
+  header: ReactNode;
+  stop: TrackedStop;
+}): ReactNode {
   const outcome = describeOutcome(stop, stop.shortLineCount);
   return (
     <Screen header={header} isHeaderAlwaysPinned>
@@ -25,7 +39,9 @@ export function RecordedStop({ header, stop }: { header: ReactNode; stop: Tracke
           <Card>
             <Row gap="md">
               <StopMarker status={stop.status} />
-              <Text variant="heading" fill>{outcome}</Text>
+              <Text variant="heading" fill>
+                {outcome}
+              </Text>
             </Row>
             <Divider />
             <DeliveryRecord record={{ ...stop, lines: stop.recordedLines }} />

@@ -17,7 +17,13 @@ export function RunHeading({ run }: { run: TrackedRun }): ReactNode {
           {`${name} · ${formatDate(date)}`}
         </Text>
       </Row>
-      <ProgressBar label="Stops done" value={doneCount} total={stops.length} color="gold" trackColor="onGradientTint" />
+      <ProgressBar
+        label="Stops done"
+        value={doneCount}
+        total={stops.length}
+        color="gold"
+        trackColor="onGradientTint"
+      />
     </>
   );
 }

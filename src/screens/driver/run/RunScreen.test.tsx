@@ -1,8 +1,23 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { completeStops, launchDriver, NOT_STARTED, openStop } from '../../../../test/driverActions';
-import { createTestDriverRun, createTestDriverStop } from '../../../../test/factories/runFactories';
+import {
+  completeStops,
+  launchDriver,
+  NOT_STARTED,
+  openStop,
+} from '../../../../test/driverActions';
+import {
+  createTestDriverRun,
+  createTestDriverStop,
+} from '../../../../test/factories/runFactories';
 import { createFakeApi } from '../../../../test/fakeApi/createFakeApi';
-import { advanceTime, enterText, launchSignedIn, pressControl, resizeWindow, TABLET_SIZE } from '../../../../test/renderApp';
+import {
+  advanceTime,
+  enterText,
+  launchSignedIn,
+  pressControl,
+  resizeWindow,
+  TABLET_SIZE,
+} from '../../../../test/renderApp';
 import { POLLING_INTERVAL_MS } from '../../../hooks/useLivePolling';
 
 describe('the run', () => {
@@ -22,8 +37,11 @@ describe('the run', () => {
 
   it('repeats the position in the header when the list is scrolled', async () => {
     await launchDriver(8);
+    const [list] = screen.container.queryAll(
+      ({ type }) => type === 'RCTScrollView',
+    );
 
-    await fireEvent.scroll(await screen.findByLabelText(/^Stop 1,/), {
+    await fireEvent.scroll(list, {
       nativeEvent: {
         contentOffset: { x: 0, y: 300 },
         contentSize: { width: 390, height: 1200 },
@@ -36,7 +54,13 @@ describe('the run', () => {
 
   it('switches between several runs', async () => {
     const { api } = await launchDriver(2);
-    api.data.runs.push(createTestDriverRun(0, { id: 'run-2', name: 'Second run', stops: [createTestDriverStop(9)] }));
+    api.data.runs.push(
+      createTestDriverRun(0, {
+        id: 'run-2',
+        name: 'Second run',
+        stops: [createTestDriverStop(9)],
+      }),
+    );
     await advanceTime(POLLING_INTERVAL_MS);
 
     await pressControl('Second run');
@@ -44,13 +68,22 @@ describe('the run', () => {
     expect(screen.getByLabelText(/^Stop 1, Site 9/)).toBeOnTheScreen();
   });
 
-  it('opens the next stop beside the list in a wide window', async () => {
+  it('opens the current stop beside the list in a wide window', async () => {
+    await launchDriver(2);
+    await completeStops(1);
+
+    await resizeWindow(TABLET_SIZE);
+
+    expect(screen.getAllByText('Stop 2 of 2')).toHaveLength(2);
+  });
+
+  it('stays on a completed stop in a wide window', async () => {
     await launchDriver(2);
     await resizeWindow(TABLET_SIZE);
 
     await pressControl('Complete');
 
-    expect(screen.getAllByText('Stop 2 of 2')).toHaveLength(2);
+    expect(screen.queryByLabelText('Complete')).toBeNull();
   });
 });
 
@@ -72,13 +105,20 @@ describe('a stop', () => {
     await pressControl('Add a name or signature');
     await enterText('Received by', 'Sam');
     const pad = screen.getByLabelText('Signature pad');
-    await fireEvent(pad, 'responderGrant', { nativeEvent: { pageX: 40, pageY: 320, locationX: 10, locationY: 20 } });
-    await fireEvent(pad, 'responderMove', { nativeEvent: { pageX: 130, pageY: 350 } });
+    await fireEvent(pad, 'responderGrant', {
+      nativeEvent: { pageX: 40, pageY: 320, locationX: 10, locationY: 20 },
+    });
+    await fireEvent(pad, 'responderMove', {
+      nativeEvent: { pageX: 130, pageY: 350 },
+    });
     await pressControl('Done');
 
     await pressControl('Complete');
 
-    expect(run.stops[0]).toMatchObject({ recipientName: 'Sam', signaturePath: 'M20 40L20 40L200 100' });
+    expect(run.stops[0]).toMatchObject({
+      recipientName: 'Sam',
+      signaturePath: 'M20 40L20 40L200 100',
+    });
   });
 
   it('needs a reason to be skipped', async () => {
@@ -102,11 +142,16 @@ describe('a stop', () => {
     await pressControl('Refused');
     await pressControl('Mark as not delivered');
 
-    expect(run.stops[0]).toMatchObject({ status: 'skipped', comment: 'Refused' });
+    expect(run.stops[0]).toMatchObject({
+      status: 'skipped',
+      comment: 'Refused',
+    });
   });
 
   it('cannot be completed before approval', async () => {
-    await launchDriver(1, { stops: [createTestDriverStop(1, { isApproved: false, lines: [] })] });
+    await launchDriver(1, {
+      stops: [createTestDriverStop(1, { isApproved: false, lines: [] })],
+    });
 
     await openStop(1);
 
@@ -129,7 +174,9 @@ describe('a stop', () => {
   it('stays open with an error when the storage write fails', async () => {
     const { api, device } = await launchDriver(2);
     await openStop(1);
-    jest.spyOn(device.storage, 'setItem').mockRejectedValue(new Error('Disk full'));
+    jest
+      .spyOn(device.storage, 'setItem')
+      .mockRejectedValue(new Error('Disk full'));
 
     await pressControl('Complete');
 

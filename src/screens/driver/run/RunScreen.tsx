@@ -1,7 +1,11 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactNode, useEffect } from 'react';
 import { useDriverRuns } from '../../../components/runs/useDriverRuns';
-import { ListDetailLayout, useIsWide, useSelection } from '../../../design-system';
+import {
+  ListDetailLayout,
+  useIsWide,
+  useSelection,
+} from '../../../design-system';
 import { StopDetail } from './StopDetail';
 import { StopList } from './StopList';
 
@@ -19,10 +23,13 @@ export function RunScreen(): ReactNode {
     }
   }, [currentStopId, isWide, selectedId, selectId]);
 
-  function closeRecordedStop(runId: string): void {
+  function handleStopRecorded(runId: string): void {
     // Choosing the run keeps its summary in view after its last stop.
     selectRun(runId);
-    selectId(null);
+    // In a wide window the next stop would open, with Complete under the second tap of a double tap.
+    if (!isWide) {
+      selectId(null);
+    }
   }
 
   const list = <StopList driverRuns={driverRuns} selection={selection} />;
@@ -33,7 +40,13 @@ export function RunScreen(): ReactNode {
     <ListDetailLayout
       selection={selection}
       list={list}
-      renderDetail={stopId => <StopDetail runs={runs} stopId={stopId} onRecorded={closeRecordedStop} />}
+      renderDetail={stopId => (
+        <StopDetail
+          runs={runs}
+          stopId={stopId}
+          onRecorded={handleStopRecorded}
+        />
+      )}
       placeholder={{
         icon: MapPin,
         title: 'Choose a stop',

@@ -11,8 +11,14 @@ interface StopDetailProps {
   onRecorded: (runId: string) => void;
 }
 
-export function StopDetail({ runs, stopId, onRecorded }: StopDetailProps): ReactNode {
-  const currentRun = runs.find(({ stops }) => stops.some(({ id }) => id === stopId));
+export function StopDetail({
+  runs,
+  stopId,
+  onRecorded,
+}: StopDetailProps): ReactNode {
+  const currentRun = runs.find(({ stops }) =>
+    stops.some(({ id }) => id === stopId),
+  );
   // A refresh can remove the stop after the goods were handed over; the driver can still report it.
   const [run, setRun] = useState(currentRun);
   if (currentRun && currentRun !== run) {
@@ -24,11 +30,21 @@ export function StopDetail({ runs, stopId, onRecorded }: StopDetailProps): React
   }
 
   const header = (
-    <Header title={`Stop ${stop.number} of ${run.stops.length}`} subtitle={stop.title} trailing={<SyncBadge />} />
+    <Header
+      title={`Stop ${stop.number} of ${run.stops.length}`}
+      subtitle={stop.title}
+      trailing={<SyncBadge />}
+    />
   );
   return stop.isDone ? (
     <RecordedStop header={header} stop={stop} />
   ) : (
-    <PendingStop header={header} run={run} stop={stop} isRemoved={!currentRun} onRecorded={() => onRecorded(run.id)} />
+    <PendingStop
+      header={header}
+      run={run}
+      stop={stop}
+      isRemoved={!currentRun}
+      onRecorded={() => onRecorded(run.id)}
+    />
   );
 }

@@ -5,7 +5,14 @@ import { DriverRunPlaceholder } from '../../../components/runs/DriverRunPlacehol
 import { RunSwitcher } from '../../../components/runs/RunSwitcher';
 import { SyncBadge } from '../../../components/runs/SyncBadge';
 import type { DriverRuns } from '../../../components/runs/useDriverRuns';
-import { Column, Screen, ScreenList, type Selection, spacing, Text } from '../../../design-system';
+import {
+  Column,
+  Screen,
+  ScreenList,
+  type Selection,
+  spacing,
+  Text,
+} from '../../../design-system';
 import { useAge } from '../../../hooks/useSupplierTime';
 import { CurrentStopCard } from './CurrentStopCard';
 import { FinishedRunCard } from './FinishedRunCard';
@@ -33,7 +40,9 @@ export function StopList({ driverRuns, selection }: StopListProps): ReactNode {
   // The header takes over the position and the pending count as they scroll away.
   const status = run && isScrolled && (
     <Column align="flex-end">
-      <Text variant="label" color="brand" maxFontSizeMultiplier={1.4}>{describePosition(run.doneCount, run.stops.length)}</Text>
+      <Text variant="label" color="brand" maxFontSizeMultiplier={1.4}>
+        {describePosition(run.doneCount, run.stops.length)}
+      </Text>
       <SyncBadge />
     </Column>
   );
@@ -52,12 +61,20 @@ export function StopList({ driverRuns, selection }: StopListProps): ReactNode {
           />
         )}
         onRefresh={query.refetch}
-        onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > spacing.lg)}
+        onScroll={event =>
+          setIsScrolled(event.nativeEvent.contentOffset.y > spacing.lg)
+        }
         header={
           <>
             <SyncBanners />
             <RunSwitcher runs={runs} run={run} selectRun={selectRun} />
-            {run?.currentStop && <CurrentStopCard run={run} stop={run.currentStop} onOpenStop={selection.selectId} />}
+            {run?.currentStop && (
+              <CurrentStopCard
+                run={run}
+                stop={run.currentStop}
+                onOpenStop={selection.selectId}
+              />
+            )}
             {run && !run.currentStop && <FinishedRunCard run={run} />}
           </>
         }

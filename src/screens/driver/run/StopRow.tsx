@@ -4,7 +4,10 @@ import { describeOutcome } from '../../../components/runs/describeStops';
 import { StopMarker } from '../../../components/runs/StopMarker';
 import { Badge, ListRow } from '../../../design-system';
 import { formatCount } from '../../../domain/quantities';
-import type { SyncStatus, TrackedStop } from '../../../store/deliveryQueue/trackedRuns';
+import type {
+  SyncStatus,
+  TrackedStop,
+} from '../../../store/deliveryQueue/trackedRuns';
 
 type BadgeProps = ComponentProps<typeof Badge>;
 
@@ -16,7 +19,9 @@ const BADGE_BY_SYNC_STATUS: Partial<Record<SyncStatus, BadgeProps>> = {
 };
 
 function describePendingStop({ site, isApproved, lines }: TrackedStop): string {
-  return isApproved ? `${site.postcode} · ${formatCount(lines.length, 'product')}` : 'Waiting for approval';
+  return isApproved
+    ? `${site.postcode} · ${formatCount(lines.length, 'product')}`
+    : 'Waiting for approval';
 }
 
 interface StopRowProps {
@@ -26,16 +31,25 @@ interface StopRowProps {
   onPress: () => void;
 }
 
-export function StopRow({ stop, isCurrent, ...rowProps }: StopRowProps): ReactNode {
+export function StopRow({
+  stop,
+  isCurrent,
+  ...rowProps
+}: StopRowProps): ReactNode {
   const { number, title, status, syncStatus } = stop;
-  const subtitle = describeOutcome(stop, stop.shortLineCount) ?? describePendingStop(stop);
-  const badge = isCurrent ? CURRENT_BADGE : syncStatus && BADGE_BY_SYNC_STATUS[syncStatus];
+  const subtitle =
+    describeOutcome(stop, stop.shortLineCount) ?? describePendingStop(stop);
+  const badge = isCurrent
+    ? CURRENT_BADGE
+    : syncStatus && BADGE_BY_SYNC_STATUS[syncStatus];
   return (
     <ListRow
       leading={<StopMarker status={status} number={number} />}
       title={title}
       subtitle={subtitle}
-      accessibilityLabel={[`Stop ${number}`, title, subtitle, badge?.label].filter(Boolean).join(', ')}
+      accessibilityLabel={[`Stop ${number}`, title, subtitle, badge?.label]
+        .filter(Boolean)
+        .join(', ')}
       trailing={badge ? <Badge {...badge} /> : false}
       {...rowProps}
     />

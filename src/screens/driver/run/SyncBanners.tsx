@@ -10,20 +10,26 @@ import { useAppSelector } from '../../../store/storeHooks';
 
 export function SyncBanners(): ReactNode {
   const navigation = useNavigation();
-  const { isOffline, pendingItems, rejectedItems, conflictItems } = useAppSelector(selectSyncSummary);
+  const { isOffline, pendingItems, rejectedItems, conflictItems } =
+    useAppSelector(selectSyncSummary);
   const [nextItem] = pendingItems;
 
   function createAction(label: string): { label: string; onPress: () => void } {
     return { label, onPress: () => navigation.navigate('Outbox') };
   }
 
-  const pendingAction = nextItem && createAction(`${pendingItems.length} to send`);
+  const pendingAction =
+    nextItem && createAction(`${pendingItems.length} to send`);
   return (
     <>
       {isOffline && (
         <Banner
           icon={WifiOff}
-          message={nextItem ? 'Offline. Saved on this phone.' : 'Offline. Deliveries save on this phone.'}
+          message={
+            nextItem
+              ? 'Offline. Saved on this phone.'
+              : 'Offline. Deliveries save on this phone.'
+          }
           action={pendingAction}
         />
       )}
@@ -31,7 +37,9 @@ export function SyncBanners(): ReactNode {
         <Banner
           icon={CloudUpload}
           tone={nextItem.error ? 'warning' : 'brand'}
-          message={nextItem.error ? 'Not sent yet. Saved on this phone.' : 'Sending…'}
+          message={
+            nextItem.error ? 'Not sent yet. Saved on this phone.' : 'Sending…'
+          }
           action={pendingAction}
         />
       )}

@@ -9,7 +9,9 @@ const APPLE_URL = `maps://?daddr=${encodeURIComponent(ADDRESS)}&dirflg=d`;
 const WAZE_URL = `waze://?q=${encodeURIComponent(ADDRESS)}&navigate=yes`;
 
 function installMapsApps(device: FakeDevice, schemes: string[]) {
-  device.links.canOpenUrl.mockImplementation(async url => schemes.includes(url.split(':')[0]));
+  device.links.canOpenUrl.mockImplementation(async url =>
+    schemes.includes(url.split(':')[0]),
+  );
 }
 
 async function launchOnStop(schemes: string[]) {
@@ -80,5 +82,7 @@ it('copies the address when no maps app is installed', async () => {
   await pressControl('Navigate');
 
   expect(device.clipboard.setString).toHaveBeenCalledWith(ADDRESS);
-  expect(await screen.findByText('No maps app found. Address copied.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('No maps app found. Address copied.'),
+  ).toBeOnTheScreen();
 });

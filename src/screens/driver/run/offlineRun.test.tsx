@@ -8,7 +8,13 @@ import {
 } from '../../../../test/driverActions';
 import { FakeApiError } from '../../../../test/fakeApi/FakeApiServer';
 import { listReportedStopIds } from '../../../../test/fakeApi/runRoutes';
-import { advanceTime, enterText, pressControl, restartApp, setOnline } from '../../../../test/renderApp';
+import {
+  advanceTime,
+  enterText,
+  pressControl,
+  restartApp,
+  setOnline,
+} from '../../../../test/renderApp';
 import { POLLING_INTERVAL_MS } from '../../../hooks/useLivePolling';
 
 const DAY_MS = 24 * 60 * 60_000;
@@ -127,7 +133,9 @@ describe('after changes by staff', () => {
 
     await setOnline(api, device, true);
 
-    expect(screen.getByLabelText(/^Stop 3, Site 1, Delivered/)).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText(/^Stop 3, Site 1, Delivered/),
+    ).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Stop 1, Site 3, .*Now$/)).toBeOnTheScreen();
   });
 
@@ -139,12 +147,16 @@ describe('after changes by staff', () => {
     await setOnline(api, device, true);
     await pressControl('Details');
 
-    expect(screen.getByText(/had been cancelled. The office has your record/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/had been cancelled. The office has your record/),
+    ).toBeOnTheScreen();
   });
 
   it('reopens a stop whose conflict staff dismissed', async () => {
     const { api, run } = await launchDriver(2);
-    api.setHandler('POST /stops/:id/complete', () => ({ conflictReason: 'order_changed' }));
+    api.setHandler('POST /stops/:id/complete', () => ({
+      conflictReason: 'order_changed',
+    }));
     await completeStops(1);
     const [{ body }] = api.getRequests('POST /stops/:id/complete');
     run.stops[0].conflict = { clientId: body.clientId, isSettled: true };

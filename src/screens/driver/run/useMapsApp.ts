@@ -2,7 +2,12 @@ import { Platform } from 'react-native';
 import { useDialogs } from '../../../design-system';
 import { useDevice } from '../../../device/DeviceServices';
 import { formatAddress } from '../../../domain/contactDetails';
-import { ANDROID_MAPS_APPS, type Destination, IOS_MAPS_APPS, type MapsApp } from '../../../domain/mapsApps';
+import {
+  ANDROID_MAPS_APPS,
+  type Destination,
+  IOS_MAPS_APPS,
+  type MapsApp,
+} from '../../../domain/mapsApps';
 import { useOpenLink } from '../../../hooks/useOpenLink';
 import { preferencesChanged } from '../../../store/preferencesSlice';
 import { useAppDispatch, useAppSelector } from '../../../store/storeHooks';
@@ -13,7 +18,7 @@ interface MapsHandOff {
   /** Undefined until the driver has chosen between several apps. */
   preferredApp: MapsApp | undefined;
   openDirections: () => Promise<void>;
-  changeApp: () => Promise<unknown>;
+  changeApp: () => void;
 }
 
 export function useMapsApp(destination: Destination): MapsHandOff {
@@ -21,11 +26,15 @@ export function useMapsApp(destination: Destination): MapsHandOff {
   const dialogs = useDialogs();
   const { links } = useDevice();
   const openLink = useOpenLink();
-  const preferredApp = useAppSelector(state => MAPS_APPS.find(app => app.id === state.preferences.mapsAppId));
+  const preferredApp = useAppSelector(state =>
+    MAPS_APPS.find(app => app.id === state.preferences.mapsAppId),
+  );
 
   async function listInstalledApps(): Promise<MapsApp[]> {
     const results = await Promise.all(
-      MAPS_APPS.map(app => links.canOpenUrl(app.createUrl(destination)).catch(() => false)),
+      MAPS_APPS.map(app =>
+        links.canOpenUrl(app.createUrl(destination)).catch(() => false),
+      ),
     );
     return MAPS_APPS.filter((_app, index) => results[index]);
   }
@@ -33,8 +42,13 @@ export function useMapsApp(destination: Destination): MapsHandOff {
   async function chooseApp(apps: MapsApp[]): Promise<MapsApp | undefined> {
     const chosenApp = await dialogs.requestChoice({
       title: 'Navigate with',
-      message: 'This phone remembers your choice. You can change it on any stop.',
-      choices: apps.map(app => ({ value: app, label: app.name, variant: 'secondary' as const })),
+      message:
+        'This phone remembers your choice. You can change it on any stop.',
+      choices: apps.map(app => ({
+        value: app,
+        label: app.name,
+        variant: 'secondary' as const,
+      })),
     });
     if (chosenApp) {
       dispatch(preferencesChanged({ mapsAppId: chosenApp.id }));
@@ -54,7 +68,8 @@ export function useMapsApp(destination: Destination): MapsHandOff {
     if (apps.length <= 1) {
       return openApp(apps[0]);
     }
-    const app = apps.find(({ id }) => id === preferredApp?.id) ?? (await chooseApp(apps));
+    const app =
+      apps.find(({ id }) => id === preferredApp?.id) ?? (await chooseApp(apps));
     if (app) {
       await openApp(app);
     }
@@ -63,6 +78,8 @@ export function useMapsApp(destination: Destination): MapsHandOff {
   return {
     preferredApp,
     openDirections,
-    changeApp: async () => chooseApp(await listInstalledApps()),
+    changeApp() {
+      listInstalledApps().then(chooseApp);
+    },
   };
 }

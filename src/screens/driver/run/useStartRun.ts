@@ -3,7 +3,8 @@ import { enqueueDelivery } from '../../../store/deliveryQueue/deliveryQueueThunk
 import type { TrackedRun } from '../../../store/deliveryQueue/trackedRuns';
 import { useAppDispatch } from '../../../store/storeHooks';
 
-export const STORAGE_ERROR_MESSAGE = 'This phone couldn’t save that. Free up some space and try again.';
+export const STORAGE_ERROR_MESSAGE =
+  'This phone couldn’t save that. Free up some space and try again.';
 
 interface RunStart {
   startRun: () => Promise<void>;
@@ -15,7 +16,9 @@ export function useStartRun({ id, name, isStarted }: TrackedRun): RunStart {
   const [hasFailed, setHasFailed] = useState(false);
   return {
     startRun: () =>
-      dispatch(enqueueDelivery({ kind: 'start', runId: id, title: name })).catch(() => setHasFailed(true)),
+      dispatch(
+        enqueueDelivery({ kind: 'start', runId: id, title: name }),
+      ).catch(() => setHasFailed(true)),
     errorMessage: hasFailed && !isStarted ? STORAGE_ERROR_MESSAGE : undefined,
   };
 }
