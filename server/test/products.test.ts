@@ -133,6 +133,30 @@ describe('PUT /products/:id', () => {
 });
 
 describe('GET /products', () => {
+  function revalidateProducts(etag: string) {
+    return tenant.staff.sendRequest({ url: '/products', headers: { 'if-none-match': etag } });
+  }
+
+  it('returns 304 after a change to prices only', async () => {
+    const { id: productId } = await createTestProduct(tenant);
+    const { body } = await tenant.staff.get('/products');
+    await tenant.staff.post(`/price-lists/${tenant.priceListId}/prices`, { prices: [{ productId, unitPriceMinor: 200 }] });
+
+    const { status } = await revalidateProducts(body.etag);
+
+    expect(status).toBe(304);
+  });
+
+  it('returns the list again after a change to a product', async () => {
+    const { id } = await createTestProduct(tenant);
+    const { body: previous } = await tenant.staff.get('/products');
+    await putProduct(id, { name: 'Skimmed milk' });
+
+    const { body } = await revalidateProducts(previous.etag);
+
+    expect(body.items).toMatchObject([{ name: 'Skimmed milk' }]);
+  });
+
   it('lists active and inactive products by name', async () => {
     await createTestProduct(tenant, { name: 'Butter' });
     await createTestProduct(tenant, { name: 'asparagus', active: false });

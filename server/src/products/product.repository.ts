@@ -20,6 +20,15 @@ export class ProductRepository {
       .execute();
   }
 
+  /** Returns a hash of what `findSummaries` returns, without transferring the rows. */
+  async findSummariesHash(supplierId: string): Promise<string> {
+    const { hash } = await this.database.query
+      .selectFrom(this.selectSummaries(supplierId).as('summary'))
+      .select(sql<string>`md5(coalesce(string_agg(summary::text, '' order by id), ''))`.as('hash'))
+      .executeTakeFirstOrThrow();
+    return hash;
+  }
+
   findProduct(supplierId: string, id: string): Promise<Product | undefined> {
     const prices = this.database.query
       .selectFrom('priceListItems')

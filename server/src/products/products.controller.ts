@@ -5,9 +5,12 @@ import {
   Post,
   Put,
   Query,
+  Res,
   type StreamableFile,
 } from '@nestjs/common';
+import type { FastifyReply } from 'fastify';
 import type { Actor } from '../common/actor.js';
+import { prepareConditionalReply } from '../common/conditional-response.js';
 import {
   BodyLimit,
   CurrentActor,
@@ -21,7 +24,6 @@ import {
   type PhotoQuery,
   photoQuerySchema,
   type Product,
-  type ProductCollection,
   productCollectionSchema,
   type ProductRequest,
   productRequestSchema,
@@ -38,8 +40,9 @@ export class ProductsController {
 
   @Get('products')
   @Endpoint({ access: ['staff'], response: productCollectionSchema })
-  listProducts(@CurrentActor() actor: Actor): Promise<ProductCollection> {
-    return this.products.listProducts(actor);
+  async listProducts(@CurrentActor() actor: Actor, @Res({ passthrough: true }) reply: FastifyReply): Promise<Buffer | undefined> {
+    const ifNoneMatch = reply.request.headers['if-none-match'];
+    return prepareConditionalReply(reply, await this.products.listProducts(actor, ifNoneMatch));
   }
 
   @Get('products/:id')

@@ -26,7 +26,7 @@ export const productSummarySchema = z
   .meta({ id: 'ProductSummary' });
 
 export const productCollectionSchema = z
-  .object({ items: z.array(productSummarySchema) })
+  .object({ etag: z.string(), items: z.array(productSummarySchema) })
   .meta({ id: 'ProductCollection' });
 
 export const productSchema = productSummarySchema

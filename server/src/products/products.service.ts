@@ -1,6 +1,9 @@
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
 import { Injectable, StreamableFile } from '@nestjs/common';
 import type { SupplierContext } from '../common/actor.js';
 import { ApiError, NotFoundError } from '../common/api-error.js';
+import type { ConditionalResponse } from '../common/conditional-response.js';
 import { mapConstraintViolation } from '../database/constraint-errors.js';
 import { Database } from '../database/database.js';
 import { assertRowsExist } from '../database/supplier-rows.js';
@@ -15,6 +18,8 @@ import type {
   ProductCollection,
   ProductRequest,
 } from './products.dto.js';
+
+const compress = promisify(gzip);
 
 const rejectDuplicateSku = mapConstraintViolation(
   'products_sku_key',
@@ -36,10 +41,14 @@ export class ProductsService {
     private readonly priceLists: PriceListsService,
   ) {}
 
-  async listProducts({
-    supplierId,
-  }: SupplierContext): Promise<ProductCollection> {
-    return { items: await this.products.findSummaries(supplierId) };
+  /** The app holds the whole list and searches it locally, so an unchanged list is not sent again. */
+  async listProducts({ supplierId }: SupplierContext, ifNoneMatch = ''): Promise<ConditionalResponse> {
+    const etag = `W/"${await this.products.findSummariesHash(supplierId)}"`;
+    if (ifNoneMatch.includes(etag)) {
+      return { etag };
+    }
+    const body: ProductCollection = { etag, items: await this.products.findSummaries(supplierId) };
+    return { etag, gzippedBody: await compress(JSON.stringify(body)) };
   }
 
   async getProduct(
