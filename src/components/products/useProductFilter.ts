@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { type RefObject, useDeferredValue, useMemo, useState } from 'react';
+import { type RefObject, useMemo, useState } from 'react';
 import type { ProductSummary } from '../../api/api.generated';
 import { createProductSearch } from '../../domain/productSearch';
 
@@ -21,8 +21,7 @@ export function useProductFilter<Status>(
   const [searchText, setSearchText] = useState('');
   const [scope, setScope] = useState<ProductFilter<Status>['scope']>({});
   const { categoryId } = scope;
-  const deferredText = useDeferredValue(searchText.trim());
-  const isSearching = deferredText !== '';
+  const isSearching = searchText !== '';
 
   // Building the index is left until the first character, so that it does not delay the list.
   const searchProducts = useMemo(
@@ -31,10 +30,10 @@ export function useProductFilter<Status>(
   );
   const matches = useMemo(
     () =>
-      (searchProducts?.(deferredText) ?? products ?? []).filter(
+      (searchProducts?.(searchText) ?? products ?? []).filter(
         product => !categoryId || product.categoryId === categoryId,
       ),
-    [categoryId, deferredText, products, searchProducts],
+    [categoryId, searchText, products, searchProducts],
   );
 
   return {

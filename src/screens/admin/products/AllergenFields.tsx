@@ -10,6 +10,7 @@ import {
   Row,
   SectionTitle,
   SegmentedControl,
+  spacing,
   Text,
 } from '../../../design-system';
 import { ALLERGEN_LABELS, ALLERGENS } from '../../../domain/allergens';
@@ -74,7 +75,7 @@ export function AllergenFields({ form }: { form: ProductForm }): ReactNode {
           <Text variant="caption">{HINT_BY_STATEMENT[statement.value]}</Text>
         )}
         {statement.value === 'contains' && (
-          <Row wrap style={styles.chips}>
+          <Row wrap gap="none" style={styles.chips}>
             {ALLERGENS.map(renderChip)}
           </Row>
         )}
@@ -84,4 +85,4 @@ export function AllergenFields({ form }: { form: ProductForm }): ReactNode {
 }
 
 // Each chip's touch target already extends above and below it.
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });
+const styles = StyleSheet.create({ chips: { columnGap: spacing.sm } });

@@ -56,6 +56,9 @@ export function PriceFields({
   const { field: vatRate } = useController({ control, name: 'vatRate' });
   const isSoldByWeight =
     useWatch({ control, name: 'saleMethod' }) !== 'counted';
+  const prices = useWatch({ control, name: 'prices' });
+  // A list that has just loaded reaches the form's values one render later.
+  const listsInForm = priceLists.filter(({ id }) => id in prices);
 
   return (
     <>
@@ -71,7 +74,7 @@ export function PriceFields({
           />
         )}
         {priceLists.length === 0 && <FirstPriceListButton />}
-        {priceLists.map(({ id, name }) => (
+        {listsInForm.map(({ id, name }) => (
           <FormTextField
             key={id}
             form={form}

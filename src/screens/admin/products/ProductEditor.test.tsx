@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createProductAdminApi, MILK, STANDARD_LIST } from '../../../../test/factories/productAdminFactories';
 import type { FakeApi } from '../../../../test/fakeApi/createFakeApi';
 import { FakeApiError } from '../../../../test/fakeApi/FakeApiServer';
+import type { FakeDevice } from '../../../../test/fakeDevice/createFakeDevice';
 import { enterText, launchSignedIn, pressControl, resizeWindow, setOnline, TABLET_SIZE } from '../../../../test/renderApp';
 import type { DeviceServices } from '../../../device/DeviceServices';
 
@@ -19,6 +20,11 @@ async function openForm(controlLabel: string | RegExp, product = MILK) {
 async function submitUpdate(api: FakeApi) {
   await pressControl('Save product');
   return api.getRequests('PUT /products/:id').at(-1)?.body;
+}
+
+async function triggerRefetch(api: FakeApi, device: FakeDevice) {
+  await setOnline(api, device, false);
+  await setOnline(api, device, true);
 }
 
 function setPickedPhoto({ pickers }: DeviceServices, sizeBytes: number) {
@@ -104,10 +110,22 @@ it('applies a refetch only to the fields that were not edited', async () => {
   await enterText('Name', 'Skimmed milk');
   api.setHandler('GET /products/:id', () => ({ ...MILK, name: 'Organic milk', sku: 'DA-002' }));
 
-  await setOnline(api, device, false);
-  await setOnline(api, device, true);
+  await triggerRefetch(api, device);
 
   expect(await submitUpdate(api)).toMatchObject({ name: 'Skimmed milk', sku: 'DA-002' });
+});
+
+it('sends no stale price of a list that was not edited', async () => {
+  const { api, device } = await openForm(/^Whole milk/);
+  const hotelsList = { ...STANDARD_LIST, id: 'list-hotels', name: 'Hotels' };
+  api.setHandler('GET /price-lists', () => ({ items: [hotelsList, STANDARD_LIST] }));
+  await triggerRefetch(api, device);
+  await enterText('Hotels price', '1.50');
+  api.setHandler('GET /products/:id', () => ({ ...MILK, prices: [] }));
+
+  await triggerRefetch(api, device);
+
+  expect(await submitUpdate(api)).toMatchObject({ prices: [{ priceListId: hotelsList.id }] });
 });
 
 it('asks before leaving unsaved edits', async () => {

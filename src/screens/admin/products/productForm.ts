@@ -37,7 +37,7 @@ export const productFormSchema = z
     /** The text of each price field, by price list id. */
     prices: z.record(
       z.string(),
-      z.string().refine(isValidOptionalPrice, INVALID_PRICE_MESSAGE).optional(),
+      z.string().refine(isValidOptionalPrice, INVALID_PRICE_MESSAGE),
     ),
     allergenStatement: z.enum(['notStated', 'none', 'contains']),
     allergens: z.array(z.enum(ALLERGENS)),
@@ -176,9 +176,9 @@ export function toProductRequest(
     allergens: allergensByStatement[values.allergenStatement],
     prices: Object.entries(values.prices)
       .filter(
-        ([priceListId, text = '']) => text !== savedValues.prices[priceListId],
+        ([priceListId, text]) => text !== savedValues.prices[priceListId],
       )
-      .map(([priceListId, text = '']) => ({
+      .map(([priceListId, text]) => ({
         priceListId,
         unitPriceMinor: parsePrice(text),
       })),
