@@ -134,13 +134,18 @@ describe('PUT /products/:id', () => {
 
 describe('GET /products', () => {
   function revalidateProducts(etag: string) {
-    return tenant.staff.sendRequest({ url: '/products', headers: { 'if-none-match': etag } });
+    return tenant.staff.sendRequest({
+      url: '/products',
+      headers: { 'if-none-match': etag },
+    });
   }
 
   it('returns 304 after a change to prices only', async () => {
     const { id: productId } = await createTestProduct(tenant);
     const { body } = await tenant.staff.get('/products');
-    await tenant.staff.post(`/price-lists/${tenant.priceListId}/prices`, { prices: [{ productId, unitPriceMinor: 200 }] });
+    await tenant.staff.post(`/price-lists/${tenant.priceListId}/prices`, {
+      prices: [{ productId, unitPriceMinor: 200 }],
+    });
 
     const { status } = await revalidateProducts(body.etag);
 

@@ -2663,6 +2663,7 @@ export type OfferRequest = {
   customerIds: string[] | null;
 };
 export type ProductCollection = {
+  etag: string;
   items: ProductSummary[];
 };
 export type Product = {

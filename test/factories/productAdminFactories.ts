@@ -1,8 +1,23 @@
-import type { Category, Offer, PriceList, Product } from '../../src/api/api.generated';
+import type {
+  Category,
+  Offer,
+  PriceList,
+  Product,
+} from '../../src/api/api.generated';
 import { createFakeApi } from '../fakeApi/createFakeApi';
 
-export const DAIRY: Category = { id: 'category-dairy', name: 'Dairy', icon: 'dairy', productCount: 1 };
-export const FISH: Category = { id: 'category-fish', name: 'Fish', icon: 'fish', productCount: 1 };
+export const DAIRY: Category = {
+  id: 'category-dairy',
+  name: 'Dairy',
+  icon: 'dairy',
+  productCount: 1,
+};
+export const FISH: Category = {
+  id: 'category-fish',
+  name: 'Fish',
+  icon: 'fish',
+  productCount: 1,
+};
 
 export const MILK: Product = {
   id: 'product-milk',
@@ -56,10 +71,15 @@ export const MILK_OFFER: Offer = {
 };
 
 /** Returns a staff API that serves the given products, both categories and one price list. */
-export function createProductAdminApi({ products = [MILK, SALMON], priceList = STANDARD_LIST } = {}) {
+export function createProductAdminApi({
+  products = [MILK, SALMON],
+  priceList = STANDARD_LIST,
+} = {}) {
   const api = createFakeApi('staff');
   api.setHandler('GET /products', () => ({ items: products }));
-  api.setHandler('GET /products/:id', ({ params }) => products.find(({ id }) => id === params.id));
+  api.setHandler('GET /products/:id', ({ params }) =>
+    products.find(({ id }) => id === params.id),
+  );
   api.setHandler('GET /categories', () => ({ items: [DAIRY, FISH] }));
   api.setHandler('GET /price-lists', () => ({ items: [priceList] }));
   api.setHandler('GET /price-lists/:id', () => priceList);

@@ -24,7 +24,11 @@ export class ProductRepository {
   async findSummariesHash(supplierId: string): Promise<string> {
     const { hash } = await this.database.query
       .selectFrom(this.selectSummaries(supplierId).as('summary'))
-      .select(sql<string>`md5(coalesce(string_agg(summary::text, '' order by id), ''))`.as('hash'))
+      .select(
+        sql<string>`md5(coalesce(string_agg(summary::text, '' order by id), ''))`.as(
+          'hash',
+        ),
+      )
       .executeTakeFirstOrThrow();
     return hash;
   }

@@ -40,9 +40,15 @@ export class ProductsController {
 
   @Get('products')
   @Endpoint({ access: ['staff'], response: productCollectionSchema })
-  async listProducts(@CurrentActor() actor: Actor, @Res({ passthrough: true }) reply: FastifyReply): Promise<Buffer | undefined> {
+  async listProducts(
+    @CurrentActor() actor: Actor,
+    @Res({ passthrough: true }) reply: FastifyReply,
+  ): Promise<Buffer | undefined> {
     const ifNoneMatch = reply.request.headers['if-none-match'];
-    return prepareConditionalReply(reply, await this.products.listProducts(actor, ifNoneMatch));
+    return prepareConditionalReply(
+      reply,
+      await this.products.listProducts(actor, ifNoneMatch),
+    );
   }
 
   @Get('products/:id')

@@ -42,12 +42,18 @@ export class ProductsService {
   ) {}
 
   /** The app holds the whole list and searches it locally, so an unchanged list is not sent again. */
-  async listProducts({ supplierId }: SupplierContext, ifNoneMatch = ''): Promise<ConditionalResponse> {
+  async listProducts(
+    { supplierId }: SupplierContext,
+    ifNoneMatch = '',
+  ): Promise<ConditionalResponse> {
     const etag = `W/"${await this.products.findSummariesHash(supplierId)}"`;
     if (ifNoneMatch.includes(etag)) {
       return { etag };
     }
-    const body: ProductCollection = { etag, items: await this.products.findSummaries(supplierId) };
+    const body: ProductCollection = {
+      etag,
+      items: await this.products.findSummaries(supplierId),
+    };
     return { etag, gzippedBody: await compress(JSON.stringify(body)) };
   }
 

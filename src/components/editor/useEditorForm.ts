@@ -8,6 +8,7 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { useToast, useUnsavedChangesGuard } from '../../design-system';
+import { KEEP_EDITS } from '../forms/FormScreen';
 
 export interface EditorForm<Values extends FieldValues> {
   form: UseFormReturn<Values>;
@@ -31,11 +32,7 @@ export function useEditorForm<Values extends FieldValues>(
     resolver: zodResolver(schema),
     defaultValues: values as DefaultValues<Values>,
     values,
-    resetOptions: {
-      keepDirtyValues: true,
-      keepErrors: true,
-      keepIsSubmitted: true,
-    },
+    resetOptions: KEEP_EDITS,
   });
   const { dirtyFields, errors, isSubmitting } = form.formState;
   const releaseGuard = useUnsavedChangesGuard(
@@ -54,6 +51,7 @@ export function useEditorForm<Values extends FieldValues>(
     markSaved(message, savedValues) {
       form.reset(savedValues, {
         keepDirtyValues: false,
+        keepDirty: false,
         keepErrors: false,
         keepIsSubmitted: false,
       });

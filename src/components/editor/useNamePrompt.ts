@@ -1,5 +1,6 @@
 import { getErrorMessage } from '../../api/errorMessages';
 import { type PromptDialogProps, useDialogs } from '../../design-system';
+import { MAX_NAME_LENGTH } from '../../domain/limits';
 
 interface NamePrompt extends Pick<
   PromptDialogProps,
@@ -16,7 +17,7 @@ export function useNamePrompt(): (prompt: NamePrompt) => void {
   return ({ label, saveName, ...prompt }) =>
     dialogs.showPrompt({
       ...prompt,
-      field: { label, maxLength: 120, selectTextOnFocus: true },
+      field: { label, maxLength: MAX_NAME_LENGTH, selectTextOnFocus: true },
       onSubmit: name =>
         name === ''
           ? 'Enter a name.'

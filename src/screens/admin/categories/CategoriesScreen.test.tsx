@@ -1,7 +1,15 @@
 import { screen } from '@testing-library/react-native';
-import { createProductAdminApi, DAIRY, FISH } from '../../../../test/factories/productAdminFactories';
+import {
+  createProductAdminApi,
+  DAIRY,
+  FISH,
+} from '../../../../test/factories/productAdminFactories';
 import { FakeApiError } from '../../../../test/fakeApi/FakeApiServer';
-import { enterText, launchSignedIn, pressControl } from '../../../../test/renderApp';
+import {
+  enterText,
+  launchSignedIn,
+  pressControl,
+} from '../../../../test/renderApp';
 
 async function openCategories() {
   const api = createProductAdminApi();
@@ -21,7 +29,10 @@ it('creates a category with the chosen icon', async () => {
 
   await pressControl('Save category');
 
-  expect(api.getRequests('POST /categories')[0].body).toEqual({ name: 'Bread', icon: 'bakery' });
+  expect(api.getRequests('POST /categories')[0].body).toEqual({
+    name: 'Bread',
+    icon: 'bakery',
+  });
 });
 
 it('reports a name that is taken', async () => {
@@ -45,7 +56,9 @@ it('saves a new order', async () => {
 
   await pressControl('Save order');
 
-  expect(api.getRequests('PUT /categories/order')[0].body).toEqual({ categoryIds: [FISH.id, DAIRY.id] });
+  expect(api.getRequests('PUT /categories/order')[0].body).toEqual({
+    categoryIds: [FISH.id, DAIRY.id],
+  });
 });
 
 it('deletes a category after confirmation', async () => {
@@ -56,5 +69,7 @@ it('deletes a category after confirmation', async () => {
   await pressControl('Delete category');
   await pressControl('Delete');
 
-  expect(api.getRequests('DELETE /categories/:id')).toMatchObject([{ params: { id: DAIRY.id } }]);
+  expect(api.getRequests('DELETE /categories/:id')).toMatchObject([
+    { params: { id: DAIRY.id } },
+  ]);
 });

@@ -9,6 +9,7 @@ import {
   FormTextField,
   Header,
 } from '../../../design-system';
+import { MAX_NAME_LENGTH } from '../../../domain/limits';
 import { formatCount } from '../../../domain/quantities';
 import { CategoryIconPicker } from './CategoryIconPicker';
 import { useCategoryEditor } from './useCategoryEditor';
@@ -32,7 +33,7 @@ export function CategoryEditor(props: EditorProps): ReactNode {
           form={form}
           name="name"
           label="Category name"
-          maxLength={120}
+          maxLength={MAX_NAME_LENGTH}
           returnKeyType="done"
         />
         <Field label="Icon" hint="Also shown for products that have no photo.">

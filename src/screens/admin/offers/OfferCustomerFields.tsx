@@ -1,11 +1,11 @@
+import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import type { CustomerPrice } from '../../../api/api.generated';
+import { FormCard } from '../../../components/forms/FormCard';
 import {
-  Card,
   OptionDialog,
   PickerField,
-  SectionTitle,
   SegmentedControl,
   Text,
 } from '../../../design-system';
@@ -53,33 +53,36 @@ export function OfferCustomerFields({
   }
 
   return (
-    <>
-      <SectionTitle title="Who gets it" />
-      <Card>
-        <SegmentedControl
-          label="Who gets it"
-          options={[
-            { value: true, label: 'All customers' },
-            { value: false, label: 'Chosen customers' },
-          ]}
-          value={isForAll.value}
-          onChange={isForAll.onChange}
+    <FormCard
+      title="Who gets it"
+      description="Everyone else keeps their own price"
+      icon={Users}
+      tone="purple"
+    >
+      <SegmentedControl
+        label="Who gets it"
+        options={[
+          { value: true, label: 'All customers' },
+          { value: false, label: 'Chosen customers' },
+        ]}
+        value={isForAll.value}
+        onChange={isForAll.onChange}
+      />
+      {isForAll.value ? (
+        <Text variant="caption">
+          Includes customers you add later, and those with no price for this
+          product.
+        </Text>
+      ) : (
+        <PickerField
+          label="Customers"
+          placeholder="Choose customers"
+          valueText={chosenNames.join(', ') || undefined}
+          errorMessage={fieldState.error?.message}
+          onPress={openOptions}
         />
-        {isForAll.value ? (
-          <Text variant="caption">
-            Includes customers you add later, and those with no price for this
-            product.
-          </Text>
-        ) : (
-          <PickerField
-            label="Customers"
-            placeholder="Choose customers"
-            valueText={chosenNames.join(', ') || undefined}
-            errorMessage={fieldState.error?.message}
-            onPress={openOptions}
-          />
-        )}
-      </Card>
+      )}
+
       {isChoosing && (
         <OptionDialog
           title="Customers"
@@ -92,6 +95,6 @@ export function OfferCustomerFields({
           onClose={() => setIsChoosing(false)}
         />
       )}
-    </>
+    </FormCard>
   );
 }

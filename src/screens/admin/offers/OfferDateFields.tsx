@@ -1,7 +1,9 @@
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { DateField } from '../../../components/DateField';
-import { Card, Row, SectionTitle, Text } from '../../../design-system';
+import { FormCard } from '../../../components/forms/FormCard';
+import { Row } from '../../../design-system';
 import { addDays, countDaysBetween } from '../../../domain/dates';
 import type { OfferForm } from './offerForm';
 
@@ -24,29 +26,28 @@ export function OfferDateFields({ form }: { form: OfferForm }): ReactNode {
   }
 
   return (
-    <>
-      <SectionTitle title="Dates" />
-      <Card>
-        <Row align="flex-start">
-          <DateField
-            label="First day"
-            fill
-            value={startsOn.value}
-            onChange={changeFirstDay}
-          />
-          <DateField
-            label="Last day"
-            fill
-            value={endsOn.value}
-            onChange={endsOn.onChange}
-            isDateEnabled={date => date >= startsOn.value}
-            errorMessage={fieldState.error?.message}
-          />
-        </Row>
-        <Text variant="caption">
-          Applies to orders placed on these days, whenever they are delivered.
-        </Text>
-      </Card>
-    </>
+    <FormCard
+      title="Dates"
+      description="The days on which it can be ordered"
+      icon={CalendarRange}
+      tone="orange"
+    >
+      <Row align="flex-start">
+        <DateField
+          label="First day"
+          fill
+          value={startsOn.value}
+          onChange={changeFirstDay}
+        />
+        <DateField
+          label="Last day"
+          fill
+          value={endsOn.value}
+          onChange={endsOn.onChange}
+          isDateEnabled={date => date >= startsOn.value}
+          errorMessage={fieldState.error?.message}
+        />
+      </Row>
+    </FormCard>
   );
 }

@@ -1,11 +1,12 @@
+import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import type { ReactNode } from 'react';
 import type { EditorProps } from '../../../components/editor/EditorLayout';
 import { EditorScreen } from '../../../components/editor/EditorScreen';
+import { FormCard } from '../../../components/forms/FormCard';
 import {
   Badge,
   Banner,
   Button,
-  Card,
   FormTextField,
   Header,
 } from '../../../design-system';
@@ -39,7 +40,11 @@ export function OfferEditor(props: EditorProps): ReactNode {
       saveLabel="Save offer"
     >
       {product && <OfferPreview product={product} values={values} />}
-      <Card>
+      <FormCard
+        title="Product and price"
+        description="Excluding VAT"
+        icon={BadgePercent}
+      >
         <OfferProductField form={form} products={products} />
         <FormTextField
           form={form}
@@ -47,7 +52,7 @@ export function OfferEditor(props: EditorProps): ReactNode {
           label="Offer price"
           hint={describeUsualPrices(customerPrices)}
           prefix="£"
-          suffix={product?.soldByWeight ? 'per kg, ex VAT' : 'each, ex VAT'}
+          suffix={product?.soldByWeight ? 'per kg' : 'each'}
           inputMode="decimal"
           maxLength={14}
           returnKeyType="done"
@@ -57,7 +62,7 @@ export function OfferEditor(props: EditorProps): ReactNode {
             message={`${describeLowerPrices(comparison).title} than their own price.`}
           />
         )}
-      </Card>
+      </FormCard>
       <OfferDateFields form={form} />
       <OfferCustomerFields form={form} customerPrices={customerPrices} />
       {offer && (

@@ -1,16 +1,38 @@
 import { screen } from '@testing-library/react-native';
-import { createProductAdminApi, MILK, MILK_OFFER } from '../../../../test/factories/productAdminFactories';
+import {
+  createProductAdminApi,
+  MILK,
+  MILK_OFFER,
+} from '../../../../test/factories/productAdminFactories';
 import type { FakeApi } from '../../../../test/fakeApi/createFakeApi';
-import { enterText, launchSignedIn, pressControl } from '../../../../test/renderApp';
+import {
+  enterText,
+  launchSignedIn,
+  pressControl,
+} from '../../../../test/renderApp';
 
 const PRICES_ROUTE = 'GET /products/:id/customer-prices';
-const ANCHOR = { customerId: 'anchor', customerName: 'The Anchor', unitPriceMinor: 168 };
-const HOTEL = { customerId: 'hotel', customerName: 'Grand Hotel', unitPriceMinor: 140 };
-const CAFE = { customerId: 'cafe', customerName: 'Park Café', unitPriceMinor: null };
+const ANCHOR = {
+  customerId: 'anchor',
+  customerName: 'The Anchor',
+  unitPriceMinor: 168,
+};
+const HOTEL = {
+  customerId: 'hotel',
+  customerName: 'Grand Hotel',
+  unitPriceMinor: 140,
+};
+const CAFE = {
+  customerId: 'cafe',
+  customerName: 'Park Café',
+  unitPriceMinor: null,
+};
 
 async function openOffers() {
   const api = createProductAdminApi();
-  api.setHandler('GET /offers', ({ query }) => ({ items: query.status === 'current' ? [MILK_OFFER] : [] }));
+  api.setHandler('GET /offers', ({ query }) => ({
+    items: query.status === 'current' ? [MILK_OFFER] : [],
+  }));
   api.setHandler('GET /offers/:id', () => MILK_OFFER);
   api.setHandler('POST /offers', () => MILK_OFFER);
   api.setHandler(PRICES_ROUTE, () => ({ items: [ANCHOR, HOTEL, CAFE] }));
@@ -52,7 +74,9 @@ it('saves without a question when no own price is lower', async () => {
 
   await pressControl('Save offer');
 
-  expect(getCreatedOffers(api)).toMatchObject([{ productId: MILK.id, priceMinor: 140, customerIds: null }]);
+  expect(getCreatedOffers(api)).toMatchObject([
+    { productId: MILK.id, priceMinor: 140, customerIds: null },
+  ]);
 });
 
 it('requires a customer when the offer is for chosen customers', async () => {
@@ -72,7 +96,9 @@ it('deletes an offer after confirmation', async () => {
   await pressControl('Delete offer');
   await pressControl('Delete');
 
-  expect(api.getRequests('DELETE /offers/:id')).toMatchObject([{ params: { id: MILK_OFFER.id } }]);
+  expect(api.getRequests('DELETE /offers/:id')).toMatchObject([
+    { params: { id: MILK_OFFER.id } },
+  ]);
 });
 
 describe('when a customer’s own price is lower', () => {
@@ -81,7 +107,9 @@ describe('when a customer’s own price is lower', () => {
 
     await pressControl('Save offer');
 
-    expect(screen.getByText(/lower: Grand Hotel \(£1.40\)\.$/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/lower one. Grand Hotel pays £1.40$/),
+    ).toBeOnTheScreen();
     expect(getCreatedOffers(api)).toEqual([]);
   });
 
@@ -91,7 +119,9 @@ describe('when a customer’s own price is lower', () => {
 
     await pressControl('Limit to the other 2 customers');
 
-    expect(getCreatedOffers(api)).toMatchObject([{ customerIds: ['anchor', 'cafe'] }]);
+    expect(getCreatedOffers(api)).toMatchObject([
+      { customerIds: ['anchor', 'cafe'] },
+    ]);
   });
 
   it('keeps all customers on Save anyway', async () => {
@@ -117,10 +147,12 @@ describe('when a customer’s own price is lower', () => {
 
   it('detects a price that was lowered while the form was open', async () => {
     const api = await enterMilkOffer('1.30');
-    api.setHandler(PRICES_ROUTE, () => ({ items: [{ ...ANCHOR, unitPriceMinor: 120 }] }));
+    api.setHandler(PRICES_ROUTE, () => ({
+      items: [{ ...ANCHOR, unitPriceMinor: 120 }],
+    }));
 
     await pressControl('Save offer');
 
-    expect(screen.getByText(/lower: The Anchor \(£1.20\)/)).toBeOnTheScreen();
+    expect(screen.getByText(/The Anchor pays £1.20/)).toBeOnTheScreen();
   });
 });

@@ -37,13 +37,13 @@ export function describeLowerPrices({
   lowerPriced,
   otherIds,
 }: PriceComparison): { title: string; message: string; limitLabel: string } {
-  const names = lowerPriced.map(
+  const lines = lowerPriced.map(
     ({ customerName, unitPriceMinor }) =>
-      `${customerName} (${formatMoney(unitPriceMinor ?? 0)})`,
+      `${customerName} pays ${formatMoney(unitPriceMinor ?? 0)}`,
   );
   return {
     title: `${formatCount(lowerPriced.length, 'customer')} would pay more`,
-    message: `An offer replaces a customer’s own price, and these are lower: ${names.join(', ')}.`,
+    message: `An offer replaces a customer’s own price, even a lower one.\n\n${lines.join('\n')}`,
     limitLabel:
       otherIds.length === 1
         ? 'Limit to the other customer'

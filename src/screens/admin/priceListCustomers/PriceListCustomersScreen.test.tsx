@@ -1,4 +1,7 @@
-import { createProductAdminApi, STANDARD_LIST } from '../../../../test/factories/productAdminFactories';
+import {
+  createProductAdminApi,
+  STANDARD_LIST,
+} from '../../../../test/factories/productAdminFactories';
 import { launchSignedIn, pressControl } from '../../../../test/renderApp';
 
 const ASSIGNMENT_ROUTE = 'POST /price-lists/:id/customers';
@@ -10,7 +13,9 @@ const CUSTOMERS = [
 
 async function openStandardCustomers() {
   const api = createProductAdminApi();
-  api.setHandler('GET /price-lists', () => ({ items: [HOTELS_LIST, STANDARD_LIST] }));
+  api.setHandler('GET /price-lists', () => ({
+    items: [HOTELS_LIST, STANDARD_LIST],
+  }));
   api.setHandler('GET /customers', () => ({ items: CUSTOMERS }));
   api.setHandler(ASSIGNMENT_ROUTE, () => undefined);
   await launchSignedIn(api);
@@ -28,7 +33,9 @@ it('moves a customer from another list to this one', async () => {
 
   await pressControl('Move 1 customer to this list');
 
-  expect(api.getRequests(ASSIGNMENT_ROUTE)).toMatchObject([{ params: { id: STANDARD_LIST.id }, body: { customerIds: ['grand'] } }]);
+  expect(api.getRequests(ASSIGNMENT_ROUTE)).toMatchObject([
+    { params: { id: STANDARD_LIST.id }, body: { customerIds: ['grand'] } },
+  ]);
 });
 
 it('moves a customer from this list to a chosen one', async () => {
@@ -38,5 +45,7 @@ it('moves a customer from this list to a chosen one', async () => {
 
   await pressControl('Hotels');
 
-  expect(api.getRequests(ASSIGNMENT_ROUTE)).toMatchObject([{ params: { id: HOTELS_LIST.id }, body: { customerIds: ['anchor'] } }]);
+  expect(api.getRequests(ASSIGNMENT_ROUTE)).toMatchObject([
+    { params: { id: HOTELS_LIST.id }, body: { customerIds: ['anchor'] } },
+  ]);
 });

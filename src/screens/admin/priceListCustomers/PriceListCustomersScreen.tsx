@@ -16,6 +16,7 @@ import {
   SegmentedControl,
 } from '../../../design-system';
 import { formatCount } from '../../../domain/quantities';
+import { createTextSearch } from '../../../domain/textSearch';
 import type { ScreenProps } from '../../../navigation/routeParams';
 import { useCustomerAssignment } from './useCustomerAssignment';
 
@@ -47,10 +48,11 @@ export function PriceListCustomersScreen({
 }: ScreenProps<'PriceListCustomers'>): ReactNode {
   const { priceListId, priceListName } = route.params;
   const assignment = useCustomerAssignment(priceListId);
-  const { group, checkedIds, moveCustomers } = assignment;
+  const { group, customers, checkedIds, moveCustomers } = assignment;
   const [searchText, setSearchText] = useState('');
   const [isChoosingList, setIsChoosingList] = useState(false);
-  const searchTerm = searchText.trim().toLowerCase();
+  const matches =
+    customers && createTextSearch(customers, ({ name }) => name)(searchText);
   const checkedLabel = formatCount(checkedIds.length, 'customer');
   const moveAction =
     group === 'other'
@@ -97,9 +99,7 @@ export function PriceListCustomersScreen({
     >
       <QueryList
         query={assignment.query}
-        items={assignment.customers?.filter(({ name }) =>
-          name.toLowerCase().includes(searchTerm),
-        )}
+        items={matches}
         getKey={customer => customer.id}
         renderItem={customer => (
           <ChoiceRow
@@ -111,7 +111,7 @@ export function PriceListCustomersScreen({
             onPress={() => assignment.toggleCustomer(customer.id)}
           />
         )}
-        empty={<EmptyState {...EMPTY_STATES[searchTerm ? 'search' : group]} />}
+        empty={<EmptyState {...EMPTY_STATES[searchText ? 'search' : group]} />}
       />
       {isChoosingList && (
         <OptionDialog

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Tags from 'lucide-react-native/icons/tags';
 import type { ReactNode } from 'react';
 import {
@@ -15,8 +17,10 @@ import {
   EmptyState,
   Header,
   IconTile,
+  ListRow,
   ProgressBar,
   Row,
+  RowGroup,
   Screen,
   type Selection,
   Text,
@@ -68,6 +72,20 @@ function PriceListCard({
   );
 }
 
+function ImportLink(): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <RowGroup>
+      <ListRow
+        title="Import from a spreadsheet"
+        subtitle="Update many prices from Excel or CSV"
+        leading={<IconTile icon={FileUp} tone="green" />}
+        onPress={() => navigation.navigate('Import', { kind: 'products' })}
+      />
+    </RowGroup>
+  );
+}
+
 export function PriceListIndex({
   selection,
 }: {
@@ -100,7 +118,7 @@ export function PriceListIndex({
       header={
         <Header
           title="Price lists"
-          subtitle="Each customer is on one"
+          subtitle="What each customer pays"
           trailing={
             <AddButton label="Add price list" onPress={promptForPriceList} />
           }
@@ -115,6 +133,7 @@ export function PriceListIndex({
         renderItem={priceList => (
           <PriceListCard priceList={priceList} selection={selection} />
         )}
+        footer={Boolean(query.currentData?.items.length) && <ImportLink />}
         empty={
           <EmptyState
             icon={Tags}

@@ -76,7 +76,10 @@ export function PriceListMenu({
               leading={<IconTile icon={FileUp} tone="green" />}
               onPress={() =>
                 runAction(() =>
-                  navigation.navigate('Import', { kind: 'products' }),
+                  navigation.navigate('Import', {
+                    kind: 'products',
+                    priceListName: priceList.name,
+                  }),
                 )
               }
             />

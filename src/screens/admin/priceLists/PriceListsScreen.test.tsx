@@ -1,7 +1,16 @@
 import { screen } from '@testing-library/react-native';
-import { createProductAdminApi, MILK, SALMON, STANDARD_LIST } from '../../../../test/factories/productAdminFactories';
+import {
+  createProductAdminApi,
+  MILK,
+  SALMON,
+  STANDARD_LIST,
+} from '../../../../test/factories/productAdminFactories';
 import type { FakeApi } from '../../../../test/fakeApi/createFakeApi';
-import { enterText, launchSignedIn, pressControl } from '../../../../test/renderApp';
+import {
+  enterText,
+  launchSignedIn,
+  pressControl,
+} from '../../../../test/renderApp';
 
 const PRICES_ROUTE = 'POST /price-lists/:id/prices';
 
@@ -37,7 +46,9 @@ describe('editing in place', () => {
 
     await pressControl('Save 1 price');
 
-    expect(getSavedPrices(api)).toEqual([{ productId: MILK.id, unitPriceMinor }]);
+    expect(getSavedPrices(api)).toEqual([
+      { productId: MILK.id, unitPriceMinor },
+    ]);
   });
 
   it('names an invalid price instead of saving', async () => {
@@ -46,7 +57,9 @@ describe('editing in place', () => {
 
     await pressControl('Save 1 price');
 
-    expect(screen.getByText('Correct the price of Whole milk.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Correct the price of Whole milk.'),
+    ).toBeOnTheScreen();
     expect(getSavedPrices(api)).toEqual([]);
   });
 
@@ -58,11 +71,16 @@ describe('editing in place', () => {
     await pressControl('Save 1 price');
 
     expect(screen.getByText(/You’re offline/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Price of Whole milk')).toHaveDisplayValue('1.75');
+    expect(screen.getByLabelText('Price of Whole milk')).toHaveDisplayValue(
+      '1.75',
+    );
   });
 
   it('keeps a product under Unpriced while its first price is typed', async () => {
-    await openPriceList({ ...STANDARD_LIST, priceMinorByProductId: { [MILK.id]: 168 } });
+    await openPriceList({
+      ...STANDARD_LIST,
+      priceMinorByProductId: { [MILK.id]: 168 },
+    });
     await pressControl(/^Unpriced/);
 
     await enterText('Price of Salmon side', '15');
@@ -77,7 +95,9 @@ describe('percentage', () => {
 
     await previewPercentage('Raise', '5');
 
-    expect(screen.getByLabelText('Price of Whole milk')).toHaveDisplayValue('1.76');
+    expect(screen.getByLabelText('Price of Whole milk')).toHaveDisplayValue(
+      '1.76',
+    );
     expect(screen.getByText('was £1.68')).toBeOnTheScreen();
     expect(getSavedPrices(api)).toEqual([]);
   });
@@ -89,15 +109,22 @@ describe('percentage', () => {
 
     await pressControl('Save 1 price');
 
-    expect(getSavedPrices(api)).toEqual([{ productId: SALMON.id, unitPriceMinor: 1395 }]);
+    expect(getSavedPrices(api)).toEqual([
+      { productId: SALMON.id, unitPriceMinor: 1395 },
+    ]);
   });
 
   it('leaves an unpriced product without a price', async () => {
-    await openPriceList({ ...STANDARD_LIST, priceMinorByProductId: { [MILK.id]: 168 } });
+    await openPriceList({
+      ...STANDARD_LIST,
+      priceMinorByProductId: { [MILK.id]: 168 },
+    });
 
     await previewPercentage('Raise', '5');
 
-    expect(screen.getByLabelText('Price of Salmon side')).toHaveDisplayValue('');
+    expect(screen.getByLabelText('Price of Salmon side')).toHaveDisplayValue(
+      '',
+    );
   });
 
   it('rejects lowering by 100 percent', async () => {
@@ -119,7 +146,10 @@ describe('options', () => {
 
     await pressControl('Create copy');
 
-    expect(api.getRequests('POST /price-lists')[0].body).toEqual({ name: 'Hotels', copyFromId: STANDARD_LIST.id });
+    expect(api.getRequests('POST /price-lists')[0].body).toEqual({
+      name: 'Hotels',
+      copyFromId: STANDARD_LIST.id,
+    });
   });
 
   it('renames the list', async () => {
@@ -131,7 +161,9 @@ describe('options', () => {
 
     await pressControl('Save name');
 
-    expect(api.getRequests('PUT /price-lists/:id')[0].body).toEqual({ name: 'Trade' });
+    expect(api.getRequests('PUT /price-lists/:id')[0].body).toEqual({
+      name: 'Trade',
+    });
   });
 
   it('shares the CSV export', async () => {
@@ -140,7 +172,9 @@ describe('options', () => {
 
     await pressControl(/^Export as CSV/);
 
-    expect(device.files.shareFile).toHaveBeenCalledWith(expect.objectContaining({ fileName: 'Standard-prices.csv' }));
+    expect(device.files.shareFile).toHaveBeenCalledWith(
+      expect.objectContaining({ fileName: 'Standard-prices.csv' }),
+    );
   });
 
   it('explains why a list with customers cannot be deleted', async () => {

@@ -1,14 +1,14 @@
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
+import Wheat from 'lucide-react-native/icons/wheat';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import type { Allergen } from '../../../api/api.generated';
+import { FormCard } from '../../../components/forms/FormCard';
 import {
-  Card,
   Chip,
   Row,
-  SectionTitle,
   SegmentedControl,
   spacing,
   Text,
@@ -58,29 +58,31 @@ export function AllergenFields({ form }: { form: ProductForm }): ReactNode {
   }
 
   return (
-    <>
-      <SectionTitle title="Allergens" />
-      <Card>
-        <SegmentedControl
-          label="Allergens"
-          options={STATEMENTS}
-          value={statement.value}
-          onChange={statement.onChange}
-        />
-        {fieldState.error ? (
-          <Text role="alert" variant="caption" color="danger">
-            {fieldState.error.message}
-          </Text>
-        ) : (
-          <Text variant="caption">{HINT_BY_STATEMENT[statement.value]}</Text>
-        )}
-        {statement.value === 'contains' && (
-          <Row wrap gap="none" style={styles.chips}>
-            {ALLERGENS.map(renderChip)}
-          </Row>
-        )}
-      </Card>
-    </>
+    <FormCard
+      title="Allergens"
+      description="The 14 that UK law names"
+      icon={Wheat}
+      tone="purple"
+    >
+      <SegmentedControl
+        label="Allergens"
+        options={STATEMENTS}
+        value={statement.value}
+        onChange={statement.onChange}
+      />
+      {fieldState.error ? (
+        <Text role="alert" variant="caption" color="danger">
+          {fieldState.error.message}
+        </Text>
+      ) : (
+        <Text variant="caption">{HINT_BY_STATEMENT[statement.value]}</Text>
+      )}
+      {statement.value === 'contains' && (
+        <Row wrap gap="none" style={styles.chips}>
+          {ALLERGENS.map(renderChip)}
+        </Row>
+      )}
+    </FormCard>
   );
 }
 

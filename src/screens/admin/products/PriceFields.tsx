@@ -1,3 +1,4 @@
+import PoundSterling from 'lucide-react-native/icons/pound-sterling';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import {
@@ -6,13 +7,12 @@ import {
   useCreatePriceListMutation,
 } from '../../../api/api.generated';
 import { ErrorBanner } from '../../../components/ErrorBanner';
+import { FormCard } from '../../../components/forms/FormCard';
 import {
   Banner,
   Button,
-  Card,
   Field,
   FormTextField,
-  SectionTitle,
   SegmentedControl,
   Text,
 } from '../../../design-system';
@@ -61,49 +61,50 @@ export function PriceFields({
   const listsInForm = priceLists.filter(({ id }) => id in prices);
 
   return (
-    <>
-      <SectionTitle title="Prices" />
-      <Card>
-        <Text variant="caption">
-          Excluding VAT. Customers see this product once their price list has a
-          price for it.
-        </Text>
-        {product && product.soldByWeight !== isSoldByWeight && (
-          <Banner
-            message={`Prices and offers will now be per ${isSoldByWeight ? 'kg' : 'item'}. Check that they are still right.`}
-          />
-        )}
-        {priceLists.length === 0 && <FirstPriceListButton />}
-        {listsInForm.map(({ id, name }) => (
-          <FormTextField
-            key={id}
-            form={form}
-            name={`prices.${id}`}
-            label={`${name} price`}
-            prefix="£"
-            suffix={isSoldByWeight ? 'per kg' : 'each'}
-            placeholder="No price"
-            inputMode="decimal"
-            maxLength={14}
-            returnKeyType="done"
-          />
-        ))}
-        <Field
+    <FormCard
+      title="Prices"
+      description="Excluding VAT"
+      icon={PoundSterling}
+      tone="green"
+    >
+      <Text variant="caption">
+        Customers see this product once their price list has a price for it.
+      </Text>
+      {product && product.soldByWeight !== isSoldByWeight && (
+        <Banner
+          message={`Prices and offers will now be per ${isSoldByWeight ? 'kg' : 'item'}. Check that they are still right.`}
+        />
+      )}
+      {priceLists.length === 0 && <FirstPriceListButton />}
+      {listsInForm.map(({ id, name }) => (
+        <FormTextField
+          key={id}
+          form={form}
+          name={`prices.${id}`}
+          label={`${name} price`}
+          prefix="£"
+          suffix={isSoldByWeight ? 'per kg' : 'each'}
+          placeholder="No price"
+          inputMode="decimal"
+          maxLength={14}
+          returnKeyType="done"
+        />
+      ))}
+      <Field
+        label="VAT rate"
+        hint={
+          isVatRegistered
+            ? undefined
+            : 'No VAT is charged until Business details has your VAT number.'
+        }
+      >
+        <SegmentedControl
           label="VAT rate"
-          hint={
-            isVatRegistered
-              ? undefined
-              : 'No VAT is charged until Business details has your VAT number.'
-          }
-        >
-          <SegmentedControl
-            label="VAT rate"
-            options={VAT_RATES}
-            value={vatRate.value}
-            onChange={vatRate.onChange}
-          />
-        </Field>
-      </Card>
-    </>
+          options={VAT_RATES}
+          value={vatRate.value}
+          onChange={vatRate.onChange}
+        />
+      </Field>
+    </FormCard>
   );
 }

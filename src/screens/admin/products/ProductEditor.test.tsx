@@ -1,9 +1,20 @@
 import { screen } from '@testing-library/react-native';
-import { createProductAdminApi, MILK, STANDARD_LIST } from '../../../../test/factories/productAdminFactories';
+import {
+  createProductAdminApi,
+  MILK,
+  STANDARD_LIST,
+} from '../../../../test/factories/productAdminFactories';
 import type { FakeApi } from '../../../../test/fakeApi/createFakeApi';
 import { FakeApiError } from '../../../../test/fakeApi/FakeApiServer';
 import type { FakeDevice } from '../../../../test/fakeDevice/createFakeDevice';
-import { enterText, launchSignedIn, pressControl, resizeWindow, setOnline, TABLET_SIZE } from '../../../../test/renderApp';
+import {
+  enterText,
+  launchSignedIn,
+  pressControl,
+  resizeWindow,
+  setOnline,
+  TABLET_SIZE,
+} from '../../../../test/renderApp';
 import type { DeviceServices } from '../../../device/DeviceServices';
 
 async function openForm(controlLabel: string | RegExp, product = MILK) {
@@ -28,7 +39,13 @@ async function triggerRefetch(api: FakeApi, device: FakeDevice) {
 }
 
 function setPickedPhoto({ pickers }: DeviceServices, sizeBytes: number) {
-  jest.mocked(pickers.pickPhoto).mockResolvedValue({ name: 'photo.jpg', sizeBytes, readBase64: async () => 'cGhvdG8=' });
+  jest
+    .mocked(pickers.pickPhoto)
+    .mockResolvedValue({
+      name: 'photo.jpg',
+      sizeBytes,
+      readBase64: async () => 'cGhvdG8=',
+    });
 }
 
 it('creates a weighed product with its price', async () => {
@@ -56,7 +73,10 @@ it.each([
   ['None', { allergens: [] }],
   [/^Active,/, { active: false }],
 ])('saves the choice %s as %o', async (label, expected) => {
-  const { api } = await openForm(/^Whole milk/, { ...MILK, allergens: ['milk'] });
+  const { api } = await openForm(/^Whole milk/, {
+    ...MILK,
+    allergens: ['milk'],
+  });
 
   await pressControl(label);
 
@@ -101,31 +121,44 @@ it('keeps the typed SKU when another product has it', async () => {
 
   await pressControl('Save product');
 
-  expect(screen.getByText('Another product already has that SKU.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Another product already has that SKU.'),
+  ).toBeOnTheScreen();
   expect(screen.getByLabelText('SKU')).toHaveDisplayValue('FI-001');
 });
 
 it('applies a refetch only to the fields that were not edited', async () => {
   const { api, device } = await openForm(/^Whole milk/);
   await enterText('Name', 'Skimmed milk');
-  api.setHandler('GET /products/:id', () => ({ ...MILK, name: 'Organic milk', sku: 'DA-002' }));
+  api.setHandler('GET /products/:id', () => ({
+    ...MILK,
+    name: 'Organic milk',
+    sku: 'DA-002',
+  }));
 
   await triggerRefetch(api, device);
 
-  expect(await submitUpdate(api)).toMatchObject({ name: 'Skimmed milk', sku: 'DA-002' });
+  expect(await submitUpdate(api)).toMatchObject({
+    name: 'Skimmed milk',
+    sku: 'DA-002',
+  });
 });
 
 it('sends no stale price of a list that was not edited', async () => {
   const { api, device } = await openForm(/^Whole milk/);
   const hotelsList = { ...STANDARD_LIST, id: 'list-hotels', name: 'Hotels' };
-  api.setHandler('GET /price-lists', () => ({ items: [hotelsList, STANDARD_LIST] }));
+  api.setHandler('GET /price-lists', () => ({
+    items: [hotelsList, STANDARD_LIST],
+  }));
   await triggerRefetch(api, device);
   await enterText('Hotels price', '1.50');
   api.setHandler('GET /products/:id', () => ({ ...MILK, prices: [] }));
 
   await triggerRefetch(api, device);
 
-  expect(await submitUpdate(api)).toMatchObject({ prices: [{ priceListId: hotelsList.id }] });
+  expect(await submitUpdate(api)).toMatchObject({
+    prices: [{ priceListId: hotelsList.id }],
+  });
 });
 
 it('asks before leaving unsaved edits', async () => {
@@ -165,7 +198,10 @@ describe('photo', () => {
   });
 
   it('removes the stored photo', async () => {
-    const { api } = await openForm(/^Whole milk/, { ...MILK, photoStoragePath: 'product-photos/1.webp' });
+    const { api } = await openForm(/^Whole milk/, {
+      ...MILK,
+      photoStoragePath: 'product-photos/1.webp',
+    });
 
     await pressControl('Remove photo');
 

@@ -1,15 +1,11 @@
+import Package from 'lucide-react-native/icons/package';
 import type { ReactNode } from 'react';
-import { Controller } from 'react-hook-form';
 import type { EditorProps } from '../../../components/editor/EditorLayout';
 import { EditorScreen } from '../../../components/editor/EditorScreen';
-import {
-  Badge,
-  Card,
-  FormTextField,
-  Header,
-  RowGroup,
-  SwitchRow,
-} from '../../../design-system';
+import { FormCard } from '../../../components/forms/FormCard';
+import { FormSwitchRow } from '../../../components/forms/FormSwitchRow';
+import { Badge, Card, FormTextField, Header } from '../../../design-system';
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../../domain/limits';
 import { AllergenFields } from './AllergenFields';
 import { CategoryField } from './CategoryField';
 import { PriceFields } from './PriceFields';
@@ -39,13 +35,17 @@ export function ProductEditor(props: EditorProps): ReactNode {
       saveLabel="Save product"
     >
       <ProductPhotoCard form={form} categories={categories} />
-      <Card>
+      <FormCard
+        icon={Package}
+        title="Details"
+        description="How customers find it"
+      >
         <FormTextField
           form={form}
           name="name"
           nextName="sku"
           label="Name"
-          maxLength={120}
+          maxLength={MAX_NAME_LENGTH}
         />
         <FormTextField
           form={form}
@@ -64,26 +64,20 @@ export function ProductEditor(props: EditorProps): ReactNode {
           label="Description"
           placeholder="Origin, grade or storage (optional)"
           multiline
-          maxLength={1000}
+          maxLength={MAX_NOTE_LENGTH}
         />
-      </Card>
+      </FormCard>
       <SaleMethodFields form={form} />
       <PriceFields form={form} product={product} priceLists={priceLists} />
       <AllergenFields form={form} />
-      <RowGroup>
-        <Controller
-          control={form.control}
+      <Card>
+        <FormSwitchRow
+          form={form}
           name="active"
-          render={({ field }) => (
-            <SwitchRow
-              title="Active"
-              subtitle="Turn off to take it out of the catalogue. Orders already placed keep it."
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
+          title="Active"
+          subtitle="Turn off to take it out of the catalogue. Orders already placed keep it."
         />
-      </RowGroup>
+      </Card>
     </EditorScreen>
   );
 }

@@ -1,7 +1,17 @@
 import { screen } from '@testing-library/react-native';
-import { createProductAdminApi, MILK, SALMON } from '../../../../test/factories/productAdminFactories';
+import {
+  createProductAdminApi,
+  MILK,
+  SALMON,
+} from '../../../../test/factories/productAdminFactories';
 import { createFakeDevice } from '../../../../test/fakeDevice/createFakeDevice';
-import { advanceTime, enterText, launchSignedIn, pressControl, setOnline } from '../../../../test/renderApp';
+import {
+  advanceTime,
+  enterText,
+  launchSignedIn,
+  pressControl,
+  setOnline,
+} from '../../../../test/renderApp';
 import type { Product } from '../../../api/api.generated';
 
 const MILK_WITH_PHOTO = { ...MILK, photoStoragePath: 'product-photos/1.webp' };
@@ -54,7 +64,11 @@ describe('photos', () => {
   it('shows a downloaded photo', async () => {
     await openProducts([MILK_WITH_PHOTO]);
 
-    expect(await screen.findByTestId('product-photo', { includeHiddenElements: true })).toHaveProp('source', { uri: 'file:///cache/product-photos-1.webp' });
+    expect(
+      await screen.findByTestId('product-photo', {
+        includeHiddenElements: true,
+      }),
+    ).toHaveProp('source', { uri: 'file:///cache/product-photos-1.webp' });
   });
 
   it('downloads a photo once for the list and the form', async () => {

@@ -175,9 +175,7 @@ export function toProductRequest(
     ...toPack(values),
     allergens: allergensByStatement[values.allergenStatement],
     prices: Object.entries(values.prices)
-      .filter(
-        ([priceListId, text]) => text !== savedValues.prices[priceListId],
-      )
+      .filter(([priceListId, text]) => text !== savedValues.prices[priceListId])
       .map(([priceListId, text]) => ({
         priceListId,
         unitPriceMinor: parsePrice(text),
