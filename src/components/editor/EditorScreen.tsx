@@ -1,14 +1,7 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import type { QueryState } from '../../api/QueryState';
-import {
-  ActionBar,
-  Banner,
-  Button,
-  Screen,
-  ScreenScroll,
-} from '../../design-system';
-import { ErrorBanner } from '../ErrorBanner';
+import { Screen, ScreenScroll } from '../../design-system';
+import { FormFooter } from '../forms/FormFooter';
 import { QueryView } from '../QueryView';
 
 export interface EditorState {
@@ -36,21 +29,7 @@ export function EditorScreen({
 }: EditorScreenProps): ReactNode {
   const { query, error, hasFieldErrors, isSaving, submitForm } = editor;
   const footer = (
-    <>
-      {hasFieldErrors && !error && (
-        <Banner tone="danger" message="Some details need correcting." />
-      )}
-      <ErrorBanner error={error} />
-      <ActionBar>
-        <Button
-          label={saveLabel}
-          icon={Check}
-          fill
-          isLoading={isSaving}
-          onPress={submitForm}
-        />
-      </ActionBar>
-    </>
+    <FormFooter submitLabel={saveLabel} error={error} hasFieldErrors={hasFieldErrors} isSaving={isSaving} onSubmit={submitForm} />
   );
   return (
     <Screen header={header} footer={query.currentData !== undefined && footer}>

@@ -1,9 +1,5 @@
 import { useState } from 'react';
-import {
-  type Category,
-  generatedApi,
-  useReorderCategoriesMutation,
-} from '../../../api/api.generated';
+import { type Category, generatedApi, useReorderCategoriesMutation } from '../../../api/api.generated';
 import { useToast, useUnsavedChangesGuard } from '../../../design-system';
 import { moveItem } from '../../../domain/arrays';
 import { useAppDispatch } from '../../../store/storeHooks';
@@ -54,7 +50,7 @@ export function useCategoryOrder(categories: Category[] = []): CategoryOrder {
           ),
         );
         setDraft(undefined);
-        showToast('Order saved');
+        showToast('Categories reordered');
       }
     },
   };

@@ -3,12 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import type { CustomerPrice } from '../../../api/api.generated';
 import { FormCard } from '../../../components/forms/FormCard';
-import {
-  OptionDialog,
-  PickerField,
-  SegmentedControl,
-  Text,
-} from '../../../design-system';
+import { OptionDialog, PickerField, SegmentedControl, Text } from '../../../design-system';
 import { toggleItem } from '../../../domain/arrays';
 import { formatMoney } from '../../../domain/money';
 import type { OfferForm } from './offerForm';
@@ -55,7 +50,7 @@ export function OfferCustomerFields({
   return (
     <FormCard
       title="Who gets it"
-      description="Everyone else keeps their own price"
+      description="Everyone, or those you choose"
       icon={Users}
       tone="purple"
     >

@@ -28,7 +28,7 @@ export function OfferDateFields({ form }: { form: OfferForm }): ReactNode {
   return (
     <FormCard
       title="Dates"
-      description="The days on which it can be ordered"
+      description="When it can be ordered"
       icon={CalendarRange}
       tone="orange"
     >

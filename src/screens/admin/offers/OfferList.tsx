@@ -1,5 +1,5 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
+import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useState } from 'react';
 import type { Offer, OfferStatus } from '../../../api/api.generated';
@@ -8,28 +8,11 @@ import { AddButton } from '../../../components/editor/AddButton';
 import type { EditorListProps } from '../../../components/editor/EditorLayout';
 import { ProductThumbnail } from '../../../components/ProductThumbnail';
 import { QueryList } from '../../../components/QueryList';
-import {
-  Badge,
-  Card,
-  Column,
-  EmptyState,
-  Header,
-  Row,
-  Screen,
-  SearchField,
-  SegmentedControl,
-  Text,
-  Touchable,
-} from '../../../design-system';
+import { Badge, Card, Column, EmptyState, Header, Row, Screen, SearchField, SegmentedControl, Text, Touchable } from '../../../design-system';
 import { formatUnitPrice } from '../../../domain/money';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useToday } from '../../../hooks/useSupplierTime';
-import {
-  describeCustomers,
-  describePeriod,
-  describeTiming,
-  OFFER_STATUSES,
-} from './offerLabels';
+import { describeCustomers, describePeriod, describeTiming, OFFER_STATUSES } from './offerLabels';
 
 const STATUS_OPTIONS = (['current', 'upcoming', 'ended'] as const).map(
   value => ({ value, label: OFFER_STATUSES[value].label }),
@@ -100,7 +83,7 @@ export function OfferList({
       header={
         <Header
           title="Offers"
-          subtitle="Special prices for set dates"
+          subtitle="Time-limited prices"
           trailing={<AddButton label="Add offer" onPress={onCreate} />}
         />
       }

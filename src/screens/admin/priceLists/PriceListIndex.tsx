@@ -2,30 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Tags from 'lucide-react-native/icons/tags';
 import type { ReactNode } from 'react';
-import {
-  type PriceListSummary,
-  useCreatePriceListMutation,
-  useListPriceListsQuery,
-} from '../../../api/api.generated';
+import { type PriceListSummary, useCreatePriceListMutation, useListPriceListsQuery } from '../../../api/api.generated';
 import { AddButton } from '../../../components/editor/AddButton';
 import { useNamePrompt } from '../../../components/editor/useNamePrompt';
 import { QueryList } from '../../../components/QueryList';
-import {
-  Badge,
-  Card,
-  Column,
-  EmptyState,
-  Header,
-  IconTile,
-  ListRow,
-  ProgressBar,
-  Row,
-  RowGroup,
-  Screen,
-  type Selection,
-  Text,
-  Touchable,
-} from '../../../design-system';
+import { Badge, Card, Column, EmptyState, Header, IconTile, ListRow, ProgressBar, Row, RowGroup, Screen, type Selection, Text, Touchable } from '../../../design-system';
 import { formatCount, formatQuantity } from '../../../domain/quantities';
 
 interface PriceListCardProps {
@@ -78,7 +59,7 @@ function ImportLink(): ReactNode {
     <RowGroup>
       <ListRow
         title="Import from a spreadsheet"
-        subtitle="Update many prices from Excel or CSV"
+        subtitle="Prices from Excel or CSV"
         leading={<IconTile icon={FileUp} tone="green" />}
         onPress={() => navigation.navigate('Import', { kind: 'products' })}
       />
@@ -118,7 +99,7 @@ export function PriceListIndex({
       header={
         <Header
           title="Price lists"
-          subtitle="What each customer pays"
+          subtitle="What customers pay"
           trailing={
             <AddButton label="Add price list" onPress={promptForPriceList} />
           }

@@ -192,7 +192,7 @@ describe('photo', () => {
     const { api, device } = await openForm(/^Whole milk/);
     setPickedPhoto(device, 5);
 
-    await pressControl('Take a photo with the camera');
+    await pressControl('Take photo');
 
     expect(await submitUpdate(api)).toMatchObject({ photoBase64: 'cGhvdG8=' });
   });
@@ -212,7 +212,7 @@ describe('photo', () => {
     const { device } = await openForm(/^Whole milk/);
     setPickedPhoto(device, 11 * 1024 * 1024);
 
-    await pressControl('Choose a photo from the library');
+    await pressControl('Choose photo');
 
     expect(screen.getByText(/That photo is over 10 MB/)).toBeOnTheScreen();
   });
@@ -221,7 +221,7 @@ describe('photo', () => {
     const { device } = await openForm(/^Whole milk/);
     device.pickers.pickPhoto.mockRejectedValue(new Error('Permission denied'));
 
-    await pressControl('Take a photo with the camera');
+    await pressControl('Take photo');
 
     expect(screen.getByText(/The camera didn’t open/)).toBeOnTheScreen();
   });

@@ -5,21 +5,9 @@ import { type ReactNode, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { Category } from '../../../api/api.generated';
 import { ProductThumbnail } from '../../../components/ProductThumbnail';
-import {
-  Banner,
-  Button,
-  Column,
-  IconButton,
-  Row,
-  SummaryCard,
-  Text,
-} from '../../../design-system';
+import { Banner, Button, Column, IconButton, Row, SummaryCard, Text } from '../../../design-system';
 import { describePack } from '../../../domain/packs';
-import {
-  type ProductForm,
-  type ProductFormValues,
-  toPack,
-} from './productForm';
+import { type ProductForm, type ProductFormValues, toPack } from './productForm';
 import { usePhotoPicker } from './usePhotoPicker';
 
 interface ProductPhotoCardProps {
@@ -75,26 +63,10 @@ export function ProductPhotoCard({
             </Text>
           </Column>
         </Row>
-        <Row wrap>
-          <Button
-            label="Camera"
-            accessibilityLabel="Take a photo with the camera"
-            icon={Camera}
-            variant="onGradient"
-            size="small"
-            fill
-            onPress={() => pickPhoto('camera')}
-          />
-          <Button
-            label="Library"
-            accessibilityLabel="Choose a photo from the library"
-            icon={Images}
-            variant="onGradient"
-            size="small"
-            fill
-            onPress={() => pickPhoto('library')}
-          />
-          {Boolean(previewUri ?? photoStoragePath) && (
+        <Row>
+<Button label="Choose photo" icon={Images} variant="onGradient" size="small" fill onPress={() => pickPhoto('library')} />
+<IconButton icon={Camera} label="Take photo" variant="onGradient" onPress={() => pickPhoto('camera')} />
+{Boolean(previewUri ?? photoStoragePath) && (
             <IconButton
               icon={Trash}
               label="Remove photo"
