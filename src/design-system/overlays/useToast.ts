@@ -23,6 +23,8 @@ export function useToast(): (message: string) => void {
         textColor: colors.background,
         textStyle: typography.label,
         containerStyle: {
+          // The default margin follows the window's width at launch, not its current width.
+          marginHorizontal: spacing.xl,
           borderRadius: radius.button,
           paddingHorizontal: spacing.lg,
           paddingVertical: spacing.md,
