@@ -29,7 +29,13 @@ export function EditorScreen({
 }: EditorScreenProps): ReactNode {
   const { query, error, hasFieldErrors, isSaving, submitForm } = editor;
   const footer = (
-    <FormFooter submitLabel={saveLabel} error={error} hasFieldErrors={hasFieldErrors} isSaving={isSaving} onSubmit={submitForm} />
+    <FormFooter
+      submitLabel={saveLabel}
+      error={error}
+      hasFieldErrors={hasFieldErrors}
+      isSaving={isSaving}
+      onSubmit={submitForm}
+    />
   );
   return (
     <Screen header={header} footer={query.currentData !== undefined && footer}>

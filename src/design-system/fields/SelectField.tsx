@@ -8,12 +8,14 @@ interface SelectFieldProps<Value> extends FieldProps {
   value: Value | undefined;
   onChange: (value: Value) => void;
   placeholder?: string;
+  searchOptions?: (searchText: string) => Option<Value>[];
 }
 
 export function SelectField<Value>({
   options,
   value,
   onChange,
+  searchOptions,
   ...fieldProps
 }: SelectFieldProps<Value>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
@@ -28,6 +30,7 @@ export function SelectField<Value>({
         <OptionDialog
           title={fieldProps.label}
           options={options}
+          searchOptions={searchOptions}
           selectedValues={value === undefined ? [] : [value]}
           onSelect={onChange}
           onClose={() => setIsOpen(false)}

@@ -26,6 +26,8 @@ interface OptionDialogProps<Value> {
   isMultiple?: boolean;
   /** Replaces the list while the options load. */
   placeholder?: ReactNode;
+  /** Replaces the default substring search. */
+  searchOptions?: (searchText: string) => Option<Value>[];
   onSelect: (value: Value) => void;
   onClose: () => void;
 }
@@ -36,15 +38,18 @@ export function OptionDialog<Value>({
   selectedValues = [],
   isMultiple,
   placeholder,
+  searchOptions,
   onSelect,
   onClose,
 }: OptionDialogProps<Value>): ReactNode {
   const [searchText, setSearchText] = useState('');
-  const matches = options.filter(({ label, description = '' }) =>
-    `${label} ${description}`
-      .toLowerCase()
-      .includes(searchText.trim().toLowerCase()),
-  );
+  const matches =
+    searchOptions?.(searchText) ??
+    options.filter(({ label, description = '' }) =>
+      `${label} ${description}`
+        .toLowerCase()
+        .includes(searchText.trim().toLowerCase()),
+    );
   const rowHeight = options.some(option => option.description || option.leading)
     ? 69
     : 57;

@@ -1,7 +1,15 @@
 import type { ReactNode } from 'react';
 import type { CategoryIcon } from '../../../api/api.generated';
 import { CATEGORY_ICONS } from '../../../components/categoryIcons';
-import { createStylesHook, IconTile, radius, Row, spacing, Text, Touchable } from '../../../design-system';
+import {
+  createStylesHook,
+  IconTile,
+  radius,
+  Row,
+  spacing,
+  Text,
+  Touchable,
+} from '../../../design-system';
 
 const OPTIONS = (Object.keys(CATEGORY_ICONS) as CategoryIcon[]).map(icon => ({
   icon,
@@ -19,7 +27,13 @@ export function CategoryIconPicker({
 }: CategoryIconPickerProps): ReactNode {
   const styles = useStyles();
   return (
-    <Row role="radiogroup" aria-label="Icon" wrap gap="none" justify="space-between">
+    <Row
+      role="radiogroup"
+      aria-label="Icon"
+      wrap
+      gap="none"
+      justify="space-between"
+    >
       {OPTIONS.map(({ icon, label }) => (
         <Touchable
           key={icon}

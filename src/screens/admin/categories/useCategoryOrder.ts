@@ -1,5 +1,9 @@
 import { useState } from 'react';
-import { type Category, generatedApi, useReorderCategoriesMutation } from '../../../api/api.generated';
+import {
+  type Category,
+  generatedApi,
+  useReorderCategoriesMutation,
+} from '../../../api/api.generated';
 import { useToast, useUnsavedChangesGuard } from '../../../design-system';
 import { moveItem } from '../../../domain/arrays';
 import { useAppDispatch } from '../../../store/storeHooks';

@@ -3,7 +3,12 @@ import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import type { CustomerPrice } from '../../../api/api.generated';
 import { FormCard } from '../../../components/forms/FormCard';
-import { OptionDialog, PickerField, SegmentedControl, Text } from '../../../design-system';
+import {
+  OptionDialog,
+  PickerField,
+  SegmentedControl,
+  Text,
+} from '../../../design-system';
 import { toggleItem } from '../../../domain/arrays';
 import { formatMoney } from '../../../domain/money';
 import type { OfferForm } from './offerForm';

@@ -8,11 +8,28 @@ import { AddButton } from '../../../components/editor/AddButton';
 import type { EditorListProps } from '../../../components/editor/EditorLayout';
 import { ProductThumbnail } from '../../../components/ProductThumbnail';
 import { QueryList } from '../../../components/QueryList';
-import { Badge, Card, Column, EmptyState, Header, Row, Screen, SearchField, SegmentedControl, Text, Touchable } from '../../../design-system';
+import {
+  Badge,
+  Card,
+  Column,
+  EmptyState,
+  Header,
+  Row,
+  Screen,
+  SearchField,
+  SegmentedControl,
+  Text,
+  Touchable,
+} from '../../../design-system';
 import { formatUnitPrice } from '../../../domain/money';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useToday } from '../../../hooks/useSupplierTime';
-import { describeCustomers, describePeriod, describeTiming, OFFER_STATUSES } from './offerLabels';
+import {
+  describeCustomers,
+  describePeriod,
+  describeTiming,
+  OFFER_STATUSES,
+} from './offerLabels';
 
 const STATUS_OPTIONS = (['current', 'upcoming', 'ended'] as const).map(
   value => ({ value, label: OFFER_STATUSES[value].label }),

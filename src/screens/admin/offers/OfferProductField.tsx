@@ -4,6 +4,7 @@ import type { ProductSummary } from '../../../api/api.generated';
 import { describeProduct } from '../../../components/products/describeProduct';
 import { ProductThumbnail } from '../../../components/ProductThumbnail';
 import { SelectField } from '../../../design-system';
+import { createTextSearch } from '../../../domain/textSearch';
 import type { OfferForm } from './offerForm';
 
 interface OfferProductFieldProps {
@@ -31,11 +32,20 @@ export function OfferProductField({
         })),
     [field.value, products],
   );
+  const searchOptions = useMemo(
+    () =>
+      createTextSearch(
+        options,
+        option => `${option.label} ${option.description}`,
+      ),
+    [options],
+  );
   return (
     <SelectField
       label="Product"
       placeholder="Choose a product"
       options={options}
+      searchOptions={searchOptions}
       value={field.value}
       onChange={field.onChange}
       errorMessage={fieldState.error?.message}

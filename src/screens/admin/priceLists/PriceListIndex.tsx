@@ -2,11 +2,30 @@ import { useNavigation } from '@react-navigation/native';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Tags from 'lucide-react-native/icons/tags';
 import type { ReactNode } from 'react';
-import { type PriceListSummary, useCreatePriceListMutation, useListPriceListsQuery } from '../../../api/api.generated';
+import {
+  type PriceListSummary,
+  useCreatePriceListMutation,
+  useListPriceListsQuery,
+} from '../../../api/api.generated';
 import { AddButton } from '../../../components/editor/AddButton';
 import { useNamePrompt } from '../../../components/editor/useNamePrompt';
 import { QueryList } from '../../../components/QueryList';
-import { Badge, Card, Column, EmptyState, Header, IconTile, ListRow, ProgressBar, Row, RowGroup, Screen, type Selection, Text, Touchable } from '../../../design-system';
+import {
+  Badge,
+  Card,
+  Column,
+  EmptyState,
+  Header,
+  IconTile,
+  ListRow,
+  ProgressBar,
+  Row,
+  RowGroup,
+  Screen,
+  type Selection,
+  Text,
+  Touchable,
+} from '../../../design-system';
 import { formatCount, formatQuantity } from '../../../domain/quantities';
 
 interface PriceListCardProps {

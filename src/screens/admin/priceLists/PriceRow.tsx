@@ -1,9 +1,24 @@
 import { type ComponentRef, type ReactNode, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps, useWindowDimensions, View } from 'react-native';
+import {
+  TextInput,
+  type TextInputProps,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import type { ProductSummary } from '../../../api/api.generated';
 import { describeProduct } from '../../../components/products/describeProduct';
 import { ProductThumbnail } from '../../../components/ProductThumbnail';
-import { Badge, Column, createStylesHook, fonts, ListRow, MIN_TOUCH_SIZE, Text, useColors, useFieldStyles } from '../../../design-system';
+import {
+  Badge,
+  Column,
+  createStylesHook,
+  fonts,
+  ListRow,
+  MIN_TOUCH_SIZE,
+  Text,
+  useColors,
+  useFieldStyles,
+} from '../../../design-system';
 import { formatMoney, formatMoneyInput } from '../../../domain/money';
 import type { PriceDraft } from './usePriceDraft';
 
@@ -94,7 +109,11 @@ export function PriceRow({
     <ListRow
       title={product.name}
       subtitle={describeProduct(product)}
-      leading={width / fontScale >= THUMBNAIL_MIN_WINDOW_WIDTH && <ProductThumbnail product={product} />}
+      leading={
+        width / fontScale >= THUMBNAIL_MIN_WINDOW_WIDTH && (
+          <ProductThumbnail product={product} />
+        )
+      }
       trailing={
         <Column gap="xs" style={styles.field}>
           <PriceInput

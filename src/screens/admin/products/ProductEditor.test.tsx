@@ -39,13 +39,11 @@ async function triggerRefetch(api: FakeApi, device: FakeDevice) {
 }
 
 function setPickedPhoto({ pickers }: DeviceServices, sizeBytes: number) {
-  jest
-    .mocked(pickers.pickPhoto)
-    .mockResolvedValue({
-      name: 'photo.jpg',
-      sizeBytes,
-      readBase64: async () => 'cGhvdG8=',
-    });
+  jest.mocked(pickers.pickPhoto).mockResolvedValue({
+    name: 'photo.jpg',
+    sizeBytes,
+    readBase64: async () => 'cGhvdG8=',
+  });
 }
 
 it('creates a weighed product with its price', async () => {

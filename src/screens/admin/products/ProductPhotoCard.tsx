@@ -5,9 +5,21 @@ import { type ReactNode, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { Category } from '../../../api/api.generated';
 import { ProductThumbnail } from '../../../components/ProductThumbnail';
-import { Banner, Button, Column, IconButton, Row, SummaryCard, Text } from '../../../design-system';
+import {
+  Banner,
+  Button,
+  Column,
+  IconButton,
+  Row,
+  SummaryCard,
+  Text,
+} from '../../../design-system';
 import { describePack } from '../../../domain/packs';
-import { type ProductForm, type ProductFormValues, toPack } from './productForm';
+import {
+  type ProductForm,
+  type ProductFormValues,
+  toPack,
+} from './productForm';
 import { usePhotoPicker } from './usePhotoPicker';
 
 interface ProductPhotoCardProps {
@@ -64,9 +76,21 @@ export function ProductPhotoCard({
           </Column>
         </Row>
         <Row>
-<Button label="Choose photo" icon={Images} variant="onGradient" size="small" fill onPress={() => pickPhoto('library')} />
-<IconButton icon={Camera} label="Take photo" variant="onGradient" onPress={() => pickPhoto('camera')} />
-{Boolean(previewUri ?? photoStoragePath) && (
+          <Button
+            label="Choose photo"
+            icon={Images}
+            variant="onGradient"
+            size="small"
+            fill
+            onPress={() => pickPhoto('library')}
+          />
+          <IconButton
+            icon={Camera}
+            label="Take photo"
+            variant="onGradient"
+            onPress={() => pickPhoto('camera')}
+          />
+          {Boolean(previewUri ?? photoStoragePath) && (
             <IconButton
               icon={Trash}
               label="Remove photo"
