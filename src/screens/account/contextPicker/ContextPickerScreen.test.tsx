@@ -146,8 +146,9 @@ describe('a membership that the server rejects', () => {
     ).toBeOnTheScreen();
   });
 
-  it('leaves no cached data on the device', async () => {
+  it('leaves no cached data or basket on the device', async () => {
     const { api, device } = await launchAtHarbour();
+    await pressControl(/^Add Whole milk/);
     expect(await readStoredText(device)).toContain(MILK.name);
     api.data.profile.memberships = [MENDIP];
 
