@@ -69,25 +69,26 @@ export function AuthLayout({
   const isWide = useIsWide();
   const isFocused = useIsFocused();
   const goBack = useContext(BackActionContext);
+  const sky = <Gradient stopColors={gradients.nightSky} direction="vertical" />;
   return (
     <Column fill style={styles.background}>
       {isFocused && <StatusBar barStyle="light-content" />}
-      <Gradient stopColors={gradients.nightSky} direction="vertical" />
+      {isWide && sky}
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_CLEARANCE}
         bounces={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[
-          styles.content,
-          isWide && styles.centred,
-          { paddingTop: insets.top + spacing.lg },
-        ]}
+        contentContainerStyle={[styles.content, isWide && styles.centred]}
       >
         <Column
           align="center"
           justify="flex-end"
-          style={!isWide && styles.grow}
+          style={[
+            !isWide && styles.narrowMasthead,
+            { paddingTop: insets.top + spacing.lg },
+          ]}
         >
+          {!isWide && sky}
           <Masthead />
         </Column>
         <Column
@@ -122,7 +123,12 @@ const useStyles = createStylesHook(colors => ({
   background: { backgroundColor: colors.night },
   content: { flexGrow: 1 },
   centred: { justifyContent: 'center' },
-  grow: { flexGrow: 1 },
+  // The sky continues behind the panel's rounded corners.
+  narrowMasthead: {
+    flexGrow: 1,
+    paddingBottom: radius.sheet,
+    marginBottom: -radius.sheet,
+  },
   lastLine: { marginBottom: spacing.lg },
   panel: {
     borderTopLeftRadius: radius.sheet,

@@ -24,4 +24,3 @@ export const newPasswordSchema = passwordTextSchema.min(
   MIN_PASSWORD_LENGTH,
   `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
 );
-export const displayNameSchema = z.string().trim().min(1, 'Enter your name.');

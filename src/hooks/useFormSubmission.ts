@@ -1,10 +1,19 @@
 import { useRef, useState } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
+import type { ErrorCode } from '../api/api.generated';
 import { getErrorMessage } from '../api/errorMessages';
-import { type RequestError, toRequestError } from '../api/requestError';
+import { toRequestError } from '../api/requestError';
 
-export interface FormSubmission<Values extends FieldValues> {
-  form: UseFormReturn<Values>;
+/** An API error that is shown beside a field. */
+export interface FieldErrorMapping<Values extends FieldValues> {
+  code: ErrorCode;
+  name: FieldPath<Values>;
+  /** Defaults to the code's usual message. */
+  message?: string;
+}
+
+export interface FormSubmission<Values extends FieldValues, Output = Values> {
+  form: UseFormReturn<Values, unknown, Output>;
   /** The last submission's error, unless it is shown beside a field. */
   error: unknown;
   isSubmitting: boolean;
@@ -12,13 +21,11 @@ export interface FormSubmission<Values extends FieldValues> {
 }
 
 /** Submits valid values to `sendValues`, one submission at a time, and keeps what it throws. */
-export function useFormSubmission<Values extends FieldValues>(
-  form: UseFormReturn<Values>,
-  sendValues: (values: Values) => Promise<void>,
-  fieldByErrorCode: Partial<
-    Record<RequestError['code'], FieldPath<Values>>
-  > = {},
-): FormSubmission<Values> {
+export function useFormSubmission<Values extends FieldValues, Output>(
+  form: UseFormReturn<Values, unknown, Output>,
+  sendValues: (values: Output) => Promise<void>,
+  fieldError?: FieldErrorMapping<Values>,
+): FormSubmission<Values, Output> {
   const [error, setError] = useState<unknown>();
   const isPending = useRef(false);
 
@@ -31,13 +38,9 @@ export function useFormSubmission<Values extends FieldValues>(
     try {
       await form.handleSubmit(sendValues)();
     } catch (submitError) {
-      const fieldName = fieldByErrorCode[toRequestError(submitError).code];
-      if (fieldName) {
-        form.setError(
-          fieldName,
-          { message: getErrorMessage(submitError) },
-          { shouldFocus: true },
-        );
+      if (toRequestError(submitError).code === fieldError?.code) {
+        const { name, message = getErrorMessage(submitError) } = fieldError;
+        form.setError(name, { message }, { shouldFocus: true });
       } else {
         setError(submitError);
       }

@@ -27,6 +27,6 @@ export function createInvitationEmail(
       `The code works once and lasts ${INVITATION_LIFETIME_DAYS} days.`,
       'Already signed in to Dawnrun? Choose “Accept an invitation” under About me.',
     ],
-    footer: 'If you weren’t expecting this invitation, you can ignore it.',
+    footer: 'If you weren’t expecting this, you can ignore it.',
   };
 }

@@ -1,24 +1,29 @@
+import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   Avatar,
   Column,
   createStylesHook,
+  Icon,
   radius,
   Row,
+  spacing,
   SummaryCard,
   Text,
 } from '../../design-system';
 
 interface IdentityCardProps {
   name: string;
-  detail: string;
+  caption: string;
+  email: string;
   trailing?: ReactNode;
 }
 
 export function IdentityCard({
   name,
-  detail,
+  caption,
+  email,
   trailing,
 }: IdentityCardProps): ReactNode {
   const styles = useStyles();
@@ -33,10 +38,16 @@ export function IdentityCard({
             {name}
           </Text>
           <Text variant="caption" color="onGradientSecondary">
-            {detail}
+            {caption}
           </Text>
         </Column>
         {trailing}
+      </Row>
+      <Row style={styles.emailRow}>
+        <Icon icon={Mail} color="gold" size={16} />
+        <Text variant="labelMedium" color="onGradient" selectable fill>
+          {email}
+        </Text>
       </Row>
     </SummaryCard>
   );
@@ -44,4 +55,9 @@ export function IdentityCard({
 
 const useStyles = createStylesHook(colors => ({
   ring: { borderWidth: 2, borderRadius: radius.card, borderColor: colors.gold },
+  emailRow: {
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.onGradientTint,
+  },
 }));

@@ -1,22 +1,11 @@
 import type { TextFieldProps } from '../../design-system';
 import { MIN_PASSWORD_LENGTH } from '../../domain/credentialSchemas';
-import { MAX_NAME_LENGTH } from '../../domain/limits';
+import { INPUT_PROPS } from '../forms/inputProps';
 
 export const EMAIL_FIELD_PROPS: TextFieldProps = {
+  ...INPUT_PROPS.email,
   label: 'Email',
-  inputMode: 'email',
   autoComplete: 'username',
-  autoCapitalize: 'none',
-  autoCorrect: false,
-  maxLength: 254,
-};
-
-export const NAME_FIELD_PROPS: TextFieldProps = {
-  label: 'Your name',
-  autoComplete: 'name',
-  autoCapitalize: 'words',
-  autoCorrect: false,
-  maxLength: MAX_NAME_LENGTH,
 };
 
 export const CODE_FIELD_PROPS: TextFieldProps = {

@@ -1,48 +1,40 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useUpdateProfileMutation } from '../../../api/api.generated';
-import { getErrorMessage } from '../../../api/errorMessages';
-import { NAME_FIELD_PROPS } from '../../../components/account/fieldProps';
 import { IdentityCard } from '../../../components/account/IdentityCard';
-import { IconButton, useDialogs } from '../../../design-system';
-import { displayNameSchema } from '../../../domain/credentialSchemas';
+import { useNamePrompt } from '../../../components/editor/useNamePrompt';
+import { ROLE_LABELS } from '../../../components/roleLabels';
+import { IconButton } from '../../../design-system';
 import { useActiveContext } from '../../../hooks/useActiveContext';
 
 export function ProfileCard(): ReactNode {
-  const dialogs = useDialogs();
-  const { user } = useActiveContext();
+  const { user, membership } = useActiveContext();
+  const promptForName = useNamePrompt();
   const [updateProfile] = useUpdateProfileMutation();
 
-  async function saveName(displayName: string): Promise<string | undefined> {
-    const validation = displayNameSchema.safeParse(displayName);
-    if (validation.error) {
-      return validation.error.issues[0].message;
-    }
-    const { error } = await updateProfile({ profileRequest: { displayName } });
-    return error && getErrorMessage(error);
-  }
-
-  function showNamePrompt(): void {
-    dialogs.showPrompt({
+  function changeName(): void {
+    promptForName({
       title: 'Change your name',
       message: 'It appears on the orders that you place or handle.',
-      field: NAME_FIELD_PROPS,
+      label: 'Your name',
       initialText: user.displayName,
       submitLabel: 'Save name',
-      onSubmit: saveName,
+      saveName: displayName =>
+        updateProfile({ profileRequest: { displayName } }).unwrap(),
     });
   }
 
   return (
     <IdentityCard
       name={user.displayName}
-      detail={user.email}
+      caption={ROLE_LABELS[membership.role]}
+      email={user.email}
       trailing={
         <IconButton
           icon={Pencil}
           label="Change your name"
           variant="onGradient"
-          onPress={showNamePrompt}
+          onPress={changeName}
         />
       }
     />

@@ -1,24 +1,25 @@
+import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import type { SupplierUser } from '../../../api/api.generated';
 import { describeAccess } from '../../../components/account/describeAccess';
 import { IdentityCard } from '../../../components/account/IdentityCard';
-import { RoleTile } from '../../../components/account/RoleTile';
 import {
+  Badge,
   Banner,
   Card,
   Header,
-  ListRow,
-  RowGroup,
+  Icon,
+  Row,
   Screen,
   ScreenScroll,
-  Badge,
+  Text,
   ValueRow,
 } from '../../../design-system';
 import { formatDate, getLocalDate } from '../../../domain/dates';
 import { useToday } from '../../../hooks/useSupplierTime';
 import { InvitationActions } from './InvitationActions';
 import { MembershipActions } from './MembershipActions';
-import { ROLE_DESCRIPTIONS } from './roleDescriptions';
+import { ROLE_PERMISSIONS } from './roleDescriptions';
 import { isInvitation, USER_STATUSES } from './userStatuses';
 
 export function UserDetail({ user }: { user: SupplierUser }): ReactNode {
@@ -44,16 +45,10 @@ export function UserDetail({ user }: { user: SupplierUser }): ReactNode {
       <ScreenScroll>
         <IdentityCard
           name={user.displayName ?? user.email.split('@')[0]}
-          detail={user.email}
+          caption={describeAccess(user)}
+          email={user.email}
         />
         {explanation ? <Banner tone={tone} message={explanation} /> : null}
-        <RowGroup>
-          <ListRow
-            leading={<RoleTile role={user.role} />}
-            title={describeAccess(user)}
-            subtitle={ROLE_DESCRIPTIONS[user.role]}
-          />
-        </RowGroup>
         <Card>
           <ValueRow
             label={isPending ? 'First invited' : 'Joined'}
@@ -65,6 +60,19 @@ export function UserDetail({ user }: { user: SupplierUser }): ReactNode {
               value={formatDate(getLocalDate(user.expiresAt), today)}
             />
           )}
+        </Card>
+        <Card>
+          <Text role="heading" variant="heading">
+            This role can
+          </Text>
+          {ROLE_PERMISSIONS[user.role].map(permission => (
+            <Row key={permission}>
+              <Icon icon={Check} color="success" size={18} />
+              <Text color="textSecondary" fill>
+                {permission}
+              </Text>
+            </Row>
+          ))}
         </Card>
       </ScreenScroll>
     </Screen>

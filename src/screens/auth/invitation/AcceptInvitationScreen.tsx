@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { describeAccess } from '../../../components/account/describeAccess';
 import {
   CURRENT_PASSWORD_FIELD_PROPS,
-  NAME_FIELD_PROPS,
   NEW_PASSWORD_FIELD_PROPS,
 } from '../../../components/account/fieldProps';
 import { AuthLayout } from '../../../components/AuthLayout';
 import { ErrorBanner } from '../../../components/ErrorBanner';
+import { INPUT_PROPS } from '../../../components/forms/inputProps';
 import {
   Avatar,
   Button,
@@ -45,7 +45,9 @@ export function AcceptInvitationScreen({
       </RowGroup>
       {!hasAccount && (
         <FormTextField
-          {...NAME_FIELD_PROPS}
+          {...INPUT_PROPS.name}
+          label="Your name"
+          autoComplete="name"
           form={form}
           name="displayName"
           nextName="password"

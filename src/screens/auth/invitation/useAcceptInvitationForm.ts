@@ -4,7 +4,6 @@ import { z } from 'zod';
 import { useAcceptInvitationMutation } from '../../../api/api.generated';
 import {
   currentPasswordSchema,
-  displayNameSchema,
   newPasswordSchema,
 } from '../../../domain/credentialSchemas';
 import {
@@ -16,7 +15,7 @@ import { startSession } from '../../../store/session/sessionThunks';
 import { useAppDispatch } from '../../../store/storeHooks';
 
 const newUserSchema = z.object({
-  displayName: displayNameSchema,
+  displayName: z.string().trim().min(1, 'Enter your name.'),
   password: newPasswordSchema,
 });
 const existingUserSchema = z.object({
@@ -52,6 +51,6 @@ export function useAcceptInvitationForm({
       }).unwrap();
       await dispatch(startSession(response));
     },
-    { PASSWORD_INCORRECT: 'password' },
+    { code: 'PASSWORD_INCORRECT', name: 'password' },
   );
 }

@@ -31,6 +31,6 @@ export function useInvitationCodeForm(
       }).unwrap();
       navigation.navigate('AcceptInvitation', { ...values, preview });
     },
-    { CODE_INVALID: 'code' },
+    { code: 'CODE_INVALID', name: 'code' },
   );
 }

@@ -36,6 +36,6 @@ export function useResetPasswordForm(
         routes: [{ name: 'SignIn', params: { passwordResetEmail: email } }],
       });
     },
-    { CODE_INVALID: 'code' },
+    { code: 'CODE_INVALID', name: 'code' },
   );
 }
