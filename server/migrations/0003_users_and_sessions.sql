@@ -50,10 +50,17 @@ language sql stable security definer set search_path = public, pg_temp as $$
   from users where email = user_email
 $$;
 
-create function create_session(new_token_hash bytea, session_user_id uuid, request_time timestamptz)
-returns void language sql security definer set search_path = public, pg_temp as $$
-  insert into sessions values (new_token_hash, session_user_id, request_time)
-$$;
+-- Returns false if the password changed after it was verified. The lock makes a concurrent
+-- password change wait for the new session, and so end it.
+create function create_session(
+  new_token_hash bytea, session_user_id uuid, verified_password_hash text, request_time timestamptz
+) returns boolean language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  insert into sessions
+  select new_token_hash, id, request_time from users
+  where id = session_user_id and password_hash = verified_password_hash for share;
+  return found;
+end $$;
 
 create function delete_session(session_token_hash bytea)
 returns void language sql security definer set search_path = public, pg_temp as $$

@@ -1,3 +1,4 @@
+import { CredentialRepository } from '../src/auth/credential.repository.js';
 import {
   generateEmail,
   logIn,
@@ -94,6 +95,22 @@ describe('password change', () => {
     });
     expect(otherSession.status).toBe(401);
     expect((await customer.get('/me')).status).toBe(200);
+  });
+
+  it('rejects a concurrent sign-in that read the old password', async () => {
+    const { customer } = await createTestTenant(server);
+    const repository = server.application.get(CredentialRepository);
+    const oldCredentials = await repository.findCredentials(
+      customer.user.email,
+    );
+    await changePassword(customer);
+    vi.spyOn(repository, 'findCredentials').mockResolvedValueOnce(
+      oldCredentials,
+    );
+
+    const response = await logIn(server, customer.user.email);
+
+    expect(response.status).toBe(401);
   });
 
   it('invalidates an unused reset code', async () => {

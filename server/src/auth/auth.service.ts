@@ -16,7 +16,7 @@ import {
   type Credentials,
 } from './credential.repository.js';
 import { generateToken, hashToken, verifyPassword } from './secrets.js';
-import { SessionRepository } from './session.repository.js';
+import { SessionRepository, type VerifiedUser } from './session.repository.js';
 
 @Injectable()
 export class AuthService implements OnModuleInit {
@@ -41,17 +41,14 @@ export class AuthService implements OnModuleInit {
     request: LoginRequest,
     ipAddress: string,
   ): Promise<LoginResponse> {
-    const { userId, canSignIn } = await this.verifyCredentials(
-      request,
-      ipAddress,
-    );
-    if (!canSignIn) {
+    const credentials = await this.verifyCredentials(request, ipAddress);
+    if (!credentials.canSignIn) {
       throw new ApiError(
         'ACCOUNT_DISABLED',
         'User is inactive or has no active membership',
       );
     }
-    return this.createSession(userId);
+    return this.createSession(credentials);
   }
 
   /** Throttled. An unknown email and a wrong password both throw `errorCode`. */
@@ -76,10 +73,16 @@ export class AuthService implements OnModuleInit {
     );
   }
 
-  async createSession(userId: string): Promise<LoginResponse> {
+  async createSession(user: VerifiedUser): Promise<LoginResponse> {
     const token = generateToken();
     const tokenHash = hashToken(token);
-    await this.sessions.createSession(tokenHash, userId, this.clock.getNow());
+    const now = this.clock.getNow();
+    if (!(await this.sessions.createSession(tokenHash, user, now))) {
+      throw new ApiError(
+        'INVALID_CREDENTIALS',
+        'Password changed during sign-in',
+      );
+    }
     return { token, ...(await this.sessions.getProfile(tokenHash)) };
   }
 

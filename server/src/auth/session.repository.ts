@@ -4,6 +4,11 @@ import type { Actor } from '../common/actor.js';
 import { Database } from '../database/database.js';
 import type { Profile } from './auth.dto.js';
 
+export interface VerifiedUser {
+  userId: string;
+  passwordHash: string;
+}
+
 export type Identity =
   (Actor & { hasExpiredOrders: boolean }) | { userId: string; role: null };
 
@@ -11,14 +16,16 @@ export type Identity =
 export class SessionRepository {
   constructor(private readonly database: Database) {}
 
+  /** Returns false if `passwordHash` is no longer the user's. */
   async createSession(
     tokenHash: Buffer,
-    userId: string,
+    { userId, passwordHash }: VerifiedUser,
     now: string,
-  ): Promise<void> {
-    await sql`select create_session(${tokenHash}, ${userId}, ${now})`.execute(
-      this.database.query,
-    );
+  ): Promise<boolean> {
+    const { rows } = await sql<{ isCreated: boolean }>`
+      select create_session(${tokenHash}, ${userId}, ${passwordHash}, ${now}) as is_created
+    `.execute(this.database.query);
+    return rows[0].isCreated;
   }
 
   async deleteSession(tokenHash: Buffer): Promise<void> {

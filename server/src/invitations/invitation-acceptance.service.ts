@@ -48,18 +48,18 @@ export class InvitationAcceptanceService {
     ipAddress: string,
   ): Promise<LoginResponse> {
     const { hasAccount } = await this.previewInvitation(request, ipAddress);
-    if (hasAccount) {
-      await this.auth.verifyCredentials(
+    const newUser = hasAccount ? undefined : await prepareNewUser(request);
+    const { passwordHash } =
+      newUser ??
+      (await this.auth.verifyCredentials(
         request,
         ipAddress,
         'PASSWORD_INCORRECT',
-      );
-    }
-    const newUser = hasAccount ? undefined : await prepareNewUser(request);
+      ));
     const userId = await this.queryByCode(request, ipAddress, lookup =>
       this.invitations.acceptInvitation(lookup, newUser),
     );
-    return this.auth.createSession(userId);
+    return this.auth.createSession({ userId, passwordHash });
   }
 
   /** Accepts an invitation to the signed-in user's email. */
