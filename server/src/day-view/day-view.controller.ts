@@ -1,5 +1,7 @@
-import { Controller, Get, Query, type StreamableFile } from '@nestjs/common';
+import { Controller, Get, Query, Res, type StreamableFile } from '@nestjs/common';
+import type { FastifyReply } from 'fastify';
 import type { Actor } from '../common/actor.js';
+import { prepareConditionalReply } from '../common/conditional-response.js';
 import { CurrentActor, Endpoint, IdParam } from '../common/decorators.js';
 import { createPdfResponse, PDF_CONTENT_TYPE } from '../pdf/pdf-file.js';
 import {
@@ -9,7 +11,6 @@ import {
   dayProductSchema,
   type DayQuery,
   dayQuerySchema,
-  type DayView,
   dayViewSchema,
   type PickListQuery,
   pickListQuerySchema,
@@ -22,11 +23,9 @@ export class DayViewController {
 
   @Get()
   @Endpoint({ access: ['staff'], response: dayViewSchema })
-  getDayView(
-    @CurrentActor() actor: Actor,
-    @Query({ schema: dayQuerySchema }) query: DayQuery,
-  ): Promise<DayView> {
-    return this.days.getDayView(actor, query);
+  async getDayView(@CurrentActor() actor: Actor, @Query({ schema: dayQuerySchema }) query: DayQuery, @Res({ passthrough: true }) reply: FastifyReply): Promise<Buffer | undefined> {
+    const ifNoneMatch = reply.request.headers['if-none-match'];
+    return prepareConditionalReply(reply, await this.days.getDayView(actor, query, ifNoneMatch));
   }
 
   @Get('orders')

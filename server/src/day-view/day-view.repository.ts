@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
@@ -10,6 +11,8 @@ import type {
   DayView,
   ProductTotal,
 } from './day-view.dto.js';
+
+type DaySummary = Omit<DayView, 'etag' | 'products'>;
 
 export interface DayLineRow extends DayLine {
   productId: string;
@@ -28,41 +31,28 @@ export class DayViewRepository {
     private readonly orderQueries: OrderQueryRepository,
   ) {}
 
-  findSummary(
-    supplierId: string,
-    date: string,
-  ): Promise<Omit<DayView, 'products'>> {
+  findSummary(supplierId: string, date: string): Promise<DaySummary> {
+    return this.selectSummary(supplierId, date).executeTakeFirstOrThrow();
+  }
+
+  /**
+   * Returns a hash that changes whenever the summary or the product totals can, without reading
+   * order lines: each write to a line also increments its order's version.
+   */
+  async findDayHash(supplierId: string, date: string): Promise<string> {
     const { query } = this.database;
-    const cutoffAt = query
-      .selectFrom('deliveryDays')
-      .select('cutoffAt')
-      .where(eb => eb.and({ supplierId, date, open: true }));
-    const nextOrderDate = query
+    const orderVersions = query
       .selectFrom('orders')
-      .select('deliveryDate')
-      .where('supplierId', '=', supplierId)
-      .where('deliveryDate', '>', date)
-      .where('status', '<>', 'cancelled')
-      .orderBy('deliveryDate')
-      .limit(1);
-    const statusTotals = query
-      .selectFrom('orders')
-      .select([
-        'status',
-        sql<number>`count(*)`.as('orderCount'),
-        sql<number>`sum(net_minor + vat_minor)`.as('totalMinor'),
-        sql<boolean>`bool_or(is_estimate)`.as('isEstimate'),
-      ])
-      .where(eb => eb.and({ supplierId, deliveryDate: date }))
-      .groupBy('status')
-      .orderBy('status');
-    return query
-      .selectNoFrom([
-        cutoffAt.as('cutoffAt'),
-        nextOrderDate.as('nextOrderDate'),
-        jsonArrayFrom(statusTotals).as('statusTotals'),
-      ])
+      .select(sql`string_agg(number || ':' || version, ',' order by number)`.as('versions'))
+      .where(eb => eb.and({ supplierId, deliveryDate: date }));
+    const catalogueRevisions = query
+      .selectFrom('catalogueRevisions')
+      .select(sql`array_agg(id order by id)`.as('ids'))
+      .where('supplierId', '=', supplierId);
+    const inputs = await this.selectSummary(supplierId, date)
+      .select([orderVersions.as('orderVersions'), catalogueRevisions.as('catalogueRevisions')])
       .executeTakeFirstOrThrow();
+    return hash('sha256', JSON.stringify([supplierId, inputs]), 'base64url');
   }
 
   /** In catalogue order. A product whose unit changed between orders has a row for each unit. */
@@ -173,6 +163,39 @@ export class DayViewRepository {
       .select('name')
       .where('id', '=', supplierId)
       .executeTakeFirstOrThrow();
+  }
+
+  private selectSummary(supplierId: string, date: string): SelectQueryBuilder<DB, never, DaySummary> {
+    const { query } = this.database;
+    const cutoffAt = query
+      .selectFrom('deliveryDays')
+      .select('cutoffAt')
+      .where(eb => eb.and({ supplierId, date, open: true }));
+    const nextOrderDate = query
+      .selectFrom('orders')
+      .select('deliveryDate')
+      .where('supplierId', '=', supplierId)
+      .where('deliveryDate', '>', date)
+      .where('status', '<>', 'cancelled')
+      .orderBy('deliveryDate')
+      .limit(1);
+    const statusTotals = query
+      .selectFrom('orders')
+      .select([
+        'status',
+        sql<number>`count(*)`.as('orderCount'),
+        sql<number>`sum(net_minor + vat_minor)`.as('totalMinor'),
+        sql<boolean>`bool_or(is_estimate)`.as('isEstimate'),
+      ])
+      .where(eb => eb.and({ supplierId, deliveryDate: date }))
+      .groupBy('status')
+      .orderBy('status');
+    return query
+      .selectNoFrom([
+        cutoffAt.as('cutoffAt'),
+        nextOrderDate.as('nextOrderDate'),
+        jsonArrayFrom(statusTotals).as('statusTotals'),
+      ]);
   }
 
   private selectLines(

@@ -2,16 +2,12 @@ import { Injectable } from '@nestjs/common';
 import type { Actor } from '../common/actor.js';
 import { NotFoundError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
+import type { ConditionalResponse } from '../common/conditional-response.js';
 import { toZonedInstant } from '../common/dates.js';
+import { ResponseCache } from '../common/response-cache.js';
 import type { PdfFile } from '../pdf/pdf-file.js';
 import { PdfRenderer } from '../pdf/pdf-renderer.js';
-import type {
-  DayOrderList,
-  DayProduct,
-  DayQuery,
-  DayView,
-  PickListQuery,
-} from './day-view.dto.js';
+import { type DayOrderList, type DayProduct, type DayQuery, type DayView, dayViewSchema, type PickListQuery } from './day-view.dto.js';
 import { DayViewRepository } from './day-view.repository.js';
 import {
   createCustomerTable,
@@ -19,21 +15,33 @@ import {
   describePickList,
 } from './pick-list.js';
 
+/** Part of the ETag. Increment it when `dayViewSchema` changes. */
+const FORMAT_VERSION = 1;
+const MAX_CACHE_BYTES = 8 * 1024 * 1024;
+
 @Injectable()
 export class DayViewService {
+  private readonly cache = new ResponseCache(MAX_CACHE_BYTES);
+
   constructor(
     private readonly days: DayViewRepository,
     private readonly renderer: PdfRenderer,
     private readonly clock: Clock,
   ) {}
 
-  async getDayView(
-    { supplierId }: Actor,
-    { date }: DayQuery,
-  ): Promise<DayView> {
-    const summary = await this.days.findSummary(supplierId, date);
-    const products = await this.days.findProductTotals(supplierId, date);
-    return { ...summary, products };
+  getDayView({ supplierId }: Actor, { date }: DayQuery, ifNoneMatch?: string): Promise<ConditionalResponse> {
+    return this.cache.getResponse(
+      {
+        getEtag: async () => `W/"${FORMAT_VERSION}-${await this.days.findDayHash(supplierId, date)}"`,
+        buildBody: async etag =>
+          dayViewSchema.parse({
+            etag,
+            ...(await this.days.findSummary(supplierId, date)),
+            products: await this.days.findProductTotals(supplierId, date),
+          } satisfies DayView),
+      },
+      ifNoneMatch,
+    );
   }
 
   async listDayOrders(

@@ -5,6 +5,7 @@ import { OrderSummaryRow } from '../../../components/orders/OrderSummaryRow';
 import { QueryList } from '../../../components/QueryList';
 import type { Selection } from '../../../design-system';
 import { filterOrders, formatDestination } from '../../../domain/orderNames';
+import { useLivePolling } from '../../../hooks/useLivePolling';
 import { useRevalidation } from '../../../hooks/useRevalidation';
 
 interface DayOrderListProps {
@@ -24,7 +25,7 @@ export function DayOrderList({
   selection,
   ...listProps
 }: DayOrderListProps): ReactNode {
-  const query = useListDayOrdersQuery({ date });
+  const query = useListDayOrdersQuery({ date }, useLivePolling());
   useRevalidation(summaryQuery);
   return (
     <QueryList

@@ -10,6 +10,7 @@ import {
   useSelection,
 } from '../../../design-system';
 import { formatRelativeDate } from '../../../domain/dates';
+import { useLivePolling } from '../../../hooks/useLivePolling';
 import { useToday } from '../../../hooks/useSupplierTime';
 import type { ScreenProps } from '../../../navigation/routeParams';
 import { DayProductDetail } from './DayProductDetail';
@@ -22,7 +23,7 @@ export function WeighByProductScreen({
   const navigation = useNavigation();
   const today = useToday();
   const selection = useSelection();
-  const query = useGetDayViewQuery({ date });
+  const query = useGetDayViewQuery({ date }, useLivePolling());
   const products = query.currentData?.products.filter(
     product =>
       product.missingWeightCount > 0 ||

@@ -6,6 +6,7 @@ import {
   useDiscardConfirmation,
   useSelection,
 } from '../../../design-system';
+import { useLivePolling } from '../../../hooks/useLivePolling';
 import { useToday } from '../../../hooks/useSupplierTime';
 
 export type Grouping = 'product' | 'customer';
@@ -30,7 +31,7 @@ export function useDay(): DayState {
   const [choice, setChoice] = useState({ date: today, chosenOn: today });
   const [groupBy, setGroupBy] = useState<Grouping>('product');
   const [searchText, setSearchText] = useState<string | null>(null);
-  const query = useGetDayViewQuery({ date: choice.date });
+  const query = useGetDayViewQuery({ date: choice.date }, useLivePolling());
 
   // A tablet left on overnight moves to the new day, but not under an open detail pane.
   if (choice.chosenOn !== today && selection.selectedId === null) {

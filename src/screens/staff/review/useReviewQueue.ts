@@ -12,6 +12,7 @@ import {
 import type { QueryState } from '../../../api/QueryState';
 import { filterOrders } from '../../../domain/orderNames';
 import { type Selection, useSelection } from '../../../design-system';
+import { useLivePolling } from '../../../hooks/useLivePolling';
 import type { TabRoutes } from '../../../navigation/routeParams';
 
 export interface ReviewQueueState {
@@ -36,7 +37,7 @@ export interface ReviewQueueState {
 export function useReviewQueue(): ReviewQueueState {
   const navigation = useNavigation();
   const { params } = useRoute<RouteProp<TabRoutes, 'Review'>>();
-  const query = useGetReviewQueueQuery();
+  const query = useGetReviewQueueQuery(undefined, useLivePolling());
   const selection = useSelection();
   const [searchText, setSearchText] = useState<string | null>(null);
   const [approvedOrder, setApprovedOrder] = useState<Order>();
