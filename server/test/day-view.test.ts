@@ -140,7 +140,10 @@ describe('caching of GET /day-view', () => {
   it('returns 304 while nothing changed', async () => {
     const { tenant, etag } = await createCachedDay();
 
-    const response = await tenant.staff.sendRequest({ url, headers: { 'if-none-match': etag } });
+    const response = await tenant.staff.sendRequest({
+      url,
+      headers: { 'if-none-match': etag },
+    });
 
     expect(response.status).toBe(304);
   });
@@ -156,7 +159,11 @@ describe('caching of GET /day-view', () => {
 
   it('reflects a renamed product', async () => {
     const { tenant, productId } = await createCachedDay();
-    await server.database.updateTable('products').set({ name: 'Jersey milk' }).where('id', '=', productId).execute();
+    await server.database
+      .updateTable('products')
+      .set({ name: 'Jersey milk' })
+      .where('id', '=', productId)
+      .execute();
 
     const response = await tenant.staff.get(url);
 

@@ -1,9 +1,10 @@
+import { createRequestedLines } from './support/document-factories.js';
 import {
   createClosedOrder,
   createOpenOrder,
   createRequestedLine,
 } from './support/order-factories.js';
-import { readPdfText } from './support/pdf-text.js';
+import { readPdfPages, readPdfText } from './support/pdf-text.js';
 import {
   createTestProduct,
   createWeighedProduct,
@@ -19,9 +20,13 @@ import { useTestServer } from './support/test-server.js';
 
 const server = useTestServer();
 
-async function readPickList(tenant: TestTenant, groupBy: string) {
+function downloadPickList(tenant: TestTenant, groupBy: string) {
   const url = `/day-view/pick-list?date=${DELIVERY_DATE}&groupBy=${groupBy}`;
-  return readPdfText(await getSuccessBody(tenant.staff.get(url)));
+  return getSuccessBody(tenant.staff.get(url));
+}
+
+async function readPickList(tenant: TestTenant, groupBy: string) {
+  return readPdfText(await downloadPickList(tenant, groupBy));
 }
 
 describe.each(['product', 'customer'])('pick list by %s', groupBy => {
@@ -70,6 +75,17 @@ it('prints the order note under its customer', async () => {
   expect(await readPickList(tenant, 'customer')).toContain(
     'Note: Pack in crates',
   );
+});
+
+it('names the order on each page that it continues on', async () => {
+  const tenant = await createTestTenant(server);
+  await createClosedOrder(tenant, {
+    lines: await createRequestedLines(tenant, 40),
+  });
+
+  const pages = await readPdfPages(await downloadPickList(tenant, 'customer'));
+
+  expect(pages[1]).toContain('The Anchor, Quayside');
 });
 
 it('warns that open orders can still change', async () => {

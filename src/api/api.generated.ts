@@ -2228,6 +2228,8 @@ export type ProductTotal = {
   missingWeightCount: number;
 };
 export type DayView = {
+  /** Send as If-None-Match to receive 304 while nothing changed */
+  etag: string;
   /** Null when the date is not an open delivery day */
   cutoffAt: string | null;
   /** The first later date that has orders */

@@ -16,20 +16,33 @@ export class ResponseCache {
   private readonly gzippedBodyByEtag: LRUCache<string, Buffer>;
 
   constructor(maxBytes: number) {
-    this.gzippedBodyByEtag = new LRUCache({ maxSize: maxBytes, sizeCalculation: body => body.length });
+    this.gzippedBodyByEtag = new LRUCache({
+      maxSize: maxBytes,
+      sizeCalculation: body => body.length,
+    });
   }
 
-  async getResponse(resource: CacheableResource, ifNoneMatch = ''): Promise<ConditionalResponse> {
+  async getResponse(
+    resource: CacheableResource,
+    ifNoneMatch = '',
+  ): Promise<ConditionalResponse> {
     const etag = await resource.getEtag();
     if (ifNoneMatch.includes(etag)) {
       return { etag };
     }
-    const gzippedBody = this.gzippedBodyByEtag.get(etag) ?? (await this.buildGzippedBody(resource, etag));
+    const gzippedBody =
+      this.gzippedBodyByEtag.get(etag) ??
+      (await this.buildGzippedBody(resource, etag));
     return { etag, gzippedBody };
   }
 
-  private async buildGzippedBody(resource: CacheableResource, etag: string): Promise<Buffer> {
-    const gzippedBody = await compress(JSON.stringify(await resource.buildBody(etag)));
+  private async buildGzippedBody(
+    resource: CacheableResource,
+    etag: string,
+  ): Promise<Buffer> {
+    const gzippedBody = await compress(
+      JSON.stringify(await resource.buildBody(etag)),
+    );
     // After a concurrent change the body may not match `etag`, so it must not be shared.
     if (etag === (await resource.getEtag())) {
       this.gzippedBodyByEtag.set(etag, gzippedBody);

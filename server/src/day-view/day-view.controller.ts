@@ -1,4 +1,10 @@
-import { Controller, Get, Query, Res, type StreamableFile } from '@nestjs/common';
+import {
+  Controller,
+  Get,
+  Query,
+  Res,
+  type StreamableFile,
+} from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
 import type { Actor } from '../common/actor.js';
 import { prepareConditionalReply } from '../common/conditional-response.js';
@@ -23,9 +29,16 @@ export class DayViewController {
 
   @Get()
   @Endpoint({ access: ['staff'], response: dayViewSchema })
-  async getDayView(@CurrentActor() actor: Actor, @Query({ schema: dayQuerySchema }) query: DayQuery, @Res({ passthrough: true }) reply: FastifyReply): Promise<Buffer | undefined> {
+  async getDayView(
+    @CurrentActor() actor: Actor,
+    @Query({ schema: dayQuerySchema }) query: DayQuery,
+    @Res({ passthrough: true }) reply: FastifyReply,
+  ): Promise<Buffer | undefined> {
     const ifNoneMatch = reply.request.headers['if-none-match'];
-    return prepareConditionalReply(reply, await this.days.getDayView(actor, query, ifNoneMatch));
+    return prepareConditionalReply(
+      reply,
+      await this.days.getDayView(actor, query, ifNoneMatch),
+    );
   }
 
   @Get('orders')

@@ -40,7 +40,9 @@ const productTotalSchema = z
 
 export const dayViewSchema = z
   .object({
-    etag: z.string().describe('Send as If-None-Match to receive 304 while nothing changed'),
+    etag: z
+      .string()
+      .describe('Send as If-None-Match to receive 304 while nothing changed'),
     cutoffAt: zonedInstantSchema
       .nullable()
       .describe('Null when the date is not an open delivery day'),

@@ -43,14 +43,21 @@ export class DayViewRepository {
     const { query } = this.database;
     const orderVersions = query
       .selectFrom('orders')
-      .select(sql`string_agg(number || ':' || version, ',' order by number)`.as('versions'))
+      .select(
+        sql`string_agg(number || ':' || version, ',' order by number)`.as(
+          'versions',
+        ),
+      )
       .where(eb => eb.and({ supplierId, deliveryDate: date }));
     const catalogueRevisions = query
       .selectFrom('catalogueRevisions')
       .select(sql`array_agg(id order by id)`.as('ids'))
       .where('supplierId', '=', supplierId);
     const inputs = await this.selectSummary(supplierId, date)
-      .select([orderVersions.as('orderVersions'), catalogueRevisions.as('catalogueRevisions')])
+      .select([
+        orderVersions.as('orderVersions'),
+        catalogueRevisions.as('catalogueRevisions'),
+      ])
       .executeTakeFirstOrThrow();
     return hash('sha256', JSON.stringify([supplierId, inputs]), 'base64url');
   }
@@ -165,7 +172,10 @@ export class DayViewRepository {
       .executeTakeFirstOrThrow();
   }
 
-  private selectSummary(supplierId: string, date: string): SelectQueryBuilder<DB, never, DaySummary> {
+  private selectSummary(
+    supplierId: string,
+    date: string,
+  ): SelectQueryBuilder<DB, never, DaySummary> {
     const { query } = this.database;
     const cutoffAt = query
       .selectFrom('deliveryDays')
@@ -190,12 +200,11 @@ export class DayViewRepository {
       .where(eb => eb.and({ supplierId, deliveryDate: date }))
       .groupBy('status')
       .orderBy('status');
-    return query
-      .selectNoFrom([
-        cutoffAt.as('cutoffAt'),
-        nextOrderDate.as('nextOrderDate'),
-        jsonArrayFrom(statusTotals).as('statusTotals'),
-      ]);
+    return query.selectNoFrom([
+      cutoffAt.as('cutoffAt'),
+      nextOrderDate.as('nextOrderDate'),
+      jsonArrayFrom(statusTotals).as('statusTotals'),
+    ]);
   }
 
   private selectLines(

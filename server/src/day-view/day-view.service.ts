@@ -7,7 +7,14 @@ import { toZonedInstant } from '../common/dates.js';
 import { ResponseCache } from '../common/response-cache.js';
 import type { PdfFile } from '../pdf/pdf-file.js';
 import { PdfRenderer } from '../pdf/pdf-renderer.js';
-import { type DayOrderList, type DayProduct, type DayQuery, type DayView, dayViewSchema, type PickListQuery } from './day-view.dto.js';
+import {
+  type DayOrderList,
+  type DayProduct,
+  type DayQuery,
+  type DayView,
+  dayViewSchema,
+  type PickListQuery,
+} from './day-view.dto.js';
 import { DayViewRepository } from './day-view.repository.js';
 import {
   createCustomerTable,
@@ -29,10 +36,15 @@ export class DayViewService {
     private readonly clock: Clock,
   ) {}
 
-  getDayView({ supplierId }: Actor, { date }: DayQuery, ifNoneMatch?: string): Promise<ConditionalResponse> {
+  getDayView(
+    { supplierId }: Actor,
+    { date }: DayQuery,
+    ifNoneMatch?: string,
+  ): Promise<ConditionalResponse> {
     return this.cache.getResponse(
       {
-        getEtag: async () => `W/"${FORMAT_VERSION}-${await this.days.findDayHash(supplierId, date)}"`,
+        getEtag: async () =>
+          `W/"${FORMAT_VERSION}-${await this.days.findDayHash(supplierId, date)}"`,
         buildBody: async etag =>
           dayViewSchema.parse({
             etag,

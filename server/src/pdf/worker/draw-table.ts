@@ -58,10 +58,30 @@ export function drawTable(
     if (index > 0 && !writer.hasSpace(measureUnbreakableRows(rows, index))) {
       writer.addPage();
       drawHeader(writer, layout);
+      repeatHeading(writer, layout, index);
     }
     drawRow(writer, layout, row);
     writer.drawRule(bounds, COLORS.divider);
   });
+}
+
+/** Redraws the heading of the group that the row at `index` continues on a new page. */
+function repeatHeading(
+  writer: PageWriter,
+  layout: TableLayout,
+  index: number,
+): void {
+  const row = layout.rows[index];
+  const heading = layout.rows
+    .slice(0, index)
+    .findLast(({ isHeading }) => isHeading);
+  if (
+    heading &&
+    !row.isHeading &&
+    writer.hasSpace(heading.height + row.height)
+  ) {
+    drawRow(writer, layout, heading);
+  }
 }
 
 /** Returns the height of the row at `index`, plus that of the next row if it is a heading. */
