@@ -98,6 +98,7 @@ export function Screen({
             offset={{ opened: marginBottom + footerBottom - spacing.sm }}
             style={[styles.footer, { bottom: footerBottom }]}
           >
+            <View style={[styles.footerUnderlay, { bottom: -footerBottom }]} />
             <Column
               gap="sm"
               onLayout={event =>
@@ -125,5 +126,14 @@ const useStyles = createStylesHook(colors => ({
   },
   pinned: { zIndex: 1, paddingHorizontal: spacing.lg },
   block: { marginBottom: spacing.md },
+  // Hides the content that would show between and below the footer's bars.
+  footerUnderlay: {
+    position: 'absolute',
+    top: spacing.xl,
+    left: -spacing.md,
+    right: -spacing.md,
+    backgroundColor: colors.background,
+    pointerEvents: 'none',
+  },
   footer: { position: 'absolute', left: spacing.md, right: spacing.md },
 }));
