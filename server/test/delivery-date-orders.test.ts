@@ -100,7 +100,8 @@ describe('moving orders', () => {
 
     await moveOrders(tenant, [order]);
 
-    expect((await tenant.staff.get(`/runs/${run.id}`)).body.stops).toEqual([]);
+    const { body } = await tenant.staff.get(`/runs?date=${DELIVERY_DATE}`);
+    expect(body.runs).toMatchObject([{ id: run.id, stops: [] }]);
   });
 
   it('rejects an order that is out for delivery', async () => {

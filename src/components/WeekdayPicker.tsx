@@ -21,6 +21,8 @@ import {
 } from '../domain/weekdays';
 
 const TILE_MARGIN = 2;
+/** Lets seven targets share one line of a card in a 360 point window. */
+const HIT_SLOP = 1;
 
 interface WeekdayPickerProps extends FieldProps {
   /** ISO weekdays in ascending order. */
@@ -59,6 +61,7 @@ export function WeekdayPicker({
               label={getWeekdayName(weekday)}
               disabled={!isSelected && isWeekdayEnabled?.(weekday) === false}
               onPress={() => toggleWeekday(weekday)}
+              hitSlop={HIT_SLOP}
               style={styles.target}
             >
               <Column
@@ -84,7 +87,11 @@ export function WeekdayPicker({
 
 const useStyles = createStylesHook(colors => ({
   row: { margin: -TILE_MARGIN },
-  target: { width: '14.28%', minWidth: MIN_TOUCH_SIZE, padding: TILE_MARGIN },
+  target: {
+    width: '14.28%',
+    minWidth: MIN_TOUCH_SIZE - 2 * HIT_SLOP,
+    padding: TILE_MARGIN,
+  },
   tile: {
     gap: 2,
     paddingVertical: spacing.sm,

@@ -73,6 +73,6 @@ export function CutoffFields({
 }
 
 const styles = StyleSheet.create({
-  day: { flexGrow: 3, flexBasis: 140 },
+  day: { flexGrow: 3, flexBasis: 168 },
   time: { flexGrow: 1, flexBasis: 104 },
 });

@@ -46,12 +46,7 @@ export function DeliveryDaysScreen(): ReactNode {
 
   const list = (
     <Screen
-      header={
-        <Header
-          title="Delivery days"
-          subtitle="When you deliver, and when orders close"
-        />
-      }
+      header={<Header title="Delivery days" subtitle="Cut-offs and holidays" />}
     >
       <QueryView query={query}>
         {schedule => (

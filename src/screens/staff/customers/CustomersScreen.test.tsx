@@ -37,14 +37,14 @@ describe('the list', () => {
 });
 
 describe('the detail', () => {
-  it('opens the catalogue of a site for a phone order', async () => {
+  it('opens the customer catalogue for a phone order', async () => {
     const { api } = await openCustomers();
     await pressControl(/^The Anchor/);
 
     await pressControl('Place an order for Quayside');
 
     expect(api.getRequests('GET /catalogue')[0].query).toMatchObject({
-      siteId: 'site-1',
+      customerId: 'customer-1',
     });
   });
 

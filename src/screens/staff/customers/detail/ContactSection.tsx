@@ -72,7 +72,13 @@ export function ContactSection({
           title="Invite someone"
           titleColor="brand"
           subtitle={hasUsers ? undefined : 'Nobody here has signed in yet'}
-          onPress={() => navigation.navigate('Users')}
+          onPress={() =>
+            navigation.navigate('InviteUser', {
+              role: 'customer',
+              customerId,
+              email: hasUsers ? undefined : customer.contactEmail,
+            })
+          }
         />
       </RowGroup>
     </>

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -55,15 +54,6 @@ function SiteCard({
       {!site.archived && !customer.archived && (
         <Row wrap>
           <Button
-            label="Standing orders"
-            accessibilityLabel={`Standing orders for ${site.name}`}
-            icon={CalendarSync}
-            variant="secondary"
-            size="small"
-            fill
-            onPress={() => navigation.navigate('StandingOrders', orderSite)}
-          />
-          <Button
             label="Place an order"
             accessibilityLabel={`Place an order for ${site.name}`}
             icon={ShoppingBasket}
@@ -71,6 +61,15 @@ function SiteCard({
             disabled={customer.onHold}
             fill
             onPress={() => navigation.navigate('PhoneOrder', orderSite)}
+          />
+          <Button
+            label="Standing orders"
+            accessibilityLabel={`Standing orders for ${site.name}`}
+
+            variant="secondary"
+            size="small"
+            fill
+            onPress={() => navigation.navigate('StandingOrders', orderSite)}
           />
         </Row>
       )}
