@@ -7,7 +7,7 @@ import type {
   PdfSignatureBlock,
   PdfTotalsBlock,
 } from '../pdf-description.js';
-import { drawTable, measureTable } from './draw-table.ts';
+import { drawTable, measureTable } from './draw-table.js';
 import {
   type Column,
   createParagraphs,
@@ -16,8 +16,8 @@ import {
   type PageWriter,
   type Paragraph,
   splitColumn,
-} from './page-writer.ts';
-import { COLORS, PAGE, TEXT_STYLES, type TextStyle } from './theme.ts';
+} from './page-writer.js';
+import { COLORS, PAGE, TEXT_STYLES, type TextStyle } from './theme.js';
 
 const COLUMN_GAP = 16;
 const PANEL_PADDING = 12;

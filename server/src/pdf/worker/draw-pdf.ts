@@ -5,9 +5,9 @@ import type {
   PdfDescription,
   PdfSection,
 } from '../pdf-description.js';
-import { drawBlock } from './draw-block.ts';
-import { type Column, createParagraphs, PageWriter } from './page-writer.ts';
-import { BLOCK_GAP, COLORS, PAGE, TEXT_STYLES } from './theme.ts';
+import { drawBlock } from './draw-block.js';
+import { type Column, createParagraphs, PageWriter } from './page-writer.js';
+import { BLOCK_GAP, COLORS, PAGE, TEXT_STYLES } from './theme.js';
 
 const STRIPE_HEIGHT = 8;
 const STRIPE_ACCENT_WIDTH = 120;

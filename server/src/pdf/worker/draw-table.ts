@@ -11,8 +11,8 @@ import {
   insetColumn,
   type PageWriter,
   type Paragraph,
-} from './page-writer.ts';
-import { COLORS, TEXT_STYLES } from './theme.ts';
+} from './page-writer.js';
+import { COLORS, TEXT_STYLES } from './theme.js';
 
 const HORIZONTAL_PADDING = 6;
 const VERTICAL_PADDING = 5;

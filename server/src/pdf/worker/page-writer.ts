@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { CORNER_RADIUS, PAGE, type TextStyle } from './theme.ts';
+import { CORNER_RADIUS, PAGE, type TextStyle } from './theme.js';
 
 const FONT_DIRECTORY = join(import.meta.dirname, '../../../assets/fonts');
 
