@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { getErrorMessage } from '../api/errorMessages';
 import { useDialogs } from '../design-system';
 import { MAX_NOTE_LENGTH } from '../domain/limits';
@@ -28,6 +29,8 @@ export function useNotePrompt(): <Result>(
 ) => Promise<Result | undefined> {
   const dispatch = useAppDispatch();
   const dialogs = useDialogs();
+  // Restores the note of a failed request when the user closes the dialog and tries again.
+  const unsentNoteByLabel = useRef(new Map<string, string>()).current;
   return ({ fieldLabel, requiredMessage, sendRequest, ...dialogProps }) =>
     new Promise(resolve => {
       async function submitNote(note: string): Promise<string | void> {
@@ -36,7 +39,9 @@ export function useNotePrompt(): <Result>(
         }
         try {
           resolve(await sendRequest(note));
+          unsentNoteByLabel.delete(fieldLabel);
         } catch (error) {
+          unsentNoteByLabel.set(fieldLabel, note);
           // The screen behind the dialog may be out of date.
           dispatch(dataInvalidated());
           return getErrorMessage(error);
@@ -51,6 +56,7 @@ export function useNotePrompt(): <Result>(
           multiline: true,
           maxLength: MAX_NOTE_LENGTH,
         },
+        initialText: unsentNoteByLabel.get(fieldLabel),
         onSubmit: submitNote,
         onClose: () => resolve(undefined),
       });

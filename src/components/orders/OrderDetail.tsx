@@ -10,9 +10,8 @@ import { OrderActionBar, OrderActionMenu } from './detail/OrderActions';
 import { OrderLineRow } from './detail/OrderLineRow';
 import {
   OrderDocuments,
-  OrderParticulars,
+  DeliveryDetails,
   OrderTotals,
-  ProofOfDelivery,
 } from './detail/OrderSections';
 import { OrderStatusCard } from './detail/OrderStatusCard';
 import { OrderTimeline } from './detail/OrderTimeline';
@@ -72,19 +71,18 @@ export function OrderDetail({ orderId }: { orderId: string }): ReactNode {
                 fetchedAtMs={query.fulfilledTimeStamp ?? 0}
               />
               <OrderTimeline order={order} />
+              {order.status === 'delivered' && (
+                <OrderProblemReports orderId={order.id} />
+              )}
             </>
           )
         }
         footer={
           order && (
             <>
-              <OrderParticulars order={order} />
-              <ProofOfDelivery attempt={order.lastDeliveryAttempt} />
-              <OrderDocuments documents={order.documents} />
-              {order.status === 'delivered' && (
-                <OrderProblemReports orderId={order.id} />
-              )}
               <OrderActionMenu actions={menuActions} />
+              <OrderDocuments documents={order.documents} />
+              <DeliveryDetails order={order} />
             </>
           )
         }

@@ -6,11 +6,7 @@ import { Badge, Column, ListRow, Text } from '../../../design-system';
 import { formatMoney } from '../../../domain/money';
 import { ProductThumbnail } from '../../ProductThumbnail';
 import { BatchBadge } from '../../review/BatchBadge';
-import {
-  describeCharge,
-  describeQuantityChanges,
-  describeShortage,
-} from './lineText';
+import { describeCharge, listQuantityChanges } from './lineText';
 
 interface OrderLineRowProps {
   line: OrderLine;
@@ -18,8 +14,6 @@ interface OrderLineRowProps {
 }
 
 export function OrderLineRow({ line, allLines }: OrderLineRowProps): ReactNode {
-  const quantityChanges =
-    line.orderedQty > 0 ? describeQuantityChanges(line) : undefined;
   return (
     <ListRow
       leading={<ProductThumbnail product={line} />}
@@ -32,11 +26,14 @@ export function OrderLineRow({ line, allLines }: OrderLineRowProps): ReactNode {
         </Column>
       }
     >
-      {quantityChanges ? (
-        <Text variant="caption">{quantityChanges}</Text>
-      ) : null}
       {line.note ? <Text variant="caption">{`“${line.note}”`}</Text> : null}
-      {line.isShort && <Badge tone="warning" label={describeShortage(line)} />}
+      {listQuantityChanges(line).map(({ label, isShort }) => (
+        <Badge
+          key={label}
+          tone={isShort ? 'warning' : 'neutral'}
+          label={label}
+        />
+      ))}
       {line.isEstimate && (
         <Badge icon={Scale} label="charged on actual weight" />
       )}

@@ -1,9 +1,5 @@
 import type { ReactNode } from 'react';
-import type {
-  DeliveryAttempt,
-  Order,
-  OrderDocument,
-} from '../../../api/api.generated';
+import type { Order, OrderDocument } from '../../../api/api.generated';
 import {
   Card,
   Column,
@@ -37,43 +33,30 @@ export function OrderTotals({ order }: { order: Order }): ReactNode {
   );
 }
 
-export function OrderParticulars({ order }: { order: Order }): ReactNode {
-  return (
-    <Card gap="sm">
-      <ValueRow label="Site" value={order.siteName} />
-      {order.poReference ? (
-        <ValueRow label="PO reference" value={order.poReference} />
-      ) : null}
-      {order.note ? (
-        <>
-          <Divider />
-          <Column gap="xs">
-            <Text color="textSecondary">Order note</Text>
-            <Text variant="bodyMedium">{order.note}</Text>
-          </Column>
-        </>
-      ) : null}
-    </Card>
-  );
-}
-
-export function ProofOfDelivery({
-  attempt,
-}: {
-  attempt: DeliveryAttempt | null;
-}): ReactNode {
-  if (!attempt?.recipientName && !attempt?.signaturePath) {
-    return null;
-  }
+export function DeliveryDetails({ order }: { order: Order }): ReactNode {
+  const { siteName, poReference, note, lastDeliveryAttempt: attempt } = order;
   return (
     <>
-      <SectionTitle title="Proof of delivery" />
-      <Card>
-        {attempt.recipientName ? (
+      <SectionTitle title="Delivery" />
+      <Card gap="sm">
+        <ValueRow label="Site" value={siteName} />
+        {poReference ? (
+          <ValueRow label="PO reference" value={poReference} />
+        ) : null}
+        {attempt?.recipientName ? (
           <ValueRow label="Received by" value={attempt.recipientName} />
         ) : null}
-        {attempt.signaturePath ? (
+        {attempt?.signaturePath ? (
           <SignatureView path={attempt.signaturePath} />
+        ) : null}
+        {note ? (
+          <>
+            <Divider />
+            <Column gap="xs">
+              <Text color="textSecondary">Order note</Text>
+              <Text variant="bodyMedium">{note}</Text>
+            </Column>
+          </>
         ) : null}
       </Card>
     </>

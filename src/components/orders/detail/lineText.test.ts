@@ -2,11 +2,7 @@ import {
   createTestLine,
   createWeighedLine,
 } from '../../../../test/factories/orderFactories';
-import {
-  describeCharge,
-  describeQuantityChanges,
-  describeShortage,
-} from './lineText';
+import { describeCharge, listQuantityChanges } from './lineText';
 
 it.each([
   ['2 bottles × £1.68', createTestLine()],
@@ -38,13 +34,6 @@ it.each([
   expect(describeCharge(line)).toBe(expected);
 });
 
-it.each([
-  ['10 of 12 ordered', { orderedQty: 12, approvedQty: 10 }],
-  ['1.8 of 2.35 approved', { approvedQty: 2.35, deliveredQty: 1.8 }],
-])('describes a shortage as "%s"', (expected, quantities) => {
-  expect(describeShortage(createWeighedLine(quantities))).toBe(expected);
-});
-
 it('compares ordered, approved and delivered quantities', () => {
   const line = createTestLine({
     orderedQty: 12,
@@ -52,13 +41,22 @@ it('compares ordered, approved and delivered quantities', () => {
     deliveredQty: 10,
   });
 
-  expect(describeQuantityChanges(line)).toBe(
-    'Ordered 12 · approved 11 · delivered 10',
-  );
+  expect(listQuantityChanges(line)).toEqual([
+    { label: '11 of 12 ordered', isShort: true },
+    { label: '10 of 11 delivered', isShort: true },
+  ]);
 });
 
-it('omits the comparison when the quantities are equal', () => {
+it('lists no change when the quantities are equal', () => {
   const line = createTestLine({ approvedQty: 2, deliveredQty: 2 });
 
-  expect(describeQuantityChanges(line)).toBeUndefined();
+  expect(listQuantityChanges(line)).toEqual([]);
+});
+
+it('does not mark underweight loose goods as short', () => {
+  const line = createWeighedLine({ unit: 'kg', approvedQty: 1.95 });
+
+  expect(listQuantityChanges(line)).toEqual([
+    { label: '2 kg ordered', isShort: false },
+  ]);
 });

@@ -9,6 +9,11 @@ import {
   isLooseGoods,
 } from '../../../domain/quantities';
 
+interface QuantityChange {
+  label: string;
+  isShort: boolean;
+}
+
 /** Returns the working of a line's total: "10 bottles × £1.68" or "2 packs · 2.35 kg × £8.00". */
 export function describeCharge(line: OrderLine): string {
   const billedQty = getBilledQty(line);
@@ -34,34 +39,32 @@ export function describeCharge(line: OrderLine): string {
   return `${count} · ${formatWeight(line.actualWeightKg)} × ${price}${fraction}`;
 }
 
-/** Returns "10 of 12 ordered", or "1.8 of 2.35 approved" when more was approved than ordered. */
-export function describeShortage(line: OrderLine): string {
-  const billedQty = getBilledQty(line);
-  const approvedQty = line.approvedQty ?? 0;
-  const expected =
-    approvedQty > line.orderedQty
-      ? `${formatQuantity(approvedQty)} approved`
-      : `${formatQuantity(line.orderedQty)} ordered`;
-  return `${formatQuantity(billedQty)} of ${expected}`;
+/** Compares approved with ordered ("11 of 12 ordered"), then delivered with approved. */
+export function listQuantityChanges(line: OrderLine): QuantityChange[] {
+  const { orderedQty, approvedQty, deliveredQty, unit } = line;
+  const changes: QuantityChange[] = [];
+  if (approvedQty === null) {
+    return changes;
+  }
+  if (orderedQty > 0 && approvedQty !== orderedQty) {
+    // Loose goods rarely weigh exactly what was ordered, which is no shortage.
+    const isShort = isLooseGoods(line)
+      ? approvedQty === 0
+      : approvedQty < orderedQty;
+    const amount = isShort
+      ? formatFraction(approvedQty, orderedQty)
+      : formatCount(orderedQty, unit);
+    changes.push({ label: `${amount} ordered`, isShort });
+  }
+  if (deliveredQty !== null && deliveredQty < approvedQty) {
+    changes.push({
+      label: `${formatFraction(deliveredQty, approvedQty)} delivered`,
+      isShort: true,
+    });
+  }
+  return changes;
 }
 
-/** Returns "Ordered 12 · approved 11 · delivered 10", or undefined when they are all equal. */
-export function describeQuantityChanges({
-  orderedQty,
-  approvedQty,
-  deliveredQty,
-}: OrderLine): string | undefined {
-  const isUnchanged = [approvedQty, deliveredQty].every(
-    quantity => quantity === null || quantity === orderedQty,
-  );
-  if (isUnchanged || approvedQty === null) {
-    return undefined;
-  }
-  return [
-    `Ordered ${formatQuantity(orderedQty)}`,
-    `approved ${formatQuantity(approvedQty)}`,
-    deliveredQty !== null && `delivered ${formatQuantity(deliveredQty)}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+function formatFraction(quantity: number, totalQuantity: number): string {
+  return `${formatQuantity(quantity)} of ${formatQuantity(totalQuantity)}`;
 }

@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestOrder } from '../../../../test/factories/orderFactories';
 import { createFakeApi } from '../../../../test/fakeApi/createFakeApi';
 import {
   advanceTime,
+  enterText,
   launchSignedIn,
   pressControl,
   resizeWindow,
@@ -84,4 +85,50 @@ it('shows a plain message for a 403 response', async () => {
   expect(
     await screen.findByText('You don’t have permission to do that.'),
   ).toBeOnTheScreen();
+});
+
+it('counts upcoming orders on their filter', async () => {
+  await launchWithOrder();
+
+  await pressControl('Orders');
+
+  expect(screen.getByLabelText('Upcoming 1')).toBeOnTheScreen();
+});
+
+it('sends the trimmed search text', async () => {
+  const { api } = await launchWithOrder();
+  await pressControl('Orders');
+  await pressControl('Search orders');
+
+  await enterText('Product, order or PO number', ' salmon ');
+  await advanceTime(500);
+
+  await waitFor(() =>
+    expect(api.getRequests('GET /orders').at(-1)?.query.search).toBe('salmon'),
+  );
+});
+
+it('appends the next page at the end of the list', async () => {
+  const { api } = await launchWithOrder();
+  api.setHandler('GET /orders', ({ query }) =>
+    query.cursor
+      ? { items: [createTestOrder({ number: 968 })] }
+      : { items: api.data.orders, nextCursor: 'page-2' },
+  );
+  await pressControl('Orders');
+
+  await fireEvent(screen.getByText(ORDER_SUMMARY), 'endReached');
+
+  expect(await screen.findByText('Order 968 · 1 product')).toBeOnTheScreen();
+});
+
+it('replaces Change order with Repeat when the cut-off passes', async () => {
+  await launchWithOrder();
+  await pressControl('Orders');
+
+  jest.setSystemTime(Date.parse('2027-01-11T22:00:00Z'));
+  await advanceTime(1_000);
+
+  expect(screen.queryByLabelText('Change order 1001')).toBeNull();
+  expect(screen.getByLabelText('Repeat order 1001')).toBeOnTheScreen();
 });
