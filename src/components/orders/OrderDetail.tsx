@@ -12,6 +12,7 @@ import {
   OrderDocuments,
   DeliveryDetails,
   OrderTotals,
+  SupplierContact,
 } from './detail/OrderSections';
 import { OrderStatusCard } from './detail/OrderStatusCard';
 import { OrderTimeline } from './detail/OrderTimeline';
@@ -70,6 +71,7 @@ export function OrderDetail({ orderId }: { orderId: string }): ReactNode {
                 order={order}
                 fetchedAtMs={query.fulfilledTimeStamp ?? 0}
               />
+              {order.status === 'closed' && <SupplierContact />}
               <OrderTimeline order={order} />
               {order.status === 'delivered' && (
                 <OrderProblemReports orderId={order.id} />

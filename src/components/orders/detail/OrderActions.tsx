@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
 import {
   ActionBar,
   Button,
   IconTile,
   ListRow,
   RowGroup,
+  useColors,
 } from '../../../design-system';
 import type { ActionControl } from './useOrderActions';
 
@@ -47,25 +49,26 @@ export function OrderActionMenu({ actions }: OrderActionsProps): ReactNode {
   }
   return (
     <RowGroup>
-      {enabledActions.map(
-        ({ label, description, icon, isDestructive, onPress }) => (
-          <ListRow
-            key={label}
-            leading={
-              icon && (
-                <IconTile
-                  icon={icon}
-                  tone={isDestructive ? 'danger' : 'brand'}
-                />
-              )
-            }
-            title={label}
-            titleColor={isDestructive ? 'danger' : 'text'}
-            subtitle={description}
-            onPress={onPress}
-          />
-        ),
-      )}
+      {enabledActions.map(action => (
+        <MenuRow key={action.label} {...action} />
+      ))}
     </RowGroup>
+  );
+}
+
+function MenuRow({ label, description, icon, isDestructive, isLoading, onPress }: ActionControl): ReactNode {
+  const colors = useColors();
+  return (
+    <ListRow
+      leading={icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : 'brand'} />}
+      title={label}
+      titleColor={isDestructive ? 'danger' : 'text'}
+      subtitle={description}
+      trailing={isLoading ? <ActivityIndicator color={colors.brand} /> : undefined}
+      disabled={isLoading}
+      onPress={() => {
+        onPress();
+      }}
+    />
   );
 }

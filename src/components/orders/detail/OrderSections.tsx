@@ -10,10 +10,25 @@ import {
   ValueRow,
 } from '../../../design-system';
 import { formatAmount } from '../../../domain/money';
+import { useActiveContext } from '../../../hooks/useActiveContext';
+import { ContactRow, PHONE } from '../../contacts/ContactRow';
 import { DocumentRow } from '../../documents/DocumentRow';
 import { useOpenDocument } from '../../documents/useOpenDocument';
 import { SignatureView } from '../../signature/SignatureView';
 import { formatOrderTotal } from '../OrderSummaryRow';
+
+/** Offers a customer a call to the supplier, who alone can change a closed order. */
+export function SupplierContact(): ReactNode {
+  const { role, supplier } = useActiveContext().membership;
+  if (role !== 'customer' || supplier.contactPhone === '') {
+    return null;
+  }
+  return (
+    <RowGroup>
+      <ContactRow kind={PHONE} name={supplier.name} address={supplier.contactPhone} />
+    </RowGroup>
+  );
+}
 
 export function OrderTotals({ order }: { order: Order }): ReactNode {
   const { netMinor, vatMinor, isEstimate } = order;

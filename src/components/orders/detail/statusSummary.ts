@@ -34,7 +34,7 @@ export function summariseStatus(
       return {
         caption: 'The cut-off has passed',
         title: isStaff ? 'Waiting for review' : 'Being prepared',
-        detail: isStaff ? undefined : describeChangeContact(supplier),
+        detail: isStaff ? undefined : `To change it now, contact ${supplier.name}.`,
       };
     case 'approved':
       return attempt
@@ -86,15 +86,6 @@ function describeRunPosition(
   return driverStopNumber > stopNumber
     ? 'Your delivery is still to come'
     : `You are stop ${stopNumber}; driver at stop ${driverStopNumber}`;
-}
-
-function describeChangeContact({
-  name,
-  contactPhone,
-}: Membership['supplier']): string {
-  return contactPhone
-    ? `To change it now, call ${name} on ${contactPhone}.`
-    : `To change it now, contact ${name}.`;
 }
 
 function quoteText(text: string | null): string | undefined {
