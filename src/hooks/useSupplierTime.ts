@@ -2,9 +2,24 @@ import { useSyncExternalStore } from 'react';
 import { createInstant, formatAge, getLocalDate } from '../domain/dates';
 import { useAppSelector } from '../store/storeHooks';
 
+const tickListeners = new Set<() => void>();
+let tickInterval: ReturnType<typeof setInterval>;
+
+/** All subscribers share one interval, so whatever depends on the time changes in one render. */
 function subscribeToSeconds(onTick: () => void): () => void {
-  const interval = setInterval(onTick, 1000);
-  return () => clearInterval(interval);
+  if (tickListeners.size === 0) {
+    tickInterval = setInterval(
+      () => tickListeners.forEach(listener => listener()),
+      1000,
+    );
+  }
+  tickListeners.add(onTick);
+  return () => {
+    tickListeners.delete(onTick);
+    if (tickListeners.size === 0) {
+      clearInterval(tickInterval);
+    }
+  };
 }
 
 /**

@@ -56,15 +56,28 @@ export function OrderActionMenu({ actions }: OrderActionsProps): ReactNode {
   );
 }
 
-function MenuRow({ label, description, icon, isDestructive, isLoading, onPress }: ActionControl): ReactNode {
+function MenuRow({
+  label,
+  description,
+  icon,
+  isDestructive,
+  isLoading,
+  onPress,
+}: ActionControl): ReactNode {
   const colors = useColors();
   return (
     <ListRow
-      leading={icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : 'brand'} />}
+      leading={
+        icon && (
+          <IconTile icon={icon} tone={isDestructive ? 'danger' : 'brand'} />
+        )
+      }
       title={label}
       titleColor={isDestructive ? 'danger' : 'text'}
       subtitle={description}
-      trailing={isLoading ? <ActivityIndicator color={colors.brand} /> : undefined}
+      trailing={
+        isLoading ? <ActivityIndicator color={colors.brand} /> : undefined
+      }
       disabled={isLoading}
       onPress={() => {
         onPress();

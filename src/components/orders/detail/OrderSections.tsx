@@ -25,7 +25,11 @@ export function SupplierContact(): ReactNode {
   }
   return (
     <RowGroup>
-      <ContactRow kind={PHONE} name={supplier.name} address={supplier.contactPhone} />
+      <ContactRow
+        kind={PHONE}
+        name={supplier.name}
+        address={supplier.contactPhone}
+      />
     </RowGroup>
   );
 }

@@ -34,7 +34,9 @@ export function summariseStatus(
       return {
         caption: 'The cut-off has passed',
         title: isStaff ? 'Waiting for review' : 'Being prepared',
-        detail: isStaff ? undefined : `To change it now, contact ${supplier.name}.`,
+        detail: isStaff
+          ? undefined
+          : `To change it now, contact ${supplier.name}.`,
       };
     case 'approved':
       return attempt
