@@ -2,6 +2,7 @@ import {
   type BottomTabBarProps,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import {
   BackActionContext,
@@ -27,12 +28,14 @@ function RoleTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const selectedName = state.routes[state.index].name;
   // A wide window shows the basket as a panel of the catalogue.
   const hasBasketPanel = useIsWide();
+  const isFocused = useIsFocused();
 
+  // Without focus, navigating would also close the screens above the tabs.
   useEffect(() => {
-    if (hasBasketPanel && selectedName === 'Basket') {
+    if (isFocused && hasBasketPanel && selectedName === 'Basket') {
       navigation.navigate('Catalogue');
     }
-  }, [hasBasketPanel, navigation, selectedName]);
+  }, [hasBasketPanel, isFocused, navigation, selectedName]);
 
   const items = TABS_BY_ROLE[membership.role]
     .filter(({ name }) => !(hasBasketPanel && name === 'Basket'))

@@ -19,6 +19,8 @@ interface ProductRowLayoutProps extends Pick<
   };
   /** Leaves out the thumbnail. */
   isCompact: boolean;
+  /** Overlaps the thumbnail's lower edge, or follows `children` when there is no thumbnail. */
+  badge?: ReactNode;
   onPress?: () => void;
   control: ReactNode;
   /** Shown under the name. */
@@ -29,16 +31,25 @@ interface ProductRowLayoutProps extends Pick<
 export function ProductRowLayout({
   product,
   isCompact,
+  badge,
   control,
   children,
   ...touchableProps
 }: ProductRowLayoutProps): ReactNode {
   const description = (
     <>
-      {!isCompact && <ProductThumbnail product={product} />}
+      {!isCompact && (
+        <Column>
+          <ProductThumbnail product={product} />
+          <Column align="center" style={styles.badge}>
+            {badge}
+          </Column>
+        </Column>
+      )}
       <Column fill style={styles.text}>
         <Text variant="bodyStrong">{product.name}</Text>
         {children}
+        {isCompact && badge}
       </Column>
     </>
   );
@@ -67,6 +78,12 @@ const styles = StyleSheet.create({
     gap: 10,
     minHeight: 80,
     paddingVertical: 10,
+  },
+  badge: {
+    position: 'absolute',
+    left: -spacing.md,
+    right: -spacing.md,
+    bottom: -spacing.md,
   },
   text: { gap: 1 },
 });

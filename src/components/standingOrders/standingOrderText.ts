@@ -2,7 +2,11 @@ import type {
   OccurrenceOutcome,
   StandingOrderOccurrence,
 } from '../../api/api.generated';
-import { formatWeekdays, getWeekdayName } from '../../domain/weekdays';
+import {
+  formatWeekdays,
+  getWeekdayName,
+  WEEKDAYS,
+} from '../../domain/weekdays';
 
 const SKIP_REASONS: Record<Exclude<OccurrenceOutcome, 'placed'>, string> = {
   order_exists: 'the site already had an order',
@@ -12,11 +16,12 @@ const SKIP_REASONS: Record<Exclude<OccurrenceOutcome, 'placed'>, string> = {
   total_too_large: 'its total was too large',
 };
 
-/** Returns "Every Tuesday" or "Mon, Wed and Fri". */
+/** Returns "Every Tuesday" or "Every Mon, Wed and Fri". */
 export function describeSchedule(weekdays: number[]): string {
-  return weekdays.length === 1
-    ? `Every ${getWeekdayName(weekdays[0])}`
-    : formatWeekdays(weekdays);
+  if (weekdays.length === WEEKDAYS.length) {
+    return 'Every day';
+  }
+  return `Every ${weekdays.length === 1 ? getWeekdayName(weekdays[0]) : formatWeekdays(weekdays)}`;
 }
 
 /** Returns undefined for an occurrence that was placed in full. */

@@ -26,6 +26,14 @@ export function describePrice(product: CatalogueProduct): string {
     .join(', ');
 }
 
+export function OfferBadge({
+  product,
+}: {
+  product: CatalogueProduct;
+}): ReactNode {
+  return product.isOffer && <Badge label="Offer" tone="warning" />;
+}
+
 interface ProductPriceProps {
   product: CatalogueProduct;
   variant?: TextVariant;
@@ -41,7 +49,6 @@ export function ProductPrice({
       <Text variant={variant} color="brand">
         {formatUnitPrice(product)}
       </Text>
-      {product.isOffer && <Badge label="Offer" tone="warning" />}
       {usualPrice ? (
         <Text
           variant="caption"

@@ -3,7 +3,7 @@ import type { CatalogueProduct } from '../../../api/api.generated';
 import { Text } from '../../../design-system';
 import { describePack } from '../../../domain/packs';
 import { ProductRowLayout } from '../ProductRowLayout';
-import { describePrice, ProductPrice } from './ProductPrice';
+import { describePrice, OfferBadge, ProductPrice } from './ProductPrice';
 import { ProductQuantity } from './ProductQuantity';
 
 interface ProductRowProps {
@@ -24,6 +24,7 @@ function ProductRowContent({
     <ProductRowLayout
       product={product}
       isCompact={isCompact}
+      badge={<OfferBadge product={product} />}
       label={`${product.name}, ${pack}, ${describePrice(product)}`}
       accessibilityHint="Shows details and allergens"
       onPress={() => onOpen(product.id)}

@@ -21,7 +21,7 @@ import { describePack } from '../../../domain/packs';
 import { ErrorBanner } from '../../ErrorBanner';
 import { ProductThumbnail } from '../../ProductThumbnail';
 import { BasketScopeContext, useBasketScope } from '../BasketScope';
-import { ProductPrice } from './ProductPrice';
+import { OfferBadge, ProductPrice } from './ProductPrice';
 import { ProductQuantity } from './ProductQuantity';
 
 const PHOTO_SIZE = 124;
@@ -98,6 +98,7 @@ export function ProductSheet({
         <ProductThumbnail product={product} size={PHOTO_SIZE} />
         <Column fill gap="sm">
           <Column>
+            <OfferBadge product={product} />
             <ProductPrice product={product} variant="title" />
             <Text variant="bodyMedium">{describePack(product)}</Text>
             <Text variant="caption">

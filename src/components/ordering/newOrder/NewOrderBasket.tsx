@@ -95,7 +95,7 @@ export function NewOrderBasket({
   onPlaced,
 }: NewOrderBasketProps): ReactNode {
   const today = useToday();
-  const { supplier } = useActiveContext().membership;
+  const { role, supplier } = useActiveContext().membership;
   const site = useBasketScope();
   const choice = useDeliveryChoice();
   const deliveryNotices = useDeliveryNotices(choice);
@@ -113,7 +113,7 @@ export function NewOrderBasket({
       header={
         <Header
           title="Basket"
-          subtitle={`${supplier.name} · ${site.siteName}`}
+          subtitle={role === 'staff' ? site.siteName : `${supplier.name} · ${site.siteName}`}
           trailing={clearButton}
         />
       }

@@ -9,8 +9,10 @@ import {
   enterText,
   launchSignedIn,
   pressControl,
+  resizeWindow,
   restartApp,
   setOnline,
+  TABLET_SIZE,
 } from '../../../../test/renderApp';
 
 it('acceptance 1: places an open order for the next date at price list totals', async () => {
@@ -109,6 +111,15 @@ it('keeps the basket across a restart', async () => {
   await pressControl('Basket, 1');
 
   expect(queryQuantity('Whole milk', 1)).toBeOnTheScreen();
+});
+
+it('keeps a screen opened from the basket when the window widens', async () => {
+  await launchWithBasket();
+  await pressControl('Make this a standing order');
+
+  await resizeWindow(TABLET_SIZE);
+
+  expect(screen.getByText('New standing order')).toBeOnTheScreen();
 });
 
 it('cannot be placed offline', async () => {

@@ -77,7 +77,7 @@ it.each([
 
     await pressControl('Place order');
     await pressControl(choice);
-    await pressControl('Save changes');
+    await pressControl('Save');
 
     expect(api.data.orders).toMatchObject([
       { lines: [{ orderedQty: expectedQty }] },

@@ -43,7 +43,7 @@ it('acceptance 2: shows Closed and disables the controls once the cut-off passes
 
   expect(screen.getByText('Closed')).toBeOnTheScreen();
   expect(screen.getByLabelText('Increase Whole milk')).toBeDisabled();
-  expect(screen.getByLabelText('Save changes')).toBeDisabled();
+  expect(screen.getByLabelText('Save')).toBeDisabled();
   expect(screen.queryByLabelText('Cancel order')).not.toBeOnTheScreen();
 });
 
@@ -65,7 +65,7 @@ it("adds a product and keeps the existing line's price", async () => {
   await pressControl('Review');
   expect(screen.getByText('£15.00')).toBeOnTheScreen();
 
-  await pressControl('Save changes');
+  await pressControl('Save');
 
   expect(order.netMinor).toBe(1500);
 });
@@ -75,11 +75,11 @@ it("keeps both sides' changes after a version conflict", async () => {
   await pressControl('Increase Whole milk');
   order.lines.push(createProductLine(COLA));
   order.version += 1;
-  await pressControl('Save changes');
+  await pressControl('Save');
   expect(screen.getByText('This order changed; reload.')).toBeOnTheScreen();
 
   await pressControl('Reload');
-  await pressControl('Save changes');
+  await pressControl('Save');
 
   expect(order.lines).toMatchObject([
     { name: 'Whole milk', orderedQty: 3 },

@@ -82,7 +82,7 @@ export function OrderEditor({
       footer={
         <BasketActionBar
           submission={edit.submission}
-          label="Save changes"
+          label="Save"
           disabled={isReadOnly || !edit.hasChanges}
           onSubmit={edit.saveChanges}
           onReload={edit.reloadOrder}

@@ -4,9 +4,17 @@ import { BasketEditor } from '../../../components/ordering/BasketEditor';
 import { BasketScope } from '../../../components/ordering/BasketScope';
 import { WeekdayPicker } from '../../../components/WeekdayPicker';
 import { Card, Header } from '../../../design-system';
+import { formatDate } from '../../../domain/dates';
 import { formatWeekdays } from '../../../domain/weekdays';
 import type { RootRoutes, ScreenProps } from '../../../navigation/routeParams';
-import { useStandingOrderForm } from './useStandingOrderForm';
+import { type StandingOrderForm, useStandingOrderForm } from './useStandingOrderForm';
+
+function describeWeekdays({ firstDeliveryDate, takenWeekdays }: StandingOrderForm, isNew: boolean): string {
+  return [
+    isNew && firstDeliveryDate && `First delivery: ${formatDate(firstDeliveryDate)}.`,
+    takenWeekdays.length > 0 && `Already on a standing order: ${formatWeekdays(takenWeekdays)}.`,
+  ].filter(Boolean).join('\n');
+}
 
 function StandingOrderEditor(
   params: RootRoutes['StandingOrderEdit'],
@@ -31,11 +39,7 @@ function StandingOrderEditor(
             value={form.weekdays}
             onChange={form.setWeekdays}
             isWeekdayEnabled={form.isWeekdayEnabled}
-            hint={
-              form.takenWeekdays.length > 0
-                ? `Already on a standing order: ${formatWeekdays(form.takenWeekdays)}.`
-                : undefined
-            }
+            hint={describeWeekdays(form, isNew)}
             errorMessage={
               hasLines && !hasWeekdays ? 'Choose at least one day.' : undefined
             }
@@ -51,7 +55,7 @@ function StandingOrderEditor(
       footer={
         <BasketActionBar
           submission={form.submission}
-          label={isNew ? 'Start' : 'Save changes'}
+          label={isNew ? 'Start' : 'Save'}
           disabled={!hasWeekdays}
           onSubmit={form.saveStandingOrder}
           onReload={form.reloadStandingOrder}

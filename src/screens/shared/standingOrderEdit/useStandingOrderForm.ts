@@ -16,8 +16,10 @@ import { useBasketScope } from '../../../components/ordering/BasketScope';
 import { useBasketDraft } from '../../../components/ordering/useBasketDraft';
 import { useOrderingTerms } from '../../../components/ordering/useOrderingTerms';
 import { useToast, useUnsavedChangesGuard } from '../../../design-system';
+import { hasPassed } from '../../../domain/cutoff';
 import { getWeekday } from '../../../domain/weekdays';
 import { useActiveContext } from '../../../hooks/useActiveContext';
+import { useSupplierTime } from '../../../hooks/useSupplierTime';
 import type { RootRoutes } from '../../../navigation/routeParams';
 import {
   basketCleared,
@@ -25,12 +27,13 @@ import {
 } from '../../../store/baskets/basketsSlice';
 import { useAppDispatch } from '../../../store/storeHooks';
 
-interface StandingOrderForm {
+export interface StandingOrderForm {
   submission: BasketSubmission;
   weekdays: number[];
   setWeekdays: (weekdays: number[]) => void;
   /** The weekdays of the site's other standing orders. */
   takenWeekdays: number[];
+  firstDeliveryDate: string | undefined;
   isWeekdayEnabled: (weekday: number) => boolean;
   saveStandingOrder: () => Promise<void>;
   reloadStandingOrder: () => Promise<void>;
@@ -63,6 +66,7 @@ export function useStandingOrderForm({
     .flatMap(other => other.weekdays);
   const weekdays =
     chosenWeekdays ?? draft.base.weekdays.filter(isWeekdayEnabled);
+  const firstDeliveryDate = useSupplierTime(now => deliveryDates?.find(({ date, cutoffAt }) => weekdays.includes(getWeekday(date)) && !hasPassed(cutoffAt, now))?.date);
 
   function isWeekdayEnabled(weekday: number): boolean {
     const hasDelivery =
@@ -107,6 +111,7 @@ export function useStandingOrderForm({
     weekdays,
     setWeekdays,
     takenWeekdays,
+    firstDeliveryDate,
     isWeekdayEnabled,
     saveStandingOrder: () =>
       submission.submitBasket(content =>

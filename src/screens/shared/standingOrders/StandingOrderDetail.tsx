@@ -103,8 +103,7 @@ export function StandingOrderDetail({
     <Screen
       header={
         <Header
-          title={describeSchedule(standingOrder.weekdays)}
-          subtitle={site.siteName}
+          title="Standing order" subtitle={describeSchedule(standingOrder.weekdays)}
           trailing={<Badge {...getStatusBadge(standingOrder, today)} />}
         />
       }

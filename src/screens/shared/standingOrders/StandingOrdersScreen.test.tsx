@@ -118,7 +118,7 @@ it('saves an edit with the version it started from', async () => {
 
   await pressControl('Edit');
   await pressControl('Increase Whole milk');
-  await pressControl('Save changes');
+  await pressControl('Save');
 
   expect(api.getRequests('PUT /standing-orders/:id')).toMatchObject([
     { body: { version: 1, weekdays: [2], lines: [{ orderedQty: 13 }] } },

@@ -1,0 +1,49 @@
+import { screen } from '@testing-library/react-native';
+import { MILK } from '../../../../test/factories/catalogueFactories';
+import { openCustomers } from '../../../../test/openCustomers';
+import { pressControl } from '../../../../test/renderApp';
+import type { OrderingTerms } from '../../../api/api.generated';
+
+async function openPhoneOrderBasket(terms: Partial<OrderingTerms> = {}) {
+  const { api } = await openCustomers();
+  api.data.catalogueProducts = [MILK];
+  Object.assign(api.data.orderingTerms, terms);
+  await pressControl(/^The Anchor/);
+  await pressControl('Place an order for Quayside');
+  await pressControl('Add Whole milk');
+  await pressControl('View basket');
+  return api;
+}
+
+it("places an order for the site from that customer's catalogue", async () => {
+  const api = await openPhoneOrderBasket();
+
+  await pressControl('Place order');
+
+  expect(await screen.findByText('Order placed')).toBeOnTheScreen();
+  expect(api.getRequests('GET /catalogue')[0].query).toEqual({
+    customerId: 'customer-1',
+  });
+  expect(api.getRequests('POST /orders')[0].body.siteId).toBe('site-1');
+});
+
+it('orders for a date past its cut-off', async () => {
+  jest.setSystemTime(Date.parse('2027-01-12T05:00:00Z'));
+  const api = await openPhoneOrderBasket();
+  await pressControl(/Change date$/);
+  await pressControl('Tuesday 12 January');
+
+  await pressControl('Place order');
+
+  expect(api.data.orders).toMatchObject([{ deliveryDate: '2027-01-12' }]);
+});
+
+it('overrides the minimum order only after confirmation', async () => {
+  const api = await openPhoneOrderBasket({ minimumOrderMinor: 5000 });
+
+  await pressControl('Place order');
+  expect(api.data.orders).toEqual([]);
+  await pressControl('Override the minimum');
+
+  expect(api.data.orders).toHaveLength(1);
+});
