@@ -1,4 +1,10 @@
-import { expectText, fillField, openTab, pressButton, signIn } from './support/appActions';
+import {
+  expectText,
+  fillField,
+  openTab,
+  pressButton,
+  signIn,
+} from './support/appActions';
 import { test } from './support/fixtures';
 
 test('places an order, then adds a second basket to it', async ({ page }) => {

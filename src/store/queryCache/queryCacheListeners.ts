@@ -5,6 +5,27 @@ import type { KeyValueStorage } from '../../device/KeyValueStorage';
 import type { RootState, StartListening } from '../storeTypes';
 import { QueryCacheStorage } from './QueryCacheStorage';
 
+const MIN_REWRITE_INTERVAL_MS = 5 * 60_000;
+
+/**
+ * Returns a function that tells whether to store a result now. A result with an ETag is large, and
+ * after a 304 only its age has changed, so it is rewritten at most once per interval.
+ */
+function createWriteThrottle(): (data: unknown) => boolean {
+  const writeTimeByData = new WeakMap<object, number>();
+  return function shouldWrite(data) {
+    if (typeof data !== 'object' || data === null || !('etag' in data)) {
+      return true;
+    }
+    const isDue =
+      Date.now() - (writeTimeByData.get(data) ?? 0) >= MIN_REWRITE_INTERVAL_MS;
+    if (isDue) {
+      writeTimeByData.set(data, Date.now());
+    }
+    return isDue;
+  };
+}
+
 function selectActiveMembershipId({ session }: RootState): string | null {
   return session.status === 'signedIn' ? session.membershipId : null;
 }
@@ -15,6 +36,7 @@ export function addQueryCacheListeners(
   storage: KeyValueStorage,
 ): void {
   const cache = new QueryCacheStorage(storage);
+  const shouldWrite = createWriteThrottle();
 
   startListening({
     predicate: (_action, state, previousState) =>
@@ -56,7 +78,8 @@ export function addQueryCacheListeners(
       if (
         query?.status === 'fulfilled' &&
         session.cacheMembershipId &&
-        !originalArgs?.search
+        !originalArgs?.search &&
+        shouldWrite(query.data)
       ) {
         await cache.writeQuery(session.cacheMembershipId, queryCacheKey, query);
       }

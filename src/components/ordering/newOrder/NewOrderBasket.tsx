@@ -113,7 +113,11 @@ export function NewOrderBasket({
       header={
         <Header
           title="Basket"
-          subtitle={role === 'staff' ? site.siteName : `${supplier.name} · ${site.siteName}`}
+          subtitle={
+            role === 'staff'
+              ? site.siteName
+              : `${supplier.name} · ${site.siteName}`
+          }
           trailing={clearButton}
         />
       }

@@ -152,3 +152,16 @@ it('shows the cached catalogue with its age after an offline restart', async () 
     screen.getByText('Offline. Updated 10 minutes ago.'),
   ).toBeOnTheScreen();
 });
+
+it('does not store an unchanged catalogue again on each revalidation', async () => {
+  const api = createOrderingApi();
+  const device = await launchSignedIn(api);
+  await screen.findByText('Cola');
+  const setMany = jest.spyOn(device.storage, 'setMany');
+
+  await pressControl('Basket');
+  await pressControl('Catalogue');
+
+  expect(api.getRequests('GET /catalogue').length).toBeGreaterThan(1);
+  expect(JSON.stringify(setMany.mock.calls)).not.toContain('getCatalogue');
+});

@@ -7,13 +7,24 @@ import { Card, Header } from '../../../design-system';
 import { formatDate } from '../../../domain/dates';
 import { formatWeekdays } from '../../../domain/weekdays';
 import type { RootRoutes, ScreenProps } from '../../../navigation/routeParams';
-import { type StandingOrderForm, useStandingOrderForm } from './useStandingOrderForm';
+import {
+  type StandingOrderForm,
+  useStandingOrderForm,
+} from './useStandingOrderForm';
 
-function describeWeekdays({ firstDeliveryDate, takenWeekdays }: StandingOrderForm, isNew: boolean): string {
+function describeWeekdays(
+  { firstDeliveryDate, takenWeekdays }: StandingOrderForm,
+  isNew: boolean,
+): string {
   return [
-    isNew && firstDeliveryDate && `First delivery: ${formatDate(firstDeliveryDate)}.`,
-    takenWeekdays.length > 0 && `Already on a standing order: ${formatWeekdays(takenWeekdays)}.`,
-  ].filter(Boolean).join('\n');
+    isNew &&
+      firstDeliveryDate &&
+      `First delivery: ${formatDate(firstDeliveryDate)}.`,
+    takenWeekdays.length > 0 &&
+      `Already on a standing order: ${formatWeekdays(takenWeekdays)}.`,
+  ]
+    .filter(Boolean)
+    .join('\n');
 }
 
 function StandingOrderEditor(

@@ -66,7 +66,13 @@ export function useStandingOrderForm({
     .flatMap(other => other.weekdays);
   const weekdays =
     chosenWeekdays ?? draft.base.weekdays.filter(isWeekdayEnabled);
-  const firstDeliveryDate = useSupplierTime(now => deliveryDates?.find(({ date, cutoffAt }) => weekdays.includes(getWeekday(date)) && !hasPassed(cutoffAt, now))?.date);
+  const firstDeliveryDate = useSupplierTime(
+    now =>
+      deliveryDates?.find(
+        ({ date, cutoffAt }) =>
+          weekdays.includes(getWeekday(date)) && !hasPassed(cutoffAt, now),
+      )?.date,
+  );
 
   function isWeekdayEnabled(weekday: number): boolean {
     const hasDelivery =

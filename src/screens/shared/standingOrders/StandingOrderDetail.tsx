@@ -103,7 +103,8 @@ export function StandingOrderDetail({
     <Screen
       header={
         <Header
-          title="Standing order" subtitle={describeSchedule(standingOrder.weekdays)}
+          title="Standing order"
+          subtitle={describeSchedule(standingOrder.weekdays)}
           trailing={<Badge {...getStatusBadge(standingOrder, today)} />}
         />
       }
