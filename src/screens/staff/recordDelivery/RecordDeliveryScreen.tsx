@@ -1,0 +1,65 @@
+import Info from 'lucide-react-native/icons/info';
+import type { ReactNode } from 'react';
+import { v4 as createUuid } from 'uuid';
+import { type DriverLine, type Order, useCompleteStopMutation, useGetOrderQuery, useSkipStopMutation } from '../../../api/api.generated';
+import { getErrorMessage } from '../../../api/errorMessages';
+import { toRequestError } from '../../../api/requestError';
+import { useCloseWithToast } from '../../../components/forms/useCloseWithToast';
+import { QueryPlaceholder } from '../../../components/QueryView';
+import { DeliveryForm } from '../../../components/runs/DeliveryForm';
+import { Banner, Header, Screen, ScreenScroll } from '../../../design-system';
+import { formatDestination } from '../../../domain/orderNames';
+import type { ScreenProps } from '../../../navigation/routeParams';
+import type { StopOutcome } from '../../../store/deliveryQueue/pendingDelivery';
+import { useAppSelector } from '../../../store/storeHooks';
+
+function listApprovedLines({ lines }: Order): DriverLine[] {
+  return lines.flatMap(({ approvedQty, ...line }) => (approvedQty ? { ...line, approvedQty } : []));
+}
+
+function describeError(error: unknown): string {
+  return toRequestError(error).code === 'RUN_CHANGED'
+    ? 'This stop has changed or is already recorded. Go back to see the run.'
+    : getErrorMessage(error);
+}
+
+export function RecordDeliveryScreen({ route }: ScreenProps<'RecordDelivery'>): ReactNode {
+  const { stopId: id, orderId } = route.params;
+  const closeWithToast = useCloseWithToast();
+  const query = useGetOrderQuery({ id: orderId });
+  const [completeStop] = useCompleteStopMutation();
+  const [skipStop] = useSkipStopMutation();
+  const skewMs = useAppSelector(state => state.connection.serverClock.skewMs);
+  const order = query.currentData;
+
+  /** Each attempt has its own clientId: reusing one would report an edited retry as saved. */
+  function saveOutcome({ kind, payload }: StopOutcome): Promise<unknown> {
+    const report = { clientId: createUuid(), completedAt: new Date(Date.now() + skewMs).toISOString() };
+    return kind === 'complete'
+      ? completeStop({ id, completeStopRequest: { ...report, ...payload } }).unwrap()
+      : skipStop({ id, skipStopRequest: { ...report, ...payload } }).unwrap();
+  }
+
+  const header = <Header title="Record the delivery" subtitle={order && formatDestination(order)} />;
+  if (!order) {
+    return (
+      <Screen header={header}>
+        <ScreenScroll>
+          <QueryPlaceholder query={query} />
+        </ScreenScroll>
+      </Screen>
+    );
+  }
+  return (
+    <DeliveryForm
+      header={header}
+      linesTitle="What was delivered?"
+      lines={listApprovedLines(order)}
+      saveOutcome={saveOutcome}
+      describeError={describeError}
+      onSaved={({ kind }) => closeWithToast(kind === 'complete' ? 'Delivery recorded' : 'Marked as not delivered')}
+    >
+      <Banner icon={Info} tone="brand" message={`Completing order ${order.number} issues its invoice for these quantities.`} />
+    </DeliveryForm>
+  );
+}
