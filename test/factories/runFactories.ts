@@ -1,4 +1,19 @@
-import type { DriverRun, DriverStop } from '../../src/api/api.generated';
+import type {
+  DriverRun,
+  DriverStop,
+  Run,
+  RunPlan,
+  RunStop,
+  UnassignedOrder,
+} from '../../src/api/api.generated';
+
+const PENDING_STOP = {
+  status: 'pending',
+  completedAt: null,
+  comment: '',
+  recipientName: '',
+  signaturePath: null,
+} as const;
 
 export function createTestDriverStop(
   number: number,
@@ -6,11 +21,7 @@ export function createTestDriverStop(
 ): DriverStop {
   return {
     id: `stop-${number}`,
-    status: 'pending',
-    completedAt: null,
-    comment: '',
-    recipientName: '',
-    signaturePath: null,
+    ...PENDING_STOP,
     site: {
       name: `Site ${number}`,
       customerName: `Site ${number}`,
@@ -56,6 +67,67 @@ export function createTestDriverRun(
     stops: Array.from({ length: stopCount }, (_, index) =>
       createTestDriverStop(index + 1),
     ),
+    ...overrides,
+  };
+}
+
+export function createTestRunOrder(
+  number: number,
+  overrides: Partial<UnassignedOrder> = {},
+): UnassignedOrder {
+  return {
+    id: `order-${number}`,
+    number: 1000 + number,
+    status: 'approved',
+    deliveryDate: '2027-01-11',
+    lineCount: 1,
+    customerName: `Site ${number}`,
+    siteId: `site-${number}`,
+    siteName: `Site ${number}`,
+    postcode: 'BS1 6QA',
+    skipReason: null,
+    ...overrides,
+  };
+}
+
+export function createTestRunStop(
+  number: number,
+  overrides: Partial<RunStop> = {},
+): RunStop {
+  return {
+    id: `stop-${number}`,
+    orderId: `order-${number}`,
+    order: createTestRunOrder(number),
+    ...PENDING_STOP,
+    shortages: [],
+    ...overrides,
+  };
+}
+
+export function createTestRun(overrides: Partial<Run> = {}): Run {
+  return {
+    id: 'run-1',
+    name: 'Harbour run',
+    date: '2027-01-11',
+    status: 'planned',
+    startedAt: null,
+    driverId: 'driver-1',
+    driverName: 'Dan Price',
+    stops: [createTestRunStop(1), createTestRunStop(2)],
+    ...overrides,
+  };
+}
+
+export function createTestRunPlan(overrides: Partial<RunPlan> = {}): RunPlan {
+  return {
+    date: '2027-01-11',
+    runs: [createTestRun()],
+    unassignedOrders: [],
+    drivers: [
+      { id: 'driver-1', name: 'Dan Price' },
+      { id: 'driver-2', name: 'Ola Nowak' },
+    ],
+    previousPlanDate: null,
     ...overrides,
   };
 }

@@ -19,7 +19,10 @@ export function ConflictBanner(): ReactNode {
     <Banner
       tone="danger"
       message={`${formatCount(conflictCount, 'delivery conflict')} to settle.`}
-      action={{ label: 'Settle', onPress: () => navigation.navigate('DeliveryConflicts') }}
+      action={{
+        label: 'Settle',
+        onPress: () => navigation.navigate('DeliveryConflicts'),
+      }}
     />
   );
 }

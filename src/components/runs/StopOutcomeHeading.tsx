@@ -9,11 +9,16 @@ interface StopOutcomeHeadingProps {
   shortLineCount?: number;
 }
 
-export function StopOutcomeHeading({ stop, shortLineCount }: StopOutcomeHeadingProps): ReactNode {
+export function StopOutcomeHeading({
+  stop,
+  shortLineCount,
+}: StopOutcomeHeadingProps): ReactNode {
   return (
     <Row gap="md">
       <StopMarker status={stop.status} />
-      <Text variant="heading" fill>{describeOutcome(stop, shortLineCount)}</Text>
+      <Text variant="heading" fill>
+        {describeOutcome(stop, shortLineCount)}
+      </Text>
     </Row>
   );
 }

@@ -2,12 +2,24 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { DeliveryRecord } from '../../../components/runs/DeliveryRecord';
 import { StopOutcomeHeading } from '../../../components/runs/StopOutcomeHeading';
-import { Banner, Card, Divider, Screen, ScreenScroll } from '../../../design-system';
+import {
+  Banner,
+  Card,
+  Divider,
+  Screen,
+  ScreenScroll,
+} from '../../../design-system';
 import type { TrackedStop } from '../../../store/deliveryQueue/trackedRuns';
 import { SiteCard } from './SiteCard';
 import { SyncBanners } from './SyncBanners';
 
-export function RecordedStop({ header, stop }: { header: ReactNode; stop: TrackedStop }): ReactNode {
+export function RecordedStop({
+  header,
+  stop,
+}: {
+  header: ReactNode;
+  stop: TrackedStop;
+}): ReactNode {
   return (
     <Screen header={header} isHeaderAlwaysPinned>
       <ScreenScroll>
@@ -21,7 +33,10 @@ export function RecordedStop({ header, stop }: { header: ReactNode; stop: Tracke
         )}
         {stop.status !== 'pending' && (
           <Card>
-            <StopOutcomeHeading stop={stop} shortLineCount={stop.shortLineCount} />
+            <StopOutcomeHeading
+              stop={stop}
+              shortLineCount={stop.shortLineCount}
+            />
             <Divider />
             <DeliveryRecord record={{ ...stop, lines: stop.recordedLines }} />
           </Card>

@@ -2,15 +2,16 @@ import Package from 'lucide-react-native/icons/package';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 import { ContextHeader } from '../../../components/ContextHeader';
+import { DateStrip } from '../../../components/DateStrip';
 import { SearchToggle } from '../../../components/filters/SearchToggle';
 import { OrderReview } from '../../../components/review/OrderReview';
+import { ConflictBanner } from '../../../components/runs/ConflictBanner';
 import {
   ListDetailLayout,
   Screen,
   SearchField,
   SegmentedControl,
 } from '../../../design-system';
-import { DateStrip } from './DateStrip';
 import { DayOrderList } from './DayOrderList';
 import { DayProductDetail } from './DayProductDetail';
 import { DaySummary } from './DaySummary';
@@ -41,6 +42,7 @@ function DayList({ day }: { day: DayState }): ReactNode {
   const dayView = query.currentData;
   const header = dayView && dayView.statusTotals.length > 0 && (
     <>
+      <ConflictBanner />
       {searchText === null && (
         <DaySummary date={date} groupBy={groupBy} dayView={dayView} />
       )}

@@ -1,17 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import type { DeliveryConflict, SettleConflictRequest } from '../../../api/api.generated';
+import type {
+  DeliveryConflict,
+  SettleConflictRequest,
+} from '../../../api/api.generated';
 import { OrderStatusChip } from '../../../components/orders/OrderStatusChip';
 import { DeliveryRecord } from '../../../components/runs/DeliveryRecord';
 import { CONFLICT_DESCRIPTIONS } from '../../../components/runs/describeStops';
-import { Avatar, Banner, Button, Column, ListRow, Row, RowGroup, Text } from '../../../design-system';
+import {
+  Avatar,
+  Banner,
+  Button,
+  Column,
+  ListRow,
+  Row,
+  RowGroup,
+  Text,
+} from '../../../design-system';
 import { formatInstant } from '../../../domain/dates';
 import { formatDestination } from '../../../domain/orderNames';
 import { useToday } from '../../../hooks/useSupplierTime';
 
 export type Resolution = SettleConflictRequest['resolution'];
 
-function describeNextStep({ canAccept, order, status }: DeliveryConflict): string {
+function describeNextStep({
+  canAccept,
+  order,
+  status,
+}: DeliveryConflict): string {
   if (canAccept) {
     return 'Accept the record if the customer kept the goods.';
   }
@@ -34,7 +50,11 @@ interface ConflictCardProps {
   onSettle: (resolution: Resolution) => Promise<void>;
 }
 
-export function ConflictCard({ conflict, disabled, onSettle }: ConflictCardProps): ReactNode {
+export function ConflictCard({
+  conflict,
+  disabled,
+  onSettle,
+}: ConflictCardProps): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
   const { order, reporterName, runName, status, completedAt } = conflict;
@@ -49,7 +69,9 @@ export function ConflictCard({ conflict, disabled, onSettle }: ConflictCardProps
       <ListRow
         title={formatDestination(order)}
         subtitle={`Order ${order.number}`}
-        onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
+        onPress={() =>
+          navigation.navigate('OrderDetail', { orderId: order.id })
+        }
       >
         <OrderStatusChip status={order.status} />
       </ListRow>
@@ -64,7 +86,9 @@ export function ConflictCard({ conflict, disabled, onSettle }: ConflictCardProps
           </Column>
         </Row>
         <DeliveryRecord record={{ ...conflict, lines }} />
-        <Banner message={`${CONFLICT_DESCRIPTIONS[conflict.reason]} ${describeNextStep(conflict)}`} />
+        <Banner
+          message={`${CONFLICT_DESCRIPTIONS[conflict.reason]} ${describeNextStep(conflict)}`}
+        />
         <Row>
           <Button
             label="Dismiss"

@@ -7,18 +7,26 @@ import {
 } from '../../../api/api.generated';
 import { ErrorBanner } from '../../../components/ErrorBanner';
 import { QueryList } from '../../../components/QueryList';
-import { EmptyState, Header, Screen, useDialogs, useToast } from '../../../design-system';
+import {
+  EmptyState,
+  Header,
+  Screen,
+  useDialogs,
+  useToast,
+} from '../../../design-system';
 import { ConflictCard, type Resolution } from './ConflictCard';
 
 const CONFIRMATIONS = {
   accepted: {
     title: 'Accept this delivery?',
-    message: 'The order is marked delivered and invoiced for the driver’s quantities, up to what is approved.',
+    message:
+      'The order is marked delivered and invoiced for the driver’s quantities, up to what is approved.',
     confirmLabel: 'Accept and invoice',
   },
   dismissed: {
     title: 'Dismiss the driver’s record?',
-    message: 'The order stays as it is, and nothing is charged for this record.',
+    message:
+      'The order stays as it is, and nothing is charged for this record.',
     confirmLabel: 'Dismiss record',
     isDestructive: true,
   },
@@ -28,13 +36,22 @@ export function DeliveryConflictsScreen(): ReactNode {
   const dialogs = useDialogs();
   const showToast = useToast();
   const query = useListDeliveryConflictsQuery();
-  const [sendResolution, { error, isLoading, reset }] = useSettleDeliveryConflictMutation();
+  const [sendResolution, { error, isLoading, reset }] =
+    useSettleDeliveryConflictMutation();
 
-  async function settleConflict({ id }: DeliveryConflict, resolution: Resolution): Promise<void> {
+  async function settleConflict(
+    { id }: DeliveryConflict,
+    resolution: Resolution,
+  ): Promise<void> {
     if (await dialogs.requestConfirmation(CONFIRMATIONS[resolution])) {
-      const result = await sendResolution({ id, settleConflictRequest: { resolution } });
+      const result = await sendResolution({
+        id,
+        settleConflictRequest: { resolution },
+      });
       if (!result.error) {
-        showToast(resolution === 'accepted' ? 'Delivery accepted' : 'Record dismissed');
+        showToast(
+          resolution === 'accepted' ? 'Delivery accepted' : 'Record dismissed',
+        );
       }
     }
   }
@@ -46,7 +63,12 @@ export function DeliveryConflictsScreen(): ReactNode {
 
   return (
     <Screen
-      header={<Header title="Delivery conflicts" subtitle="Records that arrived after a change" />}
+      header={
+        <Header
+          title="Delivery conflicts"
+          subtitle="Records that arrived after a change"
+        />
+      }
       footer={error && <ErrorBanner error={error} onReload={reloadConflicts} />}
     >
       <QueryList
@@ -55,7 +77,11 @@ export function DeliveryConflictsScreen(): ReactNode {
         variant="cards"
         getKey={conflict => conflict.id}
         renderItem={conflict => (
-          <ConflictCard conflict={conflict} disabled={isLoading} onSettle={resolution => settleConflict(conflict, resolution)} />
+          <ConflictCard
+            conflict={conflict}
+            disabled={isLoading}
+            onSettle={resolution => settleConflict(conflict, resolution)}
+          />
         )}
         empty={
           <EmptyState

@@ -1,7 +1,13 @@
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { v4 as createUuid } from 'uuid';
-import { type DriverLine, type Order, useCompleteStopMutation, useGetOrderQuery, useSkipStopMutation } from '../../../api/api.generated';
+import {
+  type DriverLine,
+  type Order,
+  useCompleteStopMutation,
+  useGetOrderQuery,
+  useSkipStopMutation,
+} from '../../../api/api.generated';
 import { getErrorMessage } from '../../../api/errorMessages';
 import { toRequestError } from '../../../api/requestError';
 import { useCloseWithToast } from '../../../components/forms/useCloseWithToast';
@@ -14,7 +20,9 @@ import type { StopOutcome } from '../../../store/deliveryQueue/pendingDelivery';
 import { useAppSelector } from '../../../store/storeHooks';
 
 function listApprovedLines({ lines }: Order): DriverLine[] {
-  return lines.flatMap(({ approvedQty, ...line }) => (approvedQty ? { ...line, approvedQty } : []));
+  return lines.flatMap(({ approvedQty, ...line }) =>
+    approvedQty ? { ...line, approvedQty } : [],
+  );
 }
 
 function describeError(error: unknown): string {
@@ -23,7 +31,9 @@ function describeError(error: unknown): string {
     : getErrorMessage(error);
 }
 
-export function RecordDeliveryScreen({ route }: ScreenProps<'RecordDelivery'>): ReactNode {
+export function RecordDeliveryScreen({
+  route,
+}: ScreenProps<'RecordDelivery'>): ReactNode {
   const { stopId: id, orderId } = route.params;
   const closeWithToast = useCloseWithToast();
   const query = useGetOrderQuery({ id: orderId });
@@ -34,13 +44,24 @@ export function RecordDeliveryScreen({ route }: ScreenProps<'RecordDelivery'>): 
 
   /** Each attempt has its own clientId: reusing one would report an edited retry as saved. */
   function saveOutcome({ kind, payload }: StopOutcome): Promise<unknown> {
-    const report = { clientId: createUuid(), completedAt: new Date(Date.now() + skewMs).toISOString() };
+    const report = {
+      clientId: createUuid(),
+      completedAt: new Date(Date.now() + skewMs).toISOString(),
+    };
     return kind === 'complete'
-      ? completeStop({ id, completeStopRequest: { ...report, ...payload } }).unwrap()
+      ? completeStop({
+          id,
+          completeStopRequest: { ...report, ...payload },
+        }).unwrap()
       : skipStop({ id, skipStopRequest: { ...report, ...payload } }).unwrap();
   }
 
-  const header = <Header title="Record the delivery" subtitle={order && formatDestination(order)} />;
+  const header = (
+    <Header
+      title="Record the delivery"
+      subtitle={order && formatDestination(order)}
+    />
+  );
   if (!order) {
     return (
       <Screen header={header}>
@@ -57,9 +78,17 @@ export function RecordDeliveryScreen({ route }: ScreenProps<'RecordDelivery'>): 
       lines={listApprovedLines(order)}
       saveOutcome={saveOutcome}
       describeError={describeError}
-      onSaved={({ kind }) => closeWithToast(kind === 'complete' ? 'Delivery recorded' : 'Marked as not delivered')}
+      onSaved={({ kind }) =>
+        closeWithToast(
+          kind === 'complete' ? 'Delivery recorded' : 'Marked as not delivered',
+        )
+      }
     >
-      <Banner icon={Info} tone="brand" message={`Completing order ${order.number} issues its invoice for these quantities.`} />
+      <Banner
+        icon={Info}
+        tone="brand"
+        message={`Completing order ${order.number} issues its invoice for these quantities.`}
+      />
     </DeliveryForm>
   );
 }

@@ -1,14 +1,28 @@
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import { type ReactNode, useState } from 'react';
-import { useAddStopsMutation, useGetRunPlanQuery } from '../../../api/api.generated';
+import {
+  useAddStopsMutation,
+  useGetRunPlanQuery,
+} from '../../../api/api.generated';
 import { ErrorBanner } from '../../../components/ErrorBanner';
 import { useCloseWithToast } from '../../../components/forms/useCloseWithToast';
 import { QueryList } from '../../../components/QueryList';
-import { ActionBar, Button, ChoiceRow, EmptyState, Header, Screen, Text } from '../../../design-system';
+import {
+  ActionBar,
+  Button,
+  ChoiceRow,
+  EmptyState,
+  Header,
+  Screen,
+  Text,
+} from '../../../design-system';
 import { formatDestination } from '../../../domain/orderNames';
 import { formatCount } from '../../../domain/quantities';
 import type { ScreenProps } from '../../../navigation/routeParams';
-import { describeRunOrder, UnassignedOrderDetails } from './UnassignedOrderDetails';
+import {
+  describeRunOrder,
+  UnassignedOrderDetails,
+} from './UnassignedOrderDetails';
 
 export function AddStopsScreen({ route }: ScreenProps<'AddStops'>): ReactNode {
   const { date, runId } = route.params;
@@ -23,7 +37,11 @@ export function AddStopsScreen({ route }: ScreenProps<'AddStops'>): ReactNode {
   const isAllChecked = orderIds.length === availableIds.length;
 
   function toggleOrder(id: string): void {
-    setCheckedIds(orderIds.includes(id) ? orderIds.filter(other => other !== id) : [...orderIds, id]);
+    setCheckedIds(
+      orderIds.includes(id)
+        ? orderIds.filter(other => other !== id)
+        : [...orderIds, id],
+    );
   }
 
   async function submitStops(): Promise<void> {
@@ -42,10 +60,18 @@ export function AddStopsScreen({ route }: ScreenProps<'AddStops'>): ReactNode {
         <Button
           label={isAllChecked ? 'Clear' : 'Select all'}
           variant="secondary"
-          onPress={() => setCheckedIds(isAllChecked ? [] : [...new Set([...orderIds, ...availableIds])])}
+          onPress={() =>
+            setCheckedIds(
+              isAllChecked ? [] : [...new Set([...orderIds, ...availableIds])],
+            )
+          }
         />
         <Button
-          label={orderIds.length > 0 ? `Add ${formatCount(orderIds.length, 'stop')}` : 'Add'}
+          label={
+            orderIds.length > 0
+              ? `Add ${formatCount(orderIds.length, 'stop')}`
+              : 'Add'
+          }
           disabled={orderIds.length === 0}
           isLoading={isLoading}
           onPress={submitStops}
@@ -57,7 +83,12 @@ export function AddStopsScreen({ route }: ScreenProps<'AddStops'>): ReactNode {
 
   return (
     <Screen
-      header={<Header title="Add stops" subtitle={query.currentData?.runs.find(run => run.id === runId)?.name} />}
+      header={
+        <Header
+          title="Add stops"
+          subtitle={query.currentData?.runs.find(run => run.id === runId)?.name}
+        />
+      }
       footer={footer}
     >
       <QueryList
@@ -77,11 +108,17 @@ export function AddStopsScreen({ route }: ScreenProps<'AddStops'>): ReactNode {
         )}
         footer={
           availableIds.length > 1 && (
-            <Text variant="caption" align="center">Stops join the end of the run in the order you tick them.</Text>
+            <Text variant="caption" align="center">
+              Stops join the end of the run in the order you tick them.
+            </Text>
           )
         }
         empty={
-          <EmptyState icon={PackageCheck} title="Every order is on a run" message="New orders for this date appear here." />
+          <EmptyState
+            icon={PackageCheck}
+            title="Every order is on a run"
+            message="New orders for this date appear here."
+          />
         }
       />
     </Screen>

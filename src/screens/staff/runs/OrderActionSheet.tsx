@@ -3,7 +3,13 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
 import type { Run, RunOrder } from '../../../api/api.generated';
-import { type IconComponent, IconTile, ListRow, RowGroup, Sheet } from '../../../design-system';
+import {
+  type IconComponent,
+  IconTile,
+  ListRow,
+  RowGroup,
+  Sheet,
+} from '../../../design-system';
 import { formatDestination } from '../../../domain/orderNames';
 import { formatCount } from '../../../domain/quantities';
 
@@ -15,7 +21,11 @@ export interface SheetAction {
   onPress: () => void;
 }
 
-export function createRunAction(prefix: string, run: Run, onSelect: (run: Run) => void): SheetAction {
+export function createRunAction(
+  prefix: string,
+  run: Run,
+  onSelect: (run: Run) => void,
+): SheetAction {
   return {
     icon: Truck,
     title: `${prefix} ${run.name}`,
@@ -32,7 +42,12 @@ interface OrderActionSheetProps {
 }
 
 /** Lists `actions`, then a link to the order. Each closes the sheet. */
-export function OrderActionSheet({ order, actions, children, onClose }: OrderActionSheetProps): ReactNode {
+export function OrderActionSheet({
+  order,
+  actions,
+  children,
+  onClose,
+}: OrderActionSheetProps): ReactNode {
   const navigation = useNavigation();
   const openAction: SheetAction = {
     icon: ReceiptText,
@@ -43,19 +58,27 @@ export function OrderActionSheet({ order, actions, children, onClose }: OrderAct
     <Sheet title={formatDestination(order)} onClose={onClose}>
       {children}
       <RowGroup>
-        {[...actions, openAction].map(({ icon, isDestructive, onPress, ...text }) => (
-          <ListRow
-            key={text.title}
-            leading={<IconTile icon={icon} tone={isDestructive ? 'danger' : 'brand'} size={36} />}
-            titleColor={isDestructive ? 'danger' : undefined}
-            trailing={false}
-            onPress={() => {
-              onClose();
-              onPress();
-            }}
-            {...text}
-          />
-        ))}
+        {[...actions, openAction].map(
+          ({ icon, isDestructive, onPress, ...text }) => (
+            <ListRow
+              key={text.title}
+              leading={
+                <IconTile
+                  icon={icon}
+                  tone={isDestructive ? 'danger' : 'brand'}
+                  size={36}
+                />
+              }
+              titleColor={isDestructive ? 'danger' : undefined}
+              trailing={false}
+              onPress={() => {
+                onClose();
+                onPress();
+              }}
+              {...text}
+            />
+          ),
+        )}
       </RowGroup>
     </Sheet>
   );

@@ -5,7 +5,15 @@ import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import type { RunDriver, UpdateRunRequest } from '../../../api/api.generated';
 import { ErrorBanner } from '../../../components/ErrorBanner';
-import { Avatar, Button, Dialog, FormTextField, IconTile, type Option, SelectField } from '../../../design-system';
+import {
+  Avatar,
+  Button,
+  Dialog,
+  FormTextField,
+  IconTile,
+  type Option,
+  SelectField,
+} from '../../../design-system';
 import { MAX_NAME_LENGTH } from '../../../domain/limits';
 import { useFormSubmission } from '../../../hooks/useFormSubmission';
 
@@ -24,16 +32,34 @@ interface RunFormDialogProps {
   onClose: () => void;
 }
 
-export function RunFormDialog({ title, submitLabel, initialValues, drivers, onSubmit, onClose }: RunFormDialogProps): ReactNode {
-  const form = useForm({ resolver: zodResolver(runSchema), defaultValues: initialValues });
+export function RunFormDialog({
+  title,
+  submitLabel,
+  initialValues,
+  drivers,
+  onSubmit,
+  onClose,
+}: RunFormDialogProps): ReactNode {
+  const form = useForm({
+    resolver: zodResolver(runSchema),
+    defaultValues: initialValues,
+  });
   const { error, isSubmitting, submitForm } = useFormSubmission(
     form,
     values => onSubmit(values).then(onClose),
     { NAME_TAKEN: 'name' },
   );
   const driverOptions: Option<string | null>[] = [
-    ...drivers.map(({ id, name }) => ({ value: id, label: name, leading: <Avatar name={name} /> })),
-    { value: null, label: 'No driver yet', leading: <IconTile icon={UserRoundX} tone="neutral" size={40} /> },
+    ...drivers.map(({ id, name }) => ({
+      value: id,
+      label: name,
+      leading: <Avatar name={name} />,
+    })),
+    {
+      value: null,
+      label: 'No driver yet',
+      leading: <IconTile icon={UserRoundX} tone="neutral" size={40} />,
+    },
   ];
   return (
     <Dialog title={title} onClose={onClose}>
@@ -52,7 +78,11 @@ export function RunFormDialog({ title, submitLabel, initialValues, drivers, onSu
         render={({ field }) => (
           <SelectField
             label="Driver"
-            hint={drivers.length === 0 ? 'Invite a driver from Users in Admin.' : undefined}
+            hint={
+              drivers.length === 0
+                ? 'Invite a driver from Users in Admin.'
+                : undefined
+            }
             options={driverOptions}
             value={field.value}
             onChange={field.onChange}
@@ -60,7 +90,11 @@ export function RunFormDialog({ title, submitLabel, initialValues, drivers, onSu
         )}
       />
       <ErrorBanner error={error} />
-      <Button label={submitLabel} isLoading={isSubmitting} onPress={submitForm} />
+      <Button
+        label={submitLabel}
+        isLoading={isSubmitting}
+        onPress={submitForm}
+      />
     </Dialog>
   );
 }

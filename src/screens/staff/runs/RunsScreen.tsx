@@ -22,8 +22,21 @@ export function RunsScreen({ route }: ScreenProps<'Runs'>): ReactNode {
   return (
     <ListDetailLayout
       selection={selection}
-      list={<RunPlanList query={query} date={date} onChangeDate={changeDate} selection={selection} />}
-      renderDetail={runId => <RunDetail query={query} runId={runId} onDeleted={() => selection.selectId(null)} />}
+      list={
+        <RunPlanList
+          query={query}
+          date={date}
+          onChangeDate={changeDate}
+          selection={selection}
+        />
+      }
+      renderDetail={runId => (
+        <RunDetail
+          query={query}
+          runId={runId}
+          onDeleted={() => selection.selectId(null)}
+        />
+      )}
       placeholder={{
         icon: Route,
         title: 'Choose a run',

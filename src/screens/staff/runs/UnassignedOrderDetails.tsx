@@ -5,17 +5,33 @@ import { Badge, Row } from '../../../design-system';
 import { formatDate } from '../../../domain/dates';
 import { formatCount } from '../../../domain/quantities';
 
-export function describeRunOrder({ postcode, number, lineCount }: RunOrder): string {
+export function describeRunOrder({
+  postcode,
+  number,
+  lineCount,
+}: RunOrder): string {
   return `${postcode} · Order ${number} · ${formatCount(lineCount, 'product')}`;
 }
 
 /** The status of an order in the plan of `date`, and why it has no stop if it once had one. */
-export function UnassignedOrderDetails({ order, date }: { order: UnassignedOrder; date: string }): ReactNode {
+export function UnassignedOrderDetails({
+  order,
+  date,
+}: {
+  order: UnassignedOrder;
+  date: string;
+}): ReactNode {
   const { status, skipReason, deliveryDate } = order;
   return (
     <Row wrap gap="xs">
-      {skipReason === null ? <OrderStatusChip status={status} /> : <Badge tone="danger" label="Not delivered" />}
-      {deliveryDate !== date && <Badge tone="warning" label={`Due ${formatDate(deliveryDate, date)}`} />}
+      {skipReason === null ? (
+        <OrderStatusChip status={status} />
+      ) : (
+        <Badge tone="danger" label="Not delivered" />
+      )}
+      {deliveryDate !== date && (
+        <Badge tone="warning" label={`Due ${formatDate(deliveryDate, date)}`} />
+      )}
     </Row>
   );
 }

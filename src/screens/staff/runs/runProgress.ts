@@ -23,6 +23,7 @@ export function calculateProgress({ stops }: Run): RunProgress {
     doneCount: stops.filter(stop => stop.status !== 'pending').length,
     shortCount: stops.filter(stop => stop.shortages.length > 0).length,
     skippedCount: stops.filter(stop => stop.status === 'skipped').length,
-    unapprovedCount: stops.filter(stop => isAwaitingApproval(stop.order)).length,
+    unapprovedCount: stops.filter(stop => isAwaitingApproval(stop.order))
+      .length,
   };
 }

@@ -7,7 +7,10 @@ export interface PlanChange {
   /** Why the last change failed. */
   error: unknown;
   /** Waits for a mutation, confirms it with `successMessage`, and returns whether it succeeded. */
-  trackChange: (mutation: Promise<{ error?: unknown }>, successMessage?: string) => Promise<boolean>;
+  trackChange: (
+    mutation: Promise<{ error?: unknown }>,
+    successMessage?: string,
+  ) => Promise<boolean>;
   reloadPlan: () => void;
 }
 

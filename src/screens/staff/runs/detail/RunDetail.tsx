@@ -8,7 +8,16 @@ import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
 import type { Run, RunPlan, RunStop } from '../../../../api/api.generated';
 import type { QueryState } from '../../../../api/QueryState';
 import { ErrorBanner } from '../../../../components/ErrorBanner';
-import { Button, EmptyState, Header, IconButton, Screen, ScreenScroll, Skeleton, spacing } from '../../../../design-system';
+import {
+  Button,
+  EmptyState,
+  Header,
+  IconButton,
+  Screen,
+  ScreenScroll,
+  Skeleton,
+  spacing,
+} from '../../../../design-system';
 import { formatDate } from '../../../../domain/dates';
 import { QueryBoundary } from '../../../../components/QueryView';
 import { RunFormDialog } from '../RunFormDialog';
@@ -23,14 +32,25 @@ interface RunDetailProps {
   onDeleted: () => void;
 }
 
-function RunContent({ query, plan, run, onDeleted }: RunDetailProps & { plan: RunPlan; run: Run }): ReactNode {
+function RunContent({
+  query,
+  plan,
+  run,
+  onDeleted,
+}: RunDetailProps & { plan: RunPlan; run: Run }): ReactNode {
   const editor = useRunEditor(run, onDeleted);
   const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
   const [isEditing, setIsEditing] = useState(false);
   const [openStopId, setOpenStopId] = useState<string>();
   const openStop = run.stops.find(stop => stop.id === openStopId);
   const renderStop = useCallback<SortableGridRenderItem<RunStop>>(
-    ({ item, index }) => <RunStopCard stop={item} number={index + 1} onPress={() => setOpenStopId(item.id)} />,
+    ({ item, index }) => (
+      <RunStopCard
+        stop={item}
+        number={index + 1}
+        onPress={() => setOpenStopId(item.id)}
+      />
+    ),
     [],
   );
 
@@ -40,10 +60,21 @@ function RunContent({ query, plan, run, onDeleted }: RunDetailProps & { plan: Ru
         <Header
           title={run.name}
           subtitle={`${run.driverName ?? 'No driver yet'} · ${formatDate(run.date)}`}
-          trailing={<IconButton icon={Pencil} label="Change name or driver" onPress={() => setIsEditing(true)} />}
+          trailing={
+            <IconButton
+              icon={Pencil}
+              label="Change name or driver"
+              onPress={() => setIsEditing(true)}
+            />
+          }
         />
       }
-      footer={Boolean(editor.error) && !openStop && <ErrorBanner error={editor.error} onReload={editor.reloadPlan} />}
+      footer={
+        Boolean(editor.error) &&
+        !openStop && (
+          <ErrorBanner error={editor.error} onReload={editor.reloadPlan} />
+        )
+      }
     >
       <QueryBoundary query={query}>
         <ScreenScroll ref={scrollRef} onRefresh={query.refetch}>
@@ -52,7 +83,9 @@ function RunContent({ query, plan, run, onDeleted }: RunDetailProps & { plan: Ru
             <Sortable.Grid
               data={run.stops}
               renderItem={renderStop}
-              onDragEnd={({ fromIndex, toIndex }) => editor.reorderStop(fromIndex, toIndex)}
+              onDragEnd={({ fromIndex, toIndex }) =>
+                editor.reorderStop(fromIndex, toIndex)
+              }
               scrollableRef={scrollRef}
               rowGap={spacing.sm}
               activeItemScale={1.02}
@@ -64,10 +97,19 @@ function RunContent({ query, plan, run, onDeleted }: RunDetailProps & { plan: Ru
               customHandle
             />
           ) : (
-            <EmptyState icon={MapPin} title="No stops yet" message="Add the orders for this run, then drag them into sequence." />
+            <EmptyState
+              icon={MapPin}
+              title="No stops yet"
+              message="Add the orders for this run, then drag them into sequence."
+            />
           )}
           {run.stops.every(stop => stop.status === 'pending') && (
-            <Button label="Delete run" variant="dangerLink" size="small" onPress={editor.deleteRun} />
+            <Button
+              label="Delete run"
+              variant="dangerLink"
+              size="small"
+              onPress={editor.deleteRun}
+            />
           )}
         </ScreenScroll>
       </QueryBoundary>

@@ -3,9 +3,20 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Sortable from 'react-native-sortables';
 import type { RunStop } from '../../../../api/api.generated';
-import { describeOutcome, describeShortage } from '../../../../components/runs/describeStops';
+import {
+  describeOutcome,
+  describeShortage,
+} from '../../../../components/runs/describeStops';
 import { StopMarker } from '../../../../components/runs/StopMarker';
-import { Badge, Card, Column, Icon, ListRow, spacing, Text } from '../../../../design-system';
+import {
+  Badge,
+  Card,
+  Column,
+  Icon,
+  ListRow,
+  spacing,
+  Text,
+} from '../../../../design-system';
 import { formatDestination } from '../../../../domain/orderNames';
 import { isAwaitingApproval } from '../runProgress';
 
@@ -15,7 +26,11 @@ interface RunStopCardProps {
   onPress: () => void;
 }
 
-export function RunStopCard({ stop, number, onPress }: RunStopCardProps): ReactNode {
+export function RunStopCard({
+  stop,
+  number,
+  onPress,
+}: RunStopCardProps): ReactNode {
   const { order, status, shortages, comment } = stop;
   const title = formatDestination(order);
   const subtitle = `${describeOutcome(stop) ?? order.postcode} · Order ${order.number}`;
@@ -32,9 +47,19 @@ export function RunStopCard({ stop, number, onPress }: RunStopCardProps): ReactN
         >
           {isAwaitingApproval(order) && <Badge label="Waiting for approval" />}
           {shortages.map(line => (
-            <Badge key={line.lineId} tone="warning" label={`${line.name}: ${describeShortage(line)}`} />
+            <Badge
+              key={line.lineId}
+              tone="warning"
+              label={`${line.name}: ${describeShortage(line)}`}
+            />
           ))}
-          {comment ? <Text variant="caption" color="text" numberOfLines={2}>{`“${comment}”`}</Text> : null}
+          {comment ? (
+            <Text
+              variant="caption"
+              color="text"
+              numberOfLines={2}
+            >{`“${comment}”`}</Text>
+          ) : null}
         </ListRow>
       </Column>
       {status === 'pending' && (
@@ -48,5 +73,9 @@ export function RunStopCard({ stop, number, onPress }: RunStopCardProps): ReactN
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', overflow: 'hidden' },
-  handle: { width: spacing.xxxl, alignItems: 'center', justifyContent: 'center' },
+  handle: {
+    width: spacing.xxxl,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

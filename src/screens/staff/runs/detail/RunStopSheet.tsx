@@ -9,7 +9,11 @@ import { ErrorBanner } from '../../../../components/ErrorBanner';
 import { DeliveryRecord } from '../../../../components/runs/DeliveryRecord';
 import { StopOutcomeHeading } from '../../../../components/runs/StopOutcomeHeading';
 import { IconButton, Row, Text } from '../../../../design-system';
-import { createRunAction, OrderActionSheet, type SheetAction } from '../OrderActionSheet';
+import {
+  createRunAction,
+  OrderActionSheet,
+  type SheetAction,
+} from '../OrderActionSheet';
 import { isAwaitingApproval } from '../runProgress';
 import type { RunEditor } from './useRunEditor';
 
@@ -21,13 +25,22 @@ interface RunStopSheetProps {
   onClose: () => void;
 }
 
-export function RunStopSheet({ stop, run, otherRuns, editor, onClose }: RunStopSheetProps): ReactNode {
+export function RunStopSheet({
+  stop,
+  run,
+  otherRuns,
+  editor,
+  onClose,
+}: RunStopSheetProps): ReactNode {
   const navigation = useNavigation();
   const { order } = stop;
   if (stop.status !== 'pending') {
     return (
       <OrderActionSheet order={order} actions={[]} onClose={onClose}>
-        <StopOutcomeHeading stop={stop} shortLineCount={stop.shortages.length} />
+        <StopOutcomeHeading
+          stop={stop}
+          shortLineCount={stop.shortages.length}
+        />
         <DeliveryRecord record={{ ...stop, lines: stop.shortages }} />
       </OrderActionSheet>
     );
@@ -38,17 +51,34 @@ export function RunStopSheet({ stop, run, otherRuns, editor, onClose }: RunStopS
     icon: PackageCheck,
     title: 'Record the delivery',
     subtitle: 'For a driver who can’t use the app',
-    onPress: () => navigation.navigate('RecordDelivery', { stopId: stop.id, orderId: order.id }),
+    onPress: () =>
+      navigation.navigate('RecordDelivery', {
+        stopId: stop.id,
+        orderId: order.id,
+      }),
   };
   const actions: SheetAction[] = [
-    ...otherRuns.map(otherRun => createRunAction('Move to', otherRun, target => editor.moveStop(stop, target))),
-    { icon: CircleMinus, title: 'Take off this run', isDestructive: true, onPress: () => editor.removeStop(stop) },
+    ...otherRuns.map(otherRun =>
+      createRunAction('Move to', otherRun, target =>
+        editor.moveStop(stop, target),
+      ),
+    ),
+    {
+      icon: CircleMinus,
+      title: 'Take off this run',
+      isDestructive: true,
+      onPress: () => editor.removeStop(stop),
+    },
     ...(isAwaitingApproval(order) ? [] : [recordAction]),
   ];
   return (
     <OrderActionSheet order={order} actions={actions} onClose={onClose}>
       <Row>
-        <Text variant="heading" color="brand" fill>{`Stop ${index + 1} of ${run.stops.length}`}</Text>
+        <Text
+          variant="heading"
+          color="brand"
+          fill
+        >{`Stop ${index + 1} of ${run.stops.length}`}</Text>
         <IconButton
           icon={ArrowUp}
           label="Move earlier"

@@ -5,7 +5,14 @@ import type { ReactNode } from 'react';
 import type { Run } from '../../../../api/api.generated';
 import { describePosition } from '../../../../components/runs/describeStops';
 import { RunTotals } from '../../../../components/runs/RunTotals';
-import { Button, Column, ProgressBar, Row, SummaryCard, Text } from '../../../../design-system';
+import {
+  Button,
+  Column,
+  ProgressBar,
+  Row,
+  SummaryCard,
+  Text,
+} from '../../../../design-system';
 import { formatInstant } from '../../../../domain/dates';
 import { formatCount } from '../../../../domain/quantities';
 import { calculateProgress } from '../runProgress';
@@ -27,13 +34,23 @@ export function RunSummary({ run }: { run: Run }): ReactNode {
     <SummaryCard>
       <Column accessible>
         <Text variant="labelMedium" color="onGradientSecondary">
-          {startedAt ? `Started ${formatInstant(startedAt, date)}` : 'Not started by the driver'}
+          {startedAt
+            ? `Started ${formatInstant(startedAt, date)}`
+            : 'Not started by the driver'}
         </Text>
         <Text variant="display" color="onGradient">
-          {status === 'planned' ? formatCount(stops.length, 'stop') : describePosition(doneCount, stops.length)}
+          {status === 'planned'
+            ? formatCount(stops.length, 'stop')
+            : describePosition(doneCount, stops.length)}
         </Text>
       </Column>
-      <ProgressBar label="Stops done" value={doneCount} total={stops.length} color="gold" trackColor="onGradientTint" />
+      <ProgressBar
+        label="Stops done"
+        value={doneCount}
+        total={stops.length}
+        color="gold"
+        trackColor="onGradientTint"
+      />
       {doneCount > 0 && <RunTotals stops={stops} shortStopCount={shortCount} />}
       <Row wrap>
         <Button

@@ -47,13 +47,19 @@ export function useRunEditor(run: Run, onDeleted: () => void): RunEditor {
       confirmLabel: 'Delete this run',
       isDestructive: true,
     });
-    if (isConfirmed && (await trackChange(sendDeletion({ id }), 'Run deleted'))) {
+    if (
+      isConfirmed &&
+      (await trackChange(sendDeletion({ id }), 'Run deleted'))
+    ) {
       onDeleted();
     }
   }
 
   /** Shows the new sequence at once, and reverts it if the save fails. */
-  async function reorderStop(fromIndex: number, toIndex: number): Promise<void> {
+  async function reorderStop(
+    fromIndex: number,
+    toIndex: number,
+  ): Promise<void> {
     if (fromIndex === toIndex) {
       return;
     }
@@ -61,19 +67,28 @@ export function useRunEditor(run: Run, onDeleted: () => void): RunEditor {
     stops.splice(toIndex, 0, ...stops.splice(fromIndex, 1));
     const patch = dispatch(
       generatedApi.util.updateQueryData('getRunPlan', { date }, plan => {
-        plan.runs = plan.runs.map(other => (other.id === id ? { ...run, stops } : other));
+        plan.runs = plan.runs.map(other =>
+          other.id === id ? { ...run, stops } : other,
+        );
       }),
     );
     const stopIds = stops.map(stop => stop.id);
-    if (await trackChange(sendSequence({ id, reorderStopsRequest: { stopIds } }))) {
-      AccessibilityInfo.announceForAccessibility(`Now stop ${toIndex + 1} of ${stops.length}`);
+    if (
+      await trackChange(sendSequence({ id, reorderStopsRequest: { stopIds } }))
+    ) {
+      AccessibilityInfo.announceForAccessibility(
+        `Now stop ${toIndex + 1} of ${stops.length}`,
+      );
     } else {
       patch.undo();
     }
   }
 
   function moveStop(stop: RunStop, targetRun: Run): Promise<unknown> {
-    return trackChange(sendMove({ id: stop.id, moveStopRequest: { runId: targetRun.id } }), `Moved to ${targetRun.name}`);
+    return trackChange(
+      sendMove({ id: stop.id, moveStopRequest: { runId: targetRun.id } }),
+      `Moved to ${targetRun.name}`,
+    );
   }
 
   async function removeStop(stop: RunStop): Promise<void> {
@@ -81,7 +96,8 @@ export function useRunEditor(run: Run, onDeleted: () => void): RunEditor {
       run.status === 'planned' ||
       (await dialogs.requestConfirmation({
         title: 'This run is on the road',
-        message: 'The driver sees the change only once they have signal, so tell them too.',
+        message:
+          'The driver sees the change only once they have signal, so tell them too.',
         confirmLabel: 'Take the stop off',
         isDestructive: true,
       }));

@@ -1,6 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { type ReactNode, useState } from 'react';
-import { DateDialog } from '../../../components/DateField';
+import { DateDialog } from './DateField';
 import {
   createStylesHook,
   Icon,
@@ -10,14 +10,14 @@ import {
   spacing,
   Text,
   Touchable,
-} from '../../../design-system';
+} from '../design-system';
 import {
   addDays,
   countDaysBetween,
   formatDate,
   formatRelativeDate,
-} from '../../../domain/dates';
-import { useToday } from '../../../hooks/useSupplierTime';
+} from '../domain/dates';
+import { useToday } from '../hooks/useSupplierTime';
 
 const DATE_COUNT = 5;
 
