@@ -47,7 +47,7 @@ export function RunFormDialog({
   const { error, isSubmitting, submitForm } = useFormSubmission(
     form,
     values => onSubmit(values).then(onClose),
-    { NAME_TAKEN: 'name' },
+    { code: 'NAME_TAKEN', name: 'name' },
   );
   const driverOptions: Option<string | null>[] = [
     ...drivers.map(({ id, name }) => ({

@@ -58,6 +58,7 @@ export function RunStopSheet({
       }),
   };
   const actions: SheetAction[] = [
+    ...(isAwaitingApproval(order) ? [] : [recordAction]),
     ...otherRuns.map(otherRun =>
       createRunAction('Move to', otherRun, target =>
         editor.moveStop(stop, target),
@@ -69,7 +70,6 @@ export function RunStopSheet({
       isDestructive: true,
       onPress: () => editor.removeStop(stop),
     },
-    ...(isAwaitingApproval(order) ? [] : [recordAction]),
   ];
   return (
     <OrderActionSheet order={order} actions={actions} onClose={onClose}>
