@@ -122,20 +122,21 @@ const useStyles = createStylesHook(colors => ({
   spaced: { paddingHorizontal: HALF_GAP, paddingBottom: spacing.md },
   header: { marginBottom: spacing.md },
   footer: { marginTop: spacing.md },
+  // FlashList ignores a 1-pixel change in height, so a recycled first row must be no taller.
   row: {
     marginHorizontal: HALF_GAP,
     overflow: 'hidden',
     borderWidth: 1,
-    borderTopWidth: 0,
+    borderBottomWidth: 0,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
   firstRow: {
-    borderTopWidth: 1,
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
   },
   lastRow: {
+    borderBottomWidth: 1,
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,
   },
