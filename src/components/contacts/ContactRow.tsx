@@ -7,10 +7,9 @@ import {
   ListRow,
   Text,
   type Tone,
-  useToast,
 } from '../../design-system';
-import { useDevice } from '../../device/DeviceServices';
 import { createPhoneUrl } from '../../domain/contactDetails';
+import { useOpenLink } from '../../hooks/useOpenLink';
 
 export interface ContactKind {
   verb: string;
@@ -40,14 +39,9 @@ export const EMAIL: ContactKind = {
 };
 
 export function ContactRow({ kind, name, address }: Contact): ReactNode {
-  const { links, clipboard } = useDevice();
-  const showToast = useToast();
-
+  const openLink = useOpenLink();
   // A tablet may have no phone or mail app.
-  function copyAddress(): void {
-    clipboard.setString(address);
-    showToast(`Copied ${address}`);
-  }
+  const fallback = { text: address, message: `Copied ${address}` };
 
   return (
     <ListRow
@@ -60,7 +54,7 @@ export function ContactRow({ kind, name, address }: Contact): ReactNode {
           {kind.verb}
         </Text>
       }
-      onPress={() => links.openUrl(kind.createUrl(address)).catch(copyAddress)}
+      onPress={() => openLink(kind.createUrl(address), fallback)}
     />
   );
 }
