@@ -6,11 +6,12 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-// @gorhom/bottom-sheet causes these whenever a sheet opens, and Jest takes seconds to format the
-// stack of each.
+// @gorhom/bottom-sheet and react-native-sortables cause these whenever they mount, and Jest takes
+// seconds to format the stack of each.
 const IGNORED_WARNINGS = [
   'Dependencies should only be used on the web',
   "Couldn't find the scrollable node handle id",
+  'animatedRef is not initialized in useScrollOffset',
 ];
 const logWarning = console.warn;
 console.warn = (message, ...details) => {
@@ -20,6 +21,9 @@ console.warn = (message, ...details) => {
 };
 
 const startTime = Date.now();
+
+// Reanimated creates its frame callback registry in a timer that it sets on import.
+beforeAll(() => jest.runOnlyPendingTimers());
 
 beforeEach(() => {
   jest.clearAllTimers();
