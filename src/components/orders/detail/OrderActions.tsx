@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, useWindowDimensions } from 'react-native';
 import {
   ActionBar,
   Button,
@@ -10,34 +10,34 @@ import {
 } from '../../../design-system';
 import type { ActionControl } from './useOrderActions';
 
+/** Below this, the labels of two regular buttons wrap. */
+const REGULAR_BUTTONS_MIN_WIDTH = 350;
+
 interface OrderActionsProps {
   actions: ActionControl[];
 }
 
 export function OrderActionBar({ actions }: OrderActionsProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < REGULAR_BUTTONS_MIN_WIDTH;
   if (actions.length === 0) {
     return null;
   }
   return (
     <ActionBar>
-      {actions.map((action, index) =>
-        action.isDestructive ? (
+      {actions.map(({ icon, isDestructive, ...action }, index) => {
+        const emphasis = index === actions.length - 1 ? 'primary' : 'secondary';
+        return (
           <Button
             key={action.label}
             {...action}
-            icon={undefined}
-            variant="danger"
+            icon={isCompact || isDestructive ? undefined : icon}
+            variant={isDestructive ? 'danger' : emphasis}
+            size={isCompact ? 'small' : 'regular'}
             fill
           />
-        ) : (
-          <Button
-            key={action.label}
-            {...action}
-            variant={index === actions.length - 1 ? 'primary' : 'secondary'}
-            fill
-          />
-        ),
-      )}
+        );
+      })}
     </ActionBar>
   );
 }

@@ -8,6 +8,7 @@ import {
 } from '../../../components/credits/ProblemReportRow';
 import { QueryList } from '../../../components/QueryList';
 import {
+  Avatar,
   EmptyState,
   Header,
   Screen,
@@ -71,6 +72,7 @@ export function ProblemReportList({
         renderItem={report => (
           <ProblemReportRow
             report={report}
+            leading={<Avatar name={report.customerName} />}
             title={formatDestination(report)}
             subtitle={describeReportedProducts(report)}
             isSelected={report.id === selection.selectedId}
