@@ -19,6 +19,18 @@ export function createTextSchema(maxLength: number): z.ZodString {
     );
 }
 
+export function createUniqueListSchema<Item>(
+  itemSchema: z.ZodType<Item>,
+  key: keyof Item & string,
+): z.ZodArray<z.ZodType<Item>> {
+  return z
+    .array(itemSchema)
+    .refine(
+      items => new Set(items.map(item => item[key])).size === items.length,
+      `Expected each ${key} at most once`,
+    );
+}
+
 export const idSchema = z.uuid().toLowerCase();
 export const nameSchema = createTextSchema(MAX_NAME_LENGTH).min(1);
 export const shortTextSchema = createTextSchema(MAX_NAME_LENGTH);

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { MAX_ORDER_LINE_COUNT } from '../common/limits.js';
 import { createPageSchema, pageQuerySchema } from '../common/pagination.js';
 import { zonedInstantSchema } from '../common/response-timezone.js';
-import { idSchema, noteSchema, quantitySchema } from '../common/schemas.js';
+import { createUniqueListSchema, idSchema, noteSchema, quantitySchema } from '../common/schemas.js';
 import { orderLineSchema } from '../orders/orders.dto.js';
 
 const PROBLEM_REASONS = ['missing', 'damaged', 'other'] as const;
@@ -94,35 +94,23 @@ export const problemReportListQuerySchema = pageQuerySchema.extend({
   orderId: idSchema.optional(),
 });
 
-function hasUniqueProducts(lines: { productId: string }[]): boolean {
-  return new Set(lines.map(line => line.productId)).size === lines.length;
-}
+const reportedLineSchema = z.object({ productId: idSchema, reason: z.enum(PROBLEM_REASONS), reportedQty: quantitySchema.positive() });
 
 export const problemReportRequestSchema = z
   .object({
     clientId: idSchema.describe('A retry with it returns the same report'),
     note: noteSchema.default(''),
-    lines: z
-      .array(
-        z.object({
-          productId: idSchema,
-          reason: z.enum(PROBLEM_REASONS),
-          reportedQty: quantitySchema.positive(),
-        }),
-      )
-      .min(1)
-      .max(MAX_ORDER_LINE_COUNT)
-      .refine(hasUniqueProducts, 'Expected each productId once'),
+    lines: createUniqueListSchema(reportedLineSchema, 'productId').min(1).max(MAX_ORDER_LINE_COUNT),
   })
   .meta({ id: 'ProblemReportRequest' });
+
+const acceptedLineSchema = z.object({ productId: idSchema, acceptedQty: quantitySchema });
 
 export const acceptReportRequestSchema = z
   .object({
     response: noteSchema.default(''),
-    lines: z
-      .array(z.object({ productId: idSchema, acceptedQty: quantitySchema }))
+    lines: createUniqueListSchema(acceptedLineSchema, 'productId')
       .max(MAX_ORDER_LINE_COUNT)
-      .refine(hasUniqueProducts, 'Expected each productId once')
       .default([])
       .describe('A reported line that is not listed is accepted in full'),
   })
