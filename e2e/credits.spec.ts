@@ -1,12 +1,25 @@
 import { expect } from '@playwright/test';
-import { expectText, fillField, openTab, pressButton, signIn } from './support/appActions';
+import {
+  expectText,
+  fillField,
+  openTab,
+  pressButton,
+  signIn,
+} from './support/appActions';
 import { test } from './support/fixtures';
 
-test('a reported problem becomes a credit note that the customer opens', async ({ page, browser, baseURL }) => {
+test('a reported problem becomes a credit note that the customer opens', async ({
+  page,
+  browser,
+  baseURL,
+}) => {
   await signIn(page, 'chef@anchor.example');
   await openTab(page, 'Documents');
   await page.getByRole('radio', { name: 'Invoices' }).click();
-  await page.getByRole('button', { name: /^Open order/ }).first().click();
+  await page
+    .getByRole('button', { name: /^Open order/ })
+    .first()
+    .click();
   await pressButton(page, /^Report a problem/);
   await page.getByRole('checkbox').first().click();
   await pressButton(page, 'Continue');
@@ -26,5 +39,7 @@ test('a reported problem becomes a credit note that the customer opens', async (
 
   await pressButton(page, 'Back');
   await page.getByRole('button', { name: /^Credit note, CN-0002/ }).click();
-  await expect(page.getByRole('img', { name: /Against invoice.*Left on the van/ })).toBeVisible();
+  await expect(
+    page.getByRole('img', { name: /Against invoice.*Left on the van/ }),
+  ).toBeVisible();
 });

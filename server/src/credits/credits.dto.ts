@@ -2,7 +2,12 @@ import { z } from 'zod';
 import { MAX_ORDER_LINE_COUNT } from '../common/limits.js';
 import { createPageSchema, pageQuerySchema } from '../common/pagination.js';
 import { zonedInstantSchema } from '../common/response-timezone.js';
-import { createUniqueListSchema, idSchema, noteSchema, quantitySchema } from '../common/schemas.js';
+import {
+  createUniqueListSchema,
+  idSchema,
+  noteSchema,
+  quantitySchema,
+} from '../common/schemas.js';
 import { orderLineSchema } from '../orders/orders.dto.js';
 
 const PROBLEM_REASONS = ['missing', 'damaged', 'other'] as const;
@@ -94,17 +99,26 @@ export const problemReportListQuerySchema = pageQuerySchema.extend({
   orderId: idSchema.optional(),
 });
 
-const reportedLineSchema = z.object({ productId: idSchema, reason: z.enum(PROBLEM_REASONS), reportedQty: quantitySchema.positive() });
+const reportedLineSchema = z.object({
+  productId: idSchema,
+  reason: z.enum(PROBLEM_REASONS),
+  reportedQty: quantitySchema.positive(),
+});
 
 export const problemReportRequestSchema = z
   .object({
     clientId: idSchema.describe('A retry with it returns the same report'),
     note: noteSchema.default(''),
-    lines: createUniqueListSchema(reportedLineSchema, 'productId').min(1).max(MAX_ORDER_LINE_COUNT),
+    lines: createUniqueListSchema(reportedLineSchema, 'productId')
+      .min(1)
+      .max(MAX_ORDER_LINE_COUNT),
   })
   .meta({ id: 'ProblemReportRequest' });
 
-const acceptedLineSchema = z.object({ productId: idSchema, acceptedQty: quantitySchema });
+const acceptedLineSchema = z.object({
+  productId: idSchema,
+  acceptedQty: quantitySchema,
+});
 
 export const acceptReportRequestSchema = z
   .object({

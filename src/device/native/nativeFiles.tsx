@@ -8,10 +8,14 @@ import type { Files, PdfViewProps } from '../Files';
 // Android shares files only from the cache directory.
 const DOWNLOAD_DIRECTORY = `${BlobUtil.fs.dirs.CacheDir}/downloads`;
 
+// The default fits a whole page, which is unreadable in a short window.
+const FIT_WIDTH_POLICY = 0;
+
 function PdfView({ file, onError }: PdfViewProps): ReactNode {
   return (
     <Pdf
       source={{ uri: file.uri }}
+      fitPolicy={FIT_WIDTH_POLICY}
       trustAllCerts={false}
       onError={onError}
       style={styles.pdf}
