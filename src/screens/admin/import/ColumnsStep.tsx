@@ -1,3 +1,4 @@
+import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactNode } from 'react';
 import type { ImportKind } from '../../../api/api.generated';
 import { ErrorBanner } from '../../../components/ErrorBanner';
@@ -7,6 +8,7 @@ import {
   Banner,
   Button,
   Header,
+  IconButton,
   Screen,
   ScreenScroll,
 } from '../../../design-system';
@@ -52,12 +54,11 @@ export function ColumnsStep({
           title={title}
           subtitle={upload.pendingName ?? file.source.name}
           trailing={
-            <Button
-              label="Change"
-              accessibilityLabel="Change file"
+            <IconButton
+              label="Choose another file"
+              icon={FileUp}
               variant="secondary"
-              size="small"
-              isLoading={isReading}
+              disabled={isReading}
               onPress={upload.chooseFile}
             />
           }

@@ -95,6 +95,7 @@ export function PreviewStep({
         }
       >
         <ReportList
+          kind={kind}
           report={report}
           outcome={outcome}
           header={

@@ -1,5 +1,9 @@
 import type { ReactNode } from 'react';
-import type { ImportReport, ImportRow } from '../../../api/api.generated';
+import type {
+  ImportKind,
+  ImportReport,
+  ImportRow,
+} from '../../../api/api.generated';
 import {
   Badge,
   Column,
@@ -8,6 +12,7 @@ import {
   Text,
 } from '../../../design-system';
 import { formatCount, formatQuantity } from '../../../domain/quantities';
+import { IMPORT_KINDS } from './importKinds';
 import { type Outcome, OUTCOME_STYLES } from './outcomes';
 import {
   describeChange,
@@ -16,20 +21,25 @@ import {
   summarizeAddition,
 } from './reportText';
 
-function ReportRow({
-  row,
-  outcome,
-}: {
+interface ReportRowProps {
+  kind: ImportKind;
   row: ImportRow;
   outcome: Outcome;
-}): ReactNode {
+}
+
+function ReportRow({ kind, row, outcome }: ReportRowProps): ReactNode {
+  const reference =
+    row.reference && IMPORT_KINDS[kind].referencePrefix + row.reference;
   const additions = outcome === 'added' ? row.changes : [];
-  const edits = outcome === 'changed' ? row.changes : [];
+  // A row that adds a site can also change the details of its customer.
+  const edits = row.changes.filter(
+    change => outcome === 'changed' || change.from !== undefined,
+  );
   const price = additions.find(change => change.field === 'price');
   return (
     <ListRow
       title={row.name || 'No name'}
-      subtitle={[row.reference, ...summarizeAddition(additions)]
+      subtitle={[reference, ...summarizeAddition(additions)]
         .filter(Boolean)
         .join(' · ')}
       trailing={
@@ -66,6 +76,7 @@ function ReportRow({
 }
 
 interface ReportListProps {
+  kind: ImportKind;
   report: ImportReport;
   outcome: Outcome;
   header: ReactNode;
@@ -73,6 +84,7 @@ interface ReportListProps {
 }
 
 export function ReportList({
+  kind,
   report,
   outcome,
   ...listProps
@@ -82,7 +94,7 @@ export function ReportList({
     <ScreenList
       items={rows}
       getKey={row => String(row.rowNumber)}
-      renderItem={row => <ReportRow row={row} outcome={outcome} />}
+      renderItem={row => <ReportRow kind={kind} row={row} outcome={outcome} />}
       footer={
         rows.length < rowCount && (
           <Text

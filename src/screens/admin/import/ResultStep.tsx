@@ -60,7 +60,12 @@ export function ResultStep({
       }
     >
       {skippedCount > 0 ? (
-        <ReportList report={report} outcome="skipped" header={summary} />
+        <ReportList
+          kind={kind}
+          report={report}
+          outcome="skipped"
+          header={summary}
+        />
       ) : (
         <ScreenScroll>{summary}</ScreenScroll>
       )}

@@ -11,6 +11,7 @@ interface KindDescription {
   title: string;
   /** What one row of the file is. */
   rowNoun: string;
+  referencePrefix: string;
   guidance: {
     icon: IconComponent;
     tone: Tone;
@@ -30,6 +31,7 @@ export const IMPORT_KINDS: Record<ImportKind, KindDescription> = {
   products: {
     title: 'Import products',
     rowNoun: 'product',
+    referencePrefix: 'SKU ',
     guidance: [
       {
         icon: Barcode,
@@ -83,6 +85,7 @@ export const IMPORT_KINDS: Record<ImportKind, KindDescription> = {
   customers: {
     title: 'Import customers',
     rowNoun: 'site',
+    referencePrefix: '',
     guidance: [
       {
         icon: Store,

@@ -110,5 +110,5 @@ export function describeResult(
   const addedText = `${formatCount(added.rowCount, rowNoun)} added`;
   return changed.rowCount === 0
     ? addedText
-    : `${addedText}, ${formatQuantity(changed.rowCount)} changed`;
+    : `${addedText}, ${formatQuantity(changed.rowCount)}\u00A0changed`;
 }
