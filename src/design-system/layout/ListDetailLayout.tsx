@@ -71,6 +71,7 @@ export function ListDetailLayout({
   return (
     <View style={styles.panes}>
       <View
+        collapsable={false}
         aria-hidden={isListCovered}
         style={isWide ? styles.listPane : styles.fill}
       >

@@ -98,7 +98,13 @@ export function Screen({
             offset={{ opened: marginBottom + footerBottom - spacing.sm }}
             style={[styles.footer, { bottom: footerBottom }]}
           >
-            <View style={[styles.footerUnderlay, { bottom: -footerBottom }]} />
+            <View
+              style={[
+                styles.footerUnderlay,
+                isPanel && styles.panelUnderlay,
+                { bottom: -footerBottom },
+              ]}
+            />
             <Column
               gap="sm"
               onLayout={event =>
@@ -135,5 +141,6 @@ const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.background,
     pointerEvents: 'none',
   },
+  panelUnderlay: { backgroundColor: colors.muted },
   footer: { position: 'absolute', left: spacing.md, right: spacing.md },
 }));
