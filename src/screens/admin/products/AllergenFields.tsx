@@ -3,16 +3,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import Wheat from 'lucide-react-native/icons/wheat';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Allergen } from '../../../api/api.generated';
 import { FormCard } from '../../../components/forms/FormCard';
-import {
-  Chip,
-  Row,
-  SegmentedControl,
-  spacing,
-  Text,
-} from '../../../design-system';
+import { Chip, SegmentedControl, spacing, Text } from '../../../design-system';
 import { ALLERGEN_LABELS, ALLERGENS } from '../../../domain/allergens';
 import { toggleItem } from '../../../domain/arrays';
 import type { ProductForm } from './productForm';
@@ -78,13 +72,13 @@ export function AllergenFields({ form }: { form: ProductForm }): ReactNode {
         <Text variant="caption">{HINT_BY_STATEMENT[statement.value]}</Text>
       )}
       {statement.value === 'contains' && (
-        <Row wrap gap="none" style={styles.chips}>
-          {ALLERGENS.map(renderChip)}
-        </Row>
+        <View style={styles.chips}>{ALLERGENS.map(renderChip)}</View>
       )}
     </FormCard>
   );
 }
 
 // Each chip's touch target already extends above and below it.
-const styles = StyleSheet.create({ chips: { columnGap: spacing.sm } });
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});
