@@ -130,7 +130,7 @@ describe('moving orders', () => {
 
     expect(body).toMatchObject({
       code: 'ORDER_EXISTS',
-      details: { orderId: order.id },
+      details: { orderIds: [order.id] },
     });
   });
 

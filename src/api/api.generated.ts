@@ -1647,6 +1647,7 @@ export type ErrorDetails = {
     unitPriceMinor?: number;
   }[];
   orderId?: string;
+  orderIds?: string[];
   amountMinor?: number;
   count?: number;
 };

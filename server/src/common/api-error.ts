@@ -14,6 +14,7 @@ const errorDetailsSchema = z
       }),
     ),
     orderId: z.uuid(),
+    orderIds: z.array(z.uuid()),
     amountMinor: z.int(),
     count: z.int(),
   })

@@ -110,7 +110,7 @@ export class DateOrdersService {
     return orders;
   }
 
-  /** The error's `orderId` is the order that cannot move. */
+  /** The error's `orderIds` are the orders that cannot move. */
   private async assertNoOpenOrders(
     { supplierId }: Actor,
     orders: OrderRow[],
@@ -125,14 +125,14 @@ export class DateOrdersService {
         .filter(order => order.status === 'open')
         .map(order => order.siteId),
     );
-    const blockedOrder = orders.find(order =>
-      occupiedSiteIds.has(order.siteId),
-    );
-    if (blockedOrder) {
+    const orderIds = orders
+      .filter(order => occupiedSiteIds.has(order.siteId))
+      .map(order => order.id);
+    if (orderIds.length > 0) {
       throw new ApiError(
         'ORDER_EXISTS',
-        `An open order exists for siteId=${blockedOrder.siteId} on newDate=${newDate}`,
-        { orderId: blockedOrder.id },
+        `The sites of ${orderIds.length} orders have an open order on newDate=${newDate}`,
+        { orderIds },
       );
     }
   }

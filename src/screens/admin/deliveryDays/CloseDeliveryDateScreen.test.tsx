@@ -60,7 +60,7 @@ it('names the site that already has an order on the new date', async () => {
   const order = createTestOrder();
   const api = await openClosure([order]);
   api.setHandler(MOVE_ROUTE, () => {
-    throw new FakeApiError(409, 'ORDER_EXISTS', { orderId: order.id });
+    throw new FakeApiError(409, 'ORDER_EXISTS', { orderIds: [order.id] });
   });
 
   await pressControl('Move 1 order');
@@ -69,6 +69,22 @@ it('names the site that already has an order on the new date', async () => {
   expect(
     screen.getByText(/The Anchor, Quayside already has an open order/),
   ).toBeOnTheScreen();
+});
+
+it('deselects the orders that cannot move', async () => {
+  const blockedOrder = createTestOrder({ siteName: 'Bell Inn' });
+  const api = await openClosure([blockedOrder, createTestOrder()]);
+  api.setHandler(MOVE_ROUTE, () => {
+    throw new FakeApiError(409, 'ORDER_EXISTS', {
+      orderIds: [blockedOrder.id],
+    });
+  });
+
+  await pressControl('Move 2 orders');
+  await pressControl('Move to Wed 13 Jan');
+
+  expect(screen.getByLabelText(/^Bell Inn/)).not.toBeChecked();
+  expect(screen.getByLabelText(/^The Anchor/)).toBeChecked();
 });
 
 it('cancels the orders with a reason', async () => {

@@ -1,9 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { useGetDeliveryScheduleQuery } from '../../../api/api.generated';
 import { Button, Calendar, Dialog } from '../../../design-system';
-import { formatDate } from '../../../domain/dates';
+import { addDays, formatDate } from '../../../domain/dates';
 import { formatCount } from '../../../domain/quantities';
 import { useToday } from '../../../hooks/useSupplierTime';
+
+/** The server opens the weekly pattern's dates for orders 8 weeks ahead. */
+const ORDERABLE_DAY_COUNT = 8 * 7;
 
 interface MoveOrdersDialogProps {
   date: string;
@@ -21,8 +24,9 @@ export function MoveOrdersDialog({
 }: MoveOrdersDialogProps): ReactNode {
   const today = useToday();
   const days = useGetDeliveryScheduleQuery().currentData?.days ?? [];
+  const lastDate = addDays(today, ORDERABLE_DAY_COUNT);
   const openDates = days
-    .filter(day => day.open && day.date !== date)
+    .filter(day => day.open && day.date !== date && day.date <= lastDate)
     .map(day => day.date);
   const [newDate, setNewDate] = useState(
     openDates.find(openDate => openDate > date),

@@ -77,11 +77,12 @@ export function getDefaultCutoffRule({
   defaultCutoffTime,
   weekdays,
 }: DeliverySchedule): CutoffRule {
-  const rule =
-    weekdays.find(({ cutoffTime }) => cutoffTime === defaultCutoffTime) ??
-    weekdays[0];
+  // A longer lead time is usually an exception, such as Monday's order closing on Friday.
+  const [shortestLeadRule] = [...weekdays].sort(
+    (a, b) => a.cutoffDaysBefore - b.cutoffDaysBefore,
+  );
   return {
-    cutoffTime: rule?.cutoffTime ?? defaultCutoffTime,
-    cutoffDaysBefore: rule?.cutoffDaysBefore ?? 1,
+    cutoffTime: shortestLeadRule?.cutoffTime ?? defaultCutoffTime,
+    cutoffDaysBefore: shortestLeadRule?.cutoffDaysBefore ?? 1,
   };
 }

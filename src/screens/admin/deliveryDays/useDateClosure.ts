@@ -34,6 +34,12 @@ export function isOrderSelectable(order: OrderSummary): boolean {
   return order.allowedActions.includes('cancel');
 }
 
+function describeBlockedOrders(orders: OrderSummary[]): string {
+  return orders.length === 1
+    ? `Nothing was moved: ${orders[0].siteName} already has an open order for that date. It is now unticked, so you can move the rest.`
+    : `Nothing was moved: ${orders.length} of these sites already have an open order for that date. They are now unticked, so you can move the rest.`;
+}
+
 export function useDateClosure(date: string): DateClosure {
   const showToast = useToast();
   const closeWithToast = useCloseWithToast();
@@ -55,12 +61,13 @@ export function useDateClosure(date: string): DateClosure {
   /** Also refetches, because a rejection usually means that the list is out of date. */
   function handleRejection(error: unknown): string {
     query.refetch();
-    const { code, details } = toRequestError(error);
-    const blockedOrder = orders?.find(order => order.id === details?.orderId);
-    if (code === 'ORDER_EXISTS' && blockedOrder) {
-      return `Nothing was moved: ${blockedOrder.siteName} already has an open order for that date. Untick it, or choose another date.`;
+    const blockedIds = toRequestError(error).details?.orderIds ?? [];
+    const blockedOrders = orders?.filter(({ id }) => blockedIds.includes(id));
+    if (!blockedOrders?.length) {
+      return getErrorMessage(error);
     }
-    return getErrorMessage(error);
+    setExcludedIds(ids => [...ids, ...blockedIds]);
+    return describeBlockedOrders(blockedOrders);
   }
 
   function handleSuccess(outcome: string): void {
