@@ -21,25 +21,29 @@ const timezoneSchema = z
   .refine(zone => IANAZone.isValidZone(zone), 'Expected an IANA time zone')
   .default('Europe/London');
 
-const commandSchema = z.discriminatedUnion('command', [
-  z.strictObject({
-    command: z.literal('create-supplier'),
-    name: nameSchema,
-    email: emailSchema,
-    timezone: timezoneSchema,
-  }),
-  z.strictObject({ command: z.literal('list-suppliers') }),
-  z.strictObject({
-    command: z.literal('invite-staff'),
-    supplier: idSchema,
-    email: emailSchema,
-  }),
-  z.strictObject({
-    command: z.literal('erase-user'),
-    email: emailSchema,
-    force: z.boolean().default(false),
-  }),
-]);
+const commandSchema = z.discriminatedUnion(
+  'command',
+  [
+    z.strictObject({
+      command: z.literal('create-supplier'),
+      name: nameSchema,
+      email: emailSchema,
+      timezone: timezoneSchema,
+    }),
+    z.strictObject({ command: z.literal('list-suppliers') }),
+    z.strictObject({
+      command: z.literal('invite-staff'),
+      supplier: idSchema,
+      email: emailSchema,
+    }),
+    z.strictObject({
+      command: z.literal('erase-user'),
+      email: emailSchema,
+      force: z.boolean().default(false),
+    }),
+  ],
+  'Expected one of the commands below',
+);
 
 function parseOptions([command, ...args]: string[]): z.infer<
   typeof commandSchema
