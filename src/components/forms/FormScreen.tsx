@@ -1,12 +1,14 @@
-import { type ReactNode, useState } from 'react';
-import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
-import type { ErrorCode } from '../../api/api.generated';
-import { toRequestError } from '../../api/requestError';
+import type { ReactNode } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import {
   Screen,
   ScreenScroll,
   useUnsavedChangesGuard,
 } from '../../design-system';
+import {
+  type FieldErrorMapping,
+  useFormSubmission,
+} from '../../hooks/useFormSubmission';
 import { FormFooter } from './FormFooter';
 
 /** With useForm's `values`, a refetch updates only the fields that the user has not edited. */
@@ -26,7 +28,7 @@ interface FormScreenProps<Values extends FieldValues, Output, Result> {
   /** Closes the form, without the question about unsaved changes. */
   onSaved: (result: Result) => void;
   /** A rejection with this code is shown beside its field instead. */
-  fieldError?: { code: ErrorCode; name: FieldPath<Values>; message: string };
+  fieldError?: FieldErrorMapping<Values>;
   secondaryButton?: ReactNode;
   children: ReactNode;
 }
@@ -42,28 +44,17 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
   secondaryButton,
   children,
 }: FormScreenProps<Values, Output, Result>): ReactNode {
-  const { isDirty, isSubmitting, errors } = form.formState;
+  const { isDirty, errors } = form.formState;
   const markSaved = useUnsavedChangesGuard(isDirty);
-  const [saveError, setSaveError] = useState<unknown>();
-
-  const submitForm = form.handleSubmit(async values => {
-    setSaveError(undefined);
-    try {
+  const { error, isSubmitting, submitForm } = useFormSubmission(
+    form,
+    async values => {
       const result = await saveValues(values);
       markSaved();
       onSaved(result);
-    } catch (error) {
-      if (toRequestError(error).code === fieldError?.code) {
-        form.setError(
-          fieldError.name,
-          { message: fieldError.message },
-          { shouldFocus: true },
-        );
-      } else {
-        setSaveError(error);
-      }
-    }
-  });
+    },
+    fieldError,
+  );
 
   return (
     <Screen
@@ -71,7 +62,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
       footer={
         <FormFooter
           submitLabel={submitLabel}
-          error={saveError}
+          error={error}
           hasFieldErrors={Object.keys(errors).length > 0}
           isSaving={isSubmitting}
           onSubmit={submitForm}
