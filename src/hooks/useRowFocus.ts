@@ -5,6 +5,12 @@ import { KeyboardController } from 'react-native-keyboard-controller';
 /** Keeps the end of the previous row in view. */
 const ROW_TOP_OFFSET = 72;
 
+/**
+ * The id of an optional input outside the list. It has the focus during a long scroll, which
+ * unmounts the previous input and would otherwise close the keyboard.
+ */
+export const PROXY_INPUT_ID = 'proxy';
+
 export interface FocusableInput {
   focus: () => void;
 }
@@ -20,10 +26,13 @@ export interface RowFocus<Item> {
 export function useRowFocus<Item>(): RowFocus<Item> {
   const listRef = useRef<FlashListRef<Item>>(null);
   const inputById = useRef(new Map<string, FocusableInput | null>());
+  const requestedId = useRef('');
 
   function scrollToRow(index: number): Promise<void> | undefined {
     return listRef.current?.scrollToIndex({
       index,
+      // An animation would pass over other rows and recycle the target on the way.
+      animated: false,
       viewOffset: -ROW_TOP_OFFSET,
     });
   }
@@ -42,13 +51,15 @@ export function useRowFocus<Item>(): RowFocus<Item> {
       };
     },
     async focusRow({ id, rowIndex }) {
+      requestedId.current = id;
       if (!isRowVisible(rowIndex)) {
+        inputById.current.get(PROXY_INPUT_ID)?.focus();
         await scrollToRow(rowIndex);
       } else if (!KeyboardController.isVisible()) {
         // The list scrolls an input clear of the footer only while the on-screen keyboard is open.
         scrollToRow(rowIndex);
       }
-      inputById.current.get(id)?.focus();
+      inputById.current.get(requestedId.current)?.focus();
     },
   };
 }

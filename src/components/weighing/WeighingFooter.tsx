@@ -10,6 +10,7 @@ import {
 import { formatWeight } from '../../domain/quantities';
 import type { WeightEntry } from './useWeightEntry';
 import type { WeightField } from './weightFields';
+import { WeightInputProxy } from './WeightInput';
 
 function RejectionBanner({
   field,
@@ -64,6 +65,7 @@ export function WeighingFooter({
       {entry.rejectedField && (
         <RejectionBanner field={entry.rejectedField} entry={entry} />
       )}
+      <WeightInputProxy entry={entry} />
       <ActionBar summary={summary}>
         {entry.hasNextField ? (
           <Button

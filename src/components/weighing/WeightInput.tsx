@@ -17,6 +17,7 @@ import {
   useColors,
 } from '../../design-system';
 import { formatQuantity } from '../../domain/quantities';
+import { PROXY_INPUT_ID } from '../../hooks/useRowFocus';
 import type { WeightEntry } from './useWeightEntry';
 import type { WeightField, WeightStatus } from './weightFields';
 
@@ -35,6 +36,14 @@ const APPEARANCES: Record<WeightStatus | 'editing', Appearance> = {
   unconfirmed: { icon: TriangleAlert, iconColor: 'warning',       borderColor: 'warningFill',  backgroundColor: 'warningTint' },
   invalid:     { icon: CircleAlert,   iconColor: 'danger',        borderColor: 'danger',       backgroundColor: 'dangerTint' },
 };
+
+const KEYPAD_PROPS = {
+  inputMode: 'decimal',
+  returnKeyType: 'next',
+  submitBehavior: 'submit',
+  disableFullscreenUI: true,
+  maxLength: 10,
+} as const;
 
 interface WeightInputProps {
   field: WeightField;
@@ -85,19 +94,34 @@ export function WeightInput({ field, entry }: WeightInputProps): ReactNode {
         value={field.text}
         placeholder={`est. ${formatQuantity(field.estimateKg)}`}
         placeholderTextColor={colors.textSecondary}
-        inputMode="decimal"
-        returnKeyType="next"
-        submitBehavior="submit"
-        selectTextOnFocus
-        disableFullscreenUI
-        maxLength={10}
+        // Text typed just before Next hands over the focus must not be selected and overwritten.
+        selectTextOnFocus={field.id !== entry.activeId}
         maxFontSizeMultiplier={1.3}
         onChangeText={text => entry.setText(field.id, text)}
         onFocus={() => entry.setActiveId(field.id)}
         onSubmitEditing={entry.focusNextField}
         style={[styles.input, field.text === '' && styles.emptyInput]}
+        {...KEYPAD_PROPS}
       />
     </View>
+  );
+}
+
+/** An invisible input that edits the active field while the list scrolls to it. */
+export function WeightInputProxy({ entry }: { entry: WeightEntry }): ReactNode {
+  const styles = useStyles();
+  const field = entry.fields.find(({ id }) => id === entry.activeId);
+  return (
+    <TextInput
+      ref={input => entry.registerInput(PROXY_INPUT_ID, input)}
+      aria-label="Current weight"
+      caretHidden
+      value={field?.text ?? ''}
+      onChangeText={text => field && entry.setText(field.id, text)}
+      onSubmitEditing={entry.focusNextField}
+      style={styles.proxy}
+      {...KEYPAD_PROPS}
+    />
   );
 }
 
@@ -117,6 +141,13 @@ const useStyles = createStylesHook(colors => ({
     color: colors.text,
     outlineWidth: 0,
     outlineStyle: 'solid',
+  },
+  proxy: {
+    position: 'absolute',
+    bottom: 0,
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    opacity: 0,
   },
   emptyInput: { fontFamily: fonts.regular, fontSize: 16 },
 }));

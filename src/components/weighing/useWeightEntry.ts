@@ -15,7 +15,7 @@ export interface WeightEntry extends Pick<RowFocus<unknown>, 'registerInput'> {
   fields: WeightField[];
   fieldById: Map<string, WeightField>;
   weighedCount: number;
-  /** The field that last had the focus. */
+  /** The field that receives typed text. */
   activeId: string | undefined;
   /** The field that stopped Next or a save, until it is corrected. */
   rejectedField: WeightField | undefined;
@@ -44,16 +44,21 @@ export function useWeightEntry<Item>(
   const incompleteFields = fields.filter(field => field.status !== 'valid');
   const activeField = fields.find(field => field.id === activeId);
 
+  function activateField(field: WeightField): void {
+    setActiveId(field.id);
+    focusRow(field);
+  }
+
   function rejectField(field: WeightField): void {
     setRejectedId(field.id);
-    focusRow(field);
+    activateField(field);
   }
 
   function focusFieldAfter(field: WeightField): void {
     const nextField = findNextField(fields, field);
     setRejectedId(undefined);
     if (nextField) {
-      focusRow(nextField);
+      activateField(nextField);
     } else {
       Keyboard.dismiss();
     }
