@@ -37,7 +37,8 @@ function Plot({
   const labelProps = { fontFamily, fontSize, fill: colors.onGradientSecondary };
   const dayWidth = plotWidth / days.length;
   const barWidth = Math.min(dayWidth * BAR_WIDTH_RATIO, MAX_BAR_WIDTH);
-  const pointsPerPenny = PLOT_HEIGHT / (ticks[0] - ticks[ticks.length - 1]);
+  const minMinor = Math.min(0, ...days.map(day => day.netMinor));
+  const pointsPerPenny = PLOT_HEIGHT / (ticks[0] - minMinor);
   const getY = (amountMinor: number): number =>
     PLOT_TOP + (ticks[0] - amountMinor) * pointsPerPenny;
   const getX = (index: number): number => (index + 0.5) * dayWidth;

@@ -7,7 +7,11 @@ it('rounds the top of the scale up', () => {
 });
 
 it('extends below 0 for a day of net credit', () => {
-  expect(calculateTicks([2_000, -500])).toEqual([2_000, 1_000, 0, -1_000]);
+  expect(calculateTicks([2_000, -1_200])).toEqual([2_000, 1_000, 0, -1_000]);
+});
+
+it('adds no tick below 0 for a small net credit', () => {
+  expect(calculateTicks([2_000, -10])).toEqual([2_000, 1_000, 0]);
 });
 
 it('has a span when every amount is 0', () => {
