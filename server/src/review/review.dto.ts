@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { MAX_ORDER_LINE_COUNT } from '../common/limits.js';
 import {
+  createUniqueListSchema,
   idSchema,
   moneySchema,
   quantitySchema,
@@ -13,18 +14,6 @@ import { orderSummarySchema } from '../orders/orders.dto.js';
 export const MAX_REVIEW_ORDER_COUNT = 2_000;
 
 const weightSchema = quantitySchema.positive().nullable();
-
-function createUniqueListSchema<Item>(
-  itemSchema: z.ZodType<Item>,
-  key: keyof Item & string,
-): z.ZodArray<z.ZodType<Item>> {
-  return z
-    .array(itemSchema)
-    .refine(
-      items => new Set(items.map(item => item[key])).size === items.length,
-      `Expected each ${key} at most once`,
-    );
-}
 
 const lineEditSchema = z
   .object({
