@@ -5,7 +5,7 @@ import {
   createTemporaryDatabase,
   dropDatabase,
 } from '../../server/dev/local-database';
-import { startApi } from './serverProcess';
+import { startApiProcess } from '../../server/dev/api-process';
 import { startSmtpInbox } from './startSmtpInbox';
 
 export const VITE_OPTIONS = {
@@ -34,7 +34,7 @@ export const test = baseTest.extend({
       OPERATOR_NAME: 'Test Operator Ltd',
       OPERATOR_EMAIL: 'privacy@dawnrun.example',
     };
-    const api = await startApi(environment);
+    const api = await startApiProcess(environment);
     await provide({ apiUrl: api.url, environment, emails: inbox.messages });
     await api.stop();
     await inbox.stop();
