@@ -1,11 +1,20 @@
 import { expect } from '@playwright/test';
-import { expectText, fillField, pressButton, signIn } from './support/appActions';
+import {
+  expectText,
+  fillField,
+  pressButton,
+  signIn,
+} from './support/appActions';
 import { test } from './support/fixtures';
 import { pinSupplierDay, queryDatabase } from './support/supplierDay';
 
 const COMMENT = 'One broken in the van.';
 
-test('acceptance 9: a stop completed offline reaches the server once, with the shortage', async ({ page, context, backend }) => {
+test('acceptance 9: a stop completed offline reaches the server once, with the shortage', async ({
+  page,
+  context,
+  backend,
+}) => {
   await pinSupplierDay(backend);
   await signIn(page, 'driver@harbour.example');
   await pressButton(page, 'Start run');
@@ -16,7 +25,10 @@ test('acceptance 9: a stop completed offline reaches the server once, with the s
   await context.setOffline(true);
 
   await pressButton(page, 'Open stop');
-  await page.getByRole('button', { name: /^Decrease/ }).first().click();
+  await page
+    .getByRole('button', { name: /^Decrease/ })
+    .first()
+    .click();
   await fillField(page, 'Comment', COMMENT);
   await pressButton(page, 'Complete');
 
@@ -32,7 +44,11 @@ test('acceptance 9: a stop completed offline reaches the server once, with the s
       .selectFrom('runStops')
       .innerJoin('orderEvents', 'orderEvents.orderId', 'runStops.orderId')
       .innerJoin('orderLines', 'orderLines.orderId', 'runStops.orderId')
-      .select(eb => ['sequence', 'status', eb('approvedQty', '-', eb.ref('deliveredQty')).as('shortQty')])
+      .select(eb => [
+        'sequence',
+        'status',
+        eb('approvedQty', '-', eb.ref('deliveredQty')).as('shortQty'),
+      ])
       .where('comment', '=', COMMENT)
       .where('kind', '=', 'delivered')
       .whereRef('deliveredQty', '<', 'approvedQty')

@@ -1,6 +1,12 @@
 import { expect, type Page } from '@playwright/test';
 import { signOut } from './support/accountActions';
-import { expectText, fillField, openTab, pressButton, signIn } from './support/appActions';
+import {
+  expectText,
+  fillField,
+  openTab,
+  pressButton,
+  signIn,
+} from './support/appActions';
 import { test } from './support/fixtures';
 import { moveCutoff, pinSupplierDay } from './support/supplierDay';
 
@@ -26,7 +32,9 @@ async function placeOrder(page: Page, productNames: string[]) {
   }
   await pressButton(page, 'View basket');
   await pressButton(page, 'Place order');
-  const heading = await page.getByText(/^Order \d+ · Harbour Foods/).innerText();
+  const heading = await page
+    .getByText(/^Order \d+ · Harbour Foods/)
+    .innerText();
   return heading.match(/\d+/)[0];
 }
 
@@ -64,7 +72,10 @@ async function deliverOneMilkShort(page: Page) {
   await expectText(page, 'The office has everything.');
 }
 
-test('an order goes from basket to invoice through all three roles', async ({ page, backend }) => {
+test('an order goes from basket to invoice through all three roles', async ({
+  page,
+  backend,
+}) => {
   const today = await pinSupplierDay(backend);
   await moveCutoff(backend, today, 1);
   await signIn(page, CUSTOMER_EMAIL);
@@ -85,5 +96,7 @@ test('an order goes from basket to invoice through all three roles', async ({ pa
   await expect(page.getByRole('img', { name: 'Signature' })).toBeVisible();
   await pressButton(page, /^Invoice,/);
   // 2.35 kg of mince at £8.00 and one bottle of milk at £1.68.
-  await expect(page.getByRole('img', { name: /£18\.80.*Total.*£20\.48/ })).toBeVisible();
+  await expect(
+    page.getByRole('img', { name: /£18\.80.*Total.*£20\.48/ }),
+  ).toBeVisible();
 });

@@ -9,8 +9,13 @@ interface Backend {
   environment: { DATABASE_URL: string };
 }
 
-export async function queryDatabase<Result>(backend: Backend, runQuery: (database: Database) => Promise<Result>) {
-  const database = createConnectionPool({ connectionString: backend.environment.DATABASE_URL });
+export async function queryDatabase<Result>(
+  backend: Backend,
+  runQuery: (database: Database) => Promise<Result>,
+) {
+  const database = createConnectionPool({
+    connectionString: backend.environment.DATABASE_URL,
+  });
   try {
     return await runQuery(database);
   } finally {
@@ -20,7 +25,9 @@ export async function queryDatabase<Result>(backend: Backend, runQuery: (databas
 
 /** Returns the time zone in which it is now about noon on `date`. Etc/GMT names invert the sign. */
 function findNoonTimezone(date: string) {
-  const hoursSinceNoon = Math.round((Date.now() - Date.parse(`${date}T12:00:00Z`)) / HOUR_MS);
+  const hoursSinceNoon = Math.round(
+    (Date.now() - Date.parse(`${date}T12:00:00Z`)) / HOUR_MS,
+  );
   return `Etc/GMT${hoursSinceNoon < 0 ? '' : '+'}${hoursSinceNoon}`;
 }
 
@@ -46,9 +53,17 @@ export function pinSupplierDay(backend: Backend) {
   });
 }
 
-export function moveCutoff(backend: Backend, day: { supplierId: string; date: string }, hoursFromNow: number) {
+export function moveCutoff(
+  backend: Backend,
+  day: { supplierId: string; date: string },
+  hoursFromNow: number,
+) {
   const cutoffAt = new Date(Date.now() + hoursFromNow * HOUR_MS).toISOString();
   return queryDatabase(backend, database =>
-    database.updateTable('deliveryDays').set({ cutoffAt }).where(eb => eb.and(day)).execute(),
+    database
+      .updateTable('deliveryDays')
+      .set({ cutoffAt })
+      .where(eb => eb.and(day))
+      .execute(),
   );
 }

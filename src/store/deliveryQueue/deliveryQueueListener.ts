@@ -1,4 +1,6 @@
 import type { ListenerEffectAPI } from '@reduxjs/toolkit';
+import { generatedApi } from '../../api/api.generated';
+import { isConnectionError } from '../../api/requestError';
 import { dataInvalidated } from '../connectionSlice';
 import type {
   AppDispatch,
@@ -66,9 +68,16 @@ async function replayNextDelivery({
   const hasRevisionChanged = (): boolean =>
     getState().connection.dataRevision !== dataRevision;
 
-  const { status, attempts } = await pause(dispatch(sendDelivery(item)));
+  const { status, attempts, error } = await pause(dispatch(sendDelivery(item)));
   if (status === 'pending' && !hasRevisionChanged()) {
-    await condition(hasRevisionChanged, calculateRetryDelayMs(attempts));
+    // Signal can return without the device reporting any change.
+    const hasReconnected = (action: unknown): boolean =>
+      isConnectionError(error) &&
+      generatedApi.endpoints.listTodayRuns.matchFulfilled(action);
+    await condition(
+      action => hasRevisionChanged() || hasReconnected(action),
+      calculateRetryDelayMs(attempts),
+    );
   } else if (!selectNextDelivery(getState())) {
     dispatch(dataInvalidated());
   }

@@ -171,6 +171,18 @@ describe('a stop', () => {
     expect(screen.getByDisplayValue('Left with Sam')).toBeOnTheScreen();
   });
 
+  it('closes in a wide window when it is completed after its removal', async () => {
+    const { run } = await launchDriver(1);
+    await resizeWindow(TABLET_SIZE);
+    run.stops.shift();
+    await advanceTime(POLLING_INTERVAL_MS);
+
+    await pressControl('Complete');
+
+    expect(screen.queryByLabelText('Complete')).toBeNull();
+    expect(screen.getByText(/The office changed 1 stop/)).toBeOnTheScreen();
+  });
+
   it('stays open with an error when the storage write fails', async () => {
     const { api, device } = await launchDriver(2);
     await openStop(1);

@@ -45,6 +45,7 @@ export function RunScreen(): ReactNode {
           runs={runs}
           stopId={stopId}
           onRecorded={handleStopRecorded}
+          onClose={() => selectId(null)}
         />
       )}
       placeholder={{

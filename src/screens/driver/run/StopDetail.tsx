@@ -1,7 +1,8 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { SyncBadge } from '../../../components/runs/SyncBadge';
 import { Header } from '../../../design-system';
 import type { TrackedRun } from '../../../store/deliveryQueue/trackedRuns';
+import { useAppSelector } from '../../../store/storeHooks';
 import { PendingStop } from './PendingStop';
 import { RecordedStop } from './RecordedStop';
 
@@ -9,12 +10,14 @@ interface StopDetailProps {
   runs: TrackedRun[];
   stopId: string;
   onRecorded: (runId: string) => void;
+  onClose: () => void;
 }
 
 export function StopDetail({
   runs,
   stopId,
   onRecorded,
+  onClose,
 }: StopDetailProps): ReactNode {
   const currentRun = runs.find(({ stops }) =>
     stops.some(({ id }) => id === stopId),
@@ -25,7 +28,18 @@ export function StopDetail({
     setRun(currentRun);
   }
   const stop = run?.stops.find(({ id }) => id === stopId);
-  if (!run || !stop) {
+  const isRecorded = useAppSelector(state =>
+    state.deliveryQueue.items.some(item => item.stopId === stopId),
+  );
+  const isObsolete = isRecorded && !currentRun;
+
+  useEffect(() => {
+    if (isObsolete) {
+      onClose();
+    }
+  }, [isObsolete, onClose]);
+
+  if (!run || !stop || isObsolete) {
     return null;
   }
 

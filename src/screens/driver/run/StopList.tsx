@@ -37,6 +37,11 @@ export function StopList({ driverRuns, selection }: StopListProps): ReactNode {
   const { query, runs, run, selectRun } = driverRuns;
   const [isScrolled, setIsScrolled] = useState(false);
 
+  function switchRun(runId: string): void {
+    selectRun(runId);
+    selection.selectId(null);
+  }
+
   // The header takes over the position and the pending count as they scroll away.
   const status = run && isScrolled && (
     <Column align="flex-end">
@@ -67,7 +72,7 @@ export function StopList({ driverRuns, selection }: StopListProps): ReactNode {
         header={
           <>
             <SyncBanners />
-            <RunSwitcher runs={runs} run={run} selectRun={selectRun} />
+            <RunSwitcher runs={runs} run={run} selectRun={switchRun} />
             {run?.currentStop && (
               <CurrentStopCard
                 run={run}

@@ -106,6 +106,17 @@ it('shows the offline banner when the connection carries no requests', async () 
   expect(screen.getByText('Offline. Saved on this phone.')).toBeOnTheScreen();
 });
 
+it('replays as soon as a refresh gets through', async () => {
+  const { api } = await launchDriver(2);
+  api.mode = 'unreachable';
+  await completeStops(1);
+  api.mode = 'normal';
+
+  await pressControl('Load');
+
+  expect(listReportedStopIds(api)).toEqual(['stop-1']);
+});
+
 it('replays while another screen is open', async () => {
   const { api, device } = await launchOfflineDriver(2);
   await completeStops(1);
