@@ -1,11 +1,9 @@
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
 import { Injectable } from '@nestjs/common';
-import { LRUCache } from 'lru-cache';
 import type { Actor } from '../common/actor.js';
 import { NotFoundError, ValidationError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
 import { addDays } from '../common/dates.js';
+import { ResponseCache } from '../common/response-cache.js';
 import { TradingTermsService } from '../ordering/trading-terms.service.js';
 import { PriceRepository } from '../pricing/price.repository.js';
 import type { ConditionalResponse } from '../common/conditional-response.js';
@@ -23,16 +21,12 @@ const FORMAT_VERSION = 1;
 const MAX_CACHE_BYTES = 64 * 1024 * 1024;
 const USUALS_PERIOD_DAYS = 90;
 
-const compress = promisify(gzip);
 const nameCollator = new Intl.Collator('en-GB', { numeric: true });
 
 @Injectable()
 export class CatalogueService {
   /** Customers with the same price list and offers share an entry. */
-  private readonly gzippedBodyByEtag = new LRUCache<string, Buffer>({
-    maxSize: MAX_CACHE_BYTES,
-    sizeCalculation: body => body.length,
-  });
+  private readonly cache = new ResponseCache(MAX_CACHE_BYTES);
 
   constructor(
     private readonly catalogue: CatalogueRepository,
@@ -44,20 +38,19 @@ export class CatalogueService {
   async getCatalogue(
     actor: Actor,
     query: CatalogueQuery,
-    ifNoneMatch = '',
+    ifNoneMatch?: string,
   ): Promise<ConditionalResponse> {
     const customerId = query.customerId ?? actor.customerId;
     if (!customerId) {
       throw ValidationError.forField('customerId', 'Required for role=staff');
     }
-    const etag = await this.getEtag(actor, customerId);
-    if (ifNoneMatch.includes(etag)) {
-      return { etag };
-    }
-    const gzippedBody =
-      this.gzippedBodyByEtag.get(etag) ??
-      (await this.buildGzippedBody(actor, customerId, etag));
-    return { etag, gzippedBody };
+    return this.cache.getResponse(
+      {
+        getEtag: () => this.getEtag(actor, customerId),
+        buildBody: etag => this.buildCatalogue(actor, customerId, etag),
+      },
+      ifNoneMatch,
+    );
   }
 
   async getProductInformation(
@@ -97,15 +90,15 @@ export class CatalogueService {
     return `W/"${FORMAT_VERSION}-${pricingHash}"`;
   }
 
-  private async buildGzippedBody(
+  private async buildCatalogue(
     actor: Actor,
     customerId: string,
     etag: string,
-  ): Promise<Buffer> {
+  ): Promise<Catalogue> {
     const products = await this.prices.findPricedProducts(actor, customerId);
     const categories = await this.catalogue.findCategories(actor.supplierId);
     const usedCategoryIds = new Set(products.map(item => item.categoryId));
-    const catalogue = catalogueSchema.parse({
+    return catalogueSchema.parse({
       etag,
       categories: categories.filter(({ id }) => usedCategoryIds.has(id)),
       products: products.toSorted(
@@ -114,11 +107,5 @@ export class CatalogueService {
           nameCollator.compare(first.sku, second.sku),
       ),
     } satisfies Catalogue);
-    const gzippedBody = await compress(JSON.stringify(catalogue));
-    // After a concurrent change the body may not match `etag`, so it must not be shared.
-    if (etag === (await this.getEtag(actor, customerId))) {
-      this.gzippedBodyByEtag.set(etag, gzippedBody);
-    }
-    return gzippedBody;
   }
 }
