@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { describePosition } from '../../../components/runs/describeStops';
 import { ProgressBar, Row, Text } from '../../../design-system';
 import { formatDate } from '../../../domain/dates';
@@ -13,7 +14,7 @@ export function RunHeading({ run }: { run: TrackedRun }): ReactNode {
         <Text role="heading" variant="display" color="onGradient">
           {describePosition(doneCount, stops.length)}
         </Text>
-        <Text variant="caption" color="onGradientSecondary">
+        <Text variant="caption" color="onGradientSecondary" style={styles.name}>
           {`${name} · ${formatDate(date)}`}
         </Text>
       </Row>
@@ -27,3 +28,5 @@ export function RunHeading({ run }: { run: TrackedRun }): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({ name: { flexShrink: 1 } });
