@@ -1,4 +1,4 @@
-import { formatDestination } from './orderNames';
+import { filterOrders, formatDestination } from './orderNames';
 
 it.each([
   ['The Anchor', 'The Anchor, Quayside', 'The Anchor, Quayside'],
@@ -11,3 +11,9 @@ it.each([
     expect(formatDestination({ customerName, siteName })).toBe(expected);
   },
 );
+
+it('matches a straight apostrophe to a curly one', () => {
+  const order = { customerName: "Rosa's", siteName: 'Kitchen', number: 1 };
+
+  expect(filterOrders([order], 'Rosa’s')).toEqual([order]);
+});

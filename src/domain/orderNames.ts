@@ -1,3 +1,5 @@
+import { normalizeText } from './textSearch';
+
 interface Destination {
   customerName: string;
   siteName: string;
@@ -26,10 +28,12 @@ export function filterOrders<Order extends Destination & { number: number }>(
   orders: Order[],
   searchText: string | null,
 ): Order[] {
-  const text = searchText?.trim().toLowerCase() ?? '';
-  return orders.filter(order =>
-    `${order.customerName} ${order.siteName} ${order.number}`
-      .toLowerCase()
-      .includes(text),
+  const text = normalizeText(searchText ?? '').trim();
+  return orders.filter(
+    order =>
+      text === '' ||
+      normalizeText(
+        `${order.customerName} ${order.siteName} ${order.number}`,
+      ).includes(text),
   );
 }

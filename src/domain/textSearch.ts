@@ -22,9 +22,10 @@ const typoMatcher = new UFuzzy({
   compare: () => 0,
 });
 
-function normalizeText(text: string): string {
+/** Removes case, accents and quotation marks, which iOS types as curly ones. */
+export function normalizeText(text: string): string {
   return UFuzzy.latinize(text.toLowerCase())
-    .replace(/['’"]/g, '')
+    .replace(/['‘’"“”]/g, '')
     .replace(/[^ -~]/g, character =>
       character.normalize('NFD').replace(/[\u0300-\u036f]/g, ''),
     );

@@ -32,6 +32,14 @@ interface OptionDialogProps<Value> {
   onClose: () => void;
 }
 
+/** Removes quotation marks, because iOS types curly ones. */
+function normalizeText(text: string): string {
+  return text
+    .trim()
+    .toLowerCase()
+    .replace(/['‘’"“”]/g, '');
+}
+
 export function OptionDialog<Value>({
   title,
   options,
@@ -46,9 +54,9 @@ export function OptionDialog<Value>({
   const matches =
     searchOptions?.(searchText) ??
     options.filter(({ label, description = '' }) =>
-      `${label} ${description}`
-        .toLowerCase()
-        .includes(searchText.trim().toLowerCase()),
+      normalizeText(`${label} ${description}`).includes(
+        normalizeText(searchText),
+      ),
     );
   const rowHeight = options.some(option => option.description || option.leading)
     ? 69
