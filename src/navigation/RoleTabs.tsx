@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { Keyboard } from 'react-native';
 import {
   BackActionContext,
   TAB_BAR_HEIGHT,
@@ -66,6 +67,7 @@ export function RoleTabs(): ReactNode {
     <BackActionContext value={undefined}>
       <TabBarContext value={tabBar}>
         <Tabs.Navigator
+          screenListeners={{ blur: () => Keyboard.dismiss() }}
           screenOptions={{ headerShown: false }}
           tabBar={isHidden ? () => null : renderTabBar}
         >

@@ -1,15 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   SafeAreaInsetsContext,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
-import {
-  BackActionContext,
-  spacing,
-  useHardwareBack,
-} from '../../design-system';
+import { BackActionContext, spacing, usePaneBack } from '../../design-system';
 import { usePaneLayout } from './usePaneLayout';
 
 type Pane = 'catalogue' | 'basket';
@@ -31,14 +26,13 @@ export function OrderingPanes({
 }: OrderingPanesProps): ReactNode {
   const { hasBasketPanel, panelWidth } = usePaneLayout();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const leaveScreen = useContext(BackActionContext);
   const [frontPane, setFrontPane] = useState(initialPane);
   const isMainPaneCovered = !hasBasketPanel && frontPane !== mainPane;
   const showMainPane = isMainPaneCovered
     ? () => setFrontPane(mainPane)
     : undefined;
-  useHardwareBack(isFocused ? showMainPane : undefined);
+  usePaneBack(showMainPane);
 
   function renderPane(pane: Pane, content: ReactNode): ReactNode {
     if (hasBasketPanel) {

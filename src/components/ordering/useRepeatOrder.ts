@@ -48,12 +48,8 @@ export function useRepeatOrder(): (orderId: string) => Promise<void> {
   const dialogs = useDialogs();
   const { membership, site } = useActiveContext();
 
-  async function showFailure(message: string): Promise<void> {
-    await dialogs.requestChoice({
-      title: 'Can’t repeat this order',
-      message,
-      choices: [{ value: true, label: 'OK' }],
-    });
+  function showFailure(message: string): Promise<void> {
+    return dialogs.showMessage({ title: 'Can’t repeat this order', message });
   }
 
   /** Returns the content to add the order to, or undefined when the user closes the question. */

@@ -8,6 +8,7 @@ import { Row } from './Flex';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useErrorAnnouncement } from './useErrorAnnouncement';
 
 interface BannerProps {
   message: string;
@@ -26,6 +27,7 @@ export function Banner({
 }: BannerProps): ReactNode {
   const colors = useColors();
   const { foreground, background } = getToneColors(tone);
+  useErrorAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <Row
       role={tone === 'danger' ? 'alert' : 'status'}

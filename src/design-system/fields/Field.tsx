@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Column } from '../components/Flex';
 import { Text } from '../components/Text';
+import { useErrorAnnouncement } from '../components/useErrorAnnouncement';
 import { createStylesHook } from '../theme';
 import { radius, spacing } from '../tokens/layout';
 import { fonts } from '../tokens/typography';
@@ -22,12 +23,13 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
   const styles = useFieldStyles();
+  useErrorAnnouncement(errorMessage);
   return (
     <Column fill={fill} style={styles.field}>
       <Text variant="label">{label}</Text>
       {children}
       {errorMessage ? (
-        <Text role="alert" variant="caption" color="danger">
+        <Text role="alert" aria-live="polite" variant="caption" color="danger">
           {errorMessage}
         </Text>
       ) : null}

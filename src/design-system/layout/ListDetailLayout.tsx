@@ -13,8 +13,8 @@ import {
 } from './layoutContexts';
 import { Screen } from './Screen';
 import { ScreenScroll } from './ScreenScroll';
-import { useHardwareBack } from './useHardwareBack';
 import { useIsWide } from './useIsWide';
+import { usePaneBack } from './usePaneBack';
 import type { Selection } from './useSelection';
 
 interface ListDetailLayoutProps {
@@ -48,7 +48,7 @@ export function ListDetailLayout({
         selectId(null);
       }
     : undefined;
-  useHardwareBack(isFocused ? closeDetail : undefined);
+  usePaneBack(closeDetail);
 
   useEffect(() => {
     if (isListCovered && isFocused) {

@@ -2,13 +2,21 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useReducedMotion } from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../components/Button';
 import { Row } from '../components/Flex';
 import { Text } from '../components/Text';
 import { createStylesHook } from '../theme';
 import { radius, spacing } from '../tokens/layout';
+import { motion } from '../tokens/motion';
+import { ModalStack, useIsTopModal } from './ModalStack';
+
+// Replaces Modal's own animation, during which iOS can drop a presentation or a dismissal.
+const fadeInAnimation = {
+  animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
+  animationDuration: motion.transitionDurationMs,
+};
 
 interface DialogProps {
   title: string;
@@ -28,51 +36,63 @@ export function Dialog({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const isTopModal = useIsTopModal();
+  if (!isTopModal) {
+    return null;
+  }
+
+  const card = (
+    <View
+      style={[
+        styles.card,
+        {
+          marginTop: insets.top + spacing.md,
+          marginBottom: insets.bottom + spacing.md,
+        },
+      ]}
+    >
+      <Row style={styles.header}>
+        <Text role="heading" variant="title" fill>
+          {title}
+        </Text>
+        <IconButton icon={X} label="Close" onPress={onClose} />
+      </Row>
+      {isScrollable ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          bounces={false}
+          style={styles.scroll}
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.content, styles.shrink]}>{children}</View>
+      )}
+    </View>
+  );
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      animationType={isMotionReduced ? 'none' : 'fade'}
+      animationType="none"
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <View
-          style={[
-            styles.card,
-            {
-              marginTop: insets.top + spacing.md,
-              marginBottom: insets.bottom + spacing.md,
-            },
-          ]}
-        >
-          <Row style={styles.header}>
-            <Text role="heading" variant="title" fill>
-              {title}
-            </Text>
-            <IconButton icon={X} label="Close" onPress={onClose} />
-          </Row>
-          {isScrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              bounces={false}
-              style={styles.scroll}
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={[styles.content, styles.shrink]}>{children}</View>
-          )}
-        </View>
-      </KeyboardAvoidingView>
+      <Animated.View style={[styles.fill, !isMotionReduced && fadeInAnimation]}>
+        <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+          <ModalStack>{card}</ModalStack>
+        </KeyboardAvoidingView>
+      </Animated.View>
     </Modal>
   );
 }
 
 const useStyles = createStylesHook(colors => ({
+  fill: { flex: 1 },
   backdrop: {
     flex: 1,
     alignItems: 'center',

@@ -1,6 +1,10 @@
 import {
   createContext,
+  type Dispatch,
+  Fragment,
+  type ReactElement,
   type ReactNode,
+  type SetStateAction,
   useContext,
   useMemo,
   useState,
@@ -9,17 +13,19 @@ import { Button, type ButtonVariant } from '../components/Button';
 import { Column } from '../components/Flex';
 import { Text } from '../components/Text';
 import { Dialog } from './Dialog';
+import { ModalStack } from './ModalStack';
 import { PromptDialog, type PromptDialogProps } from './PromptDialog';
 
-interface ChoiceRequest<Value> {
+interface DialogText {
   title: string;
   message: string;
+}
+
+interface ChoiceRequest<Value> extends DialogText {
   choices: { value: Value; label: string; variant?: ButtonVariant }[];
 }
 
-interface ConfirmationRequest {
-  title: string;
-  message: string;
+interface ConfirmationRequest extends DialogText {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
@@ -31,38 +37,69 @@ interface Dialogs {
     request: ChoiceRequest<Value>,
   ): Promise<Value | undefined>;
   requestConfirmation(request: ConfirmationRequest): Promise<boolean>;
+  /** Resolves when the user closes the dialog. */
+  showMessage(text: DialogText): Promise<void>;
   showPrompt(
     props: Omit<PromptDialogProps, 'onClose'> & { onClose?: () => void },
   ): void;
 }
 
-function createDialogs(setDialog: (dialog: ReactNode) => void): Dialogs {
-  function requestChoice<Value>({
-    title,
-    message,
-    choices,
-  }: ChoiceRequest<Value>): Promise<Value | undefined> {
-    return new Promise(resolve => {
-      function closeDialog(value?: Value): void {
-        setDialog(null);
-        resolve(value);
-      }
-      setDialog(
-        <Dialog title={title} onClose={() => closeDialog()}>
-          <Text color="textSecondary">{message}</Text>
-          <Column gap="sm">
-            {choices.map(({ value, label, variant }) => (
-              <Button
-                key={label}
-                label={label}
-                variant={variant}
-                onPress={() => closeDialog(value)}
-              />
-            ))}
-          </Column>
-        </Dialog>,
-      );
-    });
+function ChoiceDialog<Value>({
+  title,
+  message,
+  choices,
+  onClose,
+}: ChoiceRequest<Value> & { onClose: (value?: Value) => void }): ReactNode {
+  return (
+    <Dialog title={title} onClose={() => onClose()}>
+      <Text color="textSecondary">{message}</Text>
+      <Column gap="sm">
+        {choices.map(({ value, label, variant }) => (
+          <Button
+            key={label}
+            label={label}
+            variant={variant}
+            onPress={() => onClose(value)}
+          />
+        ))}
+      </Column>
+    </Dialog>
+  );
+}
+
+function createDialogs(
+  setElements: Dispatch<SetStateAction<ReactElement[]>>,
+): Dialogs {
+  let nextKey = 0;
+
+  /** `removeDialog` affects only its own dialog, because a slow request can finish after another has opened. */
+  function addDialog(
+    renderDialog: (removeDialog: () => void) => ReactNode,
+  ): void {
+    const key = String(nextKey++);
+    const dialog = renderDialog(() =>
+      setElements(elements => elements.filter(element => element.key !== key)),
+    );
+    setElements(elements => [
+      ...elements,
+      <Fragment key={key}>{dialog}</Fragment>,
+    ]);
+  }
+
+  function requestChoice<Value>(
+    request: ChoiceRequest<Value>,
+  ): Promise<Value | undefined> {
+    return new Promise(resolve =>
+      addDialog(removeDialog => (
+        <ChoiceDialog
+          {...request}
+          onClose={value => {
+            removeDialog();
+            resolve(value);
+          }}
+        />
+      )),
+    );
   }
 
   return {
@@ -83,12 +120,19 @@ function createDialogs(setDialog: (dialog: ReactNode) => void): Dialogs {
       ];
       return (await requestChoice({ ...text, choices })) ?? false;
     },
+    async showMessage(text) {
+      await requestChoice({ ...text, choices: [{ value: true, label: 'OK' }] });
+    },
     showPrompt(props) {
-      function closeDialog(): void {
-        setDialog(null);
-        props.onClose?.();
-      }
-      setDialog(<PromptDialog {...props} onClose={closeDialog} />);
+      addDialog(removeDialog => (
+        <PromptDialog
+          {...props}
+          onClose={() => {
+            removeDialog();
+            props.onClose?.();
+          }}
+        />
+      ));
     },
   };
 }
@@ -100,12 +144,14 @@ export function DialogProvider({
 }: {
   children: ReactNode;
 }): ReactNode {
-  const [dialog, setDialog] = useState<ReactNode>(null);
-  const dialogs = useMemo(() => createDialogs(setDialog), []);
+  const [elements, setElements] = useState<ReactElement[]>([]);
+  const dialogs = useMemo(() => createDialogs(setElements), []);
   return (
     <DialogContext value={dialogs}>
-      {children}
-      {dialog}
+      <ModalStack>
+        {children}
+        {elements}
+      </ModalStack>
     </DialogContext>
   );
 }

@@ -5,8 +5,13 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect, useRef } from 'react';
-import { useWindowDimensions } from 'react-native';
+import {
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useRef,
+} from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../components/Button';
 import { Column, Row } from '../components/Flex';
@@ -29,6 +34,18 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   );
 }
 
+/** VoiceOver hides only the siblings of a modal view, and this one is the navigator's sibling. */
+function ModalContainer({ children }: PropsWithChildren): ReactNode {
+  return (
+    <View
+      accessibilityViewIsModal
+      style={[StyleSheet.absoluteFill, useStyles().container]}
+    >
+      {children}
+    </View>
+  );
+}
+
 /** A bottom sheet for content without text fields, open for as long as it is mounted. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const styles = useStyles();
@@ -39,15 +56,25 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
 
   useEffect(() => {
     const sheet = sheetRef.current;
+    // An open keyboard would cover the sheet.
+    Keyboard.dismiss();
     sheet?.present();
     return () => sheet?.dismiss();
   }, []);
+
+  // The dismissal that follows an unmount must not close a sheet that has opened since.
+  function handleDismiss(): void {
+    if (sheetRef.current) {
+      onClose();
+    }
+  }
 
   return (
     <BottomSheetModal
       ref={sheetRef}
       accessible={false}
-      onDismiss={onClose}
+      onDismiss={handleDismiss}
+      containerComponent={ModalContainer}
       topInset={insets.top + spacing.lg}
       backdropComponent={Backdrop}
       style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
@@ -79,6 +106,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
 }
 
 const useStyles = createStylesHook(colors => ({
+  container: { pointerEvents: 'box-none' },
   background: {
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import Toast from 'react-native-root-toast';
 import { useColors } from '../theme';
 import { radius, spacing } from '../tokens/layout';
@@ -7,6 +8,15 @@ import { typography } from '../tokens/typography';
 
 /** Clears both the tab bar and an action bar. */
 const BOTTOM_OFFSET = 170;
+/** Clears an action bar that sits on the keyboard. */
+const KEYBOARD_OFFSET = 90;
+
+// The library detects only a keyboard that opens after the toast, and only on iOS.
+function getBottomOffset(): number {
+  return KeyboardController.isVisible()
+    ? KeyboardController.state().height + KEYBOARD_OFFSET
+    : BOTTOM_OFFSET;
+}
 
 /** Returns a function that briefly confirms a completed action. Errors belong in a Banner. */
 export function useToast(): (message: string) => void {
@@ -15,7 +25,8 @@ export function useToast(): (message: string) => void {
     message => {
       AccessibilityInfo.announceForAccessibility(message);
       Toast.show(message, {
-        position: -BOTTOM_OFFSET,
+        position: -getBottomOffset(),
+        keyboardAvoiding: false,
         duration: 2500,
         opacity: 1,
         shadow: false,

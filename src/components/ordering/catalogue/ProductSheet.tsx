@@ -1,6 +1,5 @@
 import Scale from 'lucide-react-native/icons/scale';
-import { type ReactNode, useEffect } from 'react';
-import { Keyboard } from 'react-native';
+import type { ReactNode } from 'react';
 import {
   type CatalogueProduct,
   type ProductInformation,
@@ -90,8 +89,6 @@ export function ProductSheet({
   onClose,
 }: ProductSheetProps): ReactNode {
   const scope = useBasketScope();
-  // The keyboard of the search field would cover the sheet.
-  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Sheet title={product.name} onClose={onClose}>
       <Row gap="lg">

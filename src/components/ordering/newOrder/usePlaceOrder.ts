@@ -57,11 +57,10 @@ export function usePlaceOrder(
       return onPlaced(order);
     }
     changeBasket({ clientId: undefined });
-    await dialogs.requestChoice({
+    await dialogs.showMessage({
       title: `Order ${order.number} was cancelled`,
       message:
         'Your earlier attempt went through, and that order was then cancelled. Place this basket again to make a new one.',
-      choices: [{ value: true, label: 'OK' }],
     });
   }
 

@@ -59,10 +59,9 @@ export function WeeklyPatternForm({
     onSaved('Delivery days saved');
     if (keptDates.length > 0) {
       const dates = keptDates.map(date => formatDate(date)).join(', ');
-      dialogs.requestChoice({
+      dialogs.showMessage({
         title: 'Dates with orders stay open',
         message: `There are already orders for ${dates}. To move or cancel them, choose the date under Changed dates.`,
-        choices: [{ value: true, label: 'OK' }],
       });
     }
   }

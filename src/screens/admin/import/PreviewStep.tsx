@@ -9,7 +9,7 @@ import {
   EmptyState,
   Header,
   Screen,
-  useHardwareBack,
+  usePaneBack,
 } from '../../../design-system';
 import { formatCount } from '../../../domain/quantities';
 import { IMPORT_KINDS } from './importKinds';
@@ -59,7 +59,7 @@ export function PreviewStep({
   const { title, rowNoun } = IMPORT_KINDS[kind];
   const [outcome, setOutcome] = useState(() => getInitialOutcome(report));
   const backAction = isApplying ? undefined : onBack;
-  useHardwareBack(backAction);
+  usePaneBack(backAction);
 
   const changeCount = report.added.rowCount + report.changed.rowCount;
   const countText = formatCount(changeCount, rowNoun);

@@ -6,7 +6,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
-import { Keyboard } from 'react-native';
 import type { PriceList } from '../../../api/api.generated';
 import {
   IconButton,
@@ -33,7 +32,6 @@ export function PriceListMenu({
   const [isOpen, setIsOpen] = useState(false);
 
   function openMenu(): void {
-    Keyboard.dismiss();
     actions.clearError();
     setIsOpen(true);
   }

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import {
   createTestCustomer,
   createTestSite,
@@ -20,9 +21,23 @@ describe('the list', () => {
     expect(screen.queryByText('The Anchor')).not.toBeOnTheScreen();
   });
 
-  it('shows an archived customer only under Archived', async () => {
+  it('dismisses the keyboard when a customer covers the search field', async () => {
+    await openCustomers();
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+    await pressControl(/^The Anchor/);
+
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
+
+  it('omits an archived customer from Current', async () => {
     await openCustomers([createTestCustomer({ archived: true })]);
-    expect(screen.queryByText('The Anchor')).not.toBeOnTheScreen();
+
+    expect(screen.getByText('No current customers')).toBeOnTheScreen();
+  });
+
+  it('shows an archived customer under Archived', async () => {
+    await openCustomers([createTestCustomer({ archived: true })]);
 
     await pressControl('Archived 1');
 

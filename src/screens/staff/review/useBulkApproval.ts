@@ -35,10 +35,9 @@ export function useBulkApproval(
 
   async function confirmApproval(): Promise<boolean> {
     if (selection.isUnsavedRef.current) {
-      await dialogs.requestChoice({
+      await dialogs.showMessage({
         title: 'Save the open order first',
         message: 'Otherwise it could be approved without your changes.',
-        choices: [{ value: true, label: 'OK' }],
       });
       return false;
     }
