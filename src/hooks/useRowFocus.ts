@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { type RefObject, useRef } from 'react';
+import { type RefObject, useCallback, useRef } from 'react';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 /** Keeps the end of the previous row in view. */
@@ -42,14 +42,19 @@ export function useRowFocus<Item>(): RowFocus<Item> {
     return !range || (index >= range.startIndex && index <= range.endIndex);
   }
 
-  return {
-    listRef,
-    registerInput(id, input) {
+  const registerInput = useCallback(
+    (id: string, input: FocusableInput | null) => {
       inputById.current.set(id, input);
       return () => {
         inputById.current.delete(id);
       };
     },
+    [],
+  );
+
+  return {
+    listRef,
+    registerInput,
     async focusRow({ id, rowIndex }) {
       requestedId.current = id;
       if (!isRowVisible(rowIndex)) {

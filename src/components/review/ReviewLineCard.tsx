@@ -1,6 +1,6 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Badge,
@@ -23,11 +23,15 @@ import {
 } from '../../domain/quantities';
 import { ProductThumbnail } from '../ProductThumbnail';
 import { QuantityStepper } from '../QuantityStepper';
+import type {
+  WeightHandlers,
+  WeightInputState,
+} from '../weighing/useWeightEntry';
+import type { WeightField } from '../weighing/weightFields';
 import { WeightInput } from '../weighing/WeightInput';
 import { BatchBadge } from './BatchBadge';
 import { LineNote } from './LineNote';
 import { getQuantityDifference, type ReviewLine } from './reviewLines';
-import type { ReviewDraft } from './useReviewDraft';
 
 /** Returns "Ordered 2 × 1 kg · £8.00 / kg" or "Ordered 12 bottles · £1.68". */
 function describeLine(line: ReviewLine): string {
@@ -86,25 +90,30 @@ function LineHeading({
 
 interface ReviewLineCardProps {
   line: ReviewLine;
-  draft: ReviewDraft;
-  onOpenOptions: () => void;
-  onSubstitute: () => void;
+  /** The name of the product that this line replaces. */
+  replacedName: string | undefined;
+  hasSubstitute: boolean;
+  field: WeightField | undefined;
+  inputState: WeightInputState;
+  weightHandlers: WeightHandlers;
+  onChangeQuantity: (line: ReviewLine, quantity: number) => void;
+  onOpenOptions: (line: ReviewLine) => void;
+  onSubstitute: (line: ReviewLine) => void;
 }
 
-export function ReviewLineCard({
+/** Memoised, so that typing a weight renders one card. */
+export const ReviewLineCard = memo(function LineCard({
   line,
-  draft,
+  replacedName,
+  hasSubstitute,
+  field,
+  inputState,
+  weightHandlers,
+  onChangeQuantity,
   onOpenOptions,
   onSubstitute,
 }: ReviewLineCardProps): ReactNode {
-  const field = draft.weights.fieldById.get(line.productId);
   const isShort = getQuantityDifference(line) < 0;
-  const replacedLine = draft.lines.find(
-    ({ productId }) => productId === line.substitutesProductId,
-  );
-  const hasSubstitute = draft.lines.some(
-    ({ substitutesProductId }) => substitutesProductId === line.productId,
-  );
   const shortage = (
     <>
       <DifferenceBadge line={line} />
@@ -114,24 +123,20 @@ export function ReviewLineCard({
           accessibilityLabel={`Substitute ${line.name}`}
           variant="link"
           size="small"
-          onPress={onSubstitute}
+          onPress={() => onSubstitute(line)}
         />
       )}
     </>
   );
   return (
-    <Card
-      gap="sm"
-      isHighlighted={field && field.id === draft.weights.activeId}
-      style={styles.card}
-    >
-      <LineHeading line={line} onPress={onOpenOptions} />
+    <Card gap="sm" isHighlighted={inputState !== 'idle'} style={styles.card}>
+      <LineHeading line={line} onPress={() => onOpenOptions(line)} />
       <LineNote note={line.note} />
-      {replacedLine && (
+      {replacedName !== undefined && (
         <Badge
           tone="purple"
           icon={ArrowLeftRight}
-          label={`Instead of ${replacedLine.name}`}
+          label={`Instead of ${replacedName}`}
         />
       )}
       <BatchBadge batchReference={line.batchReference} />
@@ -139,10 +144,14 @@ export function ReviewLineCard({
         <QuantityStepper
           product={line}
           value={getBilledQty(line)}
-          onChange={quantity => draft.setQuantity(line, quantity)}
+          onChange={quantity => onChangeQuantity(line, quantity)}
         />
         {field ? (
-          <WeightInput field={field} entry={draft.weights} />
+          <WeightInput
+            field={field}
+            state={inputState}
+            handlers={weightHandlers}
+          />
         ) : (
           <Row fill wrap gap="none" justify="space-between">
             {shortage}
@@ -152,7 +161,7 @@ export function ReviewLineCard({
       {field && isShort && <Row justify="space-between">{shortage}</Row>}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { padding: 14 },

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { CatalogueProduct } from '../../api/api.generated';
 import {
@@ -15,6 +15,7 @@ import {
 } from '../../design-system';
 import { sumLineAmounts } from '../../domain/lineAmounts';
 import { formatAmount } from '../../domain/money';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { QueryList } from '../QueryList';
 import { AddProductDialog } from './AddProductDialog';
 import { LineOptionsSheet } from './LineOptionsSheet';
@@ -48,11 +49,17 @@ export function ReviewLineList({
   const [optionsLine, setOptionsLine] = useState<ReviewLine>();
   const [addition, setAddition] = useState<{ replacedLine?: ReviewLine }>();
   const { order, draft } = review;
+  const { lines, weights } = draft;
 
-  function openOptions(line: ReviewLine): void {
+  const setQuantity = useStableCallback(draft.setQuantity);
+  const chooseSubstitute = useCallback(
+    (replacedLine: ReviewLine) => setAddition({ replacedLine }),
+    [],
+  );
+  const openOptions = useCallback((line: ReviewLine) => {
     Keyboard.dismiss();
     setOptionsLine(line);
-  }
+  }, []);
 
   function addProduct(product: CatalogueProduct): void {
     if (addition?.replacedLine) {
@@ -73,7 +80,7 @@ export function ReviewLineList({
   );
   const footer = order && (
     <>
-      <VatSummary lines={draft.lines} />
+      <VatSummary lines={lines} />
       <Row>
         <Button
           label="Add product"
@@ -107,17 +114,27 @@ export function ReviewLineList({
   return (
     <>
       <QueryList
-        ref={draft.weights.listRef}
+        ref={weights.listRef}
         query={review.query}
-        items={order && draft.lines}
+        items={order && lines}
         variant="cards"
         getKey={line => line.productId}
         renderItem={line => (
           <ReviewLineCard
             line={line}
-            draft={draft}
-            onOpenOptions={() => openOptions(line)}
-            onSubstitute={() => setAddition({ replacedLine: line })}
+            replacedName={
+              lines.find(other => other.productId === line.substitutesProductId)
+                ?.name
+            }
+            hasSubstitute={lines.some(
+              other => other.substitutesProductId === line.productId,
+            )}
+            field={weights.fieldById.get(line.productId)}
+            inputState={weights.getInputState(line.productId)}
+            weightHandlers={weights.handlers}
+            onChangeQuantity={setQuantity}
+            onOpenOptions={openOptions}
+            onSubstitute={chooseSubstitute}
           />
         )}
         header={header}
@@ -127,7 +144,7 @@ export function ReviewLineList({
         <LineOptionsSheet
           line={optionsLine}
           draft={draft}
-          onSubstitute={() => setAddition({ replacedLine: optionsLine })}
+          onSubstitute={() => chooseSubstitute(optionsLine)}
           onClose={() => setOptionsLine(undefined)}
         />
       )}

@@ -72,24 +72,27 @@ export function arrangeLines(
 }
 
 /** Returns undefined for a line that needs no weight. */
-export function createWeightTarget(
-  line: ReviewLine,
-  changes: LineChanges | undefined,
-  rowIndex: number,
-): WeightTarget | undefined {
-  const quantity = changes?.approvedQty ?? getBilledQty(line);
-  if (!line.soldByWeight || quantity === 0) {
-    return undefined;
-  }
-  return {
-    id: line.productId,
-    rowIndex,
-    name: line.name,
-    estimateKg: estimateWeight(quantity, line.nominalWeightKg),
-    // A weight covers the whole line, so a change of quantity invalidates it.
-    savedWeightKg: quantity === getBilledQty(line) ? line.actualWeightKg : null,
-  };
-}
+export const createWeightTarget = weakMapMemoize(
+  (
+    line: ReviewLine,
+    changes: LineChanges | undefined,
+    rowIndex: number,
+  ): WeightTarget | undefined => {
+    const quantity = changes?.approvedQty ?? getBilledQty(line);
+    if (!line.soldByWeight || quantity === 0) {
+      return undefined;
+    }
+    return {
+      id: line.productId,
+      rowIndex,
+      name: line.name,
+      estimateKg: estimateWeight(quantity, line.nominalWeightKg),
+      // A weight covers the whole line, so a change of quantity invalidates it.
+      savedWeightKg:
+        quantity === getBilledQty(line) ? line.actualWeightKg : null,
+    };
+  },
+);
 
 /**
  * Returns `line` itself when nothing differs. Memoised, so that a keystroke in a long order

@@ -61,7 +61,7 @@ export function useReviewDraft(savedLines: ReviewLine[]): ReviewDraft {
   function setQuantity(line: ReviewLine, approvedQty: number): void {
     changeLine(line.productId, { approvedQty });
     if (isLooseGoods(line)) {
-      weights.setText(line.productId, '');
+      weights.handlers.setText(line.productId, '');
     }
   }
 
@@ -77,7 +77,7 @@ export function useReviewDraft(savedLines: ReviewLine[]): ReviewDraft {
       createAddedLine(product),
     ]);
     changeLine(product.id, { approvedQty: Math.ceil(total), ...lineChanges });
-    weights.setText(product.id, '');
+    weights.handlers.setText(product.id, '');
   }
 
   return {

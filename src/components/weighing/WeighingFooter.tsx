@@ -72,7 +72,7 @@ export function WeighingFooter({
             label="Next"
             accessibilityLabel="Next weight"
             icon={ArrowDown}
-            onPress={entry.focusNextField}
+            onPress={entry.handlers.focusNextField}
           />
         ) : (
           <Button {...action} />

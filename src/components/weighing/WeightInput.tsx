@@ -18,7 +18,11 @@ import {
 } from '../../design-system';
 import { formatQuantity } from '../../domain/quantities';
 import { PROXY_INPUT_ID } from '../../hooks/useRowFocus';
-import type { WeightEntry } from './useWeightEntry';
+import type {
+  WeightEntry,
+  WeightHandlers,
+  WeightInputState,
+} from './useWeightEntry';
 import type { WeightField, WeightStatus } from './weightFields';
 
 interface Appearance {
@@ -47,24 +51,32 @@ const KEYPAD_PROPS = {
 
 interface WeightInputProps {
   field: WeightField;
-  entry: WeightEntry;
+  state: WeightInputState;
+  handlers: WeightHandlers;
 }
 
-function getAppearance({ field, entry }: WeightInputProps): Appearance {
-  if (field === entry.rejectedField) {
-    return APPEARANCES[field.status === 'missing' ? 'invalid' : field.status];
+function getAppearance(
+  status: WeightStatus,
+  state: WeightInputState,
+): Appearance {
+  if (state === 'rejected' && status === 'missing') {
+    return APPEARANCES.invalid;
   }
-  return APPEARANCES[field.id === entry.activeId ? 'editing' : field.status];
+  return APPEARANCES[state === 'active' ? 'editing' : status];
 }
 
 /** Takes the remaining width of a row. */
-export function WeightInput({ field, entry }: WeightInputProps): ReactNode {
+export function WeightInput({
+  field,
+  state,
+  handlers,
+}: WeightInputProps): ReactNode {
   const colors = useColors();
   const styles = useStyles();
-  const { icon, iconColor, borderColor, backgroundColor } = getAppearance({
-    field,
-    entry,
-  });
+  const { icon, iconColor, borderColor, backgroundColor } = getAppearance(
+    field.status,
+    state,
+  );
   return (
     <View
       style={[
@@ -88,18 +100,18 @@ export function WeightInput({ field, entry }: WeightInputProps): ReactNode {
       <TextInput
         // Without a key, a recycled row would carry the focus to another line's weight.
         key={field.id}
-        ref={input => entry.registerInput(field.id, input)}
+        ref={input => handlers.registerInput(field.id, input)}
         aria-label={`Weight for ${field.name}`}
         accessibilityHint="In kilograms"
         value={field.text}
         placeholder={`est. ${formatQuantity(field.estimateKg)}`}
         placeholderTextColor={colors.textSecondary}
         // Text typed just before Next hands over the focus must not be selected and overwritten.
-        selectTextOnFocus={field.id !== entry.activeId}
+        selectTextOnFocus={state !== 'active'}
         maxFontSizeMultiplier={1.3}
-        onChangeText={text => entry.setText(field.id, text)}
-        onFocus={() => entry.setActiveId(field.id)}
-        onSubmitEditing={entry.focusNextField}
+        onChangeText={text => handlers.setText(field.id, text)}
+        onFocus={() => handlers.setActiveId(field.id)}
+        onSubmitEditing={handlers.focusNextField}
         style={[styles.input, field.text === '' && styles.emptyInput]}
         {...KEYPAD_PROPS}
       />
@@ -110,15 +122,15 @@ export function WeightInput({ field, entry }: WeightInputProps): ReactNode {
 /** An invisible input that edits the active field while the list scrolls to it. */
 export function WeightInputProxy({ entry }: { entry: WeightEntry }): ReactNode {
   const styles = useStyles();
-  const field = entry.fields.find(({ id }) => id === entry.activeId);
+  const { activeField: field, handlers } = entry;
   return (
     <TextInput
-      ref={input => entry.registerInput(PROXY_INPUT_ID, input)}
+      ref={input => handlers.registerInput(PROXY_INPUT_ID, input)}
       aria-label="Current weight"
       caretHidden
       value={field?.text ?? ''}
-      onChangeText={text => field && entry.setText(field.id, text)}
-      onSubmitEditing={entry.focusNextField}
+      onChangeText={text => field && handlers.setText(field.id, text)}
+      onSubmitEditing={handlers.focusNextField}
       style={styles.proxy}
       {...KEYPAD_PROPS}
     />

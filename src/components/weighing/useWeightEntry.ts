@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useDraftValues } from '../../hooks/useDraftValues';
 import { type RowFocus, useRowFocus } from '../../hooks/useRowFocus';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import {
   createWeightField,
   findNextField,
@@ -11,18 +12,29 @@ import {
   type WeightTarget,
 } from './weightFields';
 
-export interface WeightEntry extends Pick<RowFocus<unknown>, 'registerInput'> {
+/** Keeps its identity between renders. */
+export interface WeightHandlers extends Pick<
+  RowFocus<unknown>,
+  'registerInput'
+> {
+  setActiveId: (id: string) => void;
+  setText: (id: string, text: string) => void;
+  focusNextField: () => void;
+}
+
+export type WeightInputState = 'idle' | 'active' | 'rejected';
+
+export interface WeightEntry {
   fields: WeightField[];
   fieldById: Map<string, WeightField>;
   weighedCount: number;
   /** The field that receives typed text. */
-  activeId: string | undefined;
+  activeField: WeightField | undefined;
   /** The field that stopped Next or a save, until it is corrected. */
   rejectedField: WeightField | undefined;
   hasNextField: boolean;
-  setActiveId: (id: string) => void;
-  setText: (id: string, text: string) => void;
-  focusNextField: () => void;
+  handlers: WeightHandlers;
+  getInputState: (id: string) => WeightInputState;
   confirmWeight: (field: WeightField) => void;
   /** Returns false, and moves to the field concerned, when the weights cannot be sent. */
   validateWeights: (options: { areAllRequired: boolean }) => boolean;
@@ -43,6 +55,7 @@ export function useWeightEntry<Item>(
   );
   const incompleteFields = fields.filter(field => field.status !== 'valid');
   const activeField = fields.find(field => field.id === activeId);
+  const rejectedField = incompleteFields.find(field => field.id === rejectedId);
 
   function activateField(field: WeightField): void {
     setActiveId(field.id);
@@ -64,26 +77,36 @@ export function useWeightEntry<Item>(
     }
   }
 
+  const setText = useStableCallback((id: string, text: string) => {
+    typedWeights.setValue(id, { text, isConfirmed: false });
+    setRejectedId(undefined);
+  });
+  const focusNextField = useStableCallback(() => {
+    if (activeField && needsCorrection(activeField)) {
+      rejectField(activeField);
+    } else if (activeField) {
+      focusFieldAfter(activeField);
+    }
+  });
+  const handlers = useMemo(
+    () => ({ registerInput, setActiveId, setText, focusNextField }),
+    [registerInput, setText, focusNextField],
+  );
+
   return {
     listRef,
-    registerInput,
     fields,
     fieldById: new Map(fields.map(field => [field.id, field])),
     weighedCount: fields.length - incompleteFields.length,
-    activeId,
-    rejectedField: incompleteFields.find(field => field.id === rejectedId),
+    activeField,
+    rejectedField,
     hasNextField: Boolean(activeField && findNextField(fields, activeField)),
-    setActiveId,
-    setText(id, text) {
-      typedWeights.setValue(id, { text, isConfirmed: false });
-      setRejectedId(undefined);
-    },
-    focusNextField() {
-      if (activeField && needsCorrection(activeField)) {
-        rejectField(activeField);
-      } else if (activeField) {
-        focusFieldAfter(activeField);
+    handlers,
+    getInputState(id) {
+      if (id === rejectedField?.id) {
+        return 'rejected';
       }
+      return id === activeField?.id ? 'active' : 'idle';
     },
     confirmWeight(field) {
       typedWeights.setValue(field.id, { text: field.text, isConfirmed: true });

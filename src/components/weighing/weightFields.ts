@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { isWeightOutlier, parseWeight } from '../../domain/weights';
 
 /** A row of a list that takes a weight. */
@@ -38,23 +39,25 @@ function getWeightStatus(
     : 'unconfirmed';
 }
 
-export function createWeightField(
-  target: WeightTarget,
-  typedWeight: TypedWeight = {
-    text: String(target.savedWeightKg ?? ''),
-    isConfirmed: false,
+export const createWeightField = weakMapMemoize(
+  (
+    target: WeightTarget,
+    typedWeight: TypedWeight = {
+      text: String(target.savedWeightKg ?? ''),
+      isConfirmed: false,
+    },
+  ): WeightField => {
+    const weightKg = parseWeight(typedWeight.text);
+    const status = getWeightStatus(target, typedWeight, weightKg);
+    return {
+      ...target,
+      text: typedWeight.text,
+      weightKg,
+      status,
+      isChanged: weightKg !== target.savedWeightKg || status === 'invalid',
+    };
   },
-): WeightField {
-  const weightKg = parseWeight(typedWeight.text);
-  const status = getWeightStatus(target, typedWeight, weightKg);
-  return {
-    ...target,
-    text: typedWeight.text,
-    weightKg,
-    status,
-    isChanged: weightKg !== target.savedWeightKg || status === 'invalid',
-  };
-}
+);
 
 export function needsCorrection({ status }: WeightField): boolean {
   return status === 'invalid' || status === 'unconfirmed';

@@ -39,7 +39,11 @@ export function DayLineRow({ line, weights }: DayLineRowProps): ReactNode {
         subtitle={`${quantity} · Order\u00a0${line.orderNumber}`}
         trailing={
           <Row style={styles.weight}>
-            <WeightInput field={field} entry={weights} />
+            <WeightInput
+              field={field}
+              state={weights.getInputState(field.id)}
+              handlers={weights.handlers}
+            />
           </Row>
         }
       >
