@@ -17,7 +17,13 @@ import {
   useOrderReview,
 } from './useOrderReview';
 
-function ReviewFooter({ review }: { review: OrderReviewState }): ReactNode {
+function ReviewFooter({
+  review,
+  isApprovalDisabled,
+}: {
+  review: OrderReviewState;
+  isApprovalDisabled?: boolean;
+}): ReactNode {
   const { draft, failure, submitDraft } = review;
   const { fields, weighedCount } = draft.weights;
   return (
@@ -41,6 +47,7 @@ function ReviewFooter({ review }: { review: OrderReviewState }): ReactNode {
         action={{
           label: 'Approve',
           icon: Check,
+          disabled: isApprovalDisabled,
           isLoading: review.pendingAction === 'approve',
           onPress: () => submitDraft('approve'),
         }}
@@ -55,6 +62,7 @@ interface OrderReviewProps extends ReviewCallbacks {
   queuePosition?: string;
   /** Shown above the lines. */
   notice?: ReactNode;
+  isApprovalDisabled?: boolean;
 }
 
 /** Staff's view of one order: editable while it is closed, and read-only in any other status. */
@@ -62,6 +70,7 @@ export function OrderReview({
   orderId,
   queuePosition,
   notice,
+  isApprovalDisabled,
   ...callbacks
 }: OrderReviewProps): ReactNode {
   const review = useOrderReview(orderId, callbacks);
@@ -90,7 +99,17 @@ export function OrderReview({
     <Header title="Order" />
   );
   return (
-    <Screen header={header} footer={order && <ReviewFooter review={review} />}>
+    <Screen
+      header={header}
+      footer={
+        order && (
+          <ReviewFooter
+            review={review}
+            isApprovalDisabled={isApprovalDisabled}
+          />
+        )
+      }
+    >
       <ReviewLineList review={review} notice={notice} />
     </Screen>
   );

@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import { useState } from 'react';
 import type { CatalogueProduct, LineEdit } from '../../api/api.generated';
 import { getBilledQty } from '../../domain/lineAmounts';
@@ -9,7 +10,6 @@ import {
   arrangeLines,
   createAddedLine,
   createWeightTarget,
-  getQuantityDifference,
   type LineChanges,
   type ReviewLine,
   toLineEdit,
@@ -92,7 +92,10 @@ export function useReviewDraft(savedLines: ReviewLine[]): ReviewDraft {
     addProduct: product => increaseQuantity(product, 1),
     substituteProduct(line, product) {
       // A substitute covers the shortage, or replaces the whole of a line that is not short.
-      const shortQty = Math.max(0, -getQuantityDifference(line));
+      const shortQty = Math.max(
+        0,
+        Big(line.orderedQty).minus(getBilledQty(line)).toNumber(),
+      );
       if (shortQty === 0) {
         setQuantity(line, 0);
       }

@@ -93,5 +93,7 @@ it('keeps the typed weights after a conflict', async () => {
   await pressControl('Save');
 
   expect(screen.getByText('This order changed; reload.')).toBeOnTheScreen();
-  expect(screen.getByDisplayValue('2.35')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Weight for order 1001')).toHaveDisplayValue(
+    '2.35',
+  );
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createWeighedLine } from '../../../../test/factories/orderFactories';
-import { pressControl, setOnline } from '../../../../test/renderApp';
+import { enterText, pressControl, setOnline } from '../../../../test/renderApp';
 import {
   enterWeight,
   openOrderReview,
@@ -50,6 +50,23 @@ it('offers Next while another weight is missing', async () => {
   await enterWeight('Beef mince', '2.35');
 
   expect(screen.getByLabelText('Next weight')).toBeOnTheScreen();
+});
+
+it('sends digits typed straight after Next to the next missing weight', async () => {
+  await openOrderReview({
+    lines: [
+      createWeighedLine(),
+      createWeighedLine({ name: 'Cod fillet', actualWeightKg: 2 }),
+      createWeighedLine({ name: 'Salmon side' }),
+    ],
+  });
+  await submitWeight('Beef mince', '2.35');
+
+  await enterText('Current weight', '1.9');
+
+  expect(screen.getByLabelText('Weight for Salmon side')).toHaveDisplayValue(
+    '1.9',
+  );
 });
 
 it('explains a weight that is not a number', async () => {

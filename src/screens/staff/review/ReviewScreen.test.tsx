@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createWeighedLine } from '../../../../test/factories/orderFactories';
 import {
+  advanceTime,
   enterText,
   pressControl,
   resizeWindow,
@@ -34,6 +35,25 @@ it('opens the next order after approval', async () => {
   expect(
     await screen.findByText('Order 1002 · 1 of 1 to review'),
   ).toBeOnTheScreen();
+});
+
+it('does not approve the next order on a double tap', async () => {
+  const { orders } = await openOrderReview({}, {});
+
+  await pressControl('Approve');
+  await pressControl('Approve');
+
+  expect(orders[1].status).toBe('closed');
+});
+
+it('approves the next order a second later', async () => {
+  const { orders } = await openOrderReview({}, {});
+  await pressControl('Approve');
+  await advanceTime(1_000);
+
+  await pressControl('Approve');
+
+  expect(orders[1].status).toBe('approved');
 });
 
 it('opens the delivery note of the order just approved', async () => {

@@ -24,6 +24,7 @@ export function ReviewScreen(): ReactNode {
           orderId={orderId}
           queuePosition={queue.selectedPosition}
           notice={notice}
+          isApprovalDisabled={queue.isApprovalPaused}
           onApproved={queue.openNextOrder}
           onCancelled={queue.openNextOrder}
         />

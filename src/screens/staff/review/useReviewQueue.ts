@@ -1,9 +1,10 @@
 import {
   type RouteProp,
+  useFocusEffect,
   useNavigation,
   useRoute,
 } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import {
   type Order,
   type QueuedOrder,
@@ -14,6 +15,8 @@ import { filterOrders } from '../../../domain/orderNames';
 import { type Selection, useSelection } from '../../../design-system';
 import { useLivePolling } from '../../../hooks/useLivePolling';
 import type { TabRoutes } from '../../../navigation/routeParams';
+
+const DOUBLE_TAP_INTERVAL_MS = 600;
 
 export interface ReviewQueueState {
   query: QueryState<unknown>;
@@ -28,6 +31,8 @@ export interface ReviewQueueState {
   selectedPosition: string | undefined;
   /** The order whose approval led to the current selection. */
   approvedOrder: Order | undefined;
+  /** True just after an approval, so that a double tap does not approve the next order too. */
+  isApprovalPaused: boolean;
   setDate: (date: string) => void;
   setSearchText: (text: string | null) => void;
   openOrder: (orderId: string) => void;
@@ -41,6 +46,20 @@ export function useReviewQueue(): ReviewQueueState {
   const selection = useSelection();
   const [searchText, setSearchText] = useState<string | null>(null);
   const [approvedOrder, setApprovedOrder] = useState<Order>();
+  const [isApprovalPaused, setIsApprovalPaused] = useState(false);
+
+  useEffect(() => {
+    if (isApprovalPaused) {
+      const timer = setTimeout(
+        () => setIsApprovalPaused(false),
+        DOUBLE_TAP_INTERVAL_MS,
+      );
+      return () => clearTimeout(timer);
+    }
+  }, [isApprovalPaused]);
+
+  // Another screen may reopen the order, which supersedes its delivery note.
+  useFocusEffect(useCallback(() => setApprovedOrder(undefined), []));
 
   const queuedOrders = query.currentData?.items ?? [];
   const dates = [...new Set(queuedOrders.map(order => order.deliveryDate))];
@@ -65,6 +84,7 @@ export function useReviewQueue(): ReviewQueueState {
         ? `${selectedIndex + 1} of ${orders.length} to review`
         : undefined,
     approvedOrder,
+    isApprovalPaused,
     setDate: value =>
       navigation.navigate('Tabs', {
         screen: 'Review',
@@ -80,6 +100,7 @@ export function useReviewQueue(): ReviewQueueState {
         orders[selectedIndex + 1] ??
         orders.find(({ id }) => id !== selection.selectedId);
       setApprovedOrder(order);
+      setIsApprovalPaused(true);
       selection.selectId(nextOrder?.id ?? null);
     },
   };
