@@ -10,6 +10,9 @@ import { type ApiRequest, type Credentials, sendRequest } from './sendRequest';
 
 export const CACHE_RETENTION_SECONDS = 14 * 24 * 60 * 60;
 
+/** Android's timeout covers the whole exchange, including the upload of a 10 MB file. */
+const UPLOAD_TIMEOUT_MS = 120_000;
+
 interface State {
   session: Credentials;
   api: { queries: Partial<Record<string, { data?: { etag?: string } }>> };
@@ -20,13 +23,18 @@ const baseQuery: BaseQueryFn<ApiRequest, unknown, RequestError> = async (
   request,
   queryApi,
 ) => {
-  const { dispatch, signal, queryCacheKey = '' } = queryApi;
+  const { dispatch, endpoint, signal, queryCacheKey = '' } = queryApi;
   const getState = queryApi.getState as () => State;
   const { httpClient } = queryApi.extra as { httpClient: AxiosInstance };
   const cachedData = getState().api.queries[queryCacheKey]?.data;
   const result = await sendRequest(
     { httpClient, dispatch, getState, signal },
-    { ...request, headers: { 'If-None-Match': cachedData?.etag } },
+    {
+      ...request,
+      headers: { 'If-None-Match': cachedData?.etag },
+      timeoutMs:
+        endpoint === 'uploadImportFile' ? UPLOAD_TIMEOUT_MS : undefined,
+    },
   );
   if (result.error) {
     return { error: result.error };

@@ -18,6 +18,8 @@ export interface ApiRequest {
   headers?: Record<string, string | undefined>;
   /** Defaults to the chosen membership. */
   membershipId?: string;
+  /** Defaults to REQUEST_TIMEOUT_MS. */
+  timeoutMs?: number;
 }
 
 export interface Credentials {
@@ -68,7 +70,7 @@ export async function sendRequest<Data>(
         ...request.headers,
       },
       signal: context.signal,
-      timeout: REQUEST_TIMEOUT_MS,
+      timeout: request.timeoutMs ?? REQUEST_TIMEOUT_MS,
       transitional: { clarifyTimeoutError: true },
       validateStatus: () => true,
     });

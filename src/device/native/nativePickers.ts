@@ -49,7 +49,8 @@ export const nativePickers: Pickers = {
   async pickSpreadsheet() {
     try {
       const [document] = await pick({
-        type: [types.csv, types.xlsx, types.plainText].flat(),
+        // Android reports a CSV file emailed from Windows as an .xls one.
+        type: [types.csv, types.xlsx, types.xls, types.plainText].flat(),
       });
       const fileName = document.name ?? 'spreadsheet';
       const [copy] = await keepLocalCopy({

@@ -6,10 +6,12 @@ import {
 import { createFakeApi } from '../../../../test/fakeApi/createFakeApi';
 import { FakeApiError } from '../../../../test/fakeApi/FakeApiServer';
 import {
+  advanceTime,
   enterText,
   launchSignedIn,
   pressControl,
 } from '../../../../test/renderApp';
+import { REQUEST_TIMEOUT_MS } from '../../../api/sendRequest';
 
 const UPLOAD_ROUTE = 'POST /imports';
 const PREVIEW_ROUTE = 'POST /imports/:id/preview';
@@ -61,6 +63,16 @@ describe('choosing a file', () => {
     await pressControl('Choose a file');
 
     expect(screen.getByText(/at most 50,000 rows/)).toBeOnTheScreen();
+  });
+
+  it('allows an upload longer than REQUEST_TIMEOUT_MS', async () => {
+    const api = await openImport();
+    api.mode = 'slow';
+    await pressControl('Choose a file');
+
+    await advanceTime(2 * REQUEST_TIMEOUT_MS);
+
+    expect(screen.getByLabelText('Reading your file…')).toBeBusy();
   });
 
   it('retries the same file after a connection error', async () => {
