@@ -39,7 +39,7 @@
         android:name=".MainActivity"
         android:label="@string/app_name"
         android:theme="@style/LaunchTheme"
-        android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
+        android:configChanges="keyboard|keyboardHidden|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
         android:launchMode="singleTask"
         android:resizeableActivity="true"
         android:windowSoftInputMode="adjustResize"
