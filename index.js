@@ -2,7 +2,7 @@ import 'react-native-get-random-values';
 import { AppRegistry, Platform } from 'react-native';
 import { name as appName } from './app.json';
 import { version as appVersion } from './package.json';
-import { App } from './src/App';
+import { createApp } from './src/App';
 import { createNativeDevice } from './src/device/native/createNativeDevice';
 
 // The Android emulator reaches its host at 10.0.2.2. Release builds must set DAWNRUN_API_URL.
@@ -11,11 +11,9 @@ const apiUrl = (process.env.DAWNRUN_API_URL ?? simulatorApiUrl).replace(
   /\/$/,
   '',
 );
-const config = { apiUrl, appVersion };
-const device = createNativeDevice(apiUrl);
+const App = createApp({
+  config: { apiUrl, appVersion },
+  device: createNativeDevice(apiUrl),
+});
 
-function NativeApp() {
-  return <App config={config} device={device} />;
-}
-
-AppRegistry.registerComponent(appName, () => NativeApp);
+AppRegistry.registerComponent(appName, () => App);

@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import type { ComponentType } from 'react';
 import { Dimensions } from 'react-native';
-import { App } from '../src/App';
+import { createApp } from '../src/App';
 import { TEST_PASSWORD } from './fakeApi/authRoutes';
 import type { FakeApi } from './fakeApi/createFakeApi';
 import {
@@ -24,12 +25,18 @@ export async function advanceTime(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-export async function launchApp(api: FakeApi, device = createFakeDevice()) {
+export function createTestApp(api: FakeApi, device = createFakeDevice()) {
+  return createApp({ config, device, httpAdapter: api.adapter });
+}
+
+export async function mountApp(App: ComponentType) {
   await resizeWindow(PHONE_SIZE);
-  await render(
-    <App config={config} device={device} httpAdapter={api.adapter} />,
-  );
+  await render(<App />);
   await advanceTime(50);
+}
+
+export async function launchApp(api: FakeApi, device = createFakeDevice()) {
+  await mountApp(createTestApp(api, device));
   return device;
 }
 

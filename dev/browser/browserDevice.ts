@@ -14,6 +14,10 @@ export const browserDevice: DeviceServices = {
   pickers: browserPickers,
   TimePicker: BrowserTimePicker,
   clipboard: { setString: text => navigator.clipboard.writeText(text) },
+  setAppearance(appearance) {
+    document.documentElement.style.colorScheme =
+      appearance === 'system' ? 'light dark' : appearance;
+  },
   connectivity: {
     addListener(listener) {
       const subscription = new AbortController();

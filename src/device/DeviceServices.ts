@@ -17,6 +17,8 @@ export interface DeviceServices {
   pickers: Pickers;
   TimePicker: ComponentType<TimePickerProps>;
   clipboard: { setString(text: string): void };
+  /** Sets the theme of the keyboard, the system's pickers and its navigation bar. */
+  setAppearance: (appearance: 'system' | 'light' | 'dark') => void;
 }
 
 export const DeviceContext = createContext<DeviceServices | null>(null);

@@ -47,5 +47,6 @@ export function createFakeDevice() {
       <TextInput aria-label="Time" onChangeText={onConfirm} />
     ),
     clipboard: { setString: jest.fn() },
+    setAppearance: jest.fn(),
   } satisfies DeviceServices;
 }

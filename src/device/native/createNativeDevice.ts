@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
+import { Appearance } from 'react-native';
 import type { DeviceServices } from '../DeviceServices';
 import { createNativeConnectivity } from './nativeConnectivity';
 import { nativeFiles } from './nativeFiles';
@@ -18,5 +19,7 @@ export function createNativeDevice(apiUrl: string): DeviceServices {
     pickers: nativePickers,
     TimePicker: NativeTimePicker,
     clipboard: Clipboard,
+    setAppearance: appearance =>
+      Appearance.setColorScheme(appearance === 'system' ? 'auto' : appearance),
   };
 }
