@@ -7,3 +7,4 @@ export const MAX_UNZIPPED_BYTES = 100 * MEGABYTE;
 export const MAX_ROW_COUNT = 50_000;
 export const MAX_COLUMN_COUNT = 256;
 export const MAX_LISTED_ROW_COUNT = 1_000;
+export const HEADER_SEARCH_ROW_COUNT = 50;

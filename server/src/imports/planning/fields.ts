@@ -3,6 +3,10 @@ import type { ImportField, ImportIssue } from '../imports.dto.js';
 import { truncateCell } from '../spreadsheet/read-table.js';
 import { joinLines } from './cell-parsers.js';
 
+/** What Excel shows, and saves to CSV, in place of a formula's result. */
+const FORMULA_ERROR_PATTERN =
+  /^#(N\/A|NAME\?|(DIV\/0|NULL|NUM|REF|VALUE|SPILL|CALC|FIELD)!)$/;
+
 export interface FieldDefinition {
   /** The column headings that are proposed for the field, in order of preference. */
   headings: string[];
@@ -35,6 +39,9 @@ function parseField(
   { parseCell = joinLines, schema }: FieldDefinition,
   text: string,
 ): unknown {
+  if (FORMULA_ERROR_PATTERN.test(text)) {
+    throw new RowError({ code: 'invalid_value', field, text });
+  }
   const { data, error } = schema.safeParse(parseCell(text));
   if (!error) {
     return data;

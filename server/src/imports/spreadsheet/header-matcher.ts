@@ -1,7 +1,6 @@
+import { HEADER_SEARCH_ROW_COUNT } from '../import-limits.js';
 import type { ImportField } from '../imports.dto.js';
 import type { SheetRow } from './sheet-row.js';
-
-export const HEADER_SEARCH_ROW_COUNT = 50;
 
 /** One match is not enough, because a data cell such as "pack" is also a known heading. */
 const MIN_HEADING_COUNT = 2;

@@ -2,14 +2,9 @@ import { CsvError, type Options, parse } from 'csv-parse/sync';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import { ApiError } from '../../common/api-error.js';
-import { MAX_FILE_BYTES, MAX_ROW_COUNT } from '../import-limits.js';
-import { TooManyRowsError } from './file-errors.js';
-import {
-  findMaxBy,
-  HEADER_SEARCH_ROW_COUNT,
-  type HeaderMatcher,
-} from './header-matcher.js';
-import { createSheetRow, type SheetRow } from './sheet-row.js';
+import { HEADER_SEARCH_ROW_COUNT, MAX_FILE_BYTES } from '../import-limits.js';
+import { findMaxBy, type HeaderMatcher } from './header-matcher.js';
+import { appendSheetRow, type SheetRow } from './sheet-row.js';
 
 /** Excel's "CSV UTF-8", "Unicode Text" and plain "CSV". */
 const ENCODINGS = ['utf-8', 'utf-16', 'windows-1252'];
@@ -37,13 +32,7 @@ function parseRows(text: string, options: Options): SheetRow[] {
     relax_quotes: true,
     skip_empty_lines: true,
     on_record: (cells, info) => {
-      const row = createSheetRow(info.records + info.empty_lines, cells);
-      if (row) {
-        rows.push(row);
-      }
-      if (rows.length > MAX_ROW_COUNT + HEADER_SEARCH_ROW_COUNT) {
-        throw new TooManyRowsError();
-      }
+      appendSheetRow(rows, info.records + info.empty_lines, cells);
       return null;
     },
   });

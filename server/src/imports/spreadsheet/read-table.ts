@@ -6,8 +6,9 @@ import type { ImportColumn, ImportFile } from '../imports.dto.js';
 import { TooManyRowsError } from './file-errors.js';
 import { findMaxBy, type HeaderMatcher } from './header-matcher.js';
 import { readCsv } from './read-csv.js';
-import { isZipArchive, readXlsx, type Sheet } from './read-xlsx.js';
+import { readXlsx, type Sheet } from './read-xlsx.js';
 import type { SheetRow } from './sheet-row.js';
+import { isZipArchive } from './zip-archive.js';
 
 const SAMPLE_COUNT = 3;
 

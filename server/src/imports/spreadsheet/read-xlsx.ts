@@ -1,11 +1,14 @@
-import { Unzip, UnzipInflate } from 'fflate';
-import readExcelFile from 'read-excel-file/node';
+import {
+  type Cell,
+  formatValue,
+  readXlsx as parseXlsx,
+  type Workbook,
+} from 'hucre';
 import { ApiError } from '../../common/api-error.js';
-import { MAX_UNZIPPED_BYTES } from '../import-limits.js';
-import { createSheetRow, type SheetRow } from './sheet-row.js';
+import { MAX_COLUMN_COUNT, MAX_UNZIPPED_BYTES } from '../import-limits.js';
+import { appendSheetRow, type SheetRow } from './sheet-row.js';
+import { assertUnzippedSize } from './zip-archive.js';
 
-const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
-const UNZIP_CHUNK_BYTES = 4_096;
 const EXCEL_SIGNIFICANT_DIGITS = 15;
 
 export interface Sheet {
@@ -13,59 +16,78 @@ export interface Sheet {
   rows: SheetRow[];
 }
 
-export function isZipArchive(content: Buffer): boolean {
-  return content.subarray(0, ZIP_SIGNATURE.length).equals(ZIP_SIGNATURE);
-}
-
-/** Counts the inflated bytes, because the sizes that an archive declares can be false. */
-function assertUnzippedSize(content: Buffer): void {
-  let byteCount = 0;
-  const unzip = new Unzip(entry => {
-    entry.ondata = (error, chunk) => {
-      if (error) {
-        throw error;
-      }
-      byteCount += chunk.length;
-    };
-    entry.start();
-  });
-  unzip.register(UnzipInflate);
-  for (let offset = 0; offset < content.length; offset += UNZIP_CHUNK_BYTES) {
-    unzip.push(content.subarray(offset, offset + UNZIP_CHUNK_BYTES));
-    if (byteCount > MAX_UNZIPPED_BYTES) {
-      throw new Error(`Unzipped size exceeds ${MAX_UNZIPPED_BYTES} bytes`);
-    }
+/**
+ * A format that adds leading zeros marks a code or a phone number, which is read as displayed.
+ * Any other format is ignored, because it may round a price.
+ */
+function formatNumber(value: number, format: string | undefined): string {
+  // Drops binary rounding noise as Excel does: 0.30000000000000004 is 0.3.
+  const text = String(Number(value.toPrecision(EXCEL_SIGNIFICANT_DIGITS)));
+  if (!format || !Number.isInteger(value) || value <= 0) {
+    return text;
   }
+  const displayedText = formatValue(value, format);
+  const digits = displayedText.replaceAll(/\D/g, '');
+  const hasLeadingZeros = digits.startsWith('0') && Number(digits) === value;
+  return hasLeadingZeros ? displayedText : text;
 }
 
-/** Drops binary rounding noise as Excel does: 0.30000000000000004 is 0.3. */
-function roundStoredNumber(text: string): string {
-  return String(Number(Number(text).toPrecision(EXCEL_SIGNIFICANT_DIGITS)));
-}
-
-function formatCell(value: unknown): string {
+/** The value of an error cell is its text, such as "#N/A". */
+function formatCell({ value, style }: Cell): string {
   if (value instanceof Date) {
     return value.toISOString().slice(0, 10);
   }
-  return typeof value === 'string' || typeof value === 'boolean'
-    ? String(value)
-    : '';
+  return typeof value === 'number'
+    ? formatNumber(value, style?.numFmt)
+    : String(value ?? '');
 }
 
-export async function readXlsx(content: Buffer): Promise<Sheet[]> {
+/** The keys of `cellByPosition` are "rowIndex,columnIndex", in row order. */
+function collectRows(cellByPosition = new Map<string, Cell>()): SheetRow[] {
+  const entriesByRowIndex = Map.groupBy(cellByPosition, ([position]) =>
+    Number(position.split(',')[0]),
+  );
+  const rows: SheetRow[] = [];
+  for (const [rowIndex, entries] of entriesByRowIndex) {
+    const texts: string[] = [];
+    for (const [position, cell] of entries) {
+      const columnIndex = Number(position.split(',')[1]);
+      if (columnIndex < MAX_COLUMN_COUNT && cell.value !== null) {
+        texts[columnIndex] = formatCell(cell);
+      }
+    }
+    appendSheetRow(rows, rowIndex + 1, texts);
+  }
+  return rows;
+}
+
+/** Gives all rows one length, so that a value under a blank heading is not an extra cell. */
+function padRows(rows: SheetRow[]): SheetRow[] {
+  const length = rows.reduce((max, row) => Math.max(max, row.cells.length), 0);
+  return rows.map(({ rowNumber, cells }) => ({
+    rowNumber,
+    cells: Array.from({ length }, (_, index) => cells[index] ?? ''),
+  }));
+}
+
+async function readWorkbook(content: Buffer): Promise<Workbook> {
   try {
     assertUnzippedSize(content);
-    const sheets = await readExcelFile(content, {
-      parseNumber: roundStoredNumber,
+    return await parseXlsx(content, {
+      readStyles: true,
+      // The cost then follows the number of cells, not the position of the last one.
+      sparse: true,
+      maxDecompressedBytes: MAX_UNZIPPED_BYTES,
     });
-    return sheets.map(({ sheet, data }) => ({
-      name: sheet,
-      rows: data.flatMap(
-        (cells, index) =>
-          createSheetRow(index + 1, cells.map(formatCell)) ?? [],
-      ),
-    }));
   } catch (error) {
     throw new ApiError('FILE_UNREADABLE', `Invalid XLSX: ${String(error)}`);
   }
+}
+
+export async function readXlsx(content: Buffer): Promise<Sheet[]> {
+  const { sheets } = await readWorkbook(content);
+  return sheets.map(({ name, cells }) => ({
+    name,
+    rows: padRows(collectRows(cells)),
+  }));
 }

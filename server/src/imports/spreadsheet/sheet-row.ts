@@ -1,3 +1,5 @@
+import { HEADER_SEARCH_ROW_COUNT, MAX_ROW_COUNT } from '../import-limits.js';
+import { TooManyRowsError } from './file-errors.js';
 import { decodeTextCell } from './text-cells.js';
 
 export interface SheetRow {
@@ -6,13 +8,19 @@ export interface SheetRow {
   cells: string[];
 }
 
-/** Returns the row with trimmed cells, or null when all of them are blank. */
-export function createSheetRow(
+/** Appends the row with trimmed cells, unless all of them are blank. */
+export function appendSheetRow(
+  rows: SheetRow[],
   rowNumber: number,
   rawCells: string[],
-): SheetRow | null {
+): void {
   const cells = rawCells.map(cell =>
     decodeTextCell(cell.trim()).normalize().replaceAll(/\r\n?/g, '\n'),
   );
-  return cells.some(Boolean) ? { rowNumber, cells } : null;
+  if (cells.some(Boolean)) {
+    rows.push({ rowNumber, cells });
+  }
+  if (rows.length > MAX_ROW_COUNT + HEADER_SEARCH_ROW_COUNT) {
+    throw new TooManyRowsError();
+  }
 }
