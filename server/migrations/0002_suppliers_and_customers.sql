@@ -57,7 +57,7 @@ create table customers (
   unique (supplier_id, id),
   foreign key (supplier_id, price_list_id) references price_lists (supplier_id, id)
 );
-create index customers_by_name on customers (supplier_id, name);
+create unique index customers_name_key on customers (supplier_id, lower(name));
 
 call enable_supplier_isolation('customers');
 create policy customer_reads on customers for select to dawnrun_customer
@@ -85,7 +85,7 @@ create table sites (
   unique (supplier_id, customer_id, id),
   foreign key (supplier_id, customer_id) references customers (supplier_id, id)
 );
-
+create unique index sites_name_key on sites (supplier_id, customer_id, lower(name));
 call enable_supplier_isolation('sites');
 call create_customer_read_policy('sites');
 grant select on sites to dawnrun_customer, dawnrun_system;

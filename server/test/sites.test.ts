@@ -1,3 +1,4 @@
+import { sendDuringWrite } from './support/blocked-requests.js';
 import { createSiteInput } from './support/customer-inputs.js';
 import {
   createOpenOrder,
@@ -32,6 +33,24 @@ it('rejects the name of another site of the customer', async () => {
   const tenant = await createTestTenant(server);
 
   const { body } = await postSite(tenant, { name: 'the anchor, quayside' });
+
+  expect(body.code).toBe('NAME_TAKEN');
+});
+
+it('rejects a name that a concurrent request takes', async () => {
+  const tenant = await createTestTenant(server);
+  const name = 'Bell Inn';
+
+  const { body } = await sendDuringWrite(
+    server,
+    transaction =>
+      transaction
+        .updateTable('sites')
+        .set({ name })
+        .where('id', '=', tenant.siteId)
+        .execute(),
+    () => postSite(tenant, { name }),
+  );
 
   expect(body.code).toBe('NAME_TAKEN');
 });

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { SupplierContext } from '../common/actor.js';
-import { ApiError, NotFoundError } from '../common/api-error.js';
-import { mapConstraintViolation } from '../database/constraint-errors.js';
+import { NotFoundError } from '../common/api-error.js';
+import { rejectDuplicateName } from '../database/constraint-errors.js';
 import { Database } from '../database/database.js';
 import { assertRowsExist } from '../database/supplier-rows.js';
 import type {
@@ -11,11 +11,6 @@ import type {
   ReorderCategoriesRequest,
 } from './categories.dto.js';
 import { CategoryRepository } from './category.repository.js';
-
-const rejectDuplicateName = mapConstraintViolation(
-  'categories_name_key',
-  () => new ApiError('NAME_TAKEN', 'Another category has this name'),
-);
 
 @Injectable()
 export class CategoriesService {

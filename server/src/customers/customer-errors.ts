@@ -4,7 +4,7 @@ import {
   mapConstraintViolation,
 } from '../database/constraint-errors.js';
 
-export const rethrowPriceListError = mapConstraintViolation(
+export const rejectUnknownPriceList = mapConstraintViolation(
   'customers_supplier_id_price_list_id_fkey',
   () =>
     ValidationError.forField(
@@ -13,11 +13,11 @@ export const rethrowPriceListError = mapConstraintViolation(
     ),
 );
 
-export function rethrowDeletionError(error: unknown, id: string): never {
+export function rejectReferencedRow(error: unknown): never {
   throw isForeignKeyViolation(error)
     ? new ApiError(
         'RESOURCE_IN_USE',
-        `Other rows reference id=${id}; archive it instead`,
+        'Other rows reference this one; archive it instead',
       )
     : error;
 }

@@ -88,16 +88,6 @@ export class CustomerRepository {
       .executeTakeFirst();
   }
 
-  async isNameTaken(supplierId: string, name: string): Promise<boolean> {
-    const customer = await this.database.query
-      .selectFrom('customers')
-      .select('id')
-      .where('supplierId', '=', supplierId)
-      .where(sql`lower(name)`, '=', sql`lower(${name})`)
-      .executeTakeFirst();
-    return customer !== undefined;
-  }
-
   async isNamedInOffer(
     supplierId: string,
     customerId: string,

@@ -1,9 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import type { Actor } from '../common/actor.js';
 import { ApiError, NotFoundError } from '../common/api-error.js';
+import { rejectDuplicateName } from '../database/constraint-errors.js';
 import {
-  rethrowDeletionError,
-  rethrowPriceListError,
+  rejectReferencedRow,
+  rejectUnknownPriceList,
 } from './customer-errors.js';
 import { CustomerRepository } from './customer.repository.js';
 import type {
@@ -55,10 +56,10 @@ export class CustomersService {
     actor: Actor,
     { site, ...customer }: NewCustomerInput,
   ): Promise<Customer> {
-    await this.assertNameAvailable(actor, customer.name);
     const id = await this.customers
       .insertCustomer(actor.supplierId, customer)
-      .catch(rethrowPriceListError);
+      .catch(rejectDuplicateName)
+      .catch(rejectUnknownPriceList);
     await this.sites.insertSite(actor.supplierId, id, site);
     return this.getCustomer(actor, id);
   }
@@ -68,16 +69,11 @@ export class CustomersService {
     id: string,
     changes: CustomerInput | TradingTermsInput | ArchiveInput,
   ): Promise<Customer> {
-    const { name } = await this.getSummary(actor, id);
-    if (
-      'name' in changes &&
-      changes.name.toLowerCase() !== name.toLowerCase()
-    ) {
-      await this.assertNameAvailable(actor, changes.name);
-    }
+    await this.getSummary(actor, id);
     await this.customers
       .updateCustomer(actor.supplierId, id, changes)
-      .catch(rethrowPriceListError);
+      .catch(rejectDuplicateName)
+      .catch(rejectUnknownPriceList);
     return this.getCustomer(actor, id);
   }
 
@@ -89,15 +85,6 @@ export class CustomersService {
     }
     await this.customers
       .deleteCustomerWithSites(actor.supplierId, id)
-      .catch((error: unknown) => rethrowDeletionError(error, id));
-  }
-
-  private async assertNameAvailable(
-    { supplierId }: Actor,
-    name: string,
-  ): Promise<void> {
-    if (await this.customers.isNameTaken(supplierId, name)) {
-      throw new ApiError('NAME_TAKEN', `Another customer has name=${name}`);
-    }
+      .catch(rejectReferencedRow);
   }
 }

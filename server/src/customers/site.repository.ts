@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { type Selectable, sql, type Updateable } from 'kysely';
+import type { Selectable, Updateable } from 'kysely';
 import { Database } from '../database/database.js';
 import type { Sites } from '../database/tables.generated.js';
 import type { SiteInput } from './sites.dto.js';
@@ -16,20 +16,6 @@ export class SiteRepository {
       .selectAll()
       .where(eb => eb.and({ supplierId, id }))
       .executeTakeFirst();
-  }
-
-  async isNameTaken(
-    supplierId: string,
-    customerId: string,
-    name: string,
-  ): Promise<boolean> {
-    const site = await this.database.query
-      .selectFrom('sites')
-      .select('id')
-      .where(eb => eb.and({ supplierId, customerId }))
-      .where(sql`lower(name)`, '=', sql`lower(${name})`)
-      .executeTakeFirst();
-    return site !== undefined;
   }
 
   async insertSite(

@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import type { Actor } from '../common/actor.js';
-import { ApiError, NotFoundError } from '../common/api-error.js';
-import { rethrowDeletionError } from './customer-errors.js';
+import { NotFoundError } from '../common/api-error.js';
+import { rejectDuplicateName } from '../database/constraint-errors.js';
+import { rejectReferencedRow } from './customer-errors.js';
 import type { ArchiveInput, Customer } from './customers.dto.js';
 import { CustomersService } from './customers.service.js';
 import { SiteRepository, type SiteRow } from './site.repository.js';
@@ -21,8 +22,9 @@ export class SitesService {
     site: SiteInput,
   ): Promise<Customer> {
     await this.customers.getSummary(actor, customerId);
-    await this.assertNameAvailable(actor, customerId, site.name);
-    await this.sites.insertSite(actor.supplierId, customerId, site);
+    await this.sites
+      .insertSite(actor.supplierId, customerId, site)
+      .catch(rejectDuplicateName);
     return this.customers.getCustomer(actor, customerId);
   }
 
@@ -31,14 +33,10 @@ export class SitesService {
     id: string,
     changes: SiteInput | ArchiveInput,
   ): Promise<Customer> {
-    const { customerId, name } = await this.getSite(actor, id);
-    if (
-      'name' in changes &&
-      changes.name.toLowerCase() !== name.toLowerCase()
-    ) {
-      await this.assertNameAvailable(actor, customerId, changes.name);
-    }
-    await this.sites.updateSite(actor.supplierId, id, changes);
+    const { customerId } = await this.getSite(actor, id);
+    await this.sites
+      .updateSite(actor.supplierId, id, changes)
+      .catch(rejectDuplicateName);
     return this.customers.getCustomer(actor, customerId);
   }
 
@@ -46,7 +44,7 @@ export class SitesService {
     await this.getSite(actor, id);
     await this.sites
       .deleteSite(actor.supplierId, id)
-      .catch((error: unknown) => rethrowDeletionError(error, id));
+      .catch(rejectReferencedRow);
   }
 
   private async getSite({ supplierId }: Actor, id: string): Promise<SiteRow> {
@@ -55,18 +53,5 @@ export class SitesService {
       throw new NotFoundError('Site', id);
     }
     return site;
-  }
-
-  private async assertNameAvailable(
-    { supplierId }: Actor,
-    customerId: string,
-    name: string,
-  ): Promise<void> {
-    if (await this.sites.isNameTaken(supplierId, customerId, name)) {
-      throw new ApiError(
-        'NAME_TAKEN',
-        `Another site of customerId=${customerId} has name=${name}`,
-      );
-    }
   }
 }

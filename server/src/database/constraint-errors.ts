@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { ApiError } from '../common/api-error.js';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 
@@ -25,4 +26,18 @@ export function mapConstraintViolation(
   return error => {
     throw isConstraintViolation(error, constraintName) ? createError() : error;
   };
+}
+
+/** A rejection handler that replaces a violation of any `<table>_name_key` index with NAME_TAKEN. */
+export function rejectDuplicateName(error: unknown): never {
+  if (
+    error instanceof pg.DatabaseError &&
+    error.constraint?.endsWith('_name_key')
+  ) {
+    throw new ApiError(
+      'NAME_TAKEN',
+      `Another row of ${error.table} has this name`,
+    );
+  }
+  throw error;
 }

@@ -2,7 +2,10 @@ import { Injectable, type OnModuleInit, StreamableFile } from '@nestjs/common';
 import type { SupplierContext } from '../common/actor.js';
 import { ApiError, NotFoundError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
-import { mapConstraintViolation } from '../database/constraint-errors.js';
+import {
+  mapConstraintViolation,
+  rejectDuplicateName,
+} from '../database/constraint-errors.js';
 import { Database } from '../database/database.js';
 import { assertRowsExist } from '../database/supplier-rows.js';
 import { JobQueue } from '../jobs/job-queue.js';
@@ -85,7 +88,8 @@ export class ImportsService implements OnModuleInit {
     for (const table of plan.changedTables) {
       await this.imports
         .upsertRecords(supplierId, table)
-        .catch(rejectDuplicateSku);
+        .catch(rejectDuplicateSku)
+        .catch(rejectDuplicateName);
     }
     return plan.report;
   }

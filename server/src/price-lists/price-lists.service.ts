@@ -5,7 +5,10 @@ import {
   NotFoundError,
   ValidationError,
 } from '../common/api-error.js';
-import { mapConstraintViolation } from '../database/constraint-errors.js';
+import {
+  mapConstraintViolation,
+  rejectDuplicateName,
+} from '../database/constraint-errors.js';
 import { Database } from '../database/database.js';
 import { assertRowsExist } from '../database/supplier-rows.js';
 import {
@@ -21,11 +24,6 @@ import type {
   RenamePriceListRequest,
   UpdatePricesRequest,
 } from './price-lists.dto.js';
-
-const rejectDuplicateName = mapConstraintViolation(
-  'price_lists_name_key',
-  () => new ApiError('NAME_TAKEN', 'Another price list has this name'),
-);
 
 const rejectAssignedList = mapConstraintViolation(
   'customers_supplier_id_price_list_id_fkey',

@@ -1,4 +1,4 @@
-import { importCustomers } from '../support/import-factories.js';
+import { importCustomers, prepareImport } from '../support/import-factories.js';
 import {
   createTestCustomer,
   createTestSite,
@@ -167,4 +167,20 @@ it.each([
   ]);
 
   expect(report.skipped.rows).toMatchObject([{ issue }]);
+});
+
+it('matches a site by the default site name when its postcode changed', async () => {
+  const tenant = await createTestTenant(server);
+  const { url, mapping } = await prepareImport(
+    tenant,
+    'Customer,Address,Postcode\nThe Anchor,9 Mill Lane,BS2 0AA',
+    'customers',
+  );
+
+  const { body } = await tenant.staff.post(`${url}/apply`, {
+    ...mapping,
+    defaultTextByField: { siteName: 'The Anchor, Quayside' },
+  });
+
+  expect(body.changed.rowCount).toBe(1);
 });

@@ -68,7 +68,7 @@ export async function createTestTenant(
   const scope = { server, supplierId, priceListId };
   return {
     ...scope,
-    ...(await createTestCustomer(scope)),
+    ...(await createTestCustomer(scope, { name: 'The Anchor' })),
     staff: await createTestMember(scope, 'staff'),
     driver: await createTestMember(scope, 'driver'),
   };
@@ -87,13 +87,16 @@ export async function createTestCustomer(
       id: customerId,
       supplierId,
       priceListId,
-      name: 'The Anchor',
+      name: `Customer ${customerId}`,
       ...overrides,
     })
     .execute();
   return {
     customerId,
-    siteId: await createTestSite({ ...scope, customerId }),
+    siteId: await createTestSite(
+      { ...scope, customerId },
+      { name: 'The Anchor, Quayside' },
+    ),
     customer: await createTestMember(scope, 'customer', customerId),
   };
 }
@@ -109,7 +112,7 @@ export async function createTestSite(
       id,
       supplierId,
       customerId,
-      name: 'The Anchor, Quayside',
+      name: `Site ${id}`,
       addressLines: ['3 Quay Street', 'Bristol'],
       postcode: 'BS1 4RW',
       ...overrides,

@@ -137,9 +137,9 @@ export class CustomerPlanner implements Planner {
     return this.customersByName.get(toNameKey(texts.customerName)) ?? [];
   }
 
-  /** Matches by site name. A row without one matches by postcode, and then by the customer's name. */
+  /** Matches by site name. A row without one matches by postcode, and then by its default name. */
   private findSites(row: MappedRow): Site[] {
-    const { siteName, customerName } = row.texts;
+    const { siteName } = row.texts;
     const sites = this.findCustomers(row).flatMap(
       ({ id }) => this.sitesByCustomerId.get(id) ?? [],
     );
@@ -150,14 +150,24 @@ export class CustomerPlanner implements Planner {
     if (!siteName && sitesAtPostcode.length > 0) {
       return sitesAtPostcode;
     }
-    const nameKey = toNameKey(siteName ?? customerName);
+    const nameKey = this.getSiteNameKey(row);
     return sites.filter(site => toNameKey(site.name) === nameKey);
   }
 
+  private getSiteNameKey({ texts }: MappedRow): string {
+    return toNameKey(
+      texts.siteName ||
+        this.mapping.defaultTextByField.siteName ||
+        texts.customerName,
+    );
+  }
+
   private getSiteKey(row: MappedRow): string {
-    const { customerName, siteName = customerName } = row.texts;
     const [site] = this.findSites(row);
-    return site?.id ?? `${toNameKey(customerName)}\n${toNameKey(siteName)}`;
+    return (
+      site?.id ??
+      `${toNameKey(row.texts.customerName)}\n${this.getSiteNameKey(row)}`
+    );
   }
 
   /** A misspelt name in a cell is reported, because creating that list would leave it without prices. */
