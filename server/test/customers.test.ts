@@ -1,3 +1,4 @@
+import { sendDuringWrite } from './support/blocked-requests.js';
 import { createCustomerInput } from './support/customer-inputs.js';
 import {
   createOpenOrder,
@@ -8,6 +9,7 @@ import {
   createTestOffer,
   createTestProduct,
 } from './support/product-factories.js';
+import { sendStandingOrderRequest } from './support/standing-order-factories.js';
 import {
   createTestCustomer,
   createTestTenant,
@@ -82,6 +84,24 @@ describe('saving a customer', () => {
     expect(body.code).toBe('NAME_TAKEN');
   });
 
+  it('rejects a name that a concurrent request takes', async () => {
+    const tenant = await createTestTenant(server);
+    const name = 'Bell Inn';
+
+    const { body } = await sendDuringWrite(
+      server,
+      transaction =>
+        transaction
+          .updateTable('customers')
+          .set({ name })
+          .where('id', '=', tenant.customerId)
+          .execute(),
+      () => postCustomer(tenant, { name }),
+    );
+
+    expect(body.code).toBe('NAME_TAKEN');
+  });
+
   it('updates the details of a customer that keeps its name', async () => {
     const tenant = await createTestTenant(server);
     const changes = {
@@ -152,7 +172,27 @@ describe('archiving a customer', () => {
 
     await setArchived(tenant, true);
 
-    expect((await sendOrderRequest(tenant)).status).toBe(404);
+    expect((await sendOrderRequest(tenant)).body.code).toBe('ACCOUNT_ON_HOLD');
+  });
+
+  it('tells its users before they fill a basket', async () => {
+    const tenant = await createTestTenant(server);
+
+    await setArchived(tenant, true);
+
+    const { body } = await tenant.customer.get(
+      `/ordering-terms?siteId=${tenant.siteId}`,
+    );
+    expect(body.onHold).toBe(true);
+  });
+
+  it('rejects new standing orders', async () => {
+    const tenant = await createTestTenant(server);
+
+    await setArchived(tenant, true);
+
+    const { body } = await sendStandingOrderRequest(tenant);
+    expect(body.code).toBe('ACCOUNT_ON_HOLD');
   });
 
   it('keeps existing orders', async () => {

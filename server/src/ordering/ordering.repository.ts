@@ -49,7 +49,6 @@ export class OrderingRepository {
           .as('openOrderId'),
       ])
       .where('sites.archived', '=', false)
-      .where('customers.archived', '=', false)
       .executeTakeFirst();
   }
 
@@ -109,7 +108,7 @@ export class OrderingRepository {
         'sites.customerId',
         'minimumOrderMinor',
         'deliveryWeekdays',
-        'onHold',
+        sql<boolean>`on_hold or customers.archived`.as('onHold'),
       ])
       .where('sites.supplierId', '=', supplierId)
       .where('sites.id', '=', siteId);

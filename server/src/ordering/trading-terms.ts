@@ -7,6 +7,7 @@ export interface TradingTerms {
   minimumOrderMinor: number;
   /** ISO weekdays. Null permits every delivery day. */
   deliveryWeekdays: number[] | null;
+  /** Also true for an archived customer. */
   onHold: boolean;
 }
 
