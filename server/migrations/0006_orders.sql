@@ -81,8 +81,13 @@ alter table orders alter number set default allocate_order_number();
 
 create function copy_cutoff_to_open_orders() returns trigger language plpgsql as $$
 begin
+  -- Locks in id order, as every other bulk change to orders does.
   update orders set cutoff_at = new.cutoff_at
-  where supplier_id = new.supplier_id and delivery_date = new.date and status = 'open';
+  where id in (
+    select id from orders
+    where supplier_id = new.supplier_id and delivery_date = new.date and status = 'open'
+    order by id for no key update
+  );
   return null;
 end $$;
 create trigger copy_cutoff_to_open_orders after update of cutoff_at on delivery_days

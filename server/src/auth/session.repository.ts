@@ -9,8 +9,9 @@ export interface VerifiedUser {
   passwordHash: string;
 }
 
-export type Identity =
-  (Actor & { hasExpiredOrders: boolean }) | { userId: string; role: null };
+export type MemberIdentity = Actor & { hasExpiredOrders: boolean };
+
+export type Identity = MemberIdentity | { userId: string; role: null };
 
 @Injectable()
 export class SessionRepository {

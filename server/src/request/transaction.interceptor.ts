@@ -10,8 +10,10 @@ import { from, lastValueFrom, type Observable } from 'rxjs';
 import { hashToken } from '../auth/secrets.js';
 import {
   type Identity,
+  type MemberIdentity,
   SessionRepository,
 } from '../auth/session.repository.js';
+import type { Actor } from '../common/actor.js';
 import { ApiError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
 import { toZonedInstant } from '../common/dates.js';
@@ -48,28 +50,51 @@ export class TransactionInterceptor implements NestInterceptor {
       return next.handle();
     }
     return from(
-      this.database.runInTransaction(() =>
-        access === 'session'
-          ? this.handleAsUser(context, next)
-          : this.handleAsMember(context, next, access),
-      ),
+      access === 'session'
+        ? this.handleAsUser(context, next)
+        : this.handleAsMember(context, next, access),
     );
   }
 
-  private async handleAsUser(
+  private handleAsUser(
     context: ExecutionContext,
     next: CallHandler,
   ): Promise<unknown> {
-    await this.authenticateRequest(context.switchToHttp().getRequest(), null);
-    return lastValueFrom(next.handle());
+    return this.database.runInTransaction(async () => {
+      await this.authenticateRequest(context.switchToHttp().getRequest(), null);
+      return lastValueFrom(next.handle());
+    });
   }
 
+  /**
+   * Closes expired orders first, so handlers can rely on order status when the cut-off job is late.
+   * That commits separately: the handler would otherwise take its own locks after the orders'.
+   */
   private async handleAsMember(
     context: ExecutionContext,
     next: CallHandler,
     allowedRoles: MembershipRole[],
   ): Promise<unknown> {
     const request = context.switchToHttp().getRequest<AuthenticatedRequest>();
+    const outcome = await this.database.runInTransaction(async () => {
+      const actor = await this.authorizeMember(request, allowedRoles);
+      return actor.hasExpiredOrders
+        ? { actor }
+        : { actor, response: await this.runHandler(context, next, actor) };
+    });
+    if (!outcome.actor.hasExpiredOrders) {
+      return outcome.response;
+    }
+    await this.database.runAsSystem(outcome.actor.supplierId, () =>
+      this.cutoff.closeExpiredOrders(outcome.actor),
+    );
+    return this.handleAsMember(context, next, allowedRoles);
+  }
+
+  private async authorizeMember(
+    request: AuthenticatedRequest,
+    allowedRoles: MembershipRole[],
+  ): Promise<MemberIdentity> {
     const membershipId =
       idSchema.safeParse(request.headers['x-membership-id']).data ?? null;
     const actor = await this.authenticateRequest(request, membershipId);
@@ -85,14 +110,15 @@ export class TransactionInterceptor implements NestInterceptor {
         `Route is not permitted for role=${actor.role}`,
       );
     }
-    // Handlers can rely on order status even when the cut-off job is late.
-    if (actor.hasExpiredOrders) {
-      await this.database.elevateToSystem(() =>
-        this.cutoff.closeExpiredOrders(actor),
-      );
-    }
+    return actor;
+  }
 
-    request.actor = actor;
+  private runHandler(
+    context: ExecutionContext,
+    next: CallHandler,
+    actor: Actor,
+  ): Promise<unknown> {
+    context.switchToHttp().getRequest<AuthenticatedRequest>().actor = actor;
     const reply = context.switchToHttp().getResponse<FastifyReply>();
     reply.header(
       'X-Server-Time',
