@@ -2,6 +2,7 @@ import {
   createClosedOrder,
   createOpenOrder,
 } from './support/order-factories.js';
+import { updateRows } from './support/row-updates.js';
 import {
   createDispatchedStop,
   createPlannedStop,
@@ -206,5 +207,29 @@ describe('cancelling orders', () => {
     expect((await cancelOrders(tenant, [order])).body.code).toBe(
       'INVALID_TRANSITION',
     );
+  });
+});
+
+describe("a customer's permitted weekdays", () => {
+  async function createTuesdayOnlyOrder() {
+    const tenant = await createTestTenant(server);
+    await updateRows(tenant, 'customers', { deliveryWeekdays: [2] });
+    return { tenant, order: await createOpenOrder(tenant) };
+  }
+
+  it('are listed with each order', async () => {
+    const { tenant } = await createTuesdayOnlyOrder();
+
+    const { body } = await tenant.staff.get(ORDERS_URL);
+
+    expect(body.items).toMatchObject([{ deliveryWeekdays: [2] }]);
+  });
+
+  it('do not prevent a move to another weekday', async () => {
+    const { tenant, order } = await createTuesdayOnlyOrder();
+
+    const response = await moveOrders(tenant, [order]);
+
+    expect(response.status).toBe(204);
   });
 });

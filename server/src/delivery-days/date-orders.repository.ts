@@ -1,9 +1,7 @@
 import { Injectable } from '@nestjs/common';
-import {
-  OrderQueryRepository,
-  type OrderSummaryRow,
-} from '../orders/order-query.repository.js';
+import { OrderQueryRepository } from '../orders/order-query.repository.js';
 import { UNDELIVERED_STATUSES } from '../orders/order.model.js';
+import type { UndeliveredOrder } from './delivery-schedule.dto.js';
 
 @Injectable()
 export class DateOrdersRepository {
@@ -12,9 +10,16 @@ export class DateOrdersRepository {
   findUndeliveredOrders(
     supplierId: string,
     date: string,
-  ): Promise<OrderSummaryRow[]> {
+  ): Promise<Omit<UndeliveredOrder, 'allowedActions'>[]> {
     return this.orders
       .selectSummaries(supplierId)
+      .select(eb =>
+        eb
+          .selectFrom('customers')
+          .select('deliveryWeekdays')
+          .whereRef('customers.id', '=', 'orders.customerId')
+          .as('deliveryWeekdays'),
+      )
       .where('deliveryDate', '=', date)
       .where('status', 'in', UNDELIVERED_STATUSES)
       .orderBy('siteName')

@@ -40,7 +40,10 @@ export class DateOrdersService {
     };
   }
 
-  /** Each order keeps its status and takes the cut-off of `newDate`. */
+  /**
+   * Each order keeps its status and takes the cut-off of `newDate`. Permitted weekdays do not
+   * apply: a bank holiday moves a Monday-only customer to Tuesday.
+   */
   async moveOrders(
     actor: Actor,
     date: string,

@@ -80,8 +80,17 @@ export const patternUpdateSchema = z
   })
   .meta({ id: 'PatternUpdate' });
 
+const undeliveredOrderSchema = orderSummarySchema
+  .extend({
+    deliveryWeekdays: z
+      .array(z.int())
+      .nullable()
+      .describe("The customer's permitted weekdays, which a move may override"),
+  })
+  .meta({ id: 'UndeliveredOrder' });
+
 export const undeliveredOrderListSchema = z
-  .object({ items: z.array(orderSummarySchema) })
+  .object({ items: z.array(undeliveredOrderSchema) })
   .meta({ id: 'UndeliveredOrderList' });
 
 export type CancelOrdersInput = z.infer<typeof cancelOrdersInputSchema>;
@@ -90,5 +99,6 @@ export type DeliverySchedule = z.infer<typeof deliveryScheduleSchema>;
 export type MoveOrdersInput = z.infer<typeof moveOrdersInputSchema>;
 export type PatternUpdate = z.infer<typeof patternUpdateSchema>;
 export type ScheduledDay = z.infer<typeof scheduledDaySchema>;
+export type UndeliveredOrder = z.infer<typeof undeliveredOrderSchema>;
 export type UndeliveredOrderList = z.infer<typeof undeliveredOrderListSchema>;
 export type WeeklyPatternInput = z.infer<typeof weeklyPatternInputSchema>;

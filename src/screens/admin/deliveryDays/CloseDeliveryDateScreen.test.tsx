@@ -3,13 +3,13 @@ import { createTestOrder } from '../../../../test/factories/orderFactories';
 import { FakeApiError } from '../../../../test/fakeApi/FakeApiServer';
 import { openDeliveryDays } from '../../../../test/openDeliveryDays';
 import { enterText, pressControl } from '../../../../test/renderApp';
-import type { Order } from '../../../api/api.generated';
+import type { UndeliveredOrder } from '../../../api/api.generated';
 
 const CLOSE_ROUTE = 'POST /delivery-schedule/dates/:date/close';
 const MOVE_ROUTE = 'POST /delivery-schedule/dates/:date/orders/move';
 const CANCEL_ROUTE = 'POST /delivery-schedule/dates/:date/orders/cancel';
 
-async function openClosure(orders: Order[]) {
+async function openClosure(orders: Partial<UndeliveredOrder>[]) {
   const api = await openDeliveryDays({ orderCount: orders.length });
   api.setHandler('GET /delivery-schedule/dates/:date/orders', () => ({
     items: orders,
@@ -54,6 +54,19 @@ it('moves only the selected orders', async () => {
     orderIds: [selectedOrder.id],
     newDate: '2027-01-13',
   });
+});
+
+it("warns when the new date is not one of a customer's weekdays", async () => {
+  await openClosure([
+    { ...createTestOrder({ customerName: 'Bell Inn' }), deliveryWeekdays: [2] },
+    { ...createTestOrder(), deliveryWeekdays: [2, 3] },
+  ]);
+
+  await pressControl('Move 2 orders');
+
+  expect(
+    screen.getByText(/^Wednesday isn’t a usual delivery day for Bell Inn\./),
+  ).toBeOnTheScreen();
 });
 
 it('names the site that already has an order on the new date', async () => {

@@ -68,7 +68,10 @@ export function ClosureActions({
       {isChoosingDate && (
         <MoveOrdersDialog
           date={date}
-          orderCount={orderCount}
+          orders={
+            closure.orders?.filter(({ id }) => closure.selectedIds.has(id)) ??
+            []
+          }
           onMove={moveOrders}
           onClose={() => setIsChoosingDate(false)}
         />

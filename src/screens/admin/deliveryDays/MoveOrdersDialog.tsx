@@ -1,24 +1,52 @@
 import { type ReactNode, useState } from 'react';
-import { useGetDeliveryScheduleQuery } from '../../../api/api.generated';
-import { Button, Calendar, Dialog } from '../../../design-system';
+import {
+  type UndeliveredOrder,
+  useGetDeliveryScheduleQuery,
+} from '../../../api/api.generated';
+import { Banner, Button, Calendar, Dialog } from '../../../design-system';
 import { addDays, formatDate } from '../../../domain/dates';
 import { formatCount } from '../../../domain/quantities';
+import { getWeekday, getWeekdayName } from '../../../domain/weekdays';
 import { useToday } from '../../../hooks/useSupplierTime';
 
 /** The server opens the weekly pattern's dates for orders 8 weeks ahead. */
 const ORDERABLE_DAY_COUNT = 8 * 7;
+const MAX_NAMED_CUSTOMER_COUNT = 3;
 
 interface MoveOrdersDialogProps {
   date: string;
-  orderCount: number;
+  orders: UndeliveredOrder[];
   onMove: (newDate: string) => void;
   onClose: () => void;
+}
+
+/** Names the customers whose trading terms exclude the weekday of `newDate`, if any. */
+function createWeekdayWarning(
+  orders: UndeliveredOrder[],
+  newDate: string,
+): string | undefined {
+  const weekday = getWeekday(newDate);
+  const excludedOrders = orders.filter(
+    ({ deliveryWeekdays }) =>
+      deliveryWeekdays && !deliveryWeekdays.includes(weekday),
+  );
+  const names = [...new Set(excludedOrders.map(order => order.customerName))];
+  if (names.length === 0) {
+    return undefined;
+  }
+  const listedNames = names.slice(0, MAX_NAMED_CUSTOMER_COUNT).join(', ');
+  const otherCount = names.length - MAX_NAMED_CUSTOMER_COUNT;
+  const customers =
+    otherCount > 0
+      ? `${listedNames} and ${formatCount(otherCount, 'other')}`
+      : listedNames;
+  return `${getWeekdayName(weekday)} isn’t a usual delivery day for ${customers}. Check that they can take it.`;
 }
 
 /** Proposes the next delivery day after `date`. */
 export function MoveOrdersDialog({
   date,
-  orderCount,
+  orders,
   onMove,
   onClose,
 }: MoveOrdersDialogProps): ReactNode {
@@ -31,9 +59,10 @@ export function MoveOrdersDialog({
   const [newDate, setNewDate] = useState(
     openDates.find(openDate => openDate > date),
   );
+  const warning = newDate && createWeekdayWarning(orders, newDate);
   return (
     <Dialog
-      title={`Move ${formatCount(orderCount, 'order')}`}
+      title={`Move ${formatCount(orders.length, 'order')}`}
       onClose={onClose}
     >
       <Calendar
@@ -42,6 +71,7 @@ export function MoveOrdersDialog({
         onChange={setNewDate}
         isDateEnabled={candidate => openDates.includes(candidate)}
       />
+      {warning ? <Banner message={warning} /> : null}
       <Button
         label={
           newDate

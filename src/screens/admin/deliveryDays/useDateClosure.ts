@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import {
   type OrderSummary,
+  type UndeliveredOrder,
   useCancelDateOrdersMutation,
   useCloseDeliveryDateMutation,
   useListUndeliveredOrdersQuery,
@@ -16,7 +17,7 @@ import { formatCount } from '../../../domain/quantities';
 
 export interface DateClosure {
   query: QueryState<unknown>;
-  orders: OrderSummary[] | undefined;
+  orders: UndeliveredOrder[] | undefined;
   selectedIds: ReadonlySet<string>;
   isAllSelected: boolean;
   toggleOrder: (orderId: string) => void;
