@@ -91,6 +91,60 @@ describe('content', () => {
     expect(text).toContain('Whole milk (You ordered 12 × bottle): 10 × bottle');
   });
 
+  it.each([
+    [0, 9],
+    [1, 8.999],
+  ])(
+    'sends %d shortage notices when 10 kg of loose goods weigh %d kg',
+    async (expectedCount, actualWeightKg) => {
+      const tenant = await createTestTenant(server);
+      const carrots = await createWeighedProduct(tenant, { unit: 'kg' });
+      const order = await createClosedOrderOf(tenant, carrots, 10);
+
+      await sendApproval(tenant, order, [
+        { productId: carrots.id, actualWeightKg },
+      ]);
+
+      const [, ...shortageNotices] = await receiveNotices(tenant.customer);
+      expect(shortageNotices).toHaveLength(expectedCount);
+    },
+  );
+
+  it('reports no shortage of an order that was cancelled before the job ran', async () => {
+    const tenant = await createTestTenant(server);
+    const milk = await createTestProduct(tenant);
+    const { id, version } = await createApprovedOrder(tenant, {
+      lines: [createRequestedLine(milk, 12)],
+      lineEdits: [{ productId: milk.id, approvedQty: 10 }],
+    });
+
+    await tenant.staff.post(`/orders/${id}/cancel`, {
+      version,
+      reason: 'Snow',
+    });
+
+    expect(await receiveNotices(tenant.customer)).toMatchObject([
+      CONFIRMATION,
+      { subject: 'Order 1001 has been cancelled' },
+    ]);
+  });
+
+  it('reports a new delivery date', async () => {
+    const tenant = await createTestTenant(server);
+    const { id, deliveryDate } = await createOpenOrder(tenant);
+    await receiveNotices(tenant.customer);
+
+    await tenant.staff.post(
+      `/delivery-schedule/dates/${deliveryDate}/orders/move`,
+      { orderIds: [id], newDate: '2027-01-13' },
+    );
+
+    expect(await receiveNotices(tenant.customer)).toMatchObject([
+      CONFIRMATION,
+      { subject: 'Order 1001 has moved to Wed 13 Jan 2027' },
+    ]);
+  });
+
   it('reports a substitution at approval', async () => {
     const tenant = await createTestTenant(server);
     const milk = await createTestProduct(tenant);

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 const NOTICE_KINDS = [
   'order_confirmed',
+  'order_rescheduled',
   'order_adjusted',
   'order_cancelled',
   'not_delivered',

@@ -8,7 +8,7 @@ import type { Amounts, Invoice } from '../documents/document.model.js';
 import type { EmailContent, EmailRow } from '../mail/email.model.js';
 import { isLineShort, isLooseGoods } from '../orders/order-lines.js';
 import type { OrderSummaryRow } from '../orders/order-query.repository.js';
-import type { OrderLine } from '../orders/order.model.js';
+import { type OrderLine, UNDELIVERED_STATUSES } from '../orders/order.model.js';
 import { getBilledQty } from '../pricing/line-amounts.js';
 
 type NoticeOrder = OrderSummaryRow & { lines: OrderLine[] };
@@ -36,14 +36,33 @@ export function describeConfirmation(order: NoticeOrder): EmailContent {
   };
 }
 
-/** Returns undefined if the order was approved without a shortage or a substitution. */
+/** Returns undefined if the order has since been delivered or cancelled. */
+export function describeRescheduling(
+  order: NoticeOrder,
+): EmailContent | undefined {
+  if (!UNDELIVERED_STATUSES.includes(order.status)) {
+    return undefined;
+  }
+  const deliveryDate = formatDate(order.deliveryDate);
+  return {
+    subject: `Order ${order.number} has moved to ${deliveryDate}`,
+    heading: 'Your delivery date has changed',
+    paragraphs: [
+      `${formatOrderTitle(order)} is now booked for delivery on ${deliveryDate}.`,
+    ],
+    closingParagraphs: ['Contact us if that date doesn’t suit you.'],
+  };
+}
+
+/** Returns undefined without a shortage or a substitution, or if the approval was since withdrawn. */
 export function describeAdjustments(
   order: NoticeOrder,
 ): EmailContent | undefined {
   const rows = order.lines.flatMap(
     line => createAdjustmentRow(line, order.lines) ?? [],
   );
-  if (rows.length === 0) {
+  const isWithdrawn = order.status === 'closed' || order.status === 'cancelled';
+  if (rows.length === 0 || isWithdrawn) {
     return undefined;
   }
   const deliveryDate = formatDate(order.deliveryDate);

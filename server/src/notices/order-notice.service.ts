@@ -17,6 +17,7 @@ import {
   describeConfirmation,
   describeFailedDelivery,
   describeIssuedInvoice,
+  describeRescheduling,
 } from './order-notice-content.js';
 
 type OrderNoticeKind = Exclude<NoticeKind, 'standing_order'>;
@@ -53,7 +54,14 @@ export class OrderNoticeService implements OnModuleInit {
   onModuleInit(): void {
     this.jobs.registerJob(this.prepareJob);
     this.events.addListener(
-      ['placed', 'approved', 'cancelled', 'returned', 'delivered'],
+      [
+        'placed',
+        'rescheduled',
+        'approved',
+        'cancelled',
+        'returned',
+        'delivered',
+      ],
       event => this.enqueuePreparation(event),
     );
   }
@@ -103,6 +111,8 @@ export class OrderNoticeService implements OnModuleInit {
     switch (kind) {
       case 'order_confirmed':
         return { content: describeConfirmation(order) };
+      case 'order_rescheduled':
+        return { content: describeRescheduling(order) };
       case 'order_adjusted':
         return { content: describeAdjustments(order) };
       case 'order_cancelled':
@@ -132,6 +142,8 @@ function findNoticeKind({
   switch (kind) {
     case 'placed':
       return 'order_confirmed';
+    case 'rescheduled':
+      return 'order_rescheduled';
     case 'approved':
       return 'order_adjusted';
     case 'cancelled':

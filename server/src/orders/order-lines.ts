@@ -1,9 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import Big from 'big.js';
 import { ApiError } from '../common/api-error.js';
 import { MAX_AMOUNT_MINOR } from '../common/limits.js';
 import { calculateLineAmounts, getBilledQty } from '../pricing/line-amounts.js';
 import type { PricedProduct } from '../pricing/price.repository.js';
 import type { DraftLine, OrderContent } from './order.model.js';
+
+/** Loose goods rarely weigh exactly what was ordered; down to this share they are not short. */
+const MIN_LOOSE_GOODS_RATIO = 0.9;
 
 /** Snapshots `product` and its price into a new line. */
 export function createDraftLine(
@@ -41,13 +45,13 @@ export function isLooseGoods(
   return line.soldByWeight && line.unit === 'kg';
 }
 
-/** Loose goods that weigh a little under the ordered amount are not short. */
+/** True when less was approved than ordered, or less delivered than approved. */
 export function isLineShort(line: DraftLine): boolean {
-  const expectedQty =
-    isLooseGoods(line) && line.approvedQty
-      ? line.approvedQty
-      : Math.max(line.orderedQty, line.approvedQty ?? 0);
-  return getBilledQty(line) < expectedQty;
+  const approvedQty = line.approvedQty ?? line.orderedQty;
+  const minimumQty = Big(line.orderedQty).times(
+    isLooseGoods(line) ? MIN_LOOSE_GOODS_RATIO : 1,
+  );
+  return minimumQty.gt(approvedQty) || getBilledQty(line) < approvedQty;
 }
 
 export function assertWholeQuantities(lines: DraftLine[]): void {

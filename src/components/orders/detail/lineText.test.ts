@@ -60,3 +60,11 @@ it('does not mark underweight loose goods as short', () => {
     { label: '2 kg ordered', isShort: false },
   ]);
 });
+
+it('marks loose goods as short when the server does', () => {
+  const line = createWeighedLine({ unit: 'kg', approvedQty: 1, isShort: true });
+
+  expect(listQuantityChanges(line)).toEqual([
+    { label: '1 of 2 ordered', isShort: true },
+  ]);
+});

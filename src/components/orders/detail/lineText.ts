@@ -47,10 +47,9 @@ export function listQuantityChanges(line: OrderLine): QuantityChange[] {
     return changes;
   }
   if (orderedQty > 0 && approvedQty !== orderedQty) {
-    // Loose goods rarely weigh exactly what was ordered, which is no shortage.
-    const isShort = isLooseGoods(line)
-      ? approvedQty === 0
-      : approvedQty < orderedQty;
+    // Loose goods rarely weigh exactly what was ordered; the server decides when they are short.
+    const isShort =
+      approvedQty < orderedQty && (line.isShort || !isLooseGoods(line));
     const amount = isShort
       ? formatFraction(approvedQty, orderedQty)
       : formatCount(orderedQty, unit);

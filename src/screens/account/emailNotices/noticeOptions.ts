@@ -1,4 +1,5 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -22,6 +23,13 @@ export const NOTICE_OPTIONS: NoticeOption[] = [
     subtitle: 'A copy of each new order',
     icon: CircleCheck,
     tone: 'green',
+  },
+  {
+    kind: 'order_rescheduled',
+    title: 'Delivery date changed',
+    subtitle: 'If the supplier moves an order',
+    icon: CalendarClock,
+    tone: 'orange',
   },
   {
     kind: 'order_adjusted',
