@@ -1,5 +1,10 @@
 import { findListedUser } from './support/account-factories.js';
 import {
+  createDeliveredOrder,
+  createPlannedRun,
+  fetchRunPlan,
+} from './support/run-factories.js';
+import {
   createTestMember,
   createTestTenant,
 } from './support/tenant-factories.js';
@@ -81,4 +86,28 @@ it('keeps one of two staff users who disable each other concurrently', async () 
   ]);
 
   expect(responses.filter(({ status }) => status === 204)).toHaveLength(1);
+});
+
+it("shows a disabled driver's unfinished run without a driver", async () => {
+  const tenant = await createTestTenant(server);
+  await createPlannedRun(tenant);
+
+  await tenant.staff.put(`/memberships/${tenant.driver.membershipId}`, {
+    active: false,
+  });
+
+  const { runs } = await fetchRunPlan(tenant);
+  expect(runs).toMatchObject([{ driverId: null, driverName: null }]);
+});
+
+it("keeps a disabled driver's name on a finished run", async () => {
+  const tenant = await createTestTenant(server);
+  await createDeliveredOrder(tenant);
+
+  await tenant.staff.put(`/memberships/${tenant.driver.membershipId}`, {
+    active: false,
+  });
+
+  const { runs } = await fetchRunPlan(tenant);
+  expect(runs).toMatchObject([{ driverName: 'Test driver' }]);
 });

@@ -10,7 +10,7 @@ import type { Page } from '../common/pagination.js';
 import { Database } from '../database/database.js';
 import { OrderMutationService } from '../orders/order-mutation.service.js';
 import { OrderRepository } from '../orders/order.repository.js';
-import { capDeviceTime } from '../runs/device-time.js';
+import { resolveDeviceTime } from '../runs/device-time.js';
 import { RunLifecycleService } from '../runs/run-lifecycle.service.js';
 import { RunRepository } from '../runs/run.repository.js';
 import { StopRepository } from '../runs/stop.repository.js';
@@ -104,22 +104,23 @@ export class DeliveryService {
     await this.runs.refreshStatuses(actor.supplierId, [stop.runId]);
 
     const time = { occurredAt: completedAt };
+    // Staff can record a stop of a run that was never started.
+    const [currentOrder] =
+      order.status === 'approved'
+        ? await this.mutations.transitionOrders(
+            actor,
+            [order],
+            'dispatched',
+            time,
+          )
+        : [order];
     if (status === 'delivered') {
-      // Staff can record a delivery on a run that was never started.
-      if (order.status === 'approved') {
-        await this.mutations.transitionOrders(
-          actor,
-          [order],
-          'dispatched',
-          time,
-        );
-      }
       const orders = await this.mutations.saveLines([
         { order, lines: applyDeliveredQuantities(lines, report.lines) },
       ]);
       await this.mutations.transitionOrders(actor, orders, 'delivered', time);
-    } else if (order.status === 'out_for_delivery') {
-      await this.mutations.transitionOrders(actor, [order], 'returned', {
+    } else if (currentOrder.status === 'out_for_delivery') {
+      await this.mutations.transitionOrders(actor, [currentOrder], 'returned', {
         ...time,
         reason: comment,
       });
@@ -138,25 +139,35 @@ export class DeliveryService {
     ) {
       throw new NotFoundError('Stop', stopId);
     }
-    const completedAt = capDeviceTime(report.completedAt, this.clock);
     return this.database.elevateToSystem(() =>
-      this.recordReport(actor, stopId, { ...report, completedAt }),
+      this.recordReport(actor, stopId, report),
     );
   }
 
   private async recordReport(
     actor: Actor,
     stopId: string,
-    report: DeliveryReport,
+    receivedReport: DeliveryReport,
   ): Promise<ReportResult> {
     const { supplierId, membershipId: reporterId } = actor;
     // A concurrent duplicate waits for this lock, and then finds the first one's result.
     const { stop, order } = await this.lifecycle.lockStop(supplierId, stopId);
-    const result = await this.reports.findResult(supplierId, report.clientId);
+    const result = await this.reports.findResult(
+      supplierId,
+      receivedReport.clientId,
+    );
     if (result) {
       return result;
     }
 
+    const report = {
+      ...receivedReport,
+      completedAt: resolveDeviceTime(
+        receivedReport.completedAt,
+        this.clock,
+        order.placedAt,
+      ),
+    };
     const [run] = await this.runs.lockRuns(supplierId, [stop.runId]);
     const lines = await this.orders.findLines(order);
     const state = { stop, order, run, lines };

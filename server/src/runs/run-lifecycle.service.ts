@@ -10,7 +10,7 @@ import {
 import { OrderMutationService } from '../orders/order-mutation.service.js';
 import type { OrderRow } from '../orders/order.model.js';
 import { OrderRepository } from '../orders/order.repository.js';
-import { capDeviceTime } from './device-time.js';
+import { resolveDeviceTime } from './device-time.js';
 import { RunRepository } from './run.repository.js';
 import type { StartRunRequest } from './runs.dto.js';
 import { StopRepository, type StopRow } from './stop.repository.js';
@@ -53,7 +53,7 @@ export class RunLifecycleService implements OnModuleInit {
     if (!(await this.runs.hasAssignment({ supplierId, runId, driverId }))) {
       throw new NotFoundError('Run', runId);
     }
-    const startedAt = capDeviceTime(
+    const startedAt = resolveDeviceTime(
       request.startedAt ?? this.clock.getNow(),
       this.clock,
     );

@@ -74,16 +74,21 @@ export class RunPlanRepository {
       .where('runId', '=', ref('runs.id'))
       .where('removedAt', 'is', null)
       .orderBy('sequence');
-    const driverName = query
+    // An unfinished run whose driver is disabled needs another, so it reads as having none.
+    const driver = query
       .selectFrom('memberships')
       .innerJoin('users', 'users.id', 'memberships.userId')
-      .select('displayName')
-      .where('memberships.id', '=', ref('runs.driverId'));
+      .where('memberships.id', '=', ref('runs.driverId'))
+      .where(sql<boolean>`(memberships.active or runs.status = 'done')`);
 
     return query
       .selectFrom('runs')
-      .select(['id', 'name', 'date', 'status', 'startedAt', 'driverId'])
-      .select([driverName.as('driverName'), jsonArrayFrom(stops).as('stops')])
+      .select(['id', 'name', 'date', 'status', 'startedAt'])
+      .select([
+        driver.select('memberships.id').as('driverId'),
+        driver.select('displayName').as('driverName'),
+        jsonArrayFrom(stops).as('stops'),
+      ])
       .where(eb => eb.and({ supplierId, ...filter }))
       .where('removedAt', 'is', null)
       .orderBy('name')

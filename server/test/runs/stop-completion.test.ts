@@ -118,6 +118,11 @@ it.each([
     '2027-01-12T11:00:00Z',
     '2027-01-12T09:00:00Z',
   ],
+  [
+    "the server's time when the device's precedes the placement",
+    '2001-01-01T00:00:00Z',
+    '2027-01-12T09:00:00Z',
+  ],
 ])(
   'sets the delivery time to %s',
   async (_title, completedAt, expectedTime) => {

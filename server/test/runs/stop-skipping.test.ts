@@ -3,6 +3,7 @@ import { createClosedOrder } from '../support/order-factories.js';
 import {
   createDispatchedStop,
   createPlannedRun,
+  createPlannedStop,
   fetchOrder,
   fetchRunPlan,
   sendCompletion,
@@ -125,4 +126,17 @@ it('keeps the skipped stop when staff cancel the order', async () => {
   expect((await fetchRunPlan(tenant)).runs[0].stops).toMatchObject([
     { status: 'skipped', order: { status: 'cancelled' } },
   ]);
+});
+
+it('records the reason of a skip on a run that was never started', async () => {
+  const tenant = await createTestTenant(server);
+  const stop = await createPlannedStop(tenant);
+
+  await sendSkip(tenant.staff, stop);
+
+  const { events } = await fetchOrder(tenant, stop.order);
+  expect(events.at(-1)).toMatchObject({
+    kind: 'returned',
+    reason: 'Nobody there',
+  });
 });
