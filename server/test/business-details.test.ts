@@ -166,3 +166,17 @@ describe('the set-up status', () => {
     expect(body.hasDeliveryDays).toBe(false);
   });
 });
+
+it.each(['CN-', 'dn-'])(
+  'rejects the invoicePrefix %s, which other documents use',
+  async invoicePrefix => {
+    const { staff } = await createTestTenant(server);
+
+    const { body } = await staff.put(
+      '/supplier',
+      createBusinessDetailsInput({ invoicePrefix }),
+    );
+
+    expect(body.details.fields).toMatchObject([{ path: 'invoicePrefix' }]);
+  },
+);

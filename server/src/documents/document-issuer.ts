@@ -14,17 +14,18 @@ import {
   type DocumentSource,
   DocumentSourceRepository,
 } from './document-source.repository.js';
-import type {
-  CreditNote,
-  DeliveryNote,
-  DocumentBase,
-  DocumentLine,
-  Invoice,
-  OrderSnapshot,
+import {
+  CREDIT_NOTE_PREFIX,
+  type CreditNote,
+  DELIVERY_NOTE_PREFIX,
+  type DeliveryNote,
+  type DocumentBase,
+  type DocumentLine,
+  type Invoice,
+  type OrderSnapshot,
 } from './document.model.js';
 import { DocumentRepository } from './document.repository.js';
 
-const CREDIT_NOTE_PREFIX = 'CN-';
 const MIN_NUMBER_LENGTH = 4;
 
 /** Snapshots orders into documents. It needs the staff or the system database role. */
@@ -71,10 +72,7 @@ export class DocumentIssuer {
     const invoices = sources.map((source, index): Invoice => {
       const { snapshot, paymentDetails } = source;
       const base = this.createDocumentBase(context, source);
-      const lines = createInvoiceLines(
-        source.lines,
-        snapshot.supplier.vatNumber !== null,
-      );
+      const lines = createInvoiceLines(source.lines);
       const number = firstNumber + index;
       return {
         ...base,
@@ -170,7 +168,7 @@ function formatDeliveryNoteReference({
 }: DocumentSource): string {
   const revisionSuffix =
     deliveryNoteCount > 0 ? `-${deliveryNoteCount + 1}` : '';
-  return `DN-${snapshot.orderNumber}${revisionSuffix}`;
+  return `${DELIVERY_NOTE_PREFIX}${snapshot.orderNumber}${revisionSuffix}`;
 }
 
 /** A VAT invoice must show the customer's address, so one without any is billed at the site. */

@@ -54,11 +54,8 @@ export function createDeliveryNoteLines(
   }));
 }
 
-/** Bills what was delivered. The supplier may have left the VAT register since the order. */
-export function createInvoiceLines(
-  lines: OrderLine[],
-  isVatRegistered: boolean,
-): DocumentLine[] {
+/** Bills what was delivered. */
+export function createInvoiceLines(lines: OrderLine[]): DocumentLine[] {
   return lines
     .filter(line => getBilledQty(line) > 0)
     .map(line => ({
@@ -79,8 +76,8 @@ export function createInvoiceLines(
               getApprovedQty(line),
             ),
       netMinor: line.lineTotalMinor,
-      vatRate: isVatRegistered ? line.vatRate : 0,
-      vatMinor: isVatRegistered ? line.vatMinor : 0,
+      vatRate: line.vatRate,
+      vatMinor: line.vatMinor,
     }));
 }
 

@@ -2,6 +2,9 @@ import type { Selectable } from 'kysely';
 import type { DocumentLines } from '../database/tables.generated.js';
 import type { OrderLine } from '../orders/order.model.js';
 
+export const CREDIT_NOTE_PREFIX = 'CN-';
+export const DELIVERY_NOTE_PREFIX = 'DN-';
+
 export interface Party {
   name: string;
   addressLines: string[];

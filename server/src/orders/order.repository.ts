@@ -9,6 +9,7 @@ import {
   type OrderLine,
   type OrderRow,
   type OrderTotals,
+  UNDELIVERED_STATUSES,
 } from './order.model.js';
 
 const EVENT_COLUMNS = [
@@ -40,27 +41,22 @@ export class OrderRepository {
       .executeTakeFirst();
   }
 
-  /** Locks in id order, so that two bulk operations cannot deadlock. */
   lockOrders(supplierId: string, orderIds: string[]): Promise<OrderRow[]> {
-    return this.database.query
-      .selectFrom('orders')
-      .selectAll()
-      .where('supplierId', '=', supplierId)
+    return this.selectForUpdate(supplierId)
       .where(matchAnyId('id', orderIds))
-      .orderBy('id')
-      .forNoKeyUpdate()
       .execute();
   }
 
   lockExpiredOrders(supplierId: string, now: string): Promise<OrderRow[]> {
-    return this.database.query
-      .selectFrom('orders')
-      .selectAll()
-      .where('supplierId', '=', supplierId)
+    return this.selectForUpdate(supplierId)
       .where('status', '=', sql.lit('open' as const))
       .where('cutoffAt', '<=', now)
-      .orderBy('id')
-      .forNoKeyUpdate()
+      .execute();
+  }
+
+  lockUndeliveredOrders(supplierId: string): Promise<OrderRow[]> {
+    return this.selectForUpdate(supplierId)
+      .where('status', 'in', UNDELIVERED_STATUSES)
       .execute();
   }
 
@@ -163,6 +159,24 @@ export class OrderRepository {
       .execute();
   }
 
+  /** Sets each line's vatRate to its product's, or to 0. The caller recalculates the amounts. */
+  async resetVatRates(
+    supplierId: string,
+    orderIds: string[],
+    isVatRegistered: boolean,
+  ): Promise<void> {
+    await this.database.query
+      .updateTable('orderLines')
+      .from('products')
+      .set(eb => ({
+        vatRate: isVatRegistered ? eb.ref('products.vatRate') : 0,
+      }))
+      .whereRef('products.id', '=', 'orderLines.productId')
+      .where('orderLines.supplierId', '=', supplierId)
+      .where(matchAnyId('orderId', orderIds))
+      .execute();
+  }
+
   async deleteLinesExcept(
     order: OrderRow,
     keptLineIds: string[],
@@ -185,5 +199,15 @@ export class OrderRepository {
           .select(EVENT_COLUMNS),
       )
       .execute();
+  }
+
+  /** Locks in id order, so that two bulk operations cannot deadlock. */
+  private selectForUpdate(supplierId: string) {
+    return this.database.query
+      .selectFrom('orders')
+      .selectAll()
+      .where('supplierId', '=', supplierId)
+      .orderBy('id')
+      .forNoKeyUpdate();
   }
 }

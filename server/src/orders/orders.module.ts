@@ -3,6 +3,7 @@ import { CutoffService } from './cutoff.service.js';
 import { OrderEventService } from './order-event.service.js';
 import { OrderMutationService } from './order-mutation.service.js';
 import { OrderQueryRepository } from './order-query.repository.js';
+import { OrderVatService } from './order-vat.service.js';
 import { OrderRepository } from './order.repository.js';
 import { OrdersController } from './orders.controller.js';
 import { OrdersService } from './orders.service.js';
@@ -14,6 +15,7 @@ const providers = [
   OrderQueryRepository,
   OrderRepository,
   OrdersService,
+  OrderVatService,
 ];
 
 @Module({ controllers: [OrdersController], providers, exports: providers })

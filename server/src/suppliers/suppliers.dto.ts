@@ -11,6 +11,10 @@ import {
   noteSchema,
   paymentTermsDaysSchema,
 } from '../common/schemas.js';
+import {
+  CREDIT_NOTE_PREFIX,
+  DELIVERY_NOTE_PREFIX,
+} from '../documents/document.model.js';
 
 const UK_VAT_NUMBER_PATTERN = /^(GB|XI)(\d{9}|\d{12})$/;
 
@@ -31,6 +35,18 @@ const timezoneSchema = nameSchema.refine(
   'Expected an IANA time zone name',
 );
 
+// Xero joins the rows of an export that share a reference into one document.
+const invoicePrefixSchema = z
+  .string()
+  .regex(/^[A-Za-z0-9-]{0,12}$/)
+  .refine(
+    prefix =>
+      ![CREDIT_NOTE_PREFIX, DELIVERY_NOTE_PREFIX].includes(
+        prefix.toUpperCase(),
+      ),
+    'Expected a prefix that no other kind of document uses',
+  );
+
 export const businessDetailsInputSchema = z
   .object({
     name: nameSchema,
@@ -42,7 +58,7 @@ export const businessDetailsInputSchema = z
     paymentDetails: noteSchema,
     defaultPaymentTermsDays: paymentTermsDaysSchema,
     timezone: timezoneSchema,
-    invoicePrefix: z.string().regex(/^[A-Za-z0-9-]{0,12}$/),
+    invoicePrefix: invoicePrefixSchema,
     firstInvoiceNumber: z
       .int()
       .min(1)

@@ -3,6 +3,7 @@ import type { Actor } from '../common/actor.js';
 import { ApiError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
 import { DeliveryScheduleService } from '../delivery-days/delivery-schedule.service.js';
+import { OrderVatService } from '../orders/order-vat.service.js';
 import { SupplierRepository } from './supplier.repository.js';
 import type {
   BusinessDetails,
@@ -17,6 +18,7 @@ export class SuppliersService {
   constructor(
     private readonly suppliers: SupplierRepository,
     private readonly schedule: DeliveryScheduleService,
+    private readonly orderVat: OrderVatService,
     private readonly clock: Clock,
   ) {}
 
@@ -35,12 +37,16 @@ export class SuppliersService {
     const { supplierId } = actor;
     await this.schedule.beginScheduleChange(actor);
     // Read under the lock: actor.timezone is stale if a concurrent request changed it.
-    const { timezone } = await this.suppliers.getDetails(supplierId);
+    const { timezone, vatNumber } = await this.suppliers.getDetails(supplierId);
     if (changes.timezone !== timezone) {
       await this.schedule.convertFutureCutoffs(
         { supplierId, timezone },
         changes.timezone,
       );
+    }
+    const isVatRegistered = changes.vatNumber !== null;
+    if (isVatRegistered !== (vatNumber !== null)) {
+      await this.orderVat.applyVatRegistration(supplierId, isVatRegistered);
     }
     await this.suppliers.updateSupplier(supplierId, changes);
     if (firstInvoiceNumber !== undefined) {

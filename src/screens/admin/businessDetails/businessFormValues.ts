@@ -31,7 +31,11 @@ export const businessFormSchema = z.object({
   invoicePrefix: z
     .string()
     .trim()
-    .regex(/^[A-Za-z0-9-]*$/, 'Use only letters, numbers and hyphens.'),
+    .regex(/^[A-Za-z0-9-]*$/, 'Use only letters, numbers and hyphens.')
+    .refine(
+      prefix => !/^[CD]N-$/i.test(prefix),
+      'CN- and DN- are kept for credit notes and delivery notes.',
+    ),
   nextInvoiceNumber: z
     .string()
     .transform(parseWholeQuantity)
