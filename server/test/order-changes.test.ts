@@ -1,11 +1,14 @@
+import { createRequestedLines } from './support/document-factories.js';
 import {
   createClosedOrder,
   createOpenOrder,
   createRequestedLine,
 } from './support/order-factories.js';
 import { createTestProduct } from './support/product-factories.js';
+import { sendReview } from './support/review-factories.js';
 import { updateRows } from './support/row-updates.js';
 import { createTestTenant } from './support/tenant-factories.js';
+import { getSuccessBody } from './support/test-client.js';
 import { AFTER_CUTOFF, CUTOFF } from './support/test-dates.js';
 import { useTestServer } from './support/test-server.js';
 
@@ -203,4 +206,25 @@ it('keeps a line added during review when staff edit the order', async () => {
     { name: 'Whole milk' },
     { name: 'Oat milk', approvedQty: 1 },
   ]);
+});
+
+it('unlinks a substitute when staff remove the product that it replaced', async () => {
+  const tenant = await createTestTenant(server);
+  const [milk, oatMilk, eggs] = await createRequestedLines(tenant, 3);
+  const order = await createClosedOrder(tenant, { lines: [milk, eggs] });
+  const { version } = await getSuccessBody(
+    sendReview(tenant, order, [
+      { ...oatMilk, approvedQty: 1, substitutesProductId: milk.productId },
+    ]),
+  );
+
+  const { body } = await tenant.staff.put(`/orders/${order.id}`, {
+    version,
+    lines: [eggs],
+  });
+
+  expect(body.lines[1]).toMatchObject({
+    productId: oatMilk.productId,
+    substitutesProductId: null,
+  });
 });

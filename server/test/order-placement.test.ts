@@ -186,3 +186,21 @@ it('returns one order to ten concurrent retries', async () => {
 
   expect(new Set(orders.map(order => order.id)).size).toBe(1);
 });
+
+it.each([
+  ['note', 'x'.repeat(1_001)],
+  [
+    'lines',
+    Array.from({ length: 2_001 }, () => ({
+      productId: randomUUID(),
+      orderedQty: 1,
+      unitPriceMinor: 1,
+    })),
+  ],
+])('returns 400 naming %s when it is past its limit', async (path, value) => {
+  const tenant = await createTestTenant(server);
+
+  const { body } = await sendOrderRequest(tenant, { [path]: value });
+
+  expect(body.details.fields).toMatchObject([{ path }]);
+});

@@ -44,7 +44,9 @@ export class OrderEditService {
       existingLines,
     );
     const { lines, totals } = calculateOrderContent(
-      appendReviewLines(requestedLines, existingLines),
+      unlinkOrphanedSubstitutes(
+        appendReviewLines(requestedLines, existingLines),
+      ),
     );
     if (actor.role === 'customer') {
       await this.assertTermsMet(order, totals.netMinor);
@@ -98,4 +100,14 @@ function appendReviewLines(
     ...line,
     position,
   }));
+}
+
+/** A substitute for a product that left the order becomes an ordinary line. */
+function unlinkOrphanedSubstitutes(lines: DraftLine[]): DraftLine[] {
+  const productIds = new Set<string | null>(lines.map(line => line.productId));
+  return lines.map(line =>
+    productIds.has(line.substitutesProductId)
+      ? line
+      : { ...line, substitutesProductId: null },
+  );
 }
