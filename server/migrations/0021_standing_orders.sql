@@ -1,5 +1,6 @@
 create type occurrence_outcome as enum (
-  'placed', 'order_exists', 'account_on_hold', 'no_delivery', 'no_products', 'total_too_large'
+  'placed', 'order_exists', 'account_on_hold', 'no_delivery', 'no_products', 'total_too_large',
+  'failed'
 );
 
 create table standing_orders (

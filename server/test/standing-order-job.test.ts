@@ -213,7 +213,7 @@ it.each<[string, (tenant: TestTenant & { url: string }) => Promise<unknown>]>([
 });
 
 describe('when one of two standing orders fails', () => {
-  async function runFailingJob() {
+  async function runFailingJob(now?: string) {
     const tenant = await createTenantWithStandingOrder();
     await createStandingOrder(tenant, {
       siteId: await createTestSite(tenant, { name: 'Clifton' }),
@@ -222,7 +222,7 @@ describe('when one of two standing orders fails', () => {
       server.application.get(PriceRepository),
       'findPricedProducts',
     ).mockRejectedValueOnce(new Error('Injected failure'));
-    await expect(runJob()).rejects.toThrow('errorCount=1');
+    await expect(runJob(now)).rejects.toThrow('errorCount=1');
     return tenant;
   }
 
@@ -243,5 +243,13 @@ describe('when one of two standing orders fails', () => {
     await runJob();
 
     expect(await listOrders(tenant)).toHaveLength(2);
+  });
+
+  it('tells the customer of a failure within 4 hours of the cut-off', async () => {
+    const tenant = await runFailingJob('2027-01-12T18:00:00.000Z');
+
+    expect(await readEmailText(tenant)).toContain(
+      'A fault on our side stopped it',
+    );
   });
 });

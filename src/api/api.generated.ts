@@ -1944,8 +1944,28 @@ export type CutoffRule = {
   cutoffTime: string;
   cutoffDaysBefore: number;
 };
+export type UndeliveredOrder = {
+  id: string;
+  number: number;
+  version: number;
+  status: OrderStatus;
+  customerId: string;
+  customerName: string;
+  siteId: string;
+  siteName: string;
+  deliveryDate: string;
+  cutoffAt: string;
+  netMinor: number;
+  vatMinor: number;
+  isEstimate: boolean;
+  lineCount: number;
+  shortLineCount: number;
+  allowedActions: OrderAction[];
+  /** The customer's permitted weekdays, which a move may override */
+  deliveryWeekdays: number[] | null;
+};
 export type UndeliveredOrderList = {
-  items: OrderSummary[];
+  items: UndeliveredOrder[];
 };
 export type MoveOrdersInput = {
   orderIds: string[];
@@ -2613,6 +2633,7 @@ export type AddMembershipRequest = {
 };
 export type NoticeKind =
   | "order_confirmed"
+  | "order_rescheduled"
   | "order_adjusted"
   | "order_cancelled"
   | "not_delivered"
@@ -2624,6 +2645,7 @@ export type NoticePreferences = {
 export type NoticePreferenceRequest = {
   kind:
     | "order_confirmed"
+    | "order_rescheduled"
     | "order_adjusted"
     | "order_cancelled"
     | "not_delivered"
@@ -2918,7 +2940,8 @@ export type OccurrenceOutcome =
   | "account_on_hold"
   | "no_delivery"
   | "no_products"
-  | "total_too_large";
+  | "total_too_large"
+  | "failed";
 export type StandingOrderOccurrence = {
   deliveryDate: string;
   outcome: OccurrenceOutcome;

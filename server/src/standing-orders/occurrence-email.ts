@@ -10,6 +10,8 @@ const SKIP_REASONS: Record<Exclude<OccurrenceOutcome, 'placed'>, string> = {
   no_delivery: 'We are not delivering to you on that date.',
   no_products: 'None of its products is available.',
   total_too_large: 'Its total is more than one order can come to.',
+  failed:
+    'A fault on our side stopped it. Place the order in Dawnrun before the cut-off, or contact us.',
 };
 
 /** Returns undefined for an occurrence placed in full, which the order confirmation covers. */

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import type { SystemActor } from '../common/actor.js';
 import { ApiError } from '../common/api-error.js';
+import { Clock } from '../common/clock.js';
 import type { ErrorCode } from '../common/error-codes.js';
 import type { OccurrenceOutcome } from '../database/tables.generated.js';
 import { NoticeService } from '../notices/notice.service.js';
@@ -28,6 +29,9 @@ const OUTCOME_BY_ERROR_CODE: Partial<Record<ErrorCode, OccurrenceOutcome>> = {
   ORDER_TOTAL_TOO_LARGE: 'total_too_large',
 };
 
+/** A failing occurrence is retried until this long before its cut-off, which leaves time to order by hand. */
+const FAILURE_NOTICE_PERIOD = { hours: 4 };
+
 /** Turns the due dates of a standing order into ordinary orders. */
 @Injectable()
 export class OccurrenceService {
@@ -38,6 +42,7 @@ export class OccurrenceService {
     private readonly prices: PriceRepository,
     private readonly placement: OrderPlacementService,
     private readonly notices: NoticeService,
+    private readonly clock: Clock,
   ) {}
 
   async placeDueOccurrences(actor: SystemActor, id: string): Promise<void> {
@@ -62,16 +67,52 @@ export class OccurrenceService {
         lines,
         deliveryDate,
       ).catch(toSkippedResult);
-      await this.occurrences.insertOccurrence(row, deliveryDate, result);
-      const content = createOccurrenceEmail(siteName, deliveryDate, result);
-      if (content) {
-        await this.notices.enqueueNotice({
-          supplierId,
-          customerId: row.customerId,
-          kind: 'standing_order',
-          content,
+      await this.recordOccurrence(row, siteName, deliveryDate, result);
+    }
+  }
+
+  /** Call after a failed placement. Records the due dates within FAILURE_NOTICE_PERIOD as failed. */
+  async failImminentOccurrences(
+    { supplierId }: SystemActor,
+    id: string,
+  ): Promise<void> {
+    const row = await this.standingOrders.lockStandingOrder(supplierId, id);
+    if (!row) {
+      return;
+    }
+    const dueOccurrences = await this.queries.findDueOccurrences(
+      supplierId,
+      id,
+    );
+    const [{ siteName }] = await this.queries.findStandingOrders(supplierId, {
+      id,
+    });
+    const latestCutoff = this.clock.getInstantAfter(FAILURE_NOTICE_PERIOD);
+    for (const { deliveryDate, cutoffAt } of dueOccurrences) {
+      if (Date.parse(cutoffAt) <= Date.parse(latestCutoff)) {
+        await this.recordOccurrence(row, siteName, deliveryDate, {
+          outcome: 'failed',
         });
       }
+    }
+  }
+
+  /** Tells the customer, unless the order was placed in full. */
+  private async recordOccurrence(
+    row: StandingOrderRow,
+    siteName: string,
+    deliveryDate: string,
+    result: OccurrenceResult,
+  ): Promise<void> {
+    await this.occurrences.insertOccurrence(row, deliveryDate, result);
+    const content = createOccurrenceEmail(siteName, deliveryDate, result);
+    if (content) {
+      await this.notices.enqueueNotice({
+        supplierId: row.supplierId,
+        customerId: row.customerId,
+        kind: 'standing_order',
+        content,
+      });
     }
   }
 

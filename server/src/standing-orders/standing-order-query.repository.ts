@@ -11,6 +11,7 @@ const PLACEMENT_LEAD_TIME = '24 hours';
 export interface DueOccurrence {
   standingOrderId: string;
   deliveryDate: string;
+  cutoffAt: string;
 }
 
 // These fragments refer to the standing_orders and customers rows of the enclosing query.
@@ -102,7 +103,7 @@ export class StandingOrderQueryRepository {
   ): Promise<DueOccurrence[]> {
     const now = this.clock.getNow();
     const { rows } = await sql<DueOccurrence>`
-      select standing_orders.id as standing_order_id, pending.date as delivery_date
+      select standing_orders.id as standing_order_id, pending.date as delivery_date, pending.cutoff_at
       from standing_orders
       join customers on customers.id = standing_orders.customer_id and not customers.archived
       join sites on sites.id = standing_orders.site_id and not sites.archived

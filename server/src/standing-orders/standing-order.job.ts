@@ -36,21 +36,33 @@ export class StandingOrderJob implements OnModuleInit {
       .catch((error: unknown) => errors.push(error));
 
     for (const [id, supplierId] of supplierIdByStandingOrderId) {
-      await this.runner
-        .runForSupplier(supplierId, actor =>
-          this.occurrences.placeDueOccurrences(actor, id),
-        )
-        .catch((cause: unknown) =>
-          errors.push(
-            new Error(`Placement failed for standingOrderId=${id}`, { cause }),
-          ),
-        );
+      await this.placeStandingOrder(supplierId, id).catch((cause: unknown) =>
+        errors.push(
+          new Error(`Placement failed for standingOrderId=${id}`, { cause }),
+        ),
+      );
     }
     if (errors.length > 0) {
       throw new AggregateError(
         errors,
         `Standing order placement failed: errorCount=${errors.length}`,
       );
+    }
+  }
+
+  private async placeStandingOrder(
+    supplierId: string,
+    id: string,
+  ): Promise<void> {
+    try {
+      await this.runner.runForSupplier(supplierId, actor =>
+        this.occurrences.placeDueOccurrences(actor, id),
+      );
+    } catch (error) {
+      await this.runner.runForSupplier(supplierId, actor =>
+        this.occurrences.failImminentOccurrences(actor, id),
+      );
+      throw error;
     }
   }
 }

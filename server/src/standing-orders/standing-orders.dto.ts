@@ -57,6 +57,7 @@ const occurrenceSchema = z
         'no_delivery',
         'no_products',
         'total_too_large',
+        'failed',
       ])
       .meta({ id: 'OccurrenceOutcome' }),
     order: z

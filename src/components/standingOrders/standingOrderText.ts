@@ -14,6 +14,7 @@ const SKIP_REASONS: Record<Exclude<OccurrenceOutcome, 'placed'>, string> = {
   no_delivery: 'no delivery that day',
   no_products: 'none of its products was available',
   total_too_large: 'its total was too large',
+  failed: 'a system fault stopped it',
 };
 
 /** Returns "Every Tuesday" or "Every Mon, Wed and Fri". */
