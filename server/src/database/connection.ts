@@ -1,6 +1,7 @@
 import { Logger } from '@nestjs/common';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { withPreparedStatements } from './prepared-statements.js';
 import type { DB } from './tables.generated.js';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
@@ -36,7 +37,7 @@ export function createConnectionPool(config: pg.PoolConfig): Kysely<DB> {
   pool.on('error', logConnectionError);
   pool.on('connect', client => client.on('error', logConnectionError));
   return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }),
     plugins: [new CamelCasePlugin()],
   });
 }
