@@ -28,7 +28,6 @@ export default function drawPdf({
 }: PdfDescription): Promise<Buffer> {
   const document = new PDFDocument({
     autoFirstPage: false,
-    bufferPages: true,
     displayTitle: true,
     lang: 'en-GB',
     info: {
@@ -52,14 +51,10 @@ function drawSection(writer: PageWriter, section: PdfSection): void {
     writer.y += BLOCK_GAP;
     drawBlock(writer, block);
   }
-  // The page count is known only now. Flushing makes the next section's range start afresh.
-  const { start, count } = writer.document.bufferedPageRange();
-  for (let index = 0; index < count; index++) {
-    writer.document.switchToPage(start + index);
-    drawStripe(writer);
-    drawFooter(writer, section, `Page ${index + 1} of ${count}`);
-  }
-  writer.document.flushPages();
+  writer.flushPages((pageNumber, pageCount) => {
+    writer.addOperation(drawStripe);
+    drawFooter(writer, section, `Page ${pageNumber} of ${pageCount}`);
+  });
 }
 
 function hasContent(block: PdfBlock): boolean {
@@ -89,7 +84,7 @@ function drawLetterhead(
   writer.y = Math.max(letterheadBottom, titleBottom);
 }
 
-function drawStripe({ document }: PageWriter): void {
+function drawStripe(document: PDFKit.PDFDocument): void {
   const accentX = PAGE.width - STRIPE_ACCENT_WIDTH;
   document.rect(0, 0, PAGE.width, STRIPE_HEIGHT).fill(COLORS.brand);
   document

@@ -194,9 +194,12 @@ function drawRow(
 ): void {
   if (row.isHeading) {
     // The offset leaves the rule above the row uncovered.
-    writer.document
-      .rect(bounds.x, writer.y + 0.5, bounds.width, row.height - 0.5)
-      .fill(COLORS.shading);
+    const shadingTop = writer.y + 0.5;
+    writer.addOperation(document =>
+      document
+        .rect(bounds.x, shadingTop, bounds.width, row.height - 0.5)
+        .fill(COLORS.shading),
+    );
   }
   const top = writer.y + VERTICAL_PADDING;
   row.cells.forEach((cell, index) => {
@@ -222,8 +225,10 @@ function drawBox(
   const width = cell.box === 'checkbox' ? CHECKBOX_SIZE : column.width;
   const x =
     column.align === 'right' ? column.x + column.width - width : column.x;
-  writer.document
-    .roundedRect(x, top, width, getBoxHeight(cell), 2)
-    .lineWidth(0.75)
-    .stroke(COLORS.outline);
+  writer.addOperation(document =>
+    document
+      .roundedRect(x, top, width, getBoxHeight(cell), 2)
+      .lineWidth(0.75)
+      .stroke(COLORS.outline),
+  );
 }
