@@ -3,6 +3,9 @@ create type category_icon as enum (
   'frozen', 'drinks', 'coffee', 'sweets', 'cleaning', 'other'
 );
 
+-- Sorts "Box 2" before "Box 10", whatever the database's locale.
+create collation natural_order (provider = icu, locale = 'en-GB-u-kn-true');
+
 -- PDFs and product photos.
 create table files (
   supplier_id uuid not null references suppliers,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { categoryIconSchema, idSchema } from '../common/schemas.js';
 import { allergenSchema } from '../products/allergens.js';
 
-const catalogueProductSchema = z
+export const catalogueProductSchema = z
   .object({
     id: z.uuid(),
     name: z.string(),

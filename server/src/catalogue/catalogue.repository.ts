@@ -1,17 +1,48 @@
 import { Injectable } from '@nestjs/common';
 import { sql } from 'kysely';
+import type { SupplierContext } from '../common/actor.js';
 import { Database } from '../database/database.js';
-import type {
-  CatalogueCategory,
-  ProductInformation,
-  UsualProduct,
+import { aggregateAsJsonText } from '../database/json-text.js';
+import {
+  type PricedProduct,
+  PriceRepository,
+} from '../pricing/price.repository.js';
+import {
+  type CatalogueCategory,
+  catalogueProductSchema,
+  type ProductInformation,
+  type UsualProduct,
 } from './catalogue.dto.js';
 
 const MAX_USUAL_PRODUCT_COUNT = 60;
 
 @Injectable()
 export class CatalogueRepository {
-  constructor(private readonly database: Database) {}
+  constructor(
+    private readonly database: Database,
+    private readonly prices: PriceRepository,
+  ) {}
+
+  /** Returns the customer's products by name, and the categories that they belong to. */
+  findProducts(
+    context: SupplierContext,
+    customerId: string,
+  ): Promise<{ productsJson: string; categoryIds: (string | null)[] }> {
+    return this.database.query
+      .selectFrom(
+        this.prices.selectPricedProducts(context, customerId).as('product'),
+      )
+      .select([
+        aggregateAsJsonText<PricedProduct>(
+          catalogueProductSchema.keyof().options,
+          sql`name collate natural_order, sku collate natural_order`,
+        ).as('productsJson'),
+        sql<
+          (string | null)[]
+        >`coalesce(array_agg(distinct category_id), '{}')`.as('categoryIds'),
+      ])
+      .executeTakeFirstOrThrow();
+  }
 
   findCategories(supplierId: string): Promise<CatalogueCategory[]> {
     return this.database.query

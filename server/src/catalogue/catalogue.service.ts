@@ -4,13 +4,13 @@ import { NotFoundError, ValidationError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
 import { addDays } from '../common/dates.js';
 import { ResponseCache } from '../common/response-cache.js';
+import { serializeObject } from '../database/json-text.js';
 import { TradingTermsService } from '../ordering/trading-terms.service.js';
 import { PriceRepository } from '../pricing/price.repository.js';
 import type { ConditionalResponse } from '../common/conditional-response.js';
 import {
   type Catalogue,
   type CatalogueQuery,
-  catalogueSchema,
   type ProductInformation,
   type UsualProductList,
 } from './catalogue.dto.js';
@@ -18,10 +18,8 @@ import { CatalogueRepository } from './catalogue.repository.js';
 
 /** Part of the ETag. Increment it when `catalogueSchema` changes. */
 const FORMAT_VERSION = 1;
-const MAX_CACHE_BYTES = 64 * 1024 * 1024;
+const MAX_CACHE_BYTES = 16 * 1024 * 1024;
 const USUALS_PERIOD_DAYS = 90;
-
-const nameCollator = new Intl.Collator('en-GB', { numeric: true });
 
 @Injectable()
 export class CatalogueService {
@@ -47,7 +45,7 @@ export class CatalogueService {
     return this.cache.getResponse(
       {
         getEtag: () => this.getEtag(actor, customerId),
-        buildBody: etag => this.buildCatalogue(actor, customerId, etag),
+        buildJson: etag => this.buildCatalogueJson(actor, customerId, etag),
       },
       ifNoneMatch,
     );
@@ -90,22 +88,23 @@ export class CatalogueService {
     return `W/"${FORMAT_VERSION}-${pricingHash}"`;
   }
 
-  private async buildCatalogue(
+  private async buildCatalogueJson(
     actor: Actor,
     customerId: string,
     etag: string,
-  ): Promise<Catalogue> {
-    const products = await this.prices.findPricedProducts(actor, customerId);
+  ): Promise<string> {
+    const { productsJson, categoryIds } = await this.catalogue.findProducts(
+      actor,
+      customerId,
+    );
     const categories = await this.catalogue.findCategories(actor.supplierId);
-    const usedCategoryIds = new Set(products.map(item => item.categoryId));
-    return catalogueSchema.parse({
-      etag,
-      categories: categories.filter(({ id }) => usedCategoryIds.has(id)),
-      products: products.toSorted(
-        (first, second) =>
-          nameCollator.compare(first.name, second.name) ||
-          nameCollator.compare(first.sku, second.sku),
-      ),
-    } satisfies Catalogue);
+    const usedCategoryIds = new Set(categoryIds);
+    return serializeObject<Catalogue, 'products'>(
+      {
+        etag,
+        categories: categories.filter(({ id }) => usedCategoryIds.has(id)),
+      },
+      { products: productsJson },
+    );
   }
 }

@@ -8,7 +8,7 @@ const compress = promisify(gzip);
 interface CacheableResource {
   /** Must read the database as the caller, and change whenever the body can. */
   getEtag: () => Promise<string>;
-  buildBody: (etag: string) => Promise<object>;
+  buildJson: (etag: string) => Promise<string>;
 }
 
 /** Compressed JSON bodies by ETag. An entry is never stale, so instances need no coordination. */
@@ -40,9 +40,7 @@ export class ResponseCache {
     resource: CacheableResource,
     etag: string,
   ): Promise<Buffer> {
-    const gzippedBody = await compress(
-      JSON.stringify(await resource.buildBody(etag)),
-    );
+    const gzippedBody = await compress(await resource.buildJson(etag));
     // After a concurrent change the body may not match `etag`, so it must not be shared.
     if (etag === (await resource.getEtag())) {
       this.gzippedBodyByEtag.set(etag, gzippedBody);

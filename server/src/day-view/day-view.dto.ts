@@ -18,7 +18,7 @@ const statusTotalSchema = z
   })
   .meta({ id: 'StatusTotal' });
 
-const productTotalSchema = z
+export const productTotalSchema = z
   .object({
     productId: z.uuid(),
     name: z.string(),

@@ -3,13 +3,15 @@ import { Injectable } from '@nestjs/common';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { Database } from '../database/database.js';
+import { aggregateAsJsonText } from '../database/json-text.js';
 import type { CategoryIcon, DB } from '../database/tables.generated.js';
 import { OrderQueryRepository } from '../orders/order-query.repository.js';
-import type {
-  DayLine,
-  DayOrder,
-  DayView,
-  ProductTotal,
+import {
+  type DayLine,
+  type DayOrder,
+  type DayView,
+  type ProductTotal,
+  productTotalSchema,
 } from './day-view.dto.js';
 
 type DaySummary = Omit<DayView, 'etag' | 'products'>;
@@ -62,47 +64,23 @@ export class DayViewRepository {
     return hash('sha256', JSON.stringify([supplierId, inputs]), 'base64url');
   }
 
-  /** In catalogue order. A product whose unit changed between orders has a row for each unit. */
   findProductTotals(supplierId: string, date: string): Promise<ProductTotal[]> {
-    const totals = this.selectLines(supplierId, date)
-      .select([
-        'productId',
-        'unit',
-        sql<boolean>`bool_or(sold_by_weight)`.as('soldByWeight'),
-        sql<number>`count(distinct orders.customer_id)`.as('customerCount'),
-        sql<number>`sum(${lineQuantity})`.as('quantity'),
-        sql<
-          number | null
-        >`sum(coalesce(actual_weight_kg, ${lineQuantity} * nominal_weight_kg))`.as(
-          'weightKg',
-        ),
-        sql<boolean>`bool_or(actual_weight_kg is null and ${lineQuantity} > 0)`.as(
-          'isWeightEstimate',
-        ),
-        sql<number>`count(*) filter (where order_lines.is_estimate and status = 'closed')`.as(
-          'missingWeightCount',
-        ),
-      ])
-      .groupBy(['productId', 'unit']);
-    return this.database.query
-      .selectFrom(totals.as('totals'))
-      .innerJoin('products', 'products.id', 'totals.productId')
-      .leftJoin('categories', 'categories.id', 'products.categoryId')
-      .selectAll('totals')
-      .select([
-        'products.name',
-        'products.sku',
-        'products.photoStoragePath',
-        sql<CategoryIcon>`coalesce(categories.icon, 'other')`.as(
-          'categoryIcon',
-        ),
-      ])
-      .where('products.supplierId', '=', supplierId)
-      .orderBy('categories.position')
-      .orderBy('categories.name')
-      .orderBy('products.name')
-      .orderBy('totals.unit')
-      .execute();
+    return this.selectProductTotals(supplierId, date).execute();
+  }
+
+  async findProductTotalsJson(
+    supplierId: string,
+    date: string,
+  ): Promise<string> {
+    const { json } = await this.database.query
+      .selectFrom(this.selectProductTotals(supplierId, date).as('total'))
+      .select(
+        aggregateAsJsonText<ProductTotal>(
+          productTotalSchema.keyof().options,
+        ).as('json'),
+      )
+      .executeTakeFirstOrThrow();
+    return json;
   }
 
   /** Sorted by customer, with cancelled orders last. */
@@ -170,6 +148,48 @@ export class DayViewRepository {
       .select('name')
       .where('id', '=', supplierId)
       .executeTakeFirstOrThrow();
+  }
+
+  /** In catalogue order. A product whose unit changed between orders has a row for each unit. */
+  private selectProductTotals(supplierId: string, date: string) {
+    const totals = this.selectLines(supplierId, date)
+      .select([
+        'productId',
+        'unit',
+        sql<boolean>`bool_or(sold_by_weight)`.as('soldByWeight'),
+        sql<number>`count(distinct orders.customer_id)`.as('customerCount'),
+        sql<number>`sum(${lineQuantity})`.as('quantity'),
+        sql<
+          number | null
+        >`sum(coalesce(actual_weight_kg, ${lineQuantity} * nominal_weight_kg))`.as(
+          'weightKg',
+        ),
+        sql<boolean>`bool_or(actual_weight_kg is null and ${lineQuantity} > 0)`.as(
+          'isWeightEstimate',
+        ),
+        sql<number>`count(*) filter (where order_lines.is_estimate and status = 'closed')`.as(
+          'missingWeightCount',
+        ),
+      ])
+      .groupBy(['productId', 'unit']);
+    return this.database.query
+      .selectFrom(totals.as('totals'))
+      .innerJoin('products', 'products.id', 'totals.productId')
+      .leftJoin('categories', 'categories.id', 'products.categoryId')
+      .selectAll('totals')
+      .select([
+        'products.name',
+        'products.sku',
+        'products.photoStoragePath',
+        sql<CategoryIcon>`coalesce(categories.icon, 'other')`.as(
+          'categoryIcon',
+        ),
+      ])
+      .where('products.supplierId', '=', supplierId)
+      .orderBy('categories.position')
+      .orderBy('categories.name')
+      .orderBy('products.name')
+      .orderBy('totals.unit');
   }
 
   private selectSummary(

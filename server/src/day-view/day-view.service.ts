@@ -5,6 +5,7 @@ import { Clock } from '../common/clock.js';
 import type { ConditionalResponse } from '../common/conditional-response.js';
 import { toZonedInstant } from '../common/dates.js';
 import { ResponseCache } from '../common/response-cache.js';
+import { serializeObject } from '../database/json-text.js';
 import type { PdfFile } from '../pdf/pdf-file.js';
 import { PdfRenderer } from '../pdf/pdf-renderer.js';
 import {
@@ -26,6 +27,8 @@ import {
 const FORMAT_VERSION = 1;
 const MAX_CACHE_BYTES = 8 * 1024 * 1024;
 
+const summarySchema = dayViewSchema.omit({ products: true });
+
 @Injectable()
 export class DayViewService {
   private readonly cache = new ResponseCache(MAX_CACHE_BYTES);
@@ -45,12 +48,16 @@ export class DayViewService {
       {
         getEtag: async () =>
           `W/"${FORMAT_VERSION}-${await this.days.findDayHash(supplierId, date)}"`,
-        buildBody: async etag =>
-          dayViewSchema.parse({
-            etag,
-            ...(await this.days.findSummary(supplierId, date)),
-            products: await this.days.findProductTotals(supplierId, date),
-          } satisfies DayView),
+        buildJson: async etag =>
+          serializeObject<DayView, 'products'>(
+            summarySchema.parse({
+              etag,
+              ...(await this.days.findSummary(supplierId, date)),
+            }),
+            {
+              products: await this.days.findProductTotalsJson(supplierId, date),
+            },
+          ),
       },
       ifNoneMatch,
     );

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { type Insertable, type RawBuilder, sql } from 'kysely';
 import { Database } from '../database/database.js';
+import { aggregateAsJsonText } from '../database/json-text.js';
 import { parseRecordSet } from '../database/record-set.js';
 import type { ImportFiles } from '../database/tables.generated.js';
 import {
@@ -19,12 +20,11 @@ function selectAsJson(
   supplierId: string,
   table: ImportTable,
 ): RawBuilder<SerializedTable> {
-  const properties = COLUMNS_BY_TABLE[table].map(
-    column => sql`${sql.lit(column)}, ${sql.ref(column)}`,
+  const json = aggregateAsJsonText<Record<string, unknown>>(
+    COLUMNS_BY_TABLE[table],
   );
   return sql`
-    select ${sql.lit(table)} as "table",
-      coalesce(json_agg(json_build_object(${sql.join(properties)})), '[]')::text as json
+    select ${sql.lit(table)} as "table", ${json} as json
     from ${sql.table(table)} where supplier_id = ${supplierId}`;
 }
 

@@ -27,6 +27,11 @@ export interface PricedProduct {
   isOffer: boolean;
 }
 
+type PricedProductQuery = Pick<
+  SelectQueryBuilder<DB, 'products', PricedProduct>,
+  'as' | 'execute'
+>;
+
 @Injectable()
 export class PriceRepository {
   constructor(
@@ -34,12 +39,20 @@ export class PriceRepository {
     private readonly clock: Clock,
   ) {}
 
-  /** Returns the active products that have a price for the customer, optionally only `productIds`. */
   findPricedProducts(
     context: SupplierContext,
     customerId: string,
     productIds?: string[],
   ): Promise<PricedProduct[]> {
+    return this.selectPricedProducts(context, customerId, productIds).execute();
+  }
+
+  /** Selects the active products that have a price for the customer, optionally only `productIds`. */
+  selectPricedProducts(
+    context: SupplierContext,
+    customerId: string,
+    productIds?: string[],
+  ): PricedProductQuery {
     const { supplierId } = context;
     const { query } = this.database;
     const priceListId = query
@@ -86,8 +99,9 @@ export class PriceRepository {
       .where('products.supplierId', '=', supplierId)
       .where('products.active', '=', true)
       .where(unitPrice, 'is not', null)
-      .where(productIds ? matchAnyId('products.id', productIds) : sql.lit(true))
-      .execute();
+      .where(
+        productIds ? matchAnyId('products.id', productIds) : sql.lit(true),
+      );
   }
 
   /**

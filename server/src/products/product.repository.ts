@@ -3,24 +3,41 @@ import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { Database } from '../database/database.js';
 import { matchAnyId } from '../database/expressions.js';
+import { aggregateAsJsonText } from '../database/json-text.js';
 import type { CategoryIcon } from '../database/tables.generated.js';
 import type { ProductInput } from './product-input.js';
-import type { CustomerPrice, Product, ProductSummary } from './products.dto.js';
+import {
+  type CustomerPrice,
+  type Product,
+  type ProductSummary,
+  productSummarySchema,
+} from './products.dto.js';
 
 @Injectable()
 export class ProductRepository {
   constructor(private readonly database: Database) {}
 
-  /** Returns the supplier's products by name, optionally only those with `ids`. */
-  findSummaries(supplierId: string, ids?: string[]): Promise<ProductSummary[]> {
+  findSummaries(supplierId: string, ids: string[]): Promise<ProductSummary[]> {
     return this.selectSummaries(supplierId)
-      .where(ids ? matchAnyId('products.id', ids) : sql.lit(true))
-      .orderBy(sql`lower(products.name)`)
-      .orderBy('sku')
+      .where(matchAnyId('products.id', ids))
       .execute();
   }
 
-  /** Returns a hash of what `findSummaries` returns, without transferring the rows. */
+  /** Returns all of the supplier's products by name. */
+  async findSummariesJson(supplierId: string): Promise<string> {
+    const { json } = await this.database.query
+      .selectFrom(this.selectSummaries(supplierId).as('summary'))
+      .select(
+        aggregateAsJsonText<ProductSummary>(
+          productSummarySchema.keyof().options,
+          sql`lower(name), sku`,
+        ).as('json'),
+      )
+      .executeTakeFirstOrThrow();
+    return json;
+  }
+
+  /** Returns a hash of what `findSummariesJson` returns, without transferring the rows. */
   async findSummariesHash(supplierId: string): Promise<string> {
     const { hash } = await this.database.query
       .selectFrom(this.selectSummaries(supplierId).as('summary'))

@@ -1,11 +1,11 @@
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
 import { Injectable, StreamableFile } from '@nestjs/common';
 import type { SupplierContext } from '../common/actor.js';
 import { ApiError, NotFoundError } from '../common/api-error.js';
 import type { ConditionalResponse } from '../common/conditional-response.js';
+import { ResponseCache } from '../common/response-cache.js';
 import { mapConstraintViolation } from '../database/constraint-errors.js';
 import { Database } from '../database/database.js';
+import { serializeObject } from '../database/json-text.js';
 import { assertRowsExist } from '../database/supplier-rows.js';
 import { PriceListsService } from '../price-lists/price-lists.service.js';
 import { createPhotoFile } from './photo-processing.js';
@@ -19,7 +19,7 @@ import type {
   ProductRequest,
 } from './products.dto.js';
 
-const compress = promisify(gzip);
+const MAX_CACHE_BYTES = 4 * 1024 * 1024;
 
 const rejectDuplicateSku = mapConstraintViolation(
   'products_sku_key',
@@ -34,6 +34,8 @@ const rejectUnknownCategory = mapConstraintViolation(
 
 @Injectable()
 export class ProductsService {
+  private readonly cache = new ResponseCache(MAX_CACHE_BYTES);
+
   constructor(
     private readonly database: Database,
     private readonly products: ProductRepository,
@@ -42,19 +44,22 @@ export class ProductsService {
   ) {}
 
   /** The app holds the whole list and searches it locally, so an unchanged list is not sent again. */
-  async listProducts(
+  listProducts(
     { supplierId }: SupplierContext,
-    ifNoneMatch = '',
+    ifNoneMatch?: string,
   ): Promise<ConditionalResponse> {
-    const etag = `W/"${await this.products.findSummariesHash(supplierId)}"`;
-    if (ifNoneMatch.includes(etag)) {
-      return { etag };
-    }
-    const body: ProductCollection = {
-      etag,
-      items: await this.products.findSummaries(supplierId),
-    };
-    return { etag, gzippedBody: await compress(JSON.stringify(body)) };
+    return this.cache.getResponse(
+      {
+        getEtag: async () =>
+          `W/"${supplierId}-${await this.products.findSummariesHash(supplierId)}"`,
+        buildJson: async etag =>
+          serializeObject<ProductCollection, 'items'>(
+            { etag },
+            { items: await this.products.findSummariesJson(supplierId) },
+          ),
+      },
+      ifNoneMatch,
+    );
   }
 
   async getProduct(
