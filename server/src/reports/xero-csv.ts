@@ -63,6 +63,14 @@ function toPounds(amountMinor: number): Big {
   return Big(amountMinor).div(100);
 }
 
+/** Exempts a negative amount from formula escaping. Options for every cell would be slow. */
+function formatPounds(
+  pounds: Big,
+): string | { value: string; escape_formulas: false } {
+  const value = pounds.toFixed(2);
+  return value.startsWith('-') ? { value, escape_formulas: false } : value;
+}
+
 /** Returns DD/MM/YYYY for a YYYY-MM-DD `date`. */
 function formatXeroDate(date: string): string {
   return date.split('-').toReversed().join('/');
@@ -131,10 +139,7 @@ export function createXeroCsv(
     columns: COLUMNS,
     record_delimiter: 'windows',
     quoted_match: /[\r\n]/,
-    cast: {
-      // Only text is escaped: a negative amount also starts with a formula character.
-      string: value => ({ value, escape_formulas: true }),
-      object: pounds => (pounds as unknown as Big).toFixed(2),
-    },
+    escape_formulas: true,
+    cast: { object: pounds => formatPounds(pounds as unknown as Big) },
   });
 }
