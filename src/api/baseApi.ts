@@ -10,8 +10,9 @@ import { type ApiRequest, type Credentials, sendRequest } from './sendRequest';
 
 export const CACHE_RETENTION_SECONDS = 14 * 24 * 60 * 60;
 
-/** Android's timeout covers the whole exchange, including the upload of a 10 MB file. */
-const UPLOAD_TIMEOUT_MS = 120_000;
+/** Covers the upload of a 10 MB file, which Android's timeout includes, or work on 50,000 rows. */
+const IMPORT_TIMEOUT_MS = 120_000;
+const IMPORT_ENDPOINTS = ['uploadImportFile', 'previewImport', 'applyImport'];
 
 interface State {
   session: Credentials;
@@ -32,8 +33,9 @@ const baseQuery: BaseQueryFn<ApiRequest, unknown, RequestError> = async (
     {
       ...request,
       headers: { 'If-None-Match': cachedData?.etag },
-      timeoutMs:
-        endpoint === 'uploadImportFile' ? UPLOAD_TIMEOUT_MS : undefined,
+      timeoutMs: IMPORT_ENDPOINTS.includes(endpoint)
+        ? IMPORT_TIMEOUT_MS
+        : undefined,
     },
   );
   if (result.error) {
