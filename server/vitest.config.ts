@@ -5,6 +5,8 @@ export default defineConfig({
     globals: true,
     execArgv: ['--import', './test/support/worker-loader.ts'],
     include: ['{src,dev,test}/**/*.test.ts'],
+    // As in src/main.ts.
+    setupFiles: ['zod/compile'],
     globalSetup: 'test/support/global-setup.ts',
     testTimeout: 60_000,
     hookTimeout: 60_000,

@@ -1,3 +1,5 @@
+// Compiles each schema on its first use. It applies only to the modules imported after it.
+import 'zod/compile';
 import { NestFactory } from '@nestjs/core';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import { AppModule } from './app.module.js';

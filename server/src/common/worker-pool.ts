@@ -3,7 +3,9 @@ import { Piscina } from 'piscina';
 
 const MAX_THREAD_COUNT = 2;
 const MAX_HEAP_MB = 768;
-const IDLE_TIMEOUT_MS = 60_000;
+
+/** An idle thread collects no garbage, so only ending it returns its last task's memory. */
+const IDLE_TIMEOUT_MS = 1_000;
 
 /**
  * Returns threads, started on demand, for work that would block the event loop.

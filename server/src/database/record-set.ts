@@ -9,10 +9,13 @@ function toSnakeCase(name: string): string {
 export function serializeRecords<Row extends object>(rows: Row[]): string {
   const keys = Object.keys(rows[0] ?? {}) as (keyof Row & string)[];
   const columns = keys.map(toSnakeCase);
+  // Encoding row by row keeps a large import from holding a second copy of every object.
   const records = rows.map(row =>
-    Object.fromEntries(keys.map((key, index) => [columns[index], row[key]])),
+    JSON.stringify(
+      Object.fromEntries(keys.map((key, index) => [columns[index], row[key]])),
+    ),
   );
-  return JSON.stringify(records);
+  return `[${records.join(',')}]`;
 }
 
 /** Passes the result of `serializeRecords` as one parameter, typed as rows of `table`. */

@@ -1,4 +1,5 @@
 // The entry module of the import's worker threads.
+import 'zod/compile';
 import { ApiError, type ErrorResponse } from '../common/api-error.js';
 import { serializeRecords } from '../database/record-set.js';
 import type {
@@ -79,16 +80,19 @@ export async function parseFile({
   }
 }
 
-export function planImport({
-  kind,
-  tableJson,
-  mapping,
-  storedTables,
-}: PlanRequest): ImportPlan {
+function runPlanner({ kind, tableJson, mapping, storedTables }: PlanRequest) {
   const stored = parseTables(storedTables);
   const rows = mapRows(JSON.parse(tableJson), mapping);
   const planner = new PLANNER_BY_KIND[kind](rows, mapping, stored);
-  const report = planRows(rows, planner);
+  return { planner, report: planRows(rows, planner) };
+}
+
+export function previewImport(request: PlanRequest): ImportReport {
+  return runPlanner(request).report;
+}
+
+export function planImport(request: PlanRequest): ImportPlan {
+  const { planner, report } = runPlanner(request);
   const changedTables = Object.entries<object[]>(
     planner.getChangedRecords(),
   ).map(([table, records]) => ({

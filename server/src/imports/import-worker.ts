@@ -8,7 +8,7 @@ import type {
   ParseResult,
   PlanRequest,
 } from './import-tasks.js';
-import type { ImportUpload } from './imports.dto.js';
+import type { ImportReport, ImportUpload } from './imports.dto.js';
 
 const TASK_TIMEOUT_MS = 30_000;
 
@@ -45,6 +45,10 @@ export class ImportWorker implements OnApplicationShutdown {
     return result;
   }
 
+  previewImport(request: PlanRequest): Promise<ImportReport> {
+    return this.runTask('previewImport', request);
+  }
+
   planImport(request: PlanRequest): Promise<ImportPlan> {
     return this.runTask('planImport', request);
   }
@@ -58,7 +62,7 @@ export class ImportWorker implements OnApplicationShutdown {
   }
 
   private async runTask<Result>(
-    name: 'parseFile' | 'planImport' | 'exportPriceList',
+    name: 'parseFile' | 'previewImport' | 'planImport' | 'exportPriceList',
     input: object,
   ): Promise<Result> {
     if (this.pendingTaskCount >= MAX_PENDING_TASK_COUNT) {

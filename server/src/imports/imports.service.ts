@@ -11,7 +11,7 @@ import { assertRowsExist } from '../database/supplier-rows.js';
 import { JobQueue } from '../jobs/job-queue.js';
 import { SupplierJobRunner } from '../jobs/supplier-job-runner.js';
 import { MAX_FILE_BYTES } from './import-limits.js';
-import type { ImportPlan } from './import-tasks.js';
+import type { PlanRequest } from './import-tasks.js';
 import { ImportWorker } from './import-worker.js';
 import { ImportRepository } from './import.repository.js';
 import type {
@@ -73,8 +73,9 @@ export class ImportsService implements OnModuleInit {
     id: string,
     mapping: ImportMapping,
   ): Promise<ImportReport> {
-    const { report } = await this.planImport(supplierId, id, mapping);
-    return report;
+    return this.worker.previewImport(
+      await this.loadPlanRequest(supplierId, id, mapping),
+    );
   }
 
   /** Plans again from the current data, so a repeated request changes nothing. */
@@ -84,7 +85,9 @@ export class ImportsService implements OnModuleInit {
     mapping: ImportMapping,
   ): Promise<ImportReport> {
     await this.imports.lockImports(supplierId);
-    const plan = await this.planImport(supplierId, id, mapping);
+    const plan = await this.worker.planImport(
+      await this.loadPlanRequest(supplierId, id, mapping),
+    );
     for (const table of plan.changedTables) {
       await this.imports
         .upsertRecords(supplierId, table)
@@ -114,17 +117,17 @@ export class ImportsService implements OnModuleInit {
     });
   }
 
-  private async planImport(
+  private async loadPlanRequest(
     supplierId: string,
     id: string,
     mapping: ImportMapping,
-  ): Promise<ImportPlan> {
+  ): Promise<PlanRequest> {
     const file = await this.imports.findFile(supplierId, id);
     if (!file) {
       throw new NotFoundError('Import file', id);
     }
     const storedTables = await this.imports.readTables(supplierId, file.kind);
-    return this.worker.planImport({ ...file, mapping, storedTables });
+    return { ...file, mapping, storedTables };
   }
 
   private deleteExpiredFiles({ supplierId }: SupplierContext): Promise<void> {
