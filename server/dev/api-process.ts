@@ -32,12 +32,13 @@ export function checkReadiness(url: string): Promise<boolean> {
 export async function startApiProcess(
   environment: NodeJS.ProcessEnv,
   nodeArguments: string[] = [],
+  stdout: 'inherit' | 'ignore' = 'inherit',
 ): Promise<ApiProcess> {
   const port = environment.PORT ?? String(await findFreePort());
   const url = `http://127.0.0.1:${port}`;
   const child = spawn(process.execPath, [...nodeArguments, ENTRY_POINT], {
     env: { ...environment, HOST: '127.0.0.1', PORT: port },
-    stdio: ['ignore', 'inherit', 'inherit'],
+    stdio: ['ignore', stdout, 'inherit'],
   });
   const exit = once(child, 'exit');
 

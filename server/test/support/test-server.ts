@@ -1,19 +1,13 @@
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
-import { Test } from '@nestjs/testing';
 import type { InjectOptions } from 'fastify';
 import { type Kysely, sql } from 'kysely';
 import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
+import { createInProcessApplication } from '../../dev/in-process-application.js';
 import {
   createTemporaryDatabase,
   dropDatabase,
 } from '../../dev/local-database.js';
 import { ManualClock } from '../../dev/manual-clock.js';
-import { AppModule } from '../../src/app.module.js';
-import {
-  configureApplication,
-  createHttpAdapter,
-} from '../../src/application.js';
-import { Clock } from '../../src/common/clock.js';
 import { AppConfig } from '../../src/config/app-config.js';
 import { createConnectionPool } from '../../src/database/connection.js';
 import type { DB } from '../../src/database/tables.generated.js';
@@ -45,15 +39,7 @@ export class TestServer {
       OPERATOR_EMAIL: 'privacy@dawnrun.example',
       ...environment,
     });
-    const module = await Test.createTestingModule({ imports: [AppModule] })
-      .overrideProvider(AppConfig)
-      .useValue(config)
-      .overrideProvider(Clock)
-      .useValue(this.clock)
-      .compile();
-    this.application = module.createNestApplication(createHttpAdapter(config));
-    await configureApplication(this.application);
-    await this.application.init();
+    this.application = await createInProcessApplication(config, this.clock);
   }
 
   async stop() {
