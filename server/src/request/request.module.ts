@@ -5,6 +5,7 @@ import { AuthModule } from '../auth/auth.module.js';
 import { AppConfig } from '../config/app-config.js';
 import { OrdersModule } from '../orders/orders.module.js';
 import { ApiErrorFilter } from './api-error.filter.js';
+import { InFlightInterceptor } from './in-flight.interceptor.js';
 import { createLoggerOptions } from './logger-options.js';
 import { TransactionInterceptor } from './transaction.interceptor.js';
 import { createValidationPipe } from './validation-pipe.js';
@@ -22,6 +23,7 @@ import { createValidationPipe } from './validation-pipe.js';
   providers: [
     { provide: APP_FILTER, useClass: ApiErrorFilter },
     { provide: APP_PIPE, useFactory: createValidationPipe },
+    { provide: APP_INTERCEPTOR, useClass: InFlightInterceptor },
     // In this order, a response that fails serialisation also rolls back.
     { provide: APP_INTERCEPTOR, useClass: TransactionInterceptor },
     { provide: APP_INTERCEPTOR, useClass: StandardSchemaSerializerInterceptor },
