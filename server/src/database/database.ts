@@ -6,6 +6,14 @@ import { AppConfig } from '../config/app-config.js';
 import { createConnectionPool } from './connection.js';
 import type { DB } from './tables.generated.js';
 
+const CONNECTION_OPTIONS = [
+  '-c role=dawnrun_anonymous',
+  // Row-level security inflates cost estimates enough to trigger JIT on short queries.
+  '-c jit=off',
+  // Releases the locks of an instance whose host fails without closing its connections.
+  '-c idle_in_transaction_session_timeout=2min',
+];
+
 @Injectable()
 export class Database implements OnApplicationShutdown {
   private readonly pool: Kysely<DB>;
@@ -15,8 +23,7 @@ export class Database implements OnApplicationShutdown {
     this.pool = createConnectionPool({
       connectionString: config.values.DATABASE_URL,
       max: config.values.DATABASE_POOL_SIZE,
-      // Row-level security inflates cost estimates enough to trigger JIT on short queries.
-      options: '-c role=dawnrun_anonymous -c jit=off',
+      options: CONNECTION_OPTIONS.join(' '),
     });
   }
 
