@@ -1,10 +1,17 @@
 import { z } from 'zod';
-import { emailSchema, nameSchema, roleSchema } from '../common/schemas.js';
+import {
+  emailSchema,
+  nameSchema,
+  roleSchema,
+  wellFormedTextSchema,
+} from '../common/schemas.js';
 
 export const MIN_PASSWORD_LENGTH = 10;
 const MAX_PASSWORD_LENGTH = 128;
 
-export const passwordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
+export const passwordSchema = wellFormedTextSchema
+  .min(1)
+  .max(MAX_PASSWORD_LENGTH);
 const newPasswordSchema = passwordSchema.min(MIN_PASSWORD_LENGTH);
 export const codeSchema = z.string().min(1).max(40);
 

@@ -7,16 +7,16 @@ import {
   MAX_QUANTITY,
 } from './limits.js';
 
-/** Trimmed text that PostgreSQL can store: no NUL character and no unpaired surrogate. */
+/** Text that PostgreSQL can store: no NUL character and no unpaired surrogate. */
+export const wellFormedTextSchema = z
+  .string()
+  .refine(
+    text => !text.includes('\0') && text.isWellFormed(),
+    'Expected well-formed Unicode without NUL characters',
+  );
+
 export function createTextSchema(maxLength: number): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .max(maxLength)
-    .refine(
-      text => !text.includes('\0') && text.isWellFormed(),
-      'Expected well-formed Unicode without NUL characters',
-    );
+  return wellFormedTextSchema.trim().max(maxLength);
 }
 
 export function createUniqueListSchema<Item>(
