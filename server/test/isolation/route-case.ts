@@ -21,8 +21,11 @@ export interface MemberRouteCase {
   >;
 }
 
+interface AccountRouteCase {
+  access: 'public' | 'session';
+  /** A well-formed body, if the route takes one. */
+  body?: object;
+}
+
 /** Isolation cases by operationId. */
-export type RouteCases = Record<
-  string,
-  MemberRouteCase | { access: 'public' | 'session' }
->;
+export type RouteCases = Record<string, MemberRouteCase | AccountRouteCase>;

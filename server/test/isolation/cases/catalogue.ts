@@ -10,6 +10,11 @@ export const cases: RouteCases = {
       await createTestProduct(tenant);
       return { url: `/catalogue?customerId=${tenant.customerId}` };
     },
+    foreignReferences: {
+      customerId: (_tenant, other) => ({
+        url: `/catalogue?customerId=${other.customerId}`,
+      }),
+    },
   },
   listUsualProducts: {
     access: ['customer', 'staff'],
@@ -17,6 +22,11 @@ export const cases: RouteCases = {
     async createRequest(tenant) {
       await createOpenOrder(tenant);
       return { url: `/catalogue/usuals?siteId=${tenant.siteId}` };
+    },
+    foreignReferences: {
+      siteId: (_tenant, other) => ({
+        url: `/catalogue/usuals?siteId=${other.siteId}`,
+      }),
     },
   },
   getProductInformation: {

@@ -8,6 +8,14 @@ async function createCategoryUrl(tenant: TestTenant) {
   return `/categories/${(await createTestCategory(tenant)).id}`;
 }
 
+async function createReordering(tenant: TestTenant) {
+  return {
+    method: 'PUT',
+    url: '/categories/order',
+    body: { categoryIds: [(await createTestCategory(tenant)).id] },
+  } as const;
+}
+
 export const cases: RouteCases = {
   listCategories: {
     access: ['staff'],
@@ -25,11 +33,10 @@ export const cases: RouteCases = {
   reorderCategories: {
     access: ['staff'],
     target: 'resource',
-    createRequest: async tenant => ({
-      method: 'PUT',
-      url: '/categories/order',
-      body: { categoryIds: [(await createTestCategory(tenant)).id] },
-    }),
+    createRequest: createReordering,
+    foreignReferences: {
+      categoryIds: (_tenant, other) => createReordering(other),
+    },
   },
   updateCategory: {
     access: ['staff'],

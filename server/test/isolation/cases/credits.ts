@@ -20,11 +20,15 @@ async function createResolution(
   action: 'accept' | 'decline',
   overrides = {},
 ) {
-  const { id } = await createOpenReport(tenant);
+  const { id, lines } = await createOpenReport(tenant);
   return {
     method: 'POST',
     url: `/problem-reports/${id}/${action}`,
-    body: { response: 'Checked with the driver', ...overrides },
+    body: {
+      response: 'Checked with the driver',
+      lines: [{ productId: lines[0].productId, acceptedQty: 1 }],
+      ...overrides,
+    },
   } as const;
 }
 
@@ -55,6 +59,12 @@ export const cases: RouteCases = {
     async createRequest(tenant) {
       const { orderId } = await createOpenReport(tenant);
       return { url: `/problem-reports?orderId=${orderId}` };
+    },
+    foreignReferences: {
+      async orderId(_tenant, other) {
+        const { orderId } = await createOpenReport(other);
+        return { url: `/problem-reports?orderId=${orderId}` };
+      },
     },
   },
   countOpenProblemReports: {

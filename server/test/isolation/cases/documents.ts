@@ -11,6 +11,16 @@ export const cases: RouteCases = {
         url: `/documents?customerId=${tenant.customerId}&siteId=${tenant.siteId}`,
       };
     },
+    foreignReferences: {
+      async customerId(_tenant, other) {
+        await createApprovedOrder(other);
+        return { url: `/documents?customerId=${other.customerId}` };
+      },
+      async siteId(_tenant, other) {
+        await createApprovedOrder(other);
+        return { url: `/documents?siteId=${other.siteId}` };
+      },
+    },
   },
   downloadDocument: {
     access: ['customer', 'staff'],

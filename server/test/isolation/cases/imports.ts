@@ -6,7 +6,11 @@ const CSV = 'SKU,Name,Price\n001,Whole milk,1.68';
 
 async function createImportRequest(tenant: TestTenant, action: string) {
   const { url, mapping } = await prepareImport(tenant, CSV);
-  return { method: 'POST', url: `${url}/${action}`, body: mapping } as const;
+  const body = {
+    ...mapping,
+    defaultTextByField: { unit: 'bottle', ...mapping.defaultTextByField },
+  };
+  return { method: 'POST', url: `${url}/${action}`, body } as const;
 }
 
 export const cases: RouteCases = {

@@ -1,5 +1,11 @@
-import { createTestInvitation } from '../../support/account-factories.js';
+import {
+  createTestInvitation,
+  NEW_PASSWORD,
+  WRONG_CODE,
+} from '../../support/account-factories.js';
 import type { RouteCases } from '../route-case.js';
+
+const invitation = { email: 'invited@test.example', code: WRONG_CODE };
 
 function createInvitationRequest({ customerId }) {
   return {
@@ -10,9 +16,12 @@ function createInvitationRequest({ customerId }) {
 }
 
 export const cases: RouteCases = {
-  previewInvitation: { access: 'public' },
-  acceptInvitation: { access: 'public' },
-  addMembership: { access: 'session' },
+  previewInvitation: { access: 'public', body: invitation },
+  acceptInvitation: {
+    access: 'public',
+    body: { ...invitation, password: NEW_PASSWORD },
+  },
+  addMembership: { access: 'session', body: { code: WRONG_CODE } },
   createInvitation: {
     access: ['staff'],
     target: 'resource',

@@ -34,6 +34,11 @@ export const cases: RouteCases = {
     createRequest: ({ siteId }) => ({
       url: `/ordering-terms?siteId=${siteId}`,
     }),
+    foreignReferences: {
+      siteId: (_tenant, other) => ({
+        url: `/ordering-terms?siteId=${other.siteId}`,
+      }),
+    },
   },
   placeOrder: {
     access: ['customer', 'staff'],

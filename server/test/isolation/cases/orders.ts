@@ -9,6 +9,16 @@ export const cases: RouteCases = {
       await createOpenOrder(tenant);
       return { url: `/orders?customerId=${tenant.customerId}` };
     },
+    foreignReferences: {
+      async customerId(_tenant, other) {
+        await createOpenOrder(other);
+        return { url: `/orders?customerId=${other.customerId}` };
+      },
+      async siteId(_tenant, other) {
+        await createOpenOrder(other);
+        return { url: `/orders?siteId=${other.siteId}` };
+      },
+    },
   },
   getOrder: {
     access: ['customer', 'staff'],

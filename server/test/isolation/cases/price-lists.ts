@@ -20,6 +20,14 @@ async function createAssignment(tenant: TestTenant, customerOwner = tenant) {
   } as const;
 }
 
+function createCopy({ priceListId }: TestTenant) {
+  return {
+    method: 'POST',
+    url: '/price-lists',
+    body: { name: 'Hotels', copyFromId: priceListId },
+  } as const;
+}
+
 export const cases: RouteCases = {
   listPriceLists: {
     access: ['staff'],
@@ -37,11 +45,8 @@ export const cases: RouteCases = {
   createPriceList: {
     access: ['staff'],
     target: 'resource',
-    createRequest: ({ priceListId }) => ({
-      method: 'POST',
-      url: '/price-lists',
-      body: { name: 'Hotels', copyFromId: priceListId },
-    }),
+    createRequest: createCopy,
+    foreignReferences: { copyFromId: (_tenant, other) => createCopy(other) },
   },
   renamePriceList: {
     access: ['staff'],

@@ -20,7 +20,10 @@ function createSaveRequests(
     return {
       method,
       url: await createUrl(tenant),
-      body: createProductRequest(overrides),
+      body: createProductRequest({
+        prices: [{ priceListId: tenant.priceListId, unitPriceMinor: 100 }],
+        ...overrides,
+      }),
     };
   }
   return {

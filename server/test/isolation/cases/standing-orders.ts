@@ -32,6 +32,12 @@ export const cases: RouteCases = {
       await createStandingOrder(tenant);
       return { url: `/standing-orders?siteId=${tenant.siteId}` };
     },
+    foreignReferences: {
+      async siteId(_tenant, other) {
+        await createStandingOrder(other);
+        return { url: `/standing-orders?siteId=${other.siteId}` };
+      },
+    },
   },
   createStandingOrder: {
     access: ['customer', 'staff'],
