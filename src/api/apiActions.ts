@@ -8,6 +8,7 @@ export interface ServerClock {
 }
 
 export interface CachedQuery {
+  data?: unknown;
   fulfilledTimeStamp?: number;
 }
 

@@ -65,6 +65,17 @@ it('ignores the leftover rows of a query that became smaller', async () => {
   });
 });
 
+it('keeps the data of a query when its age is renewed', async () => {
+  const { cache } = createCache();
+  await cache.writeQuery('first', CACHE_KEY, createQuery('orders', 60_000));
+
+  await cache.writeMetadata('first', CACHE_KEY, createQuery('orders'));
+
+  expect(await cache.readQueries('first')).toEqual({
+    [CACHE_KEY]: createQuery('orders'),
+  });
+});
+
 it('deletes a query that is older than the retention period', async () => {
   const { cache, storage } = createCache();
   await cache.writeQuery(

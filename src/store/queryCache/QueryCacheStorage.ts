@@ -4,7 +4,7 @@ import type { KeyValueStorage } from '../../device/KeyValueStorage';
 
 const KEY_PREFIX = 'queryCache:';
 /** Increment when a response changes incompatibly; entries of other versions are deleted. */
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 /** Android cannot read a row over 2 MB, and a UTF-16 code unit takes up to 3 bytes. */
 const MAX_CHUNK_LENGTH = 600_000;
 const MAX_ENTRY_COUNT = 200;
@@ -14,9 +14,9 @@ function getMembershipPrefix(membershipId: string): string {
 }
 
 /** The last chunk is always shorter than MAX_CHUNK_LENGTH, which marks the end of the entry. */
-function serializeToChunks(query: CachedQuery): string[] {
+function serializeToChunks(data: unknown): string[] {
   // Escaping surrogates means that no chunk can end in half a character.
-  const json = JSON.stringify(query).replace(
+  const json = JSON.stringify(data).replace(
     /[\ud800-\udfff]/g,
     unit => `\\u${unit.charCodeAt(0).toString(16)}`,
   );
@@ -26,12 +26,20 @@ function serializeToChunks(query: CachedQuery): string[] {
   );
 }
 
-function parseChunks(chunks: string[]): CachedQuery {
-  const lastIndex = chunks.findIndex(chunk => chunk.length < MAX_CHUNK_LENGTH);
-  return JSON.parse(chunks.slice(0, lastIndex + 1).join(''));
+function serializeMetadata(query: CachedQuery): string {
+  return JSON.stringify({ ...query, data: undefined });
 }
 
-/** Stores query results per membership, and so per user, as `<prefix><chunk index>:<cache key>`. */
+function parseRows([metadata, ...chunks]: string[]): CachedQuery {
+  const lastIndex = chunks.findIndex(chunk => chunk.length < MAX_CHUNK_LENGTH);
+  const data = JSON.parse(chunks.slice(0, lastIndex + 1).join(''));
+  return { ...JSON.parse(metadata), data };
+}
+
+/**
+ * Stores query results per membership, and so per user, as `<prefix><row index>:<cache key>`.
+ * Row 0 holds a query's metadata, and the later rows hold the chunks of its data.
+ */
 export class QueryCacheStorage {
   constructor(private readonly storage: KeyValueStorage) {}
 
@@ -40,12 +48,19 @@ export class QueryCacheStorage {
     cacheKey: string,
     query: CachedQuery,
   ): Promise<void> {
-    const prefix = getMembershipPrefix(membershipId);
-    const entries = serializeToChunks(query).map((chunk, index) => [
-      `${prefix}${index}:${cacheKey}`,
-      chunk,
+    return this.writeRows(membershipId, cacheKey, [
+      serializeMetadata(query),
+      ...serializeToChunks(query.data),
     ]);
-    return this.storage.setMany(Object.fromEntries(entries));
+  }
+
+  /** Renews the age of a query whose data is already stored. */
+  writeMetadata(
+    membershipId: string,
+    cacheKey: string,
+    query: CachedQuery,
+  ): Promise<void> {
+    return this.writeRows(membershipId, cacheKey, [serializeMetadata(query)]);
   }
 
   /** Returns the newest entries within the retention period, and deletes the others. */
@@ -77,6 +92,19 @@ export class QueryCacheStorage {
     );
   }
 
+  private writeRows(
+    membershipId: string,
+    cacheKey: string,
+    rows: string[],
+  ): Promise<void> {
+    const prefix = getMembershipPrefix(membershipId);
+    const entries = rows.map((row, index) => [
+      `${prefix}${index}:${cacheKey}`,
+      row,
+    ]);
+    return this.storage.setMany(Object.fromEntries(entries));
+  }
+
   private async listKeys(prefix: string): Promise<string[]> {
     return (await this.storage.getAllKeys()).filter(key =>
       key.startsWith(prefix),
@@ -91,18 +119,18 @@ export class QueryCacheStorage {
     const values = await this.storage.getMany(await this.listKeys(prefix));
     const storageKeysByCacheKey: Record<string, string[]> = {};
     for (const storageKey of Object.keys(values)) {
-      const [chunkIndex, ...cacheKeyParts] = storageKey
+      const [rowIndex, ...cacheKeyParts] = storageKey
         .slice(prefix.length)
         .split(':');
       const storageKeys = (storageKeysByCacheKey[cacheKeyParts.join(':')] ??=
         []);
-      storageKeys[Number(chunkIndex)] = storageKey;
+      storageKeys[Number(rowIndex)] = storageKey;
     }
     return Object.entries(storageKeysByCacheKey).map(
       ([cacheKey, storageKeys]) => ({
         cacheKey,
         storageKeys,
-        query: parseChunks(storageKeys.map(key => values[key] ?? '')),
+        query: parseRows(storageKeys.map(key => values[key] ?? '')),
       }),
     );
   }

@@ -1,30 +1,9 @@
 import { isFulfilled } from '@reduxjs/toolkit';
 import { generatedApi } from '../../api/api.generated';
-import { queryCacheRestored } from '../../api/apiActions';
+import { type CachedQuery, queryCacheRestored } from '../../api/apiActions';
 import type { KeyValueStorage } from '../../device/KeyValueStorage';
 import type { RootState, StartListening } from '../storeTypes';
 import { QueryCacheStorage } from './QueryCacheStorage';
-
-const MIN_REWRITE_INTERVAL_MS = 5 * 60_000;
-
-/**
- * Returns a function that tells whether to store a result now. A result with an ETag is large, and
- * after a 304 only its age has changed, so it is rewritten at most once per interval.
- */
-function createWriteThrottle(): (data: unknown) => boolean {
-  const writeTimeByData = new WeakMap<object, number>();
-  return function shouldWrite(data) {
-    if (typeof data !== 'object' || data === null || !('etag' in data)) {
-      return true;
-    }
-    const isDue =
-      Date.now() - (writeTimeByData.get(data) ?? 0) >= MIN_REWRITE_INTERVAL_MS;
-    if (isDue) {
-      writeTimeByData.set(data, Date.now());
-    }
-    return isDue;
-  };
-}
 
 function selectActiveMembershipId({ session }: RootState): string | null {
   return session.status === 'signedIn' ? session.membershipId : null;
@@ -36,7 +15,24 @@ export function addQueryCacheListeners(
   storage: KeyValueStorage,
 ): void {
   const cache = new QueryCacheStorage(storage);
-  const shouldWrite = createWriteThrottle();
+  // What the device holds for the active membership, by cache key.
+  let storedQueries: Partial<Record<string, CachedQuery>> = {};
+
+  /** RTK Query keeps the identity of unchanged data, which then need not be serialised again. */
+  async function storeQuery(
+    membershipId: string,
+    cacheKey: string,
+    query: CachedQuery,
+  ): Promise<void> {
+    // A context switch during the write replaces `storedQueries`.
+    const queries = storedQueries;
+    if (queries[cacheKey]?.data === query.data) {
+      await cache.writeMetadata(membershipId, cacheKey, query);
+    } else {
+      await cache.writeQuery(membershipId, cacheKey, query);
+      queries[cacheKey] = query;
+    }
+  }
 
   startListening({
     predicate: (_action, state, previousState) =>
@@ -55,6 +51,7 @@ export function addQueryCacheListeners(
         const queries = await pause(
           cache.readQueries(membershipId).catch(() => ({})),
         );
+        storedQueries = { ...queries };
         dispatch(queryCacheRestored({ membershipId, queries }));
       }
     },
@@ -78,10 +75,9 @@ export function addQueryCacheListeners(
       if (
         query?.status === 'fulfilled' &&
         session.cacheMembershipId &&
-        !originalArgs?.search &&
-        shouldWrite(query.data)
+        !originalArgs?.search
       ) {
-        await cache.writeQuery(session.cacheMembershipId, queryCacheKey, query);
+        await storeQuery(session.cacheMembershipId, queryCacheKey, query);
       }
     },
   });
