@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { createTextSearch } from './textSearch';
 
 /** Returns a function that searches `products` by name and SKU, best match first. */
@@ -6,3 +7,6 @@ export function createProductSearch<
 >(products: readonly Product[]): (searchText: string) => Product[] {
   return createTextSearch(products, ({ name, sku }) => `${name} ${sku}`);
 }
+
+/** Builds the index of a list on its first search, so that opening the list does not wait for it. */
+export const getProductSearch = weakMapMemoize(createProductSearch);

@@ -42,10 +42,9 @@ function findMatchingIndexes(texts: string[], term: string): Set<number> {
 }
 
 /** A whole word scores 2 and the start of a word 1, so "ham" ranks Ham above Champagne. */
-function calculateScore(text: string, terms: string[]): number {
-  return terms
-    .flatMap(term => [` ${term}`, ` ${term} `])
-    .filter(pattern => text.includes(pattern)).length;
+function createScorer(terms: string[]): (text: string) => number {
+  const patterns = terms.flatMap(term => [` ${term}`, ` ${term} `]);
+  return text => patterns.filter(pattern => text.includes(pattern)).length;
 }
 
 /**
@@ -64,9 +63,10 @@ export function createTextSearch<Item>(
       .split(/[\s,]+/)
       .filter(Boolean);
     const indexSets = terms.map(term => findMatchingIndexes(texts, term));
+    const calculateScore = createScorer(terms);
     return [...texts.keys()]
       .filter(index => indexSets.every(indexes => indexes.has(index)))
-      .map(index => ({ index, score: calculateScore(texts[index], terms) }))
+      .map(index => ({ index, score: calculateScore(texts[index]) }))
       .sort(
         (first, second) =>
           second.score - first.score || first.index - second.index,

@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useMemo, useState } from 'react';
 import type { ProductSummary } from '../../api/api.generated';
-import { createProductSearch } from '../../domain/productSearch';
+import { getProductSearch } from '../../domain/productSearch';
 
 export interface ProductFilter<Status> {
   searchText: string;
@@ -21,20 +21,16 @@ export function useProductFilter<Status>(
   const [searchText, setSearchText] = useState('');
   const [scope, setScope] = useState<ProductFilter<Status>['scope']>({});
   const { categoryId } = scope;
-  const isSearching = searchText !== '';
 
-  // Building the index is left until the first character, so that it does not delay the list.
-  const searchProducts = useMemo(
-    () => (isSearching && products ? createProductSearch(products) : undefined),
-    [isSearching, products],
-  );
-  const matches = useMemo(
-    () =>
-      (searchProducts?.(searchText) ?? products ?? []).filter(
-        product => !categoryId || product.categoryId === categoryId,
-      ),
-    [categoryId, searchText, products, searchProducts],
-  );
+  const matches = useMemo(() => {
+    const textMatches =
+      products && searchText
+        ? getProductSearch(products)(searchText)
+        : (products ?? []);
+    return textMatches.filter(
+      product => !categoryId || product.categoryId === categoryId,
+    );
+  }, [categoryId, searchText, products]);
 
   return {
     searchText,

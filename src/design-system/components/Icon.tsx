@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useColors } from '../theme';
 import { type ColorName, getToneColors, type Tone } from '../tokens/colors';
 import { MIN_TOUCH_SIZE, radius } from '../tokens/layout';
@@ -13,7 +13,7 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({
+function IconContent({
   icon: Glyph,
   color = 'text',
   size = 20,
@@ -25,6 +25,9 @@ export function Icon({
     </Column>
   );
 }
+
+/** Memoised, because an SVG is the most expensive part of a row or a control to render. */
+export const Icon = memo(IconContent);
 
 interface IconTileProps {
   icon: IconComponent;

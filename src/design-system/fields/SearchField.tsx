@@ -1,6 +1,11 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useState } from 'react';
+import {
+  type ReactNode,
+  startTransition,
+  useOptimistic,
+  useState,
+} from 'react';
 import { TextInput, View } from 'react-native';
 import { IconButton } from '../components/Button';
 import { Icon } from '../components/Icon';
@@ -17,11 +22,25 @@ interface SearchFieldProps {
   autoFocus?: boolean;
 }
 
-export function SearchField(props: SearchFieldProps): ReactNode {
+export function SearchField({
+  value,
+  onChangeText,
+  ...props
+}: SearchFieldProps): ReactNode {
   const colors = useColors();
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const [typedText, setTypedText] = useOptimistic(value);
+
+  // The text shows at once. The results render in a transition, which the next key can interrupt.
+  function changeText(text: string): void {
+    startTransition(() => {
+      setTypedText(text);
+      onChangeText(text);
+    });
+  }
+
   return (
     <View
       style={[fieldStyles.box, styles.box, isFocused && fieldStyles.focused]}
@@ -36,17 +55,19 @@ export function SearchField(props: SearchFieldProps): ReactNode {
         returnKeyType="search"
         maxLength={120}
         maxFontSizeMultiplier={1.6}
+        value={typedText}
+        onChangeText={changeText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[fieldStyles.input, styles.input]}
         {...props}
       />
-      {props.value !== '' && (
+      {value !== '' && (
         <IconButton
           variant="link"
           icon={X}
           label="Clear search"
-          onPress={() => props.onChangeText('')}
+          onPress={() => changeText('')}
         />
       )}
     </View>

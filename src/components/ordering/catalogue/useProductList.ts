@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { weakMapMemoize } from '@reduxjs/toolkit';
 import {
   type Catalogue,
   type CatalogueProduct,
@@ -7,7 +6,7 @@ import {
   useListUsualProductsQuery,
 } from '../../../api/api.generated';
 import type { QueryState } from '../../../api/QueryState';
-import { createProductSearch } from '../../../domain/productSearch';
+import { getProductSearch } from '../../../domain/productSearch';
 import { useRevalidation } from '../../../hooks/useRevalidation';
 import { useBasketScope } from '../BasketScope';
 import {
@@ -26,9 +25,6 @@ export interface ProductList {
   /** Undefined while loading. */
   products: CatalogueProduct[] | undefined;
 }
-
-/** Builds a catalogue's search index on the first search, not when the screen opens. */
-const getProductSearch = weakMapMemoize(createProductSearch<CatalogueProduct>);
 
 /** The catalogue as narrowed by the chips, or by a search, which always covers every product. */
 export function useProductList(): ProductList {

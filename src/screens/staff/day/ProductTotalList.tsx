@@ -1,10 +1,10 @@
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import type { ProductTotal } from '../../../api/api.generated';
 import type { QueryState } from '../../../api/QueryState';
 import { ProductThumbnail } from '../../../components/ProductThumbnail';
 import { QueryList } from '../../../components/QueryList';
 import { Column, ListRow, type Selection, Text } from '../../../design-system';
-import { createProductSearch } from '../../../domain/productSearch';
+import { getProductSearch } from '../../../domain/productSearch';
 import {
   formatCount,
   formatQuantity,
@@ -91,13 +91,13 @@ export function ProductTotalList({
   searchText,
   ...listProps
 }: ProductTotalListProps): ReactNode {
-  const searchProducts = useMemo(
-    () => products && createProductSearch(products),
-    [products],
-  );
   return (
     <QueryList
-      items={searchText ? searchProducts?.(searchText) : products}
+      items={
+        products && searchText
+          ? getProductSearch(products)(searchText)
+          : products
+      }
       getKey={({ productId, unit }) => `${productId} ${unit}`}
       renderItem={product => (
         <ProductTotalRow product={product} selection={selection} />
