@@ -25,3 +25,13 @@ body,
   display: flex;
   flex-direction: column;
 }
+
+/*
+ * A covered screen keeps its layout on a phone, but react-native-screens gives it `display: none`
+ * in a browser. FlashList would measure its rows as 0 pixels high, and mount all of them.
+ */
+#root div[style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+  pointer-events: none !important;
+}

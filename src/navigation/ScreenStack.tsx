@@ -8,6 +8,15 @@ import { BackActionContext, DialogProvider, useColors } from '../design-system';
 
 const Stack = createStackNavigator();
 
+/**
+ * With `animation: 'none'`, a covered screen would get `display: 'none'`. Its list would then
+ * measure the rows as 0 points high, and mount all of them.
+ */
+const INSTANT_TRANSITION = {
+  animation: 'timing',
+  config: { duration: 0 },
+} as const;
+
 function renderScreenLayout({
   navigation,
   route,
@@ -49,7 +58,12 @@ export function ScreenStack({
             screenOptions={{
               headerShown: false,
               cardStyle: styles.card,
-              ...(isMotionReduced && { animation: 'none' }),
+              ...(isMotionReduced && {
+                transitionSpec: {
+                  open: INSTANT_TRANSITION,
+                  close: INSTANT_TRANSITION,
+                },
+              }),
             }}
           >
             {Object.entries(screens).map(([name, component]) => (
