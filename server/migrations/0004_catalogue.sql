@@ -85,6 +85,9 @@ create table offers (
   ends_on date not null,
   -- Null means all customers.
   customer_ids uuid[],
+  -- The idempotency key of the request that created the offer.
+  client_id uuid,
+  unique (supplier_id, client_id),
   check (starts_on <= ends_on),
   foreign key (supplier_id, product_id) references products (supplier_id, id)
 );

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createOpenOrder } from './support/order-factories.js';
 import { createOfferRequest } from './support/product-admin-factories.js';
 import { createTestProduct } from './support/product-factories.js';
@@ -36,6 +37,17 @@ it('applies a new offer to the next order', async () => {
   });
 
   expect(order.lines[0].lineTotalMinor).toBe(300);
+});
+
+it('updates the first offer when clientId is repeated', async () => {
+  const clientId = randomUUID();
+  await postOffer({ clientId, priceMinor: 150 });
+
+  await postOffer({ clientId, priceMinor: 140 });
+
+  expect((await listOffers('status=current')).items).toMatchObject([
+    { priceMinor: 140 },
+  ]);
 });
 
 it.each([

@@ -8,6 +8,7 @@ import { dateSchema, idSchema } from '../common/schemas.js';
 import { Database } from '../database/database.js';
 import { matchSubstring } from '../database/expressions.js';
 import type {
+  CreateOfferRequest,
   Offer,
   OfferListQuery,
   OfferRequest,
@@ -80,13 +81,17 @@ export class OfferRepository {
     return this.selectOffers(context).where('id', '=', id).executeTakeFirst();
   }
 
-  async insertOffer(
+  /** A repeated `clientId` updates its offer, because the user may have edited before the retry. */
+  async upsertOffer(
     supplierId: string,
-    request: OfferRequest,
+    request: CreateOfferRequest,
   ): Promise<string> {
     const { id } = await this.database.query
       .insertInto('offers')
       .values({ ...request, supplierId })
+      .onConflict(conflict =>
+        conflict.columns(['supplierId', 'clientId']).doUpdateSet(request),
+      )
       .returning('id')
       .executeTakeFirstOrThrow();
     return id;

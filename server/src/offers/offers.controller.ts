@@ -11,6 +11,8 @@ import type { Actor } from '../common/actor.js';
 import { CurrentActor, Endpoint, IdParam } from '../common/decorators.js';
 import type { Page } from '../common/pagination.js';
 import {
+  type CreateOfferRequest,
+  createOfferRequestSchema,
   type Offer,
   type OfferListQuery,
   offerListQuerySchema,
@@ -47,7 +49,7 @@ export class OffersController {
   @Endpoint({ access: ['staff'], response: offerSchema })
   createOffer(
     @CurrentActor() actor: Actor,
-    @Body({ schema: offerRequestSchema }) request: OfferRequest,
+    @Body({ schema: createOfferRequestSchema }) request: CreateOfferRequest,
   ): Promise<Offer> {
     return this.offers.createOffer(actor, request);
   }

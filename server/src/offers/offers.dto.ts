@@ -53,7 +53,12 @@ export const offerRequestSchema = z
   })
   .meta({ id: 'OfferRequest' });
 
+export const createOfferRequestSchema = offerRequestSchema
+  .safeExtend({ clientId: idSchema })
+  .meta({ id: 'CreateOfferRequest' });
+
 export type OfferStatus = z.infer<typeof offerStatusSchema>;
 export type Offer = z.infer<typeof offerSchema>;
 export type OfferListQuery = z.infer<typeof offerListQuerySchema>;
 export type OfferRequest = z.infer<typeof offerRequestSchema>;
+export type CreateOfferRequest = z.infer<typeof createOfferRequestSchema>;

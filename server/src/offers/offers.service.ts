@@ -6,7 +6,12 @@ import { Database } from '../database/database.js';
 import { assertRowsExist } from '../database/supplier-rows.js';
 import { ProductRepository } from '../products/product.repository.js';
 import { OfferRepository, type OfferRow } from './offer.repository.js';
-import type { Offer, OfferListQuery, OfferRequest } from './offers.dto.js';
+import type {
+  CreateOfferRequest,
+  Offer,
+  OfferListQuery,
+  OfferRequest,
+} from './offers.dto.js';
 
 @Injectable()
 export class OffersService {
@@ -35,10 +40,10 @@ export class OffersService {
 
   async createOffer(
     context: SupplierContext,
-    request: OfferRequest,
+    request: CreateOfferRequest,
   ): Promise<Offer> {
     await this.assertReferencesExist(context, request);
-    const id = await this.offers.insertOffer(context.supplierId, request);
+    const id = await this.offers.upsertOffer(context.supplierId, request);
     return this.getOffer(context, id);
   }
 

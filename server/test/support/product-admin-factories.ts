@@ -30,6 +30,7 @@ export async function createOfferRequest(
   overrides: Record<string, unknown> = {},
 ) {
   return {
+    clientId: randomUUID(),
     productId: overrides.productId ?? (await createTestProduct(tenant)).id,
     priceMinor: 150,
     startsOn: TODAY,

@@ -5,6 +5,7 @@ import {
   MILK_OFFER,
 } from '../../../../test/factories/productAdminFactories';
 import type { FakeApi } from '../../../../test/fakeApi/createFakeApi';
+import { FakeApiError } from '../../../../test/fakeApi/FakeApiServer';
 import {
   enterText,
   launchSignedIn,
@@ -77,6 +78,20 @@ it('saves without a question when no own price is lower', async () => {
   expect(getCreatedOffers(api)).toMatchObject([
     { productId: MILK.id, priceMinor: 140, customerIds: null },
   ]);
+});
+
+it('repeats the clientId when a failed save is retried', async () => {
+  const api = await enterMilkOffer('1.40');
+  api.setHandler('POST /offers', () => {
+    throw new FakeApiError(504);
+  });
+  await pressControl('Save offer');
+
+  await pressControl('Save offer');
+
+  const [{ clientId }, retry] = getCreatedOffers(api);
+  expect(clientId).toEqual(expect.any(String));
+  expect(retry.clientId).toBe(clientId);
 });
 
 it('requires a customer when the offer is for chosen customers', async () => {

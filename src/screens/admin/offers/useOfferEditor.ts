@@ -17,6 +17,7 @@ import type { EditorState } from '../../../components/editor/EditorScreen';
 import { useEditorForm } from '../../../components/editor/useEditorForm';
 import { useDialogs } from '../../../design-system';
 import { parsePrice } from '../../../domain/prices';
+import { useClientId } from '../../../hooks/useClientId';
 import { useRevalidation } from '../../../hooks/useRevalidation';
 import { useToday } from '../../../hooks/useSupplierTime';
 import {
@@ -46,6 +47,7 @@ export function useOfferEditor({
 }: EditorProps): OfferEditorState {
   const dialogs = useDialogs();
   const today = useToday();
+  const clientId = useClientId();
   const offerQuery = useGetOfferQuery(id ? { id } : skipToken);
   const productsQuery = useListProductsQuery();
   const [createOffer] = useCreateOfferMutation();
@@ -108,7 +110,9 @@ export function useOfferEditor({
       customerIds: getCustomerIds(confirmed),
     };
     const saved = await (
-      id ? updateOffer({ id, offerRequest }) : createOffer({ offerRequest })
+      id
+        ? updateOffer({ id, offerRequest })
+        : createOffer({ createOfferRequest: { ...offerRequest, clientId } })
     ).unwrap();
     editor.markSaved(
       `Offer saved under ${OFFER_STATUSES[saved.status].label}`,
