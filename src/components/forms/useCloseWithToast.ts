@@ -1,14 +1,24 @@
-import { useNavigation } from '@react-navigation/native';
+import {
+  CommonActions,
+  type NavigationAction,
+  useNavigation,
+} from '@react-navigation/native';
 import { useToast } from '../../design-system';
 
-/** Returns a function that confirms a save and closes the screen, unless the user already left it. */
-export function useCloseWithToast(): (message: string) => void {
+/**
+ * Returns a function that confirms a save and closes the screen with `closeAction`. If the user
+ * left during the request, the action is skipped, because it would apply to another screen.
+ */
+export function useCloseWithToast(): (
+  message: string,
+  closeAction?: NavigationAction,
+) => void {
   const navigation = useNavigation();
   const showToast = useToast();
-  return message => {
+  return (message, closeAction = CommonActions.goBack()) => {
     showToast(message);
     if (navigation.isFocused()) {
-      navigation.goBack();
+      navigation.dispatch(closeAction);
     }
   };
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { type Order, useUpdateOrderMutation } from '../../../api/api.generated';
+import { useCloseWithToast } from '../../../components/forms/useCloseWithToast';
 import {
   type BasketSubmission,
   type RequestContent,
@@ -9,7 +10,7 @@ import {
 import { useBasketScope } from '../../../components/ordering/BasketScope';
 import { useBasketDraft } from '../../../components/ordering/useBasketDraft';
 import { useCancelOrder } from '../../../components/orders/useCancelOrder';
-import { useToast, useUnsavedChangesGuard } from '../../../design-system';
+import { useUnsavedChangesGuard } from '../../../design-system';
 import {
   type BasketContent,
   EMPTY_CONTENT,
@@ -45,7 +46,7 @@ export function useOrderEdit(
 ): OrderEdit {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const showToast = useToast();
+  const closeWithToast = useCloseWithToast();
   const cancellation = useCancelOrder();
   const [updateOrder] = useUpdateOrderMutation();
   const draft = useBasketDraft(useBasketScope().basketKey, order);
@@ -59,9 +60,9 @@ export function useOrderEdit(
   const [isBasketApplied, setIsBasketApplied] = useState(false);
   const addedLines = listAddedLines(draft.base, draft.content);
 
-  function closeScreen(): void {
+  function closeScreen(message: string): void {
     markSaved();
-    navigation.goBack();
+    closeWithToast(message);
   }
 
   async function sendChanges(content: RequestContent): Promise<void> {
@@ -72,8 +73,7 @@ export function useOrderEdit(
     if (isBasketApplied) {
       dispatch(basketCleared({ basketKey }));
     }
-    showToast(`Order ${order.number} saved`);
-    closeScreen();
+    closeScreen(`Order ${order.number} saved`);
   }
 
   function moveAdditionsToBasket(): void {
@@ -84,8 +84,7 @@ export function useOrderEdit(
       isBasketApplied ? 'overwrite' : 'sum',
     );
     dispatch(basketChanged({ basketKey, changes }));
-    showToast('Moved to your basket');
-    closeScreen();
+    closeScreen('Moved to your basket');
   }
 
   return {
@@ -103,7 +102,8 @@ export function useOrderEdit(
     },
     async cancelOrder() {
       if (await cancellation.cancelOrder(order)) {
-        closeScreen();
+        markSaved();
+        navigation.goBack();
       }
     },
     moveAdditionsToBasket:

@@ -1,6 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { v4 as generateId } from 'uuid';
+import { StackActions } from '@react-navigation/native';
 import {
   type CreditableInvoice,
   type ProblemReason,
@@ -9,10 +7,12 @@ import {
 } from '../../../api/api.generated';
 import type { QueryState } from '../../../api/QueryState';
 import { describeCreditPrompt } from '../../../components/credits/creditPrompt';
+import { useCloseWithToast } from '../../../components/forms/useCloseWithToast';
 import { useNotePrompt } from '../../../components/useNotePrompt';
-import { useToast, useUnsavedChangesGuard } from '../../../design-system';
+import { useUnsavedChangesGuard } from '../../../design-system';
 import { calculateCredit } from '../../../domain/creditAmounts';
 import { useActiveContext } from '../../../hooks/useActiveContext';
+import { useClientId } from '../../../hooks/useClientId';
 import { useDraftValues } from '../../../hooks/useDraftValues';
 
 export interface LineProblem {
@@ -34,14 +34,12 @@ interface ProblemForm {
 const NO_PROBLEM: LineProblem = { reason: 'missing', reportedQty: 0 };
 
 export function useProblemForm(orderId: string): ProblemForm {
-  const navigation = useNavigation();
   const promptForNote = useNotePrompt();
-  const showToast = useToast();
+  const closeWithToast = useCloseWithToast();
   const { role, supplier } = useActiveContext().membership;
   const query = useGetCreditableInvoiceQuery({ id: orderId });
   const [createReport] = useCreateProblemReportMutation();
-  // One key for the life of the form, so that a retry after a timeout cannot credit twice.
-  const [clientId] = useState(() => generateId());
+  const clientId = useClientId();
   const { valueById, setValue } = useDraftValues<LineProblem>();
 
   const isStaff = role === 'staff';
@@ -79,9 +77,9 @@ export function useProblemForm(orderId: string): ProblemForm {
         }).unwrap(),
     });
     if (report) {
-      showToast(isStaff ? 'Credit note issued' : 'Report sent');
       markSaved();
-      navigation.dispatch(
+      closeWithToast(
+        isStaff ? 'Credit note issued' : 'Report sent',
         StackActions.replace('ProblemReport', { reportId: report.id }),
       );
     }

@@ -1,12 +1,12 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import { useState } from 'react';
-import { v4 as generateId } from 'uuid';
 import {
   type StandingOrder,
   useCreateStandingOrderMutation,
   useListStandingOrdersQuery,
   useUpdateStandingOrderMutation,
 } from '../../../api/api.generated';
+import { useCloseWithToast } from '../../../components/forms/useCloseWithToast';
 import {
   type BasketSubmission,
   type RequestContent,
@@ -15,10 +15,11 @@ import {
 import { useBasketScope } from '../../../components/ordering/BasketScope';
 import { useBasketDraft } from '../../../components/ordering/useBasketDraft';
 import { useOrderingTerms } from '../../../components/ordering/useOrderingTerms';
-import { useToast, useUnsavedChangesGuard } from '../../../design-system';
+import { useUnsavedChangesGuard } from '../../../design-system';
 import { hasPassed } from '../../../domain/cutoff';
 import { getWeekday } from '../../../domain/weekdays';
 import { useActiveContext } from '../../../hooks/useActiveContext';
+import { useClientId } from '../../../hooks/useClientId';
 import { useSupplierTime } from '../../../hooks/useSupplierTime';
 import type { RootRoutes } from '../../../navigation/routeParams';
 import {
@@ -44,16 +45,15 @@ export function useStandingOrderForm({
   origin,
   initial,
 }: RootRoutes['StandingOrderEdit']): StandingOrderForm {
-  const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const showToast = useToast();
+  const closeWithToast = useCloseWithToast();
   const { membership } = useActiveContext();
   const { siteId, basketKey: draftKey } = useBasketScope();
   const listQuery = useListStandingOrdersQuery({ siteId });
   const deliveryDates = useOrderingTerms().currentData?.deliveryDates;
   const [createStandingOrder] = useCreateStandingOrderMutation();
   const [updateStandingOrder] = useUpdateStandingOrderMutation();
-  const [clientId] = useState(() => generateId());
+  const clientId = useClientId();
   const [chosenWeekdays, setWeekdays] = useState<number[]>();
   const draft = useBasketDraft(draftKey, initial);
   const submission = useBasketSubmission();
@@ -103,9 +103,9 @@ export function useStandingOrderForm({
         basketCleared({ basketKey: getBasketKey(membership.id, siteId) }),
       );
     }
-    showToast('Standing order saved');
     markSaved();
-    navigation.dispatch(
+    closeWithToast(
+      'Standing order saved',
       origin === 'standingOrders'
         ? StackActions.pop()
         : StackActions.replace('StandingOrders', { ...site, standingOrderId }),
