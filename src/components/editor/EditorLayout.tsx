@@ -36,6 +36,12 @@ export function EditorLayout({
   const selection = useSelection();
   const { selectedId, selectId } = selection;
   const isWide = useIsWide();
+
+  function closeDeletedItem(): void {
+    selection.isUnsavedRef.current = false;
+    selectId(null);
+  }
+
   return (
     <ListDetailLayout
       selection={selection}
@@ -50,7 +56,7 @@ export function EditorLayout({
         <Editor
           id={id === NEW_ITEM_ID ? undefined : id}
           onSaved={savedId => selectId(isWide ? savedId : null)}
-          onDeleted={() => selectId(null)}
+          onDeleted={closeDeletedItem}
         />
       )}
       placeholder={placeholder}

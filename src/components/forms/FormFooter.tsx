@@ -9,8 +9,6 @@ interface FormFooterProps {
   hasFieldErrors: boolean;
   isSaving: boolean;
   onSubmit: () => Promise<void>;
-  /** Offered after a connection error. */
-  onRetry?: () => unknown;
   secondaryButton?: ReactNode;
 }
 
@@ -21,7 +19,6 @@ export function FormFooter({
   hasFieldErrors,
   isSaving,
   onSubmit,
-  onRetry,
   secondaryButton,
 }: FormFooterProps): ReactNode {
   return (
@@ -29,7 +26,7 @@ export function FormFooter({
       {hasFieldErrors && !error && (
         <Banner tone="danger" message="Some details need correcting." />
       )}
-      <ErrorBanner error={error} onRetry={onRetry} />
+      <ErrorBanner error={error} onRetry={onSubmit} />
       <ActionBar>
         {secondaryButton}
         <Button

@@ -11,14 +11,6 @@ import {
 } from '../../hooks/useFormSubmission';
 import { FormFooter } from './FormFooter';
 
-/** With useForm's `values`, a refetch updates only the fields that the user has not edited. */
-export const KEEP_EDITS = {
-  keepDirtyValues: true,
-  keepDirty: true,
-  keepErrors: true,
-  keepIsSubmitted: true,
-};
-
 interface FormScreenProps<Values extends FieldValues, Output, Result> {
   header: ReactNode;
   form: UseFormReturn<Values, unknown, Output>;
@@ -66,7 +58,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
           hasFieldErrors={Object.keys(errors).length > 0}
           isSaving={isSubmitting}
           onSubmit={submitForm}
-          onRetry={submitForm}
+
           secondaryButton={secondaryButton}
         />
       }

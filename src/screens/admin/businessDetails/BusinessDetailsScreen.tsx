@@ -6,9 +6,10 @@ import {
   useGetBusinessDetailsQuery,
   useUpdateBusinessDetailsMutation,
 } from '../../../api/api.generated';
-import { FormLoader } from '../../../components/forms/FormLoader';
-import { FormScreen, KEEP_EDITS } from '../../../components/forms/FormScreen';
+import { FormScreen } from '../../../components/forms/FormScreen';
+import { KEEP_EDITS } from '../../../components/forms/resetOptions';
 import { useCloseWithToast } from '../../../components/forms/useCloseWithToast';
+import { ScreenLoader } from '../../../components/ScreenLoader';
 import { Header } from '../../../design-system';
 import { BusinessFields } from './BusinessFields';
 import {
@@ -58,8 +59,8 @@ function BusinessDetailsForm({
 export function BusinessDetailsScreen(): ReactNode {
   const query = useGetBusinessDetailsQuery();
   return (
-    <FormLoader title={TITLE} query={query}>
+    <ScreenLoader title={TITLE} query={query}>
       {details => <BusinessDetailsForm details={details} />}
-    </FormLoader>
+    </ScreenLoader>
   );
 }

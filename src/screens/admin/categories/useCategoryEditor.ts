@@ -1,4 +1,5 @@
-import type { UseFormReturn } from 'react-hook-form';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import {
   type Category,
@@ -9,20 +10,30 @@ import {
   useListCategoriesQuery,
   useUpdateCategoryMutation,
 } from '../../../api/api.generated';
+import type { QueryState } from '../../../api/QueryState';
 import type { EditorProps } from '../../../components/editor/EditorLayout';
-import type { EditorState } from '../../../components/editor/EditorScreen';
-import { useEditorForm } from '../../../components/editor/useEditorForm';
-import { useDialogs } from '../../../design-system';
+import {
+  CLEAR_EDITS,
+  KEEP_EDITS,
+} from '../../../components/forms/resetOptions';
+import { useToast } from '../../../design-system';
 
 const categoryFormSchema = z.object({
   name: z.string().trim().min(1, 'Enter a name.'),
   icon: z.custom<CategoryIcon>(),
 });
 
-interface CategoryEditorState extends EditorState {
+function toFormValues(category: Category | undefined): CategoryRequest {
+  return { name: category?.name ?? '', icon: category?.icon ?? 'other' };
+}
+
+interface CategoryEditorState {
+  query: QueryState<unknown>;
   form: UseFormReturn<CategoryRequest>;
   category: Category | undefined;
-  confirmDeletion: (category: Category) => Promise<void>;
+  saveCategory: (values: CategoryRequest) => Promise<Category>;
+  handleSaved: (category: Category) => void;
+  deleteCategory: (categoryId: string) => Promise<void>;
 }
 
 export function useCategoryEditor({
@@ -30,48 +41,36 @@ export function useCategoryEditor({
   onSaved,
   onDeleted,
 }: EditorProps): CategoryEditorState {
-  const dialogs = useDialogs();
+  const showToast = useToast();
   const query = useListCategoriesQuery();
   const [createCategory] = useCreateCategoryMutation();
   const [updateCategory] = useUpdateCategoryMutation();
-  const [deleteCategory] = useDeleteCategoryMutation();
+  const [sendDeletion] = useDeleteCategoryMutation();
   const category = query.currentData?.items.find(item => item.id === id);
-  const editor = useEditorForm(categoryFormSchema, {
-    name: category?.name ?? '',
-    icon: category?.icon ?? 'other',
+  const form = useForm<CategoryRequest>({
+    resolver: zodResolver(categoryFormSchema),
+    values: toFormValues(category),
+    resetOptions: KEEP_EDITS,
   });
 
-  async function saveCategory(categoryRequest: CategoryRequest): Promise<void> {
-    const saved = await (
-      id
+  return {
+    query,
+    form,
+    category,
+    saveCategory: categoryRequest =>
+      (id
         ? updateCategory({ id, categoryRequest })
         : createCategory({ categoryRequest })
-    ).unwrap();
-    editor.markSaved('Category saved', categoryRequest);
-    onSaved(saved.id);
-  }
-
-  async function confirmDeletion(target: Category): Promise<void> {
-    const isConfirmed = await dialogs.requestConfirmation({
-      title: `Delete ${target.name}?`,
-      message: 'Its products stay in the catalogue, without a category.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await deleteCategory({ id: target.id }).unwrap();
-      editor.markSaved('Category deleted');
+      ).unwrap(),
+    handleSaved(saved) {
+      form.reset(toFormValues(saved), CLEAR_EDITS);
+      showToast('Category saved');
+      onSaved(saved.id);
+    },
+    async deleteCategory(categoryId) {
+      await sendDeletion({ id: categoryId }).unwrap();
+      showToast('Category deleted');
       onDeleted();
-    }
-  }
-
-  return {
-    ...editor,
-    query,
-    category,
-    submitForm: editor.form.handleSubmit(values =>
-      editor.runRequest(() => saveCategory(values)),
-    ),
-    confirmDeletion: target => editor.runRequest(() => confirmDeletion(target)),
+    },
   };
 }

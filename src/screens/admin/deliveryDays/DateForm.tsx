@@ -9,7 +9,8 @@ import {
   useOpenDeliveryDateMutation,
 } from '../../../api/api.generated';
 import { FormCard } from '../../../components/forms/FormCard';
-import { FormScreen, KEEP_EDITS } from '../../../components/forms/FormScreen';
+import { FormScreen } from '../../../components/forms/FormScreen';
+import { KEEP_EDITS } from '../../../components/forms/resetOptions';
 import { Banner, Button, Header } from '../../../design-system';
 import { addDays, formatDate, formatRelativeDate } from '../../../domain/dates';
 import { useSupplierTime, useToday } from '../../../hooks/useSupplierTime';

@@ -10,8 +10,9 @@ import {
   useUpdateWeeklyPatternMutation,
 } from '../../../api/api.generated';
 import { FormCard } from '../../../components/forms/FormCard';
-import { FormScreen, KEEP_EDITS } from '../../../components/forms/FormScreen';
+import { FormScreen } from '../../../components/forms/FormScreen';
 import { FormSwitchRow } from '../../../components/forms/FormSwitchRow';
+import { KEEP_EDITS } from '../../../components/forms/resetOptions';
 import { WeekdayPicker } from '../../../components/WeekdayPicker';
 import { Banner, Header, useDialogs } from '../../../design-system';
 import { formatDate } from '../../../domain/dates';

@@ -171,3 +171,13 @@ describe('when a customer’s own price is lower', () => {
     expect(screen.getByText(/The Anchor pays £1.20/)).toBeOnTheScreen();
   });
 });
+
+it('still guards the edits after the price warning is closed', async () => {
+  await enterMilkOffer('1.50');
+  await pressControl('Save offer');
+  await pressControl('Close');
+
+  await pressControl('Back');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});

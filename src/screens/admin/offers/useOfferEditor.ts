@@ -1,5 +1,6 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import { useWatch } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import {
   type CustomerPrice,
   type ProductSummary,
@@ -12,10 +13,13 @@ import {
   type Offer,
 } from '../../../api/api.generated';
 import { combineQueries } from '../../../api/combineQueries';
+import type { QueryState } from '../../../api/QueryState';
 import type { EditorProps } from '../../../components/editor/EditorLayout';
-import type { EditorState } from '../../../components/editor/EditorScreen';
-import { useEditorForm } from '../../../components/editor/useEditorForm';
-import { useDialogs } from '../../../design-system';
+import {
+  CLEAR_EDITS,
+  KEEP_EDITS,
+} from '../../../components/forms/resetOptions';
+import { useDialogs, useToast } from '../../../design-system';
 import { parsePrice } from '../../../domain/prices';
 import { useClientId } from '../../../hooks/useClientId';
 import { useRevalidation } from '../../../hooks/useRevalidation';
@@ -30,14 +34,18 @@ import {
 import { OFFER_STATUSES } from './offerLabels';
 import { compareWithOwnPrices, describeLowerPrices } from './priceComparison';
 
-interface OfferEditorState extends EditorState {
+interface OfferEditorState {
+  query: QueryState<unknown>;
   form: OfferForm;
   values: OfferFormValues;
   offer: Offer | undefined;
   products: ProductSummary[] | undefined;
   /** Each customer's own price for the chosen product. */
   customerPrices: CustomerPrice[];
-  confirmDeletion: (offerId: string) => Promise<void>;
+  /** Resolves with undefined when the user declines the price warning. */
+  saveOffer: (values: OfferFormValues) => Promise<Offer | undefined>;
+  handleSaved: (offer: Offer | undefined) => void;
+  deleteOffer: (offerId: string) => Promise<void>;
 }
 
 export function useOfferEditor({
@@ -46,18 +54,20 @@ export function useOfferEditor({
   onDeleted,
 }: EditorProps): OfferEditorState {
   const dialogs = useDialogs();
+  const showToast = useToast();
   const today = useToday();
   const clientId = useClientId();
   const offerQuery = useGetOfferQuery(id ? { id } : skipToken);
   const productsQuery = useListProductsQuery();
   const [createOffer] = useCreateOfferMutation();
   const [updateOffer] = useUpdateOfferMutation();
-  const [deleteOffer] = useDeleteOfferMutation();
-  const editor = useEditorForm(
-    offerFormSchema,
-    toFormValues(offerQuery.currentData, today),
-  );
-  const values = useWatch({ control: editor.form.control }) as OfferFormValues;
+  const [sendDeletion] = useDeleteOfferMutation();
+  const form = useForm<OfferFormValues>({
+    resolver: zodResolver(offerFormSchema),
+    values: toFormValues(offerQuery.currentData, today),
+    resetOptions: KEEP_EDITS,
+  });
+  const values = useWatch({ control: form.control }) as OfferFormValues;
   const pricesQuery = useListCustomerPricesQuery(
     values.productId ? { id: values.productId } : skipToken,
   );
@@ -96,10 +106,12 @@ export function useOfferEditor({
     });
   }
 
-  async function saveOffer(submitted: OfferFormValues): Promise<void> {
+  async function saveOffer(
+    submitted: OfferFormValues,
+  ): Promise<Offer | undefined> {
     const confirmed = await confirmCustomers(submitted);
     if (!confirmed) {
-      return;
+      return undefined;
     }
     const { productId, price, startsOn, endsOn } = confirmed;
     const offerRequest = {
@@ -109,43 +121,32 @@ export function useOfferEditor({
       endsOn,
       customerIds: getCustomerIds(confirmed),
     };
-    const saved = await (
+    return (
       id
         ? updateOffer({ id, offerRequest })
         : createOffer({ createOfferRequest: { ...offerRequest, clientId } })
     ).unwrap();
-    editor.markSaved(
-      `Offer saved under ${OFFER_STATUSES[saved.status].label}`,
-      toFormValues(saved, today),
-    );
-    onSaved(saved.id);
-  }
-
-  async function confirmDeletion(offerId: string): Promise<void> {
-    const isConfirmed = await dialogs.requestConfirmation({
-      title: 'Delete this offer?',
-      message: 'Orders already placed keep the offer price.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await deleteOffer({ id: offerId }).unwrap();
-      editor.markSaved('Offer deleted');
-      onDeleted();
-    }
   }
 
   return {
-    ...editor,
+    form,
     values,
     offer: offerQuery.currentData,
     products: productsQuery.currentData?.items,
     customerPrices: pricesQuery.currentData?.items ?? [],
     query: combineQueries(offerQuery, productsQuery),
-    submitForm: editor.form.handleSubmit(submitted =>
-      editor.runRequest(() => saveOffer(submitted)),
-    ),
-    confirmDeletion: offerId =>
-      editor.runRequest(() => confirmDeletion(offerId)),
+    saveOffer,
+    handleSaved(saved) {
+      if (saved) {
+        form.reset(toFormValues(saved, today), CLEAR_EDITS);
+        showToast(`Offer saved under ${OFFER_STATUSES[saved.status].label}`);
+        onSaved(saved.id);
+      }
+    },
+    async deleteOffer(offerId) {
+      await sendDeletion({ id: offerId }).unwrap();
+      showToast('Offer deleted');
+      onDeleted();
+    },
   };
 }

@@ -1,4 +1,6 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { skipToken } from '@reduxjs/toolkit/query/react';
+import { useForm } from 'react-hook-form';
 import {
   type Category,
   type PriceListSummary,
@@ -10,11 +12,13 @@ import {
   useUpdateProductMutation,
 } from '../../../api/api.generated';
 import { combineQueries } from '../../../api/combineQueries';
-import { getErrorMessage } from '../../../api/errorMessages';
-import { toRequestError } from '../../../api/requestError';
+import type { QueryState } from '../../../api/QueryState';
 import type { EditorProps } from '../../../components/editor/EditorLayout';
-import type { EditorState } from '../../../components/editor/EditorScreen';
-import { useEditorForm } from '../../../components/editor/useEditorForm';
+import {
+  CLEAR_EDITS,
+  KEEP_EDITS,
+} from '../../../components/forms/resetOptions';
+import { useToast } from '../../../design-system';
 import {
   type ProductForm,
   productFormSchema,
@@ -23,17 +27,21 @@ import {
   toProductRequest,
 } from './productForm';
 
-interface ProductEditorState extends EditorState {
+interface ProductEditorState {
+  query: QueryState<unknown>;
   form: ProductForm;
   product: Product | undefined;
   categories: Category[];
   priceLists: PriceListSummary[];
+  saveProduct: (values: ProductFormValues) => Promise<Product>;
+  handleSaved: (product: Product) => void;
 }
 
 export function useProductEditor({
   id,
   onSaved,
 }: EditorProps): ProductEditorState {
+  const showToast = useToast();
   const productQuery = useGetProductQuery(id ? { id } : skipToken);
   const categoriesQuery = useListCategoriesQuery();
   const priceListsQuery = useListPriceListsQuery();
@@ -42,35 +50,30 @@ export function useProductEditor({
   const product = productQuery.currentData;
   const priceLists = priceListsQuery.currentData?.items ?? [];
   const savedValues = toFormValues(product, priceLists);
-  const editor = useEditorForm(productFormSchema, savedValues);
-
-  async function saveProduct(values: ProductFormValues): Promise<void> {
-    const productRequest = toProductRequest(values, savedValues);
-    const { data, error } = await (id
-      ? updateProduct({ id, productRequest })
-      : createProduct({ productRequest }));
-    if (data) {
-      editor.markSaved('Product saved', toFormValues(data, priceLists));
-      onSaved(data.id);
-    } else if (toRequestError(error).code === 'SKU_TAKEN') {
-      editor.form.setError(
-        'sku',
-        { message: getErrorMessage(error) },
-        { shouldFocus: true },
-      );
-    } else {
-      throw error;
-    }
-  }
+  const form = useForm<ProductFormValues>({
+    resolver: zodResolver(productFormSchema),
+    values: savedValues,
+    resetOptions: KEEP_EDITS,
+  });
 
   return {
-    ...editor,
+    query: combineQueries(productQuery, categoriesQuery, priceListsQuery),
+    form,
     product,
     priceLists,
     categories: categoriesQuery.currentData?.items ?? [],
-    query: combineQueries(productQuery, categoriesQuery, priceListsQuery),
-    submitForm: editor.form.handleSubmit(values =>
-      editor.runRequest(() => saveProduct(values)),
-    ),
+    saveProduct(values) {
+      const productRequest = toProductRequest(values, savedValues);
+      return (
+        id
+          ? updateProduct({ id, productRequest })
+          : createProduct({ productRequest })
+      ).unwrap();
+    },
+    handleSaved(saved) {
+      form.reset(toFormValues(saved, priceLists), CLEAR_EDITS);
+      showToast('Product saved');
+      onSaved(saved.id);
+    },
   };
 }

@@ -2,9 +2,7 @@ import type { ReactNode } from 'react';
 import { useGetOrderQuery } from '../../../api/api.generated';
 import { BasketScope } from '../../../components/ordering/BasketScope';
 import { useCutoffLock } from '../../../components/orders/useCutoffLock';
-import { QueryPlaceholder } from '../../../components/QueryView';
-import { Header, Screen, ScreenScroll } from '../../../design-system';
-import { useRevalidation } from '../../../hooks/useRevalidation';
+import { ScreenLoader } from '../../../components/ScreenLoader';
 import type { ScreenProps } from '../../../navigation/routeParams';
 import { OrderEditor } from './OrderEditor';
 
@@ -12,30 +10,23 @@ export function OrderEditScreen({
   route,
 }: ScreenProps<'OrderEdit'>): ReactNode {
   const query = useGetOrderQuery({ id: route.params.orderId });
-  useRevalidation(query);
-  const order = useCutoffLock(query.currentData);
-
-  if (!order) {
-    return (
-      <Screen header={<Header title="Change order" />}>
-        <ScreenScroll>
-          <QueryPlaceholder query={query} />
-        </ScreenScroll>
-      </Screen>
-    );
-  }
+  const currentData = useCutoffLock(query.currentData);
   return (
-    <BasketScope
-      site={order}
-      draftKey={`order:${order.id}`}
-      orderLines={order.lines}
-      isReadOnly={!order.allowedActions.includes('edit')}
-    >
-      <OrderEditor
-        order={order}
+    <ScreenLoader title="Change order" query={{ ...query, currentData }}>
+      {order => (
+        <BasketScope
+          site={order}
+          draftKey={`order:${order.id}`}
+          orderLines={order.lines}
+          isReadOnly={!order.allowedActions.includes('edit')}
+        >
+          <OrderEditor
+            order={order}
 
-        fetchOrder={async () => (await query.refetch()).data ?? order}
-      />
-    </BasketScope>
+            fetchOrder={async () => (await query.refetch()).data ?? order}
+          />
+        </BasketScope>
+      )}
+    </ScreenLoader>
   );
 }

@@ -11,13 +11,15 @@ import {
 import { getErrorMessage } from '../../../api/errorMessages';
 import { toRequestError } from '../../../api/requestError';
 import { useCloseWithToast } from '../../../components/forms/useCloseWithToast';
-import { QueryPlaceholder } from '../../../components/QueryView';
 import { DeliveryForm } from '../../../components/runs/DeliveryForm';
-import { Banner, Header, Screen, ScreenScroll } from '../../../design-system';
+import { ScreenLoader } from '../../../components/ScreenLoader';
+import { Banner, Header } from '../../../design-system';
 import { formatDestination } from '../../../domain/orderNames';
 import type { ScreenProps } from '../../../navigation/routeParams';
 import type { StopOutcome } from '../../../store/deliveryQueue/pendingDelivery';
 import { useAppSelector } from '../../../store/storeHooks';
+
+const TITLE = 'Record the delivery';
 
 function listApprovedLines({ lines }: Order): DriverLine[] {
   return lines.flatMap(({ approvedQty, ...line }) =>
@@ -40,7 +42,6 @@ export function RecordDeliveryScreen({
   const [completeStop] = useCompleteStopMutation();
   const [skipStop] = useSkipStopMutation();
   const skewMs = useAppSelector(state => state.connection.serverClock.skewMs);
-  const order = query.currentData;
 
   /** Each attempt has its own clientId: reusing one would report an edited retry as saved. */
   function saveOutcome({ kind, payload }: StopOutcome): Promise<unknown> {
@@ -56,39 +57,30 @@ export function RecordDeliveryScreen({
       : skipStop({ id, skipStopRequest: { ...report, ...payload } }).unwrap();
   }
 
-  const header = (
-    <Header
-      title="Record the delivery"
-      subtitle={order && formatDestination(order)}
-    />
-  );
-  if (!order) {
-    return (
-      <Screen header={header}>
-        <ScreenScroll>
-          <QueryPlaceholder query={query} />
-        </ScreenScroll>
-      </Screen>
-    );
-  }
   return (
-    <DeliveryForm
-      header={header}
-      linesTitle="What was delivered?"
-      lines={listApprovedLines(order)}
-      saveOutcome={saveOutcome}
-      describeError={describeError}
-      onSaved={({ kind }) =>
-        closeWithToast(
-          kind === 'complete' ? 'Delivery recorded' : 'Marked as not delivered',
-        )
-      }
-    >
-      <Banner
-        icon={Info}
-        tone="brand"
-        message={`Completing order ${order.number} issues its invoice for these quantities.`}
-      />
-    </DeliveryForm>
+    <ScreenLoader title={TITLE} query={query}>
+      {order => (
+        <DeliveryForm
+          header={<Header title={TITLE} subtitle={formatDestination(order)} />}
+          linesTitle="What was delivered?"
+          lines={listApprovedLines(order)}
+          saveOutcome={saveOutcome}
+          describeError={describeError}
+          onSaved={({ kind }) =>
+            closeWithToast(
+              kind === 'complete'
+                ? 'Delivery recorded'
+                : 'Marked as not delivered',
+            )
+          }
+        >
+          <Banner
+            icon={Info}
+            tone="brand"
+            message={`Completing order ${order.number} issues its invoice for these quantities.`}
+          />
+        </DeliveryForm>
+      )}
+    </ScreenLoader>
   );
 }

@@ -6,12 +6,10 @@ import {
   useGetCustomerQuery,
   useUpdateCustomerMutation,
 } from '../../../../api/api.generated';
-import { FormLoader } from '../../../../components/forms/FormLoader';
-import {
-  FormScreen,
-  KEEP_EDITS,
-} from '../../../../components/forms/FormScreen';
+import { FormScreen } from '../../../../components/forms/FormScreen';
+import { KEEP_EDITS } from '../../../../components/forms/resetOptions';
 import { useCloseWithToast } from '../../../../components/forms/useCloseWithToast';
+import { ScreenLoader } from '../../../../components/ScreenLoader';
 import { Header } from '../../../../design-system';
 import type { ScreenProps } from '../../../../navigation/routeParams';
 import {
@@ -58,8 +56,8 @@ export function CustomerEditScreen({
 }: ScreenProps<'CustomerEdit'>): ReactNode {
   const query = useGetCustomerQuery({ id: route.params.customerId });
   return (
-    <FormLoader title={TITLE} query={query}>
+    <ScreenLoader title={TITLE} query={query}>
       {customer => <CustomerForm customer={customer} />}
-    </FormLoader>
+    </ScreenLoader>
   );
 }

@@ -6,10 +6,8 @@ import {
   useCreateCustomerMutation,
   useListPriceListsQuery,
 } from '../../../../api/api.generated';
-import {
-  FormScreen,
-  KEEP_EDITS,
-} from '../../../../components/forms/FormScreen';
+import { FormScreen } from '../../../../components/forms/FormScreen';
+import { KEEP_EDITS } from '../../../../components/forms/resetOptions';
 import { Header, useToast } from '../../../../design-system';
 import {
   OptionalCustomerFields,

@@ -13,12 +13,10 @@ import {
   useSetSiteArchivedMutation,
   useUpdateSiteMutation,
 } from '../../../../api/api.generated';
-import { FormLoader } from '../../../../components/forms/FormLoader';
-import {
-  FormScreen,
-  KEEP_EDITS,
-} from '../../../../components/forms/FormScreen';
+import { FormScreen } from '../../../../components/forms/FormScreen';
+import { KEEP_EDITS } from '../../../../components/forms/resetOptions';
 import { useCloseWithToast } from '../../../../components/forms/useCloseWithToast';
+import { ScreenLoader } from '../../../../components/ScreenLoader';
 import { Header } from '../../../../design-system';
 import type { ScreenProps } from '../../../../navigation/routeParams';
 import { RemovalActions } from '../RemovalActions';
@@ -108,10 +106,10 @@ export function SiteEditScreen({ route }: ScreenProps<'SiteEdit'>): ReactNode {
   }, [isDeleted, navigation]);
 
   return (
-    <FormLoader title={title} query={query}>
+    <ScreenLoader title={title} query={query}>
       {customer =>
         !isDeleted && <SiteForm title={title} customer={customer} site={site} />
       }
-    </FormLoader>
+    </ScreenLoader>
   );
 }

@@ -11,13 +11,11 @@ import {
   useUpdateTradingTermsMutation,
 } from '../../../../api/api.generated';
 import { FormCard } from '../../../../components/forms/FormCard';
-import { FormLoader } from '../../../../components/forms/FormLoader';
-import {
-  FormScreen,
-  KEEP_EDITS,
-} from '../../../../components/forms/FormScreen';
+import { FormScreen } from '../../../../components/forms/FormScreen';
 import { FormSwitchRow } from '../../../../components/forms/FormSwitchRow';
+import { KEEP_EDITS } from '../../../../components/forms/resetOptions';
 import { useCloseWithToast } from '../../../../components/forms/useCloseWithToast';
+import { ScreenLoader } from '../../../../components/ScreenLoader';
 import { WeekdayPicker } from '../../../../components/WeekdayPicker';
 import { FormTextField, Header } from '../../../../design-system';
 import { formatWeekdays } from '../../../../domain/weekdays';
@@ -104,8 +102,8 @@ export function TradingTermsScreen({
 }: ScreenProps<'TradingTerms'>): ReactNode {
   const query = useGetCustomerQuery({ id: route.params.customerId });
   return (
-    <FormLoader title={TITLE} query={query}>
+    <ScreenLoader title={TITLE} query={query}>
       {customer => <TradingTermsForm customer={customer} />}
-    </FormLoader>
+    </ScreenLoader>
   );
 }
