@@ -698,7 +698,7 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({
         url: `/offers`,
         method: "POST",
-        body: queryArg.offerRequest,
+        body: queryArg.createOfferRequest,
       }),
     }),
     getOffer: build.query<GetOfferApiResponse, GetOfferApiArg>({
@@ -1394,7 +1394,7 @@ export type ListOffersApiArg = {
 };
 export type CreateOfferApiResponse = /** status 200 Success */ Offer;
 export type CreateOfferApiArg = {
-  offerRequest: OfferRequest;
+  createOfferRequest: CreateOfferRequest;
 };
 export type GetOfferApiResponse = /** status 200 Success */ Offer;
 export type GetOfferApiArg = {
@@ -2679,6 +2679,14 @@ export type Offer = {
 export type OfferPage = {
   items: Offer[];
   nextCursor?: string;
+};
+export type CreateOfferRequest = {
+  productId: string;
+  priceMinor: number;
+  startsOn: string;
+  endsOn: string;
+  customerIds: string[] | null;
+  clientId: string;
 };
 export type OfferRequest = {
   productId: string;
