@@ -3,6 +3,7 @@ import { ApiError, ValidationError } from '../common/api-error.js';
 import type { ProblemReason } from '../database/tables.generated.js';
 import { prorateWeight } from '../documents/document-lines.js';
 import type { DocumentLine } from '../documents/document.model.js';
+import { assertWholeQuantities, identifyProducts } from '../orders/order-lines.js';
 import { calculateLineAmounts } from '../pricing/line-amounts.js';
 import type { AcceptedLine, LineBalance } from './credit.model.js';
 
@@ -24,16 +25,7 @@ export function assertCreditable(
   if (lines.length < quantityByProductId.size) {
     throw ValidationError.forField('lines', 'Contains an unknown productId');
   }
-  const fractionalLines = lines.filter(
-    line => !line.soldByWeight && !Number.isInteger(line.quantity),
-  );
-  if (fractionalLines.length > 0) {
-    throw new ApiError(
-      'WHOLE_QUANTITY_REQUIRED',
-      'Quantity must be an integer unless soldByWeight is true',
-      { products: fractionalLines.map(identifyProduct) },
-    );
-  }
+  assertWholeQuantities(lines, line => line.quantity);
   const excessiveLines = lines.filter(
     line => line.quantity > line.availableQty,
   );
@@ -41,7 +33,7 @@ export function assertCreditable(
     throw new ApiError(
       'CREDIT_EXCEEDS_INVOICE',
       'Quantity exceeds availableQty',
-      { products: excessiveLines.map(identifyProduct) },
+      { products: identifyProducts(excessiveLines) },
     );
   }
 }
@@ -78,8 +70,4 @@ function calculateCumulativeCredit(line: LineBalance, quantity: number) {
       line.approvedQty ?? line.orderedQty,
     ),
   };
-}
-
-function identifyProduct({ productId, name }: LineBalance) {
-  return { productId, name };
 }

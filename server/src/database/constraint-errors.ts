@@ -9,7 +9,7 @@ export function isForeignKeyViolation(error: unknown): boolean {
   );
 }
 
-export function isConstraintViolation(
+function isConstraintViolation(
   error: unknown,
   constraintName: string,
 ): boolean {

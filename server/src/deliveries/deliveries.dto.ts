@@ -1,13 +1,7 @@
 import { z } from 'zod';
 import { MAX_ORDER_LINE_COUNT } from '../common/limits.js';
 import { zonedInstantSchema } from '../common/response-timezone.js';
-import {
-  categoryIconSchema,
-  idSchema,
-  noteSchema,
-  quantitySchema,
-  shortTextSchema,
-} from '../common/schemas.js';
+import { categoryIconSchema, createUniqueListSchema, idSchema, noteSchema, quantitySchema, shortTextSchema } from '../common/schemas.js';
 import {
   deviceInstantSchema,
   runOrderSchema,
@@ -107,14 +101,7 @@ export const completeStopRequestSchema = z
   .object({
     clientId: idSchema,
     completedAt: deviceInstantSchema,
-    lines: z
-      .array(reportedLineSchema)
-      .min(1)
-      .max(MAX_ORDER_LINE_COUNT)
-      .refine(
-        lines => new Set(lines.map(line => line.lineId)).size === lines.length,
-        'Expected each lineId once',
-      ),
+    lines: createUniqueListSchema(reportedLineSchema, 'lineId').min(1).max(MAX_ORDER_LINE_COUNT),
     comment: noteSchema
       .default('')
       .describe('Required when every deliveredQty is 0, which skips the stop'),

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import { acquireExclusiveLock, acquireSharedLock } from '../database/advisory-locks.js';
 import { Database } from '../database/database.js';
 import type { DB } from '../database/tables.generated.js';
 import { UNDELIVERED_STATUSES } from '../orders/order.model.js';
@@ -8,10 +9,6 @@ import type {
   WeeklyPatternInput,
 } from './delivery-schedule.dto.js';
 import type { DeliveryDate, WeekdayRule } from './weekly-pattern.js';
-
-function createLockKey(supplierId: string): RawBuilder<number> {
-  return sql`hashtextextended(${`delivery-schedule:${supplierId}`}, 0)`;
-}
 
 function formatTimeColumn(column: string): RawBuilder<string> {
   return sql`to_char(${sql.ref(column)}, 'HH24:MI')`;
@@ -26,16 +23,12 @@ export class DeliveryDayRepository {
    * because the customer role cannot lock delivery_days rows.
    */
   async lockScheduleForShare(supplierId: string): Promise<void> {
-    await sql`select pg_advisory_xact_lock_shared(${createLockKey(supplierId)})`.execute(
-      this.database.query,
-    );
+    await acquireSharedLock(this.database.query, `delivery-schedule:${supplierId}`);
   }
 
   /** Waits for order placements in progress, and blocks new ones until the transaction ends. */
   async lockScheduleForUpdate(supplierId: string): Promise<void> {
-    await sql`select pg_advisory_xact_lock(${createLockKey(supplierId)})`.execute(
-      this.database.query,
-    );
+    await acquireExclusiveLock(this.database.query, `delivery-schedule:${supplierId}`);
   }
 
   findWeeklyPattern(supplierId: string): Promise<WeekdayRule[]> {

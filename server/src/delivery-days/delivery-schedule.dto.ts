@@ -1,11 +1,6 @@
 import { z } from 'zod';
 import { zonedInstantSchema } from '../common/response-timezone.js';
-import {
-  dateSchema,
-  idSchema,
-  noteSchema,
-  weekdaySchema,
-} from '../common/schemas.js';
+import { createUniqueListSchema, dateSchema, idSchema, noteSchema, weekdaySchema } from '../common/schemas.js';
 import { orderSummarySchema } from '../orders/orders.dto.js';
 
 const MAX_CUTOFF_DAYS_BEFORE = 14;
@@ -32,12 +27,7 @@ export const cutoffRuleSchema = z
 export const weeklyPatternInputSchema = z
   .object({
     defaultCutoffTime: timeSchema,
-    weekdays: z
-      .array(weekdayRuleSchema)
-      .refine(
-        rules => new Set(rules.map(rule => rule.weekday)).size === rules.length,
-        'Expected each weekday at most once',
-      ),
+    weekdays: createUniqueListSchema(weekdayRuleSchema, 'weekday'),
   })
   .meta({ id: 'WeeklyPatternInput' });
 

@@ -1,7 +1,7 @@
 import { DateTime } from 'luxon';
 import { addDays, getIsoWeekday, toInstant } from '../common/dates.js';
 
-export const GENERATED_DAY_COUNT = 8 * 7;
+const GENERATED_DAY_COUNT = 8 * 7;
 
 export interface WeekdayRule {
   weekday: number;

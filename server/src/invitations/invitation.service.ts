@@ -2,18 +2,12 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { generateCode, hashCode } from '../auth/secrets.js';
 import { ApiError, NotFoundError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
-import { isConstraintViolation } from '../database/constraint-errors.js';
+import { mapConstraintViolation } from '../database/constraint-errors.js';
 import { Database } from '../database/database.js';
 import { type JobDefinition, JobQueue } from '../jobs/job-queue.js';
 import { EMAIL_JOB_OPTIONS, MailService } from '../mail/mail.service.js';
-import {
-  createInvitationEmail,
-  INVITATION_LIFETIME_DAYS,
-} from './invitation-email.js';
-import {
-  type InvitationDetails,
-  InvitationRepository,
-} from './invitation.repository.js';
+import { createInvitationEmail, INVITATION_LIFETIME_DAYS } from './invitation-email.js';
+import { type InvitationDetails, InvitationRepository } from './invitation.repository.js';
 import type { InvitationRequest } from './invitations.dto.js';
 
 /** The supplier's side of invitations. */
@@ -51,11 +45,7 @@ export class InvitationService implements OnModuleInit {
     }
     const id = await this.invitations
       .upsertInvitation(supplierId, request, this.clock.getNow())
-      .catch((error: unknown) => {
-        throw isConstraintViolation(error, 'invitations_customer_key')
-          ? new NotFoundError('Customer', String(request.customerId))
-          : error;
-      });
+      .catch(mapConstraintViolation('invitations_customer_key', () => new NotFoundError('Customer', String(request.customerId))));
     await this.jobs.enqueueJobs(this.sendJob, [{ supplierId, id }]);
   }
 

@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
-import { IANAZone } from 'luxon';
 import { z } from 'zod';
 import { emailSchema, idSchema, nameSchema } from '../common/schemas.js';
+import { timezoneSchema } from '../suppliers/suppliers.dto.js';
 import { OperatorError } from './operator-error.js';
 import type { OperatorService } from './operator.service.js';
 
@@ -16,10 +16,6 @@ const USAGE = `Usage: npm run operator -- COMMAND
   erase-user --email EMAIL [--force]
       Anonymise a user permanently. --force also erases a supplier's last staff user.`;
 
-const timezoneSchema = z
-  .string()
-  .refine(zone => IANAZone.isValidZone(zone), 'Expected an IANA time zone')
-  .default('Europe/London');
 
 const commandSchema = z.discriminatedUnion(
   'command',
@@ -28,7 +24,7 @@ const commandSchema = z.discriminatedUnion(
       command: z.literal('create-supplier'),
       name: nameSchema,
       email: emailSchema,
-      timezone: timezoneSchema,
+      timezone: timezoneSchema.default('Europe/London'),
     }),
     z.strictObject({ command: z.literal('list-suppliers') }),
     z.strictObject({

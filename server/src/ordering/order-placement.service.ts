@@ -149,7 +149,7 @@ function hashRequest(request: PlaceOrderRequest): string {
   return hash('sha256', JSON.stringify(request), 'base64url');
 }
 
-/** Throws when an existing order stands in the way and `request` is not a retry of it. */
+/** Throws when `request` conflicts with an existing order and is not a retry of it. */
 function findReplayedOrderId(
   { previousAttempt, openOrderId }: PlacementContext,
   request: PlaceOrderRequest,

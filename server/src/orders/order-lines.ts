@@ -4,10 +4,13 @@ import { ApiError } from '../common/api-error.js';
 import { MAX_AMOUNT_MINOR } from '../common/limits.js';
 import { calculateLineAmounts, getBilledQty } from '../pricing/line-amounts.js';
 import type { PricedProduct } from '../pricing/price.repository.js';
+import { LOOSE_GOODS_UNIT } from '../products/product-input.js';
 import type { DraftLine, OrderContent } from './order.model.js';
 
 /** Loose goods rarely weigh exactly what was ordered; down to this share they are not short. */
 const MIN_LOOSE_GOODS_RATIO = 0.9;
+
+type NamedProduct = Pick<DraftLine, 'productId' | 'name'>;
 
 /** Snapshots `product` and its price into a new line. */
 export function createDraftLine(
@@ -42,7 +45,7 @@ export function createDraftLine(
 export function isLooseGoods(
   line: Pick<DraftLine, 'soldByWeight' | 'unit'>,
 ): boolean {
-  return line.soldByWeight && line.unit === 'kg';
+  return line.soldByWeight && line.unit === LOOSE_GOODS_UNIT;
 }
 
 /** True when less was approved than ordered, or less delivered than approved. */
@@ -54,27 +57,27 @@ export function isLineShort(line: DraftLine): boolean {
   return minimumQty.gt(approvedQty) || getBilledQty(line) < approvedQty;
 }
 
-export function assertWholeQuantities(lines: DraftLine[]): void {
+/** Returns the `products` of an error's details. */
+export function identifyProducts(lines: NamedProduct[]): NamedProduct[] {
+  return lines.map(({ productId, name }) => ({ productId, name }));
+}
+
+export function assertWholeQuantities<Line extends NamedProduct & { soldByWeight: boolean }>(lines: Line[], getQuantity: (line: Line) => number): void {
   const invalidLines = lines.filter(
-    line => !line.soldByWeight && !Number.isInteger(getBilledQty(line)),
+    line => !line.soldByWeight && !Number.isInteger(getQuantity(line)),
   );
   if (invalidLines.length > 0) {
     throw new ApiError(
       'WHOLE_QUANTITY_REQUIRED',
       'Quantity must be an integer unless soldByWeight is true',
-      {
-        products: invalidLines.map(({ productId, name }) => ({
-          productId,
-          name,
-        })),
-      },
+      { products: identifyProducts(invalidLines) },
     );
   }
 }
 
 /** Validates the lines, and calculates their amounts and the order's totals. */
 export function calculateOrderContent(draftLines: DraftLine[]): OrderContent {
-  assertWholeQuantities(draftLines);
+  assertWholeQuantities(draftLines, getBilledQty);
   const lines = draftLines.map(line => ({
     ...line,
     ...calculateLineAmounts(line),

@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { ApiError } from '../common/api-error.js';
 
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
-export const MAX_PHOTO_PIXEL_COUNT = 50_000_000;
+const MAX_PHOTO_PIXEL_COUNT = 50_000_000;
 export const PHOTO_SIZE_PIXELS = 480;
 export const PHOTO_PATH_PREFIX = 'product-photos/';
 export const PHOTO_CONTENT_TYPE = 'image/webp';

@@ -9,10 +9,10 @@ import {
 } from '../common/schemas.js';
 import { allergenSchema, normalizeAllergens } from './allergens.js';
 
-export const MAX_SKU_LENGTH = 40;
-export const MAX_UNIT_LENGTH = 30;
+const MAX_SKU_LENGTH = 40;
+const MAX_UNIT_LENGTH = 30;
 export const LOOSE_GOODS_UNIT = 'kg';
-export const VAT_RATES = [0, 5, 20];
+const VAT_RATES = [0, 5, 20];
 
 /** Loose goods are recognised by the exact unit "kg", so "KG" and "Kg" are stored as that. */
 function normalizeUnit(unit: string): string {

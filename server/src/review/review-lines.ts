@@ -1,5 +1,5 @@
 import { ApiError, ValidationError } from '../common/api-error.js';
-import { isLooseGoods } from '../orders/order-lines.js';
+import { identifyProducts, isLooseGoods } from '../orders/order-lines.js';
 import type { DraftLine } from '../orders/order.model.js';
 import { getBilledQty } from '../pricing/line-amounts.js';
 import type { LineEdit } from './review.dto.js';
@@ -34,7 +34,7 @@ export function applyLineEdits(
   });
 }
 
-/** Throws unless each substitute stands in for another product that the customer ordered. */
+/** Throws unless each substitute replaces another product that the customer ordered. */
 export function assertValidSubstitutes(
   lines: DraftLine[],
   edits: LineEdit[],
@@ -74,9 +74,7 @@ export function approveLines(lines: DraftLine[]): DraftLine[] {
       'approvedQty is 0 on every line; cancel the order instead',
     );
   }
-  const products = lines
-    .filter(isWeightMissing)
-    .map(({ productId, name }) => ({ productId, name }));
+  const products = identifyProducts(lines.filter(isWeightMissing));
   if (products.length > 0) {
     throw new ApiError(
       'WEIGHT_REQUIRED',

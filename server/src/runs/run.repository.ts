@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { type Selectable, sql, type Updateable } from 'kysely';
+import { acquireExclusiveLock } from '../database/advisory-locks.js';
 import { Database } from '../database/database.js';
 import { matchAnyId } from '../database/expressions.js';
 import type { Runs, RunStatus } from '../database/tables.generated.js';
@@ -17,9 +18,7 @@ export class RunRepository {
 
   /** Prevents other transactions from adding stops, so a run's orders are known before locking. */
   async lockPlan(supplierId: string): Promise<void> {
-    await sql`select pg_advisory_xact_lock(hashtextextended(${`run-plan:${supplierId}`}, 0))`.execute(
-      this.database.query,
-    );
+    await acquireExclusiveLock(this.database.query, `run-plan:${supplierId}`);
   }
 
   /** Locks in id order, and includes removed runs. */

@@ -29,7 +29,7 @@ const OUTCOME_BY_ERROR_CODE: Partial<Record<ErrorCode, OccurrenceOutcome>> = {
   ORDER_TOTAL_TOO_LARGE: 'total_too_large',
 };
 
-/** A failing occurrence is retried until this long before its cut-off, which leaves time to order by hand. */
+/** A failing occurrence is retried until this long before its cut-off, which leaves time for a manual order. */
 const FAILURE_NOTICE_PERIOD = { hours: 4 };
 
 /** Turns the due dates of a standing order into ordinary orders. */

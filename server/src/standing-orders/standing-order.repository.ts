@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import { type Insertable, type Selectable, sql, type Updateable } from 'kysely';
+import type { Insertable, Selectable, Updateable } from 'kysely';
+import { acquireExclusiveLock } from '../database/advisory-locks.js';
 import { Database } from '../database/database.js';
 import type { StandingOrders } from '../database/tables.generated.js';
 import type { RequestedLine } from '../ordering/ordering.dto.js';
@@ -28,9 +29,7 @@ export class StandingOrderRepository {
     supplierId: string,
     siteId: string,
   ): Promise<StandingOrderRow[]> {
-    await sql`select pg_advisory_xact_lock(hashtextextended(${`standing-orders:${siteId}`}, 0))`.execute(
-      this.database.query,
-    );
+    await acquireExclusiveLock(this.database.query, `standing-orders:${siteId}`);
     return this.database.query
       .selectFrom('standingOrders')
       .selectAll()

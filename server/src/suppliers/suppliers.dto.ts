@@ -30,7 +30,7 @@ const vatNumberSchema = z
   .refine(text => UK_VAT_NUMBER_PATTERN.test(text), 'Expected a UK VAT number');
 
 // Intl also accepts offsets such as "+01:00", which have no daylight saving rules.
-const timezoneSchema = nameSchema.refine(
+export const timezoneSchema = nameSchema.refine(
   name => /^[a-z]/i.test(name) && IANAZone.isValidZone(name),
   'Expected an IANA time zone name',
 );
