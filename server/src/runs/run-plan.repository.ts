@@ -95,10 +95,14 @@ export class RunPlanRepository {
       .execute();
   }
 
-  /** Returns the undelivered orders, due on or before `lastDate`, that have no pending stop. */
+  /**
+   * Returns the undelivered orders, due on or before `lastDate`, that have no pending stop. A stop
+   * does not count if its run's date passed without a start, unless that date is `lastDate`.
+   */
   findUnassignedOrders(
     supplierId: string,
     lastDate: string,
+    today: string,
   ): Promise<UnassignedOrder[]> {
     const { ref } = expressionBuilder<DB, 'orders'>();
     const stopComments = this.database.query
@@ -107,14 +111,17 @@ export class RunPlanRepository {
       .where('supplierId', '=', supplierId)
       .where('orderId', '=', ref('orders.id'))
       .where('removedAt', 'is', null);
-    const skipReason = stopComments.orderBy('completedAt', 'desc').limit(1);
+    const skipReason = stopComments.where('status', '=', 'skipped').orderBy('completedAt', 'desc').limit(1);
+    const pendingStops = stopComments.where('status', '=', 'pending').where(sql<boolean>`not exists (
+      select from runs
+      where runs.id = run_id and runs.status = 'planned' and date < ${today} and date <> ${lastDate})`);
 
     return this.selectRunOrders(supplierId)
       .select(skipReason.as('skipReason'))
       .where(sql<boolean>`orders.status in ('open', 'closed', 'approved')`)
       .where('deliveryDate', '<=', lastDate)
       .where(eb =>
-        eb.not(eb.exists(stopComments.where('status', '=', 'pending'))),
+        eb.not(eb.exists(pendingStops)),
       )
       .orderBy('sites.postcode')
       .orderBy('orders.number')

@@ -46,14 +46,7 @@ export class StopAssignmentService {
       const { customerId, siteId } = order;
       return { supplierId, customerId, runId, orderId, siteId };
     });
-    const [pendingStop] = await this.stops.findPendingStops(supplierId, orders);
-    if (pendingStop) {
-      throw new ApiError(
-        'ORDER_ALREADY_ON_RUN',
-        `Order has a pending stop: orderId=${pendingStop.orderId} runId=${pendingStop.runId}`,
-        { orderId: pendingStop.orderId },
-      );
-    }
+    await this.assertNotOnRun(actor, orders, date);
 
     await this.rescheduleOrders(actor, orders, date);
     await this.stops.appendStops(newStops);
@@ -80,6 +73,20 @@ export class StopAssignmentService {
         actor,
         occurredAt: this.clock.getNow(),
       });
+    }
+  }
+
+  /** Ignores a run of a past date that was never started: rescheduling removes its stop. */
+  private async assertNotOnRun({ supplierId, timezone }: Actor, orders: OrderRow[], date: string): Promise<void> {
+    const today = this.clock.getToday(timezone);
+    const stops = await this.stops.findPendingStops(supplierId, orders);
+    const pendingStop = stops.find(({ runStatus, runDate }) => runStatus !== 'planned' || runDate >= today || runDate === date);
+    if (pendingStop) {
+      throw new ApiError(
+        'ORDER_ALREADY_ON_RUN',
+        `Order has a pending stop: orderId=${pendingStop.orderId} runId=${pendingStop.runId}`,
+        { orderId: pendingStop.orderId },
+      );
     }
   }
 

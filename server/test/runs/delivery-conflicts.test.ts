@@ -180,7 +180,7 @@ describe('settling a conflict', () => {
     ['cancelled', cancelOrder, 'INVALID_TRANSITION'],
     ['reopened', reopenOrder, 'ORDER_NOT_APPROVED'],
   ])(
-    'refuses to accept the report of a %s order',
+    'rejects accepting the report of a %s order',
     async (_title, makeChange, code) => {
       const { tenant, conflict } = await replayAfterChange(makeChange);
 

@@ -202,7 +202,7 @@ describe('changing a run', () => {
     });
   });
 
-  it('refuses to remove a delivered stop', async () => {
+  it('rejects removing a delivered stop', async () => {
     const tenant = await createTestTenant(server);
     const stop = await createDispatchedStop(tenant);
     await sendCompletion(tenant.driver, stop);
@@ -252,7 +252,7 @@ describe('changing a run', () => {
     });
   });
 
-  it('refuses to delete a run with a delivered stop', async () => {
+  it('rejects deleting a run with a delivered stop', async () => {
     const tenant = await createTestTenant(server);
     const stop = await createDispatchedStop(tenant);
     await sendCompletion(tenant.driver, stop);

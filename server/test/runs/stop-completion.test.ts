@@ -137,7 +137,7 @@ it.each([
   },
 );
 
-it('refuses to complete a stop that is waiting for approval', async () => {
+it('rejects completing a stop that is waiting for approval', async () => {
   const tenant = await createTestTenant(server);
   const stop = await createDispatchedStop(
     tenant,
