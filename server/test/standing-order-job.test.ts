@@ -112,7 +112,7 @@ it.each([
   },
 );
 
-it("leaves the site's existing order unchanged and tells the customer", async () => {
+it("leaves the site's existing order unchanged", async () => {
   const tenant = await createTenantWithStandingOrder();
   const { id } = await createOpenOrder(tenant, {
     deliveryDate: WEDNESDAY_DATE,
@@ -124,6 +124,14 @@ it("leaves the site's existing order unchanged and tells the customer", async ()
   expect(await listOccurrences(tenant)).toMatchObject([
     { outcome: 'order_exists', order: { id } },
   ]);
+});
+
+it('tells the customer that their existing order stands', async () => {
+  const tenant = await createTenantWithStandingOrder();
+  await createOpenOrder(tenant, { deliveryDate: WEDNESDAY_DATE });
+
+  await runJob();
+
   expect(await readEmailText(tenant)).toContain('already has an order');
 });
 

@@ -3,7 +3,10 @@ import { ApiError, ValidationError } from '../common/api-error.js';
 import type { ProblemReason } from '../database/tables.generated.js';
 import { prorateWeight } from '../documents/document-lines.js';
 import type { DocumentLine } from '../documents/document.model.js';
-import { assertWholeQuantities, identifyProducts } from '../orders/order-lines.js';
+import {
+  assertWholeQuantities,
+  identifyProducts,
+} from '../orders/order-lines.js';
 import { calculateLineAmounts } from '../pricing/line-amounts.js';
 import type { AcceptedLine, LineBalance } from './credit.model.js';
 

@@ -1,7 +1,14 @@
 import { z } from 'zod';
 import { MAX_ORDER_LINE_COUNT } from '../common/limits.js';
 import { zonedInstantSchema } from '../common/response-timezone.js';
-import { categoryIconSchema, createUniqueListSchema, idSchema, noteSchema, quantitySchema, shortTextSchema } from '../common/schemas.js';
+import {
+  categoryIconSchema,
+  createUniqueListSchema,
+  idSchema,
+  noteSchema,
+  quantitySchema,
+  shortTextSchema,
+} from '../common/schemas.js';
 import {
   deviceInstantSchema,
   runOrderSchema,
@@ -101,7 +108,9 @@ export const completeStopRequestSchema = z
   .object({
     clientId: idSchema,
     completedAt: deviceInstantSchema,
-    lines: createUniqueListSchema(reportedLineSchema, 'lineId').min(1).max(MAX_ORDER_LINE_COUNT),
+    lines: createUniqueListSchema(reportedLineSchema, 'lineId')
+      .min(1)
+      .max(MAX_ORDER_LINE_COUNT),
     comment: noteSchema
       .default('')
       .describe('Required when every deliveredQty is 0, which skips the stop'),

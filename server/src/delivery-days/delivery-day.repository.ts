@@ -1,6 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
-import { acquireExclusiveLock, acquireSharedLock } from '../database/advisory-locks.js';
+import {
+  acquireExclusiveLock,
+  acquireSharedLock,
+} from '../database/advisory-locks.js';
 import { Database } from '../database/database.js';
 import type { DB } from '../database/tables.generated.js';
 import { UNDELIVERED_STATUSES } from '../orders/order.model.js';
@@ -23,12 +26,18 @@ export class DeliveryDayRepository {
    * because the customer role cannot lock delivery_days rows.
    */
   async lockScheduleForShare(supplierId: string): Promise<void> {
-    await acquireSharedLock(this.database.query, `delivery-schedule:${supplierId}`);
+    await acquireSharedLock(
+      this.database.query,
+      `delivery-schedule:${supplierId}`,
+    );
   }
 
   /** Waits for order placements in progress, and blocks new ones until the transaction ends. */
   async lockScheduleForUpdate(supplierId: string): Promise<void> {
-    await acquireExclusiveLock(this.database.query, `delivery-schedule:${supplierId}`);
+    await acquireExclusiveLock(
+      this.database.query,
+      `delivery-schedule:${supplierId}`,
+    );
   }
 
   findWeeklyPattern(supplierId: string): Promise<WeekdayRule[]> {

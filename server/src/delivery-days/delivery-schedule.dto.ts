@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { zonedInstantSchema } from '../common/response-timezone.js';
-import { createUniqueListSchema, dateSchema, idSchema, noteSchema, weekdaySchema } from '../common/schemas.js';
+import {
+  createUniqueListSchema,
+  dateSchema,
+  idSchema,
+  noteSchema,
+  weekdaySchema,
+} from '../common/schemas.js';
 import { orderSummarySchema } from '../orders/orders.dto.js';
 
 const MAX_CUTOFF_DAYS_BEFORE = 14;

@@ -6,8 +6,14 @@ import { mapConstraintViolation } from '../database/constraint-errors.js';
 import { Database } from '../database/database.js';
 import { type JobDefinition, JobQueue } from '../jobs/job-queue.js';
 import { EMAIL_JOB_OPTIONS, MailService } from '../mail/mail.service.js';
-import { createInvitationEmail, INVITATION_LIFETIME_DAYS } from './invitation-email.js';
-import { type InvitationDetails, InvitationRepository } from './invitation.repository.js';
+import {
+  createInvitationEmail,
+  INVITATION_LIFETIME_DAYS,
+} from './invitation-email.js';
+import {
+  type InvitationDetails,
+  InvitationRepository,
+} from './invitation.repository.js';
 import type { InvitationRequest } from './invitations.dto.js';
 
 /** The supplier's side of invitations. */
@@ -45,7 +51,12 @@ export class InvitationService implements OnModuleInit {
     }
     const id = await this.invitations
       .upsertInvitation(supplierId, request, this.clock.getNow())
-      .catch(mapConstraintViolation('invitations_customer_key', () => new NotFoundError('Customer', String(request.customerId))));
+      .catch(
+        mapConstraintViolation(
+          'invitations_customer_key',
+          () => new NotFoundError('Customer', String(request.customerId)),
+        ),
+      );
     await this.jobs.enqueueJobs(this.sendJob, [{ supplierId, id }]);
   }
 

@@ -16,7 +16,6 @@ const USAGE = `Usage: npm run operator -- COMMAND
   erase-user --email EMAIL [--force]
       Anonymise a user permanently. --force also erases a supplier's last staff user.`;
 
-
 const commandSchema = z.discriminatedUnion(
   'command',
   [

@@ -62,7 +62,9 @@ export function identifyProducts(lines: NamedProduct[]): NamedProduct[] {
   return lines.map(({ productId, name }) => ({ productId, name }));
 }
 
-export function assertWholeQuantities<Line extends NamedProduct & { soldByWeight: boolean }>(lines: Line[], getQuantity: (line: Line) => number): void {
+export function assertWholeQuantities<
+  Line extends NamedProduct & { soldByWeight: boolean },
+>(lines: Line[], getQuantity: (line: Line) => number): void {
   const invalidLines = lines.filter(
     line => !line.soldByWeight && !Number.isInteger(getQuantity(line)),
   );

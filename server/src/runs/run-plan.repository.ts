@@ -111,8 +111,12 @@ export class RunPlanRepository {
       .where('supplierId', '=', supplierId)
       .where('orderId', '=', ref('orders.id'))
       .where('removedAt', 'is', null);
-    const skipReason = stopComments.where('status', '=', 'skipped').orderBy('completedAt', 'desc').limit(1);
-    const pendingStops = stopComments.where('status', '=', 'pending').where(sql<boolean>`not exists (
+    const skipReason = stopComments
+      .where('status', '=', 'skipped')
+      .orderBy('completedAt', 'desc')
+      .limit(1);
+    const pendingStops = stopComments.where('status', '=', 'pending')
+      .where(sql<boolean>`not exists (
       select from runs
       where runs.id = run_id and runs.status = 'planned' and date < ${today} and date <> ${lastDate})`);
 
@@ -120,9 +124,7 @@ export class RunPlanRepository {
       .select(skipReason.as('skipReason'))
       .where(sql<boolean>`orders.status in ('open', 'closed', 'approved')`)
       .where('deliveryDate', '<=', lastDate)
-      .where(eb =>
-        eb.not(eb.exists(pendingStops)),
-      )
+      .where(eb => eb.not(eb.exists(pendingStops)))
       .orderBy('sites.postcode')
       .orderBy('orders.number')
       .execute();

@@ -50,7 +50,11 @@ export class RunQueryService {
     date: string,
   ): Promise<UnassignedOrder[]> {
     const today = this.clock.getToday(timezone);
-    const orders = await this.plans.findUnassignedOrders(supplierId, date, today);
+    const orders = await this.plans.findUnassignedOrders(
+      supplierId,
+      date,
+      today,
+    );
     return orders.filter(({ deliveryDate, skipReason }) => {
       const isMissed = skipReason !== null || deliveryDate < today;
       return deliveryDate === date || (isMissed && date >= today);

@@ -77,10 +77,17 @@ export class StopAssignmentService {
   }
 
   /** Ignores a run of a past date that was never started: rescheduling removes its stop. */
-  private async assertNotOnRun({ supplierId, timezone }: Actor, orders: OrderRow[], date: string): Promise<void> {
+  private async assertNotOnRun(
+    { supplierId, timezone }: Actor,
+    orders: OrderRow[],
+    date: string,
+  ): Promise<void> {
     const today = this.clock.getToday(timezone);
     const stops = await this.stops.findPendingStops(supplierId, orders);
-    const pendingStop = stops.find(({ runStatus, runDate }) => runStatus !== 'planned' || runDate >= today || runDate === date);
+    const pendingStop = stops.find(
+      ({ runStatus, runDate }) =>
+        runStatus !== 'planned' || runDate >= today || runDate === date,
+    );
     if (pendingStop) {
       throw new ApiError(
         'ORDER_ALREADY_ON_RUN',

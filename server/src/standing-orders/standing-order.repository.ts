@@ -29,7 +29,10 @@ export class StandingOrderRepository {
     supplierId: string,
     siteId: string,
   ): Promise<StandingOrderRow[]> {
-    await acquireExclusiveLock(this.database.query, `standing-orders:${siteId}`);
+    await acquireExclusiveLock(
+      this.database.query,
+      `standing-orders:${siteId}`,
+    );
     return this.database.query
       .selectFrom('standingOrders')
       .selectAll()

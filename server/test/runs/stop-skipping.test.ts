@@ -17,7 +17,7 @@ const NEXT_DATE = '2027-01-13';
 
 const server = useTestServer();
 
-it('returns the order to approved with the reason, and creates no invoice', async () => {
+it('returns the order to approved with the reason', async () => {
   const tenant = await createTestTenant(server);
   const stop = await createDispatchedStop(tenant);
 
@@ -29,9 +29,16 @@ it('returns the order to approved with the reason, and creates no invoice', asyn
     kind: 'returned',
     reason: 'Road closed',
   });
-  expect(order.documents.map(document => document.kind)).not.toContain(
-    'invoice',
-  );
+});
+
+it('creates no invoice', async () => {
+  const tenant = await createTestTenant(server);
+  const stop = await createDispatchedStop(tenant);
+
+  await sendSkip(tenant.driver, stop);
+
+  const { documents } = await fetchOrder(tenant, stop.order);
+  expect(documents.map(document => document.kind)).not.toContain('invoice');
 });
 
 it('requires a reason', async () => {
