@@ -14,8 +14,8 @@ import {
 import type { SupplierFixture } from '../supplier-fixture.js';
 
 /** Milliseconds relative to the cut-off, over which the customers' requests are spread. */
-const PLACEMENT_WINDOW = { startMs: -15_000, endMs: 1_000 };
-const EDIT_WINDOW = { startMs: -6_000, endMs: 4_000 };
+const PLACEMENT_WINDOW = { startMs: -40_000, endMs: 2_000 };
+const EDIT_WINDOW = { startMs: -10_000, endMs: 5_000 };
 
 interface CutoffContext {
   deployment: Deployment;
