@@ -4,6 +4,7 @@ import { useMembershipRemovalToast } from '../hooks/useMembershipRemovalToast';
 import { ContextPickerScreen } from '../screens/account/contextPicker/ContextPickerScreen';
 import { LaunchScreen } from '../screens/auth/launch/LaunchScreen';
 import { UnlockScreen } from '../screens/auth/unlock/UnlockScreen';
+import { OutboxScreen } from '../screens/driver/outbox/OutboxScreen';
 import { selectMembership } from '../store/session/sessionSlice';
 import { useAppSelector } from '../store/storeHooks';
 import { memberScreens } from './memberScreens';
@@ -41,7 +42,7 @@ export function RootNavigator(): ReactNode {
     return (
       <ScreenStack
         key="contextPicker"
-        screens={{ ContextPicker: ContextPickerScreen }}
+        screens={{ ContextPicker: ContextPickerScreen, Outbox: OutboxScreen }}
       />
     );
   }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SignOutButton } from '../../../components/account/SignOutButton';
 import { TabHeader } from '../../../components/ContextHeader';
+import { UnsentRecordsBanner } from '../../../components/runs/UnsentRecordsBanner';
 import {
   Column,
   Screen,
@@ -22,6 +23,7 @@ export function AboutMeScreen(): ReactNode {
   return (
     <Screen header={<TabHeader title="About me" />}>
       <ScreenScroll>
+        <UnsentRecordsBanner />
         <ProfileCard />
         <Column gap="md" style={isWide && styles.columns}>
           <Column gap="md" fill={isWide}>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useGetProfileQuery } from '../../../api/api.generated';
 import { AcceptInvitationRow } from '../../../components/account/AcceptInvitationRow';
 import { SignOutButton } from '../../../components/account/SignOutButton';
+import { UnsentRecordsBanner } from '../../../components/runs/UnsentRecordsBanner';
 import {
   EmptyState,
   Header,
@@ -27,6 +28,7 @@ export function ContextPickerScreen(): ReactNode {
       header={<Header title="Choose an account" subtitle={user?.email} />}
     >
       <ScreenScroll onRefresh={refetch}>
+        <UnsentRecordsBanner />
         {supplierIds.map(supplierId => (
           <SupplierChoices
             key={supplierId}

@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { launchDriver, openStop } from '../../../../test/driverActions';
+import { completeStops, launchDriver, launchOfflineDriver, openStop } from '../../../../test/driverActions';
+import { FakeApiError } from '../../../../test/fakeApi/FakeApiServer';
 import { listReportedStopIds } from '../../../../test/fakeApi/runRoutes';
 import {
   enterText,
   pressControl,
   restartApp,
+  setOnline,
 } from '../../../../test/renderApp';
 
 async function launchWithRejectedItem() {
@@ -51,4 +53,39 @@ it('returns the stop to pending when its item is discarded', async () => {
   await restartApp(api, device);
 
   expect(await screen.findByText('Stop 1 of 2')).toBeOnTheScreen();
+});
+
+describe('after the driver membership is disabled', () => {
+  const COMPLETION_ROUTE = 'POST /stops/:id/complete';
+
+  async function openOutboxWithoutMembership() {
+    const { api, device } = await launchOfflineDriver(3);
+    await completeStops(1, 2);
+    api.data.profile.memberships = [];
+    api.setHandler(COMPLETION_ROUTE, () => {
+      throw new FakeApiError(403, 'MEMBERSHIP_INVALID');
+    });
+    await setOnline(api, device, true);
+    await pressControl('View');
+    return api;
+  }
+
+  it('still shows the rejected items', async () => {
+    await openOutboxWithoutMembership();
+
+    expect(screen.getAllByLabelText(/^Retry Site/)).toHaveLength(2);
+  });
+
+  it('sends all rejected items in order once it is enabled again', async () => {
+    const api = await openOutboxWithoutMembership();
+    const acceptedStopIds: string[] = [];
+    api.setHandler(COMPLETION_ROUTE, ({ params }) => {
+      acceptedStopIds.push(params.id);
+      return { conflictReason: null };
+    });
+
+    await pressControl('Send now');
+
+    expect(acceptedStopIds).toEqual(['stop-1', 'stop-2']);
+  });
 });

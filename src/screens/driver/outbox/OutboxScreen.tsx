@@ -11,6 +11,7 @@ import {
   ScreenList,
 } from '../../../design-system';
 import { dataInvalidated } from '../../../store/connectionSlice';
+import { retryDelivery } from '../../../store/deliveryQueue/deliveryQueueThunks';
 import { selectSyncSummary } from '../../../store/deliveryQueue/syncSummary';
 import { useAppDispatch, useAppSelector } from '../../../store/storeHooks';
 import { OutboxCard } from './OutboxCard';
@@ -19,16 +20,25 @@ export function OutboxScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const { pendingItems, rejectedItems, conflictItems } =
     useAppSelector(selectSyncSummary);
+
+  async function sendAllItems(): Promise<void> {
+    // One at a time, so that they rejoin the queue in replay order.
+    for (const item of rejectedItems) {
+      await dispatch(retryDelivery(item));
+    }
+    dispatch(dataInvalidated());
+  }
+
   return (
     <Screen
       header={<Header title="Saved on this phone" trailing={<SyncBadge />} />}
       footer={
-        pendingItems.length > 0 && (
+        pendingItems.length + rejectedItems.length > 0 && (
           <ActionBar>
             <Button
               label="Send now"
               icon={CloudUpload}
-              onPress={() => dispatch(dataInvalidated())}
+              onPress={sendAllItems}
               fill
             />
           </ActionBar>
