@@ -81,7 +81,7 @@ export class StandingOrderQueryRepository {
               jsonObjectFrom(
                 eb
                   .selectFrom('orders')
-                  .select(['orders.id', 'number', 'status'])
+                  .select(['orders.id', 'number', 'status', 'orders.deliveryDate'])
                   .whereRef('orders.id', '=', 'occurrence.orderId'),
               ).as('order'),
             ])

@@ -21,9 +21,11 @@ function OccurrenceRow({
   occurrence: StandingOrderOccurrence;
 }): ReactNode {
   const navigation = useNavigation();
-  const title = formatRelativeDate(occurrence.deliveryDate, useToday());
   const { order, outcome } = occurrence;
   const placedOrder = outcome === 'placed' ? order : null;
+  // Staff may have moved the order since it was placed.
+  const { deliveryDate } = placedOrder ?? occurrence;
+  const title = formatRelativeDate(deliveryDate, useToday());
   const subtitle = placedOrder ? `Order ${placedOrder.number}` : undefined;
   const { label, tone } = placedOrder
     ? ORDER_STATUSES[placedOrder.status]

@@ -14,10 +14,12 @@ import type {
   StandingOrderOccurrence,
 } from '../../../api/api.generated';
 
+const PLACED_ORDER = { id: 'order-1', number: 1001, status: 'open', deliveryDate: '2027-01-12' } as const;
+
 const OCCURRENCE: StandingOrderOccurrence = {
   deliveryDate: '2027-01-12',
   outcome: 'placed',
-  order: { id: 'order-1', number: 1001, status: 'open' },
+  order: PLACED_ORDER,
   droppedProductNames: [],
 };
 
@@ -183,3 +185,11 @@ it.each<[Partial<StandingOrderOccurrence>, RegExp]>([
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   },
 );
+
+it('lists a moved order under its new delivery date', async () => {
+  const order = { ...PLACED_ORDER, deliveryDate: '2027-01-13' };
+
+  await openDetail({ occurrences: [{ ...OCCURRENCE, order }] });
+
+  expect(screen.getByLabelText('Wed 13 Jan, Order 1001, Open')).toBeOnTheScreen();
+});
