@@ -1,6 +1,6 @@
 import type { OrderAction, OrderStatus } from '../../../api/api.generated';
 
-export type ActionName = OrderAction | 'document' | 'report' | 'standingOrder';
+export type ActionName = OrderAction | 'document' | 'report' | 'runs' | 'standingOrder';
 
 interface ActionLayout {
   /** From left to right; the last is the main action. */
@@ -27,9 +27,9 @@ export const STAFF_ACTION_LAYOUTS: Record<OrderStatus, ActionLayout> = {
   },
   approved: {
     bar: ['reopen', 'document'],
-    menu: ['repeat', 'standingOrder', 'cancel'],
+    menu: ['runs', 'repeat', 'standingOrder', 'cancel'],
   },
-  out_for_delivery: { bar: ['repeat', 'document'], menu: ['standingOrder'] },
+  out_for_delivery: { bar: ['repeat', 'document'], menu: ['runs', 'standingOrder'] },
   delivered: { bar: ['repeat', 'document'], menu: ['report', 'standingOrder'] },
   cancelled: { bar: ['repeat'], menu: ['standingOrder'] },
 };

@@ -4,6 +4,7 @@ import type {
   RunPosition,
 } from '../../../api/api.generated';
 import { formatDeadline } from '../../../domain/cutoff';
+import { formatDate } from '../../../domain/dates';
 import { formatCount } from '../../../domain/quantities';
 
 interface StatusSummary {
@@ -40,11 +41,7 @@ export function summariseStatus(
       };
     case 'approved':
       return attempt
-        ? {
-            caption: 'Waiting for another run',
-            title: 'Not delivered',
-            detail: quoteText(attempt.comment),
-          }
+        ? summariseFailedDelivery(order, attempt.comment)
         : {
             caption: 'Checked and packed',
             title: 'Ready for delivery',
@@ -72,6 +69,25 @@ export function summariseStatus(
         detail: quoteText(order.cancelReason),
       };
   }
+}
+
+function summariseFailedDelivery(
+  { events, deliveryDate }: Order,
+  reason: string,
+): StatusSummary {
+  const eventKinds = events.map(({ kind }) => kind);
+  const isRescheduled =
+    eventKinds.lastIndexOf('rescheduled') > eventKinds.lastIndexOf('returned');
+  return isRescheduled
+    ? {
+        caption: 'After a missed delivery',
+        title: `Rebooked for ${formatDate(deliveryDate)}`,
+      }
+    : {
+        caption: 'Waiting for another run',
+        title: 'Not delivered',
+        detail: quoteText(reason),
+      };
 }
 
 function describeRunPosition(

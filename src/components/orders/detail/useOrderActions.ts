@@ -5,6 +5,7 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import FileText from 'lucide-react-native/icons/file-text';
 import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import Repeat from 'lucide-react-native/icons/repeat-2';
+import Route from 'lucide-react-native/icons/route';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { Order, OrderAction } from '../../../api/api.generated';
 import type { ButtonProps } from '../../../design-system';
@@ -95,6 +96,15 @@ export function useOrderActions(order: Order | undefined): OrderActions {
       icon: CalendarSync,
       disabled: !isOnline,
       onPress: () => startStandingOrder(order),
+    },
+    runs: {
+      label: 'Open this day’s runs',
+      description:
+        order.status === 'out_for_delivery'
+          ? 'To change or cancel this order, first take it off its run'
+          : 'Put this order on a run, or move it',
+      icon: Route,
+      onPress: () => navigation.navigate('Runs', { date: order.deliveryDate }),
     },
     document: {
       label: DOCUMENT_KINDS[documentKind].label,

@@ -155,6 +155,26 @@ describe('the outcome', () => {
     expect(screen.getByText('“Nobody there”')).toBeOnTheScreen();
   });
 
+  it('shows the new date of a failed delivery that staff rescheduled', async () => {
+    const event = {
+      occurredAt: '2027-01-11T07:00:00.000+00:00',
+      actorName: null,
+      actorRole: null,
+      reason: null,
+    };
+
+    await openOrderAsCustomer({
+      status: 'approved',
+      lastDeliveryAttempt: { ...DELIVERY, isDelivered: false },
+      events: [
+        { ...event, kind: 'returned' },
+        { ...event, kind: 'rescheduled' },
+      ],
+    });
+
+    expect(screen.getByText('Rebooked for Tue 12 Jan')).toBeOnTheScreen();
+  });
+
   it("shows the driver's comment", async () => {
     await openOrderAsCustomer({
       ...INVOICED_ORDER,

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createTestDeliveryNote } from '../../../../test/factories/documentFactories';
+import { createTestRunPlan } from '../../../../test/factories/runFactories';
 import { openOrderAsStaff } from '../../../../test/orderDetailActions';
 import { pressControl } from '../../../../test/renderApp';
 
@@ -61,4 +62,13 @@ it('requires a reason to cancel', async () => {
     screen.getByText('Enter a reason for the customer.'),
   ).toBeOnTheScreen();
   expect(api.getRequests('POST /orders/:id/cancel')).toEqual([]);
+});
+
+it("opens the runs of a dispatched order's delivery date", async () => {
+  const { api } = await openOrderAsStaff({ status: 'out_for_delivery' });
+  api.setHandler('GET /runs', () => createTestRunPlan());
+
+  await pressControl(/^Open this day’s runs/);
+
+  expect(api.getRequests('GET /runs')[0].query).toEqual({ date: '2027-01-12' });
 });
