@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import Truck from 'lucide-react-native/icons/truck';
-import type { Run } from '../../../../api/api.generated';
+import type { Run, RunDriver } from '../../../../api/api.generated';
 import { describePosition } from '../../../../components/runs/describeStops';
 import {
   Avatar,
@@ -18,15 +18,22 @@ import { calculateProgress, RUN_STATUSES } from '../runProgress';
 
 interface RunCardProps {
   run: Run;
+  activeDrivers: RunDriver[];
   isSelected: boolean;
   onPress: () => void;
 }
 
-export function RunCard({ run, isSelected, onPress }: RunCardProps): ReactNode {
+export function RunCard({ run, activeDrivers, isSelected, onPress }: RunCardProps): ReactNode {
   const { name, driverName, status, stops } = run;
   const { doneCount, shortCount, skippedCount, unapprovedCount } =
     calculateProgress(run);
-  const driverLabel = driverName ?? 'No driver yet';
+  const isDriverDisabled =
+    run.driverId !== null &&
+    status !== 'done' &&
+    activeDrivers.every(({ id }) => id !== run.driverId);
+  const driverLabel = isDriverDisabled
+    ? `${driverName} no longer has access`
+    : (driverName ?? 'No driver yet');
   const position =
     status === 'in_progress'
       ? describePosition(doneCount, stops.length)
@@ -49,7 +56,7 @@ export function RunCard({ run, isSelected, onPress }: RunCardProps): ReactNode {
             <Text variant="heading">{name}</Text>
             <Text
               variant="caption"
-              color={driverName ? 'textSecondary' : 'warning'}
+              color={driverName && !isDriverDisabled ? 'textSecondary' : 'warning'}
             >
               {driverLabel}
             </Text>

@@ -70,6 +70,7 @@ export function RunPlanList({
         <RunCard
           key={run.id}
           run={run}
+          activeDrivers={plan.drivers}
           isSelected={run.id === selection.selectedId}
           onPress={() => selection.selectId(run.id)}
         />
