@@ -136,3 +136,17 @@ export function getQuantityDifference(line: ReviewLine): number {
     ? 0
     : Big(getBilledQty(line)).minus(line.orderedQty).toNumber();
 }
+
+/** Returns how much of `product` replaces `quantity` of `line`: the same weight if both are weighed. */
+export function calculateSubstituteQty(
+  line: ReviewLine,
+  quantity: number,
+  product: CatalogueProduct,
+): number {
+  if (!line.soldByWeight || !product.soldByWeight) {
+    return quantity;
+  }
+  const weightKg = estimateWeight(quantity, line.nominalWeightKg);
+  const unitWeightKg = estimateWeight(1, product.nominalWeightKg);
+  return Math.max(1, Math.round(weightKg / unitWeightKg));
+}

@@ -8,6 +8,7 @@ import { useWeightEntry } from '../weighing/useWeightEntry';
 import {
   applyLineChanges,
   arrangeLines,
+  calculateSubstituteQty,
   createAddedLine,
   createWeightTarget,
   type LineChanges,
@@ -99,7 +100,8 @@ export function useReviewDraft(savedLines: ReviewLine[]): ReviewDraft {
       if (shortQty === 0) {
         setQuantity(line, 0);
       }
-      increaseQuantity(product, shortQty || line.orderedQty, {
+      const quantity = calculateSubstituteQty(line, shortQty || line.orderedQty, product);
+      increaseQuantity(product, quantity, {
         substitutesProductId: line.productId,
       });
     },

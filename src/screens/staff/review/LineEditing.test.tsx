@@ -124,3 +124,19 @@ it('replaces a whole line with a substitute', async () => {
     { productId: 'oat', approvedQty: 12 },
   ]);
 });
+
+it('proposes the same weight of a weighed substitute', async () => {
+  const { api } = await openOrderReview({
+    lines: [createWeighedLine({ orderedQty: 2, nominalWeightKg: 2.5 })],
+  });
+  api.setHandler('GET /catalogue', () => ({
+    categories: [],
+    products: [createWeighedLine({ id: 'lamb', name: 'Lamb mince' })],
+  }));
+  await pressControl('Options for Beef mince');
+  await pressControl(/^Substitute/);
+
+  await pressControl(/^Lamb mince/);
+
+  expect(screen.getByLabelText('Quantity of Lamb mince: 5')).toBeOnTheScreen();
+});
