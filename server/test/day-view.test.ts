@@ -12,6 +12,7 @@ import {
   createClosedOrderOf,
   sendReview,
 } from './support/review-factories.js';
+import { createDispatchedStop, createPlannedRun, sendSkip } from './support/run-factories.js';
 import {
   createTestCustomer,
   createTestTenant,
@@ -109,6 +110,26 @@ describe('GET /day-view', () => {
       { status: 'closed', orderCount: 2, totalMinor: 672 },
       { status: 'approved', orderCount: 1, totalMinor: 336 },
     ]);
+  });
+
+  it('counts a skipped order as a failed delivery', async () => {
+    const tenant = await createTestTenant(server);
+    await sendSkip(tenant.driver, await createDispatchedStop(tenant));
+
+    const response = await tenant.staff.get(url);
+
+    expect(response.body.failedDeliveryCount).toBe(1);
+  });
+
+  it('does not count a skipped order that is on another run', async () => {
+    const tenant = await createTestTenant(server);
+    const stop = await createDispatchedStop(tenant);
+    await sendSkip(tenant.driver, stop);
+    await createPlannedRun(tenant, [stop.order], { name: 'Second attempt' });
+
+    const response = await tenant.staff.get(url);
+
+    expect(response.body.failedDeliveryCount).toBe(0);
   });
 
   it('names the next date with orders for an empty date', async () => {

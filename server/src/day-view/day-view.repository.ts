@@ -220,7 +220,23 @@ export class DayViewRepository {
       .where(eb => eb.and({ supplierId, deliveryDate: date }))
       .groupBy('status')
       .orderBy('status');
+    const failedDeliveryCount = query
+      .selectFrom('orders')
+      .select(sql<number>`count(*)`.as('count'))
+      .where(eb => eb.and({ supplierId, status: sql.lit('approved' as const) }))
+      .where('deliveryDate', '<=', date)
+      .where(
+        ({ selectFrom }) =>
+          selectFrom('runStops')
+            .select(sql<boolean>`bool_and(run_stops.status = 'skipped')`.as('isSkipped'))
+            .where('runStops.supplierId', '=', supplierId)
+            .whereRef('orderId', '=', 'orders.id')
+            .where('removedAt', 'is', null),
+        '=',
+        true,
+      );
     return query.selectNoFrom([
+      failedDeliveryCount.$asScalar().as('failedDeliveryCount'),
       cutoffAt.as('cutoffAt'),
       nextOrderDate.as('nextOrderDate'),
       jsonArrayFrom(statusTotals).as('statusTotals'),

@@ -36,6 +36,15 @@ it('leaves a cancelled order out of the count and value', async () => {
   expect(screen.getByText('£16')).toBeOnTheScreen();
 });
 
+it('reports an order that the driver could not deliver', async () => {
+  await openDeliveryDate({
+    status: 'approved',
+    lastDeliveryAttempt: { isDelivered: false, comment: 'Nobody there', recipientName: '', signaturePath: null },
+  });
+
+  expect(await screen.findByText('1 order not delivered.')).toBeOnTheScreen();
+});
+
 it('links an empty date to the next date with orders', async () => {
   await launchAsStaff({});
 

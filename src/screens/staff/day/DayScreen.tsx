@@ -16,6 +16,7 @@ import { DayOrderList } from './DayOrderList';
 import { DayProductDetail } from './DayProductDetail';
 import { DaySummary } from './DaySummary';
 import { EmptyDay } from './EmptyDay';
+import { FailedDeliveryBanner } from './FailedDeliveryBanner';
 import { ProductTotalList } from './ProductTotalList';
 import { type DayState, useDay } from './useDay';
 
@@ -43,6 +44,7 @@ function DayList({ day }: { day: DayState }): ReactNode {
   const header = dayView && dayView.statusTotals.length > 0 && (
     <>
       <ConflictBanner />
+      <FailedDeliveryBanner date={date} orderCount={dayView.failedDeliveryCount} />
       {searchText === null && (
         <DaySummary date={date} groupBy={groupBy} dayView={dayView} />
       )}
