@@ -20,6 +20,15 @@ import type {
 } from '../../../store/deliveryQueue/trackedRuns';
 import { LoadCard } from './LoadCard';
 
+/** Last stop first. An order that was skipped and added again counts once, at its last stop. */
+function listLoadedStops({ stops }: TrackedRun): TrackedStop[] {
+  const lastStopByOrderNumber = new Map(stops.map(stop => [stop.orderNumber, stop]));
+  return stops
+    .filter(stop => stop === lastStopByOrderNumber.get(stop.orderNumber))
+    .filter(stop => stop.status !== 'delivered')
+    .reverse();
+}
+
 function LoadSummary({
   run,
   stops,
@@ -45,8 +54,7 @@ function LoadSummary({
 
 export function LoadScreen(): ReactNode {
   const { query, runs, run, selectRun } = useDriverRuns();
-  const stops =
-    run?.stops.filter(stop => stop.status !== 'delivered').reverse() ?? [];
+  const stops = run ? listLoadedStops(run) : [];
   return (
     <Screen header={<TabHeader title="Load" trailing={<SyncBadge />} />}>
       <ScreenList
