@@ -37,16 +37,18 @@ export function describePlacedOrders(
   endDate?: string,
 ): string {
   return occurrences
+    .flatMap(({ outcome, order }) => (outcome === 'placed' && order ? order : []))
     .filter(
-      ({ outcome, deliveryDate }) =>
-        outcome === 'placed' &&
+      ({ status, deliveryDate }) =>
+        status !== 'cancelled' &&
+        status !== 'delivered' &&
         deliveryDate >= startDate &&
         (!endDate || deliveryDate <= endDate),
     )
-    .flatMap(({ order, deliveryDate }) =>
-      order && order.status !== 'cancelled' && order.status !== 'delivered'
-        ? `Order ${order.number} for ${formatDate(deliveryDate)} is already placed, and stands unless you cancel it.`
-        : [],
+    .reverse()
+    .map(
+      ({ number, deliveryDate }) =>
+        `Order ${number} for ${formatDate(deliveryDate)} is already placed, and stands unless you cancel it.`,
     )
     .join(' ');
 }
