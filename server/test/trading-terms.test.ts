@@ -1,5 +1,6 @@
 import type { Order } from '../src/orders/orders.dto.js';
 import {
+  createClosedOrder,
   createOpenOrder,
   createOrderRequest,
   createRequestedLine,
@@ -55,6 +56,7 @@ describe('delivery dates', () => {
       date: DELIVERY_DATE,
       cutoffAt: '2027-01-11T22:00:00.000+00:00',
       openOrder: null,
+      closedOrder: null,
     });
   });
 
@@ -89,6 +91,28 @@ describe('delivery dates', () => {
     const { id, number } = await createOpenOrder(tenant);
 
     expect((await listDates(tenant))[0].openOrder).toEqual({ id, number });
+  });
+
+  it("name the site's closed order", async () => {
+    const tenant = await createTestTenant(server);
+    const { id, number } = await createClosedOrder(tenant);
+
+    const [first] = await listDates(tenant, 'staff');
+
+    expect(first.closedOrder).toEqual({ id, number });
+  });
+
+  it('do not name a cancelled order', async () => {
+    const tenant = await createTestTenant(server);
+    const { id, version } = await createClosedOrder(tenant);
+    await tenant.staff.post(`/orders/${id}/cancel`, {
+      version,
+      reason: 'Kitchen closed',
+    });
+
+    const [first] = await listDates(tenant, 'staff');
+
+    expect(first.closedOrder).toBeNull();
   });
 });
 

@@ -69,6 +69,7 @@ export function createOrderingTerms(): OrderingTerms {
       date,
       cutoffAt: `${addDays(date, -1)}T22:00:00.000+00:00`,
       openOrder: null,
+      closedOrder: null,
     })),
   };
 }

@@ -50,11 +50,16 @@ export const updateOrderRequestSchema = orderContentSchema
 
 export const siteQuerySchema = z.object({ siteId: idSchema });
 
+const orderReferenceSchema = z.object({ id: z.uuid(), number: z.int() });
+
 const orderableDateSchema = z
   .object({
     date: z.iso.date(),
     cutoffAt: zonedInstantSchema,
-    openOrder: z.object({ id: z.uuid(), number: z.int() }).nullable(),
+    openOrder: orderReferenceSchema.nullable(),
+    closedOrder: orderReferenceSchema
+      .nullable()
+      .describe("The site's latest order that is neither open nor cancelled"),
   })
   .meta({ id: 'OrderableDate' });
 

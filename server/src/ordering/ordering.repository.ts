@@ -71,10 +71,10 @@ export class OrderingRepository {
     return this.selectTradingTerms(supplierId, siteId).executeTakeFirst();
   }
 
-  /** Returns the supplier's open dates from `startDate`, each with the site's open order. */
+  /** Returns the supplier's open dates from `startDate`, each with the site's orders. */
   findOpenDates(
     supplierId: string,
-    siteId: string,
+    { customerId, siteId }: { customerId: string; siteId: string },
     startDate: string,
   ): Promise<OrderableDate[]> {
     return this.database.query
@@ -90,6 +90,15 @@ export class OrderingRepository {
             )
             .whereRef('deliveryDate', '=', 'date'),
         ).as('openOrder'),
+        jsonObjectFrom(
+          selectFrom('orders')
+            .select(['id', 'number'])
+            .where(eb => eb.and({ supplierId, customerId, siteId }))
+            .whereRef('deliveryDate', '=', 'date')
+            .where('status', 'not in', ['open', 'cancelled'])
+            .orderBy('number', 'desc')
+            .limit(1),
+        ).as('closedOrder'),
       ])
       .where(eb => eb.and({ supplierId, open: true }))
       .where('date', '>=', startDate)

@@ -29,7 +29,7 @@ export class TradingTermsService {
     const terms = await this.getSiteTerms(actor.supplierId, siteId);
     const openDates = await this.ordering.findOpenDates(
       actor.supplierId,
-      siteId,
+      { customerId: terms.customerId, siteId },
       this.clock.getToday(actor.timezone),
     );
     const deliveryDates = openDates.filter(

@@ -35,20 +35,29 @@ export function useDeliveryNotices({
         : `${supplier.name} isn’t taking orders for any date yet. Your basket is kept until they do.`;
     return [{ message }];
   }
-  const { date, openOrder } = selected;
-  if (!openOrder) {
-    return [];
-  }
-  return [
-    {
-      tone: 'brand',
-      icon: ReceiptText,
-      message: `Order ${openOrder.number} is open for ${formatDate(date)}.`,
-      action: {
-        label: 'Change',
-        onPress: () =>
-          navigation.navigate('OrderEdit', { orderId: openOrder.id }),
+  const { date, openOrder, closedOrder } = selected;
+  if (openOrder) {
+    const onPress = (): void =>
+      navigation.navigate('OrderEdit', { orderId: openOrder.id });
+    return [
+      {
+        tone: 'brand',
+        icon: ReceiptText,
+        message: `Order ${openOrder.number} is open for ${formatDate(date)}.`,
+        action: { label: 'Change', onPress },
       },
-    },
-  ];
+    ];
+  }
+  if (closedOrder) {
+    const onPress = (): void =>
+      navigation.navigate('OrderDetail', { orderId: closedOrder.id });
+    return [
+      {
+        icon: ReceiptText,
+        message: `This site already has order ${closedOrder.number} for ${formatDate(date)}.`,
+        action: { label: 'View', onPress },
+      },
+    ];
+  }
+  return [];
 }

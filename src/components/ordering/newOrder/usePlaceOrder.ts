@@ -13,6 +13,7 @@ import {
   basketChanged,
   basketCleared,
 } from '../../../store/baskets/basketsSlice';
+import { dataInvalidated } from '../../../store/connectionSlice';
 import { useAppDispatch } from '../../../store/storeHooks';
 import type { BasketSubmission, Warning } from '../basket/useBasketSubmission';
 import { useBasketScope } from '../BasketScope';
@@ -35,6 +36,19 @@ export function listDateWarnings({
   ];
 }
 
+function listSecondOrderWarnings({ selected }: DeliveryChoice): Warning[] {
+  if (!selected?.closedOrder || selected.openOrder) {
+    return [];
+  }
+  return [
+    {
+      title: 'Place a second order?',
+      message: `Order ${selected.closedOrder.number} is already placed for ${formatDate(selected.date)}. This one gets its own delivery note and invoice.`,
+      confirmLabel: 'Place a second order',
+    },
+  ];
+}
+
 /** Returns a function that places the scope's basket. Any number of retries create one order. */
 export function usePlaceOrder(
   { basket, submitBasket, submitContent }: BasketSubmission,
@@ -44,7 +58,7 @@ export function usePlaceOrder(
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const dialogs = useDialogs();
-  const { basketKey, siteId } = useBasketScope();
+  const { basketKey, siteId, siteName } = useBasketScope();
   const [placeOrder] = usePlaceOrderMutation();
 
   function changeBasket(changes: Partial<Basket>): void {
@@ -64,11 +78,21 @@ export function usePlaceOrder(
     });
   }
 
-  function handleFailure(error: unknown): void {
+  async function handleFailure(error: unknown): Promise<void> {
     const { status, code, details } = toRequestError(error);
     if (code === 'ORDER_EXISTS' && details?.orderId) {
       changeBasket({ clientId: undefined });
       return navigation.navigate('OrderEdit', { orderId: details.orderId });
+    }
+    if (code === 'NOT_FOUND') {
+      changeBasket({ unconfirmedRequest: undefined });
+      await dialogs.showMessage({
+        title: 'This site is archived',
+        message: `New orders can’t be placed for ${siteName} until the supplier restores it.`,
+      });
+      // Refreshing the profile removes the site, and with it this screen.
+      dispatch(dataInvalidated());
+      return;
     }
     // Only these statuses prove that no order exists for the request.
     if (status === 400 || status === 409) {
@@ -107,7 +131,7 @@ export function usePlaceOrder(
             deliveryDate,
             repeatedFromId,
           }),
-        listDateWarnings(choice),
+        [...listDateWarnings(choice), ...listSecondOrderWarnings(choice)],
       );
     }
   };

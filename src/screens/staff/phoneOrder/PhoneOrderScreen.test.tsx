@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { MILK } from '../../../../test/factories/catalogueFactories';
+import { createOrderingTerms, MILK } from '../../../../test/factories/catalogueFactories';
 import { openCustomers } from '../../../../test/openCustomers';
 import { pressControl } from '../../../../test/renderApp';
 import type { OrderingTerms } from '../../../api/api.generated';
@@ -46,4 +46,34 @@ it('overrides the minimum order only after confirmation', async () => {
   await pressControl('Override the minimum');
 
   expect(api.data.orders).toHaveLength(1);
+});
+
+describe('when the site has a closed order for the date', () => {
+  async function openLateBasket() {
+    jest.setSystemTime(Date.parse('2027-01-12T05:00:00Z'));
+    const terms = createOrderingTerms();
+    terms.deliveryDates[0].closedOrder = { id: 'order-1', number: 1043 };
+    const api = await openPhoneOrderBasket(terms);
+    await pressControl(/Change date$/);
+    await pressControl('Tuesday 12 January');
+    return api;
+  }
+
+  it('names that order', async () => {
+    await openLateBasket();
+
+    expect(
+      screen.getByText('This site already has order 1043 for Tue 12 Jan.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('places a second order only after confirmation', async () => {
+    const api = await openLateBasket();
+
+    await pressControl('Place order');
+    expect(api.data.orders).toEqual([]);
+    await pressControl('Place a second order');
+
+    expect(api.data.orders).toHaveLength(1);
+  });
 });
