@@ -12,7 +12,11 @@ import {
   createClosedOrderOf,
   sendReview,
 } from './support/review-factories.js';
-import { createDispatchedStop, createPlannedRun, sendSkip } from './support/run-factories.js';
+import {
+  createDispatchedStop,
+  createPlannedRun,
+  sendSkip,
+} from './support/run-factories.js';
 import {
   createTestCustomer,
   createTestTenant,

@@ -1900,6 +1900,11 @@ export type OrderableDate = {
     id: string;
     number: number;
   } | null;
+  /** The site's latest order that is neither open nor cancelled */
+  closedOrder: {
+    id: string;
+    number: number;
+  } | null;
 };
 export type OrderingTerms = {
   minimumOrderMinor: number;
@@ -2255,6 +2260,8 @@ export type DayView = {
   cutoffAt: string | null;
   /** The first later date that has orders */
   nextOrderDate: string | null;
+  /** Orders due by the date that were skipped and have no new stop */
+  failedDeliveryCount: number;
   statusTotals: StatusTotal[];
   products: ProductTotal[];
 };
@@ -2957,6 +2964,7 @@ export type StandingOrderOccurrence = {
     id: string;
     number: number;
     status: OrderStatus;
+    deliveryDate: string;
   } | null;
   droppedProductNames: string[];
 };

@@ -54,12 +54,15 @@ function createOrder(data: OrderingData, request: PlaceOrderRequest): Order {
   if (openOrder) {
     throw new FakeApiError(409, 'ORDER_EXISTS', { orderId: openOrder.id });
   }
-  const { cutoffAt } = data.orderingTerms.deliveryDates.find(
+  const orderableDate = data.orderingTerms.deliveryDates.find(
     ({ date }) => date === request.deliveryDate,
-  )!;
+  );
+  if (!orderableDate) {
+    throw new FakeApiError(409, 'DELIVERY_DATE_UNAVAILABLE');
+  }
   const order = createTestOrder({
     ...request,
-    cutoffAt,
+    cutoffAt: orderableDate.cutoffAt,
     number: 1001 + data.orders.length,
     lines: resolveLines(data, request.lines),
   });

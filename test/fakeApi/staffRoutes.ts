@@ -62,7 +62,9 @@ export function addStaffRoutes(
     );
     return {
       cutoffAt: '2027-01-11T22:00:00.000+00:00',
-      failedDeliveryCount: orders.filter(order => order.lastDeliveryAttempt?.isDelivered === false).length,
+      failedDeliveryCount: orders.filter(
+        order => order.lastDeliveryAttempt?.isDelivered === false,
+      ).length,
       nextOrderDate:
         data.orders.find(order => order.deliveryDate > query.date!)
           ?.deliveryDate ?? null,

@@ -52,7 +52,9 @@ export const dayViewSchema = z
       .describe('The first later date that has orders'),
     failedDeliveryCount: z
       .int()
-      .describe('Orders due by the date that were skipped and have no new stop'),
+      .describe(
+        'Orders due by the date that were skipped and have no new stop',
+      ),
     statusTotals: z.array(statusTotalSchema),
     products: z.array(productTotalSchema),
   })

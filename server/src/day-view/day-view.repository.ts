@@ -228,7 +228,11 @@ export class DayViewRepository {
       .where(
         ({ selectFrom }) =>
           selectFrom('runStops')
-            .select(sql<boolean>`bool_and(run_stops.status = 'skipped')`.as('isSkipped'))
+            .select(
+              sql<boolean>`bool_and(run_stops.status = 'skipped')`.as(
+                'isSkipped',
+              ),
+            )
             .where('runStops.supplierId', '=', supplierId)
             .whereRef('orderId', '=', 'orders.id')
             .where('removedAt', 'is', null),

@@ -81,7 +81,12 @@ export class StandingOrderQueryRepository {
               jsonObjectFrom(
                 eb
                   .selectFrom('orders')
-                  .select(['orders.id', 'number', 'status', 'orders.deliveryDate'])
+                  .select([
+                    'orders.id',
+                    'number',
+                    'status',
+                    'orders.deliveryDate',
+                  ])
                   .whereRef('orders.id', '=', 'occurrence.orderId'),
               ).as('order'),
             ])

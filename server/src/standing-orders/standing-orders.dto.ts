@@ -61,7 +61,12 @@ const occurrenceSchema = z
       ])
       .meta({ id: 'OccurrenceOutcome' }),
     order: z
-      .object({ id: z.uuid(), number: z.int(), status: orderStatusSchema, deliveryDate: z.iso.date() })
+      .object({
+        id: z.uuid(),
+        number: z.int(),
+        status: orderStatusSchema,
+        deliveryDate: z.iso.date(),
+      })
       .nullable(),
     droppedProductNames: z.array(z.string()),
   })

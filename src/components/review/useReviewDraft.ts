@@ -100,7 +100,11 @@ export function useReviewDraft(savedLines: ReviewLine[]): ReviewDraft {
       if (shortQty === 0) {
         setQuantity(line, 0);
       }
-      const quantity = calculateSubstituteQty(line, shortQty || line.orderedQty, product);
+      const quantity = calculateSubstituteQty(
+        line,
+        shortQty || line.orderedQty,
+        product,
+      );
       increaseQuantity(product, quantity, {
         substitutesProductId: line.productId,
       });

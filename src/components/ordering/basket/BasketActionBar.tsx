@@ -23,7 +23,7 @@ export function BasketActionBar({
   onSubmit,
   onReload,
 }: BasketActionBarProps): ReactNode {
-  const { siteName } = useBasketScope();
+  const { siteName, isReadOnly } = useBasketScope();
   const { totals, error, isOnline, shortfallMessage } = submission;
 
   function renderBanner(): ReactNode {
@@ -47,7 +47,7 @@ export function BasketActionBar({
 
   return (
     <>
-      {renderBanner()}
+      {!isReadOnly && renderBanner()}
       <ActionBar
         summary={{
           label: totals.isEstimate ? 'Estimated total' : 'Total',

@@ -36,7 +36,7 @@ export interface BasketSubmission {
   shortfallMessage: string | undefined;
   canSubmit: boolean;
   isSubmitting: boolean;
-  /** The last failure, until a line changes. */
+  /** The last failure, until a line or the delivery date changes. */
   error: unknown;
   /** Asks about `warnings` and its own, then sends the basket at the prices shown. */
   submitBasket: (send: ContentSender, warnings?: Warning[]) => Promise<void>;
@@ -72,6 +72,7 @@ function applyNewPrices(
  */
 export function useBasketSubmission(
   acceptedNetMinor = Infinity,
+  deliveryDate?: string,
 ): BasketSubmission {
   const dispatch = useAppDispatch();
   const dialogs = useDialogs();
@@ -84,7 +85,10 @@ export function useBasketSubmission(
   const [failure, setFailure] = useState<{
     error: unknown;
     lines: BasketLine[];
+    deliveryDate: string | undefined;
   }>();
+  const isFailureCurrent =
+    failure?.lines === basket.lines && failure.deliveryDate === deliveryDate;
 
   const hasLines =
     catalogueQuery.currentData !== undefined && requestedLines.length > 0;
@@ -136,7 +140,7 @@ export function useBasketSubmission(
       dispatch(dataInvalidated());
     }
     if (code !== 'PRICE_CHANGED') {
-      return setFailure({ error, lines: basket.lines });
+      return setFailure({ error, lines: basket.lines, deliveryDate });
     }
     const { lines, description } = applyNewPrices(content.lines, details);
     const isAccepted = await dialogs.requestConfirmation({
@@ -171,7 +175,7 @@ export function useBasketSubmission(
     shortfallMessage,
     canSubmit: isOnline && hasLines && (isStaff || !shortfallMessage),
     isSubmitting,
-    error: failure?.lines === basket.lines ? failure.error : undefined,
+    error: isFailureCurrent ? failure.error : undefined,
     submitBasket,
     submitContent,
   };

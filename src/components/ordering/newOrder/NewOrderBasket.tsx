@@ -101,7 +101,10 @@ export function NewOrderBasket({
   const deliveryNotices = useDeliveryNotices(choice);
   const hasOpenOrder = Boolean(choice.selected?.openOrder);
   // A basket that joins an open order need not reach the minimum by itself.
-  const submission = useBasketSubmission(hasOpenOrder ? 0 : undefined);
+  const submission = useBasketSubmission(
+    hasOpenOrder ? 0 : undefined,
+    choice.selected?.date,
+  );
   const placeBasket = usePlaceOrder(submission, choice, onPlaced);
   const startStandingOrder = useStartStandingOrder('basket');
   const { lines, unconfirmedRequest } = submission.basket;

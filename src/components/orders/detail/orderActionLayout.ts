@@ -1,6 +1,7 @@
 import type { OrderAction, OrderStatus } from '../../../api/api.generated';
 
-export type ActionName = OrderAction | 'document' | 'report' | 'runs' | 'standingOrder';
+export type ActionName =
+  OrderAction | 'document' | 'report' | 'runs' | 'standingOrder';
 
 interface ActionLayout {
   /** From left to right; the last is the main action. */
@@ -29,7 +30,10 @@ export const STAFF_ACTION_LAYOUTS: Record<OrderStatus, ActionLayout> = {
     bar: ['reopen', 'document'],
     menu: ['runs', 'repeat', 'standingOrder', 'cancel'],
   },
-  out_for_delivery: { bar: ['repeat', 'document'], menu: ['runs', 'standingOrder'] },
+  out_for_delivery: {
+    bar: ['repeat', 'document'],
+    menu: ['runs', 'standingOrder'],
+  },
   delivered: { bar: ['repeat', 'document'], menu: ['report', 'standingOrder'] },
   cancelled: { bar: ['repeat'], menu: ['standingOrder'] },
 };

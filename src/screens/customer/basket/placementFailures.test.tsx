@@ -4,6 +4,7 @@ import {
   MILK,
 } from '../../../../test/factories/catalogueFactories';
 import { createTestOrder } from '../../../../test/factories/orderFactories';
+import { FakeApiError } from '../../../../test/fakeApi/FakeApiServer';
 import {
   launchWithBasket,
   queryQuantity,
@@ -37,6 +38,16 @@ it('orders for the next date only after confirmation once the cut-off passes', a
   expect(api.data.orders).toMatchObject([
     { deliveryDate: '2027-01-13', lineCount: 1 },
   ]);
+});
+
+it('replaces the error for a withdrawn date with the offer of the next date', async () => {
+  const { api } = await launchWithBasket();
+  api.data.orderingTerms.deliveryDates.shift();
+
+  await pressControl('Place order');
+
+  expect(await screen.findByText(/kept for Wed 13 Jan/)).toBeOnTheScreen();
+  expect(screen.queryByText(/no delivery on that date/)).toBeNull();
 });
 
 it('orders at a changed price only after confirmation', async () => {
@@ -85,6 +96,20 @@ it.each([
     expect(await screen.findByText('Your basket is empty')).toBeOnTheScreen();
   },
 );
+
+it('explains a 404 as an archived site instead of inviting a retry', async () => {
+  const { api } = await launchWithBasket();
+  api.setHandler('POST /orders', () => {
+    throw new FakeApiError(404, 'NOT_FOUND');
+  });
+
+  await pressControl('Place order');
+
+  expect(screen.getByText('This site is archived')).toBeOnTheScreen();
+  expect(
+    screen.queryByText(/Place it again/, { includeHiddenElements: true }),
+  ).toBeNull();
+});
 
 it('keeps the basket after a 403', async () => {
   const { api } = await launchWithBasket();

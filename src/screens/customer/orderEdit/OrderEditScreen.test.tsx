@@ -104,3 +104,14 @@ it('cancels the order', async () => {
 
   expect(order.status).toBe('cancelled');
 });
+
+it('drops the error of a failed save once the order is read-only', async () => {
+  const order = await openOrderEdit();
+  await pressControl('Increase Whole milk');
+  order.version += 1;
+  await pressControl('Save');
+
+  await passCutoff();
+
+  expect(screen.queryByText('This order changed; reload.')).toBeNull();
+});

@@ -27,7 +27,10 @@ it('omits a delivered stop', async () => {
 it('lists a skipped order once when it has a second stop', async () => {
   await launchDriver(2, {
     stops: [
-      createTestDriverStop(1, { status: 'skipped', completedAt: '2027-01-11T07:00:00.000+00:00' }),
+      createTestDriverStop(1, {
+        status: 'skipped',
+        completedAt: '2027-01-11T07:00:00.000+00:00',
+      }),
       createTestDriverStop(2, { orderNumber: 1001 }),
     ],
   });

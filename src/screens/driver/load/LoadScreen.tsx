@@ -22,7 +22,9 @@ import { LoadCard } from './LoadCard';
 
 /** Last stop first. An order that was skipped and added again counts once, at its last stop. */
 function listLoadedStops({ stops }: TrackedRun): TrackedStop[] {
-  const lastStopByOrderNumber = new Map(stops.map(stop => [stop.orderNumber, stop]));
+  const lastStopByOrderNumber = new Map(
+    stops.map(stop => [stop.orderNumber, stop]),
+  );
   return stops
     .filter(stop => stop === lastStopByOrderNumber.get(stop.orderNumber))
     .filter(stop => stop.status !== 'delivered')

@@ -1,5 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { completeStops, launchDriver, launchOfflineDriver, openStop } from '../../../../test/driverActions';
+import {
+  completeStops,
+  launchDriver,
+  launchOfflineDriver,
+  openStop,
+} from '../../../../test/driverActions';
 import { FakeApiError } from '../../../../test/fakeApi/FakeApiServer';
 import { listReportedStopIds } from '../../../../test/fakeApi/runRoutes';
 import {

@@ -14,7 +14,12 @@ import type {
   StandingOrderOccurrence,
 } from '../../../api/api.generated';
 
-const PLACED_ORDER = { id: 'order-1', number: 1001, status: 'open', deliveryDate: '2027-01-12' } as const;
+const PLACED_ORDER = {
+  id: 'order-1',
+  number: 1001,
+  status: 'open',
+  deliveryDate: '2027-01-12',
+} as const;
 
 const OCCURRENCE: StandingOrderOccurrence = {
   deliveryDate: '2027-01-12',
@@ -191,5 +196,7 @@ it('lists a moved order under its new delivery date', async () => {
 
   await openDetail({ occurrences: [{ ...OCCURRENCE, order }] });
 
-  expect(screen.getByLabelText('Wed 13 Jan, Order 1001, Open')).toBeOnTheScreen();
+  expect(
+    screen.getByLabelText('Wed 13 Jan, Order 1001, Open'),
+  ).toBeOnTheScreen();
 });

@@ -37,7 +37,9 @@ export function describePlacedOrders(
   endDate?: string,
 ): string {
   return occurrences
-    .flatMap(({ outcome, order }) => (outcome === 'placed' && order ? order : []))
+    .flatMap(({ outcome, order }) =>
+      outcome === 'placed' && order ? order : [],
+    )
     .filter(
       ({ status, deliveryDate }) =>
         status !== 'cancelled' &&

@@ -39,7 +39,12 @@ it('leaves a cancelled order out of the count and value', async () => {
 it('reports an order that the driver could not deliver', async () => {
   await openDeliveryDate({
     status: 'approved',
-    lastDeliveryAttempt: { isDelivered: false, comment: 'Nobody there', recipientName: '', signaturePath: null },
+    lastDeliveryAttempt: {
+      isDelivered: false,
+      comment: 'Nobody there',
+      recipientName: '',
+      signaturePath: null,
+    },
   });
 
   expect(await screen.findByText('1 order not delivered.')).toBeOnTheScreen();

@@ -44,7 +44,10 @@ function DayList({ day }: { day: DayState }): ReactNode {
   const header = dayView && dayView.statusTotals.length > 0 && (
     <>
       <ConflictBanner />
-      <FailedDeliveryBanner date={date} orderCount={dayView.failedDeliveryCount} />
+      <FailedDeliveryBanner
+        date={date}
+        orderCount={dayView.failedDeliveryCount}
+      />
       {searchText === null && (
         <DaySummary date={date} groupBy={groupBy} dayView={dayView} />
       )}

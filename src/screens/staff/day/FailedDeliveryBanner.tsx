@@ -9,7 +9,10 @@ interface FailedDeliveryBannerProps {
 }
 
 /** A skipped order returns to Approved, so the day's status totals do not reveal it. */
-export function FailedDeliveryBanner({ date, orderCount }: FailedDeliveryBannerProps): ReactNode {
+export function FailedDeliveryBanner({
+  date,
+  orderCount,
+}: FailedDeliveryBannerProps): ReactNode {
   const navigation = useNavigation();
   if (orderCount === 0) {
     return null;
@@ -18,7 +21,10 @@ export function FailedDeliveryBanner({ date, orderCount }: FailedDeliveryBannerP
     <Banner
       tone="danger"
       message={`${formatCount(orderCount, 'order')} not delivered.`}
-      action={{ label: 'Rebook', onPress: () => navigation.navigate('Runs', { date }) }}
+      action={{
+        label: 'Rebook',
+        onPress: () => navigation.navigate('Runs', { date }),
+      }}
     />
   );
 }

@@ -1,5 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { createOrderingTerms, MILK } from '../../../../test/factories/catalogueFactories';
+import {
+  createOrderingTerms,
+  MILK,
+} from '../../../../test/factories/catalogueFactories';
 import { openCustomers } from '../../../../test/openCustomers';
 import { pressControl } from '../../../../test/renderApp';
 import type { OrderingTerms } from '../../../api/api.generated';

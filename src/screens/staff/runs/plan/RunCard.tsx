@@ -23,7 +23,12 @@ interface RunCardProps {
   onPress: () => void;
 }
 
-export function RunCard({ run, activeDrivers, isSelected, onPress }: RunCardProps): ReactNode {
+export function RunCard({
+  run,
+  activeDrivers,
+  isSelected,
+  onPress,
+}: RunCardProps): ReactNode {
   const { name, driverName, status, stops } = run;
   const { doneCount, shortCount, skippedCount, unapprovedCount } =
     calculateProgress(run);
@@ -56,7 +61,9 @@ export function RunCard({ run, activeDrivers, isSelected, onPress }: RunCardProp
             <Text variant="heading">{name}</Text>
             <Text
               variant="caption"
-              color={driverName && !isDriverDisabled ? 'textSecondary' : 'warning'}
+              color={
+                driverName && !isDriverDisabled ? 'textSecondary' : 'warning'
+              }
             >
               {driverLabel}
             </Text>

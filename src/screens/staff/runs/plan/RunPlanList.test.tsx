@@ -21,7 +21,9 @@ it('shows the empty state of a date without orders', async () => {
 it("warns when a run's driver has been disabled", async () => {
   await openRunPlan({ drivers: [] });
 
-  expect(await screen.findByText('Dan Price no longer has access')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Dan Price no longer has access'),
+  ).toBeOnTheScreen();
 });
 
 it('creates a named run with a driver', async () => {
