@@ -30,14 +30,16 @@ const DEVICE_LIBRARIES = [
 ];
 
 function listSubdirectories(directory) {
-  return readdirSync(directory).map(name => `${directory}/${name}`);
+  return readdirSync(directory, { withFileTypes: true })
+    .filter(entry => entry.isDirectory())
+    .map(entry => `${directory}/${entry.name}`);
 }
 
 const layerZones = LAYERS.slice(1).flatMap((layer, index) =>
   LAYERS.slice(0, index + 1).map(higherLayer => ({
     target: `src/${layer}`,
     from: `src/${higherLayer}`,
-    except: ['./routeParams.ts'],
+    except: layer === 'design-system' ? [] : ['./routeParams.ts'],
   })),
 );
 
@@ -80,7 +82,10 @@ module.exports = [
           zones: [
             ...layerZones,
             ...screenZones,
-            { target: 'src', from: ['dev', 'e2e', 'server', 'test'] },
+            {
+              target: 'src',
+              from: ['dev', 'e2e', 'server', 'test', 'src/App.tsx'],
+            },
           ],
         },
       ],
