@@ -118,36 +118,56 @@ it('replays under the recording membership after a context switch', async () => 
   ]);
 });
 
-it('pauses when the session expires and resumes after sign-in', async () => {
+it('pauses when the session expires', async () => {
+  const { api, store } = await createDriverStore();
+  failOnce(api, 'stop-1', new FakeApiError(401, 'UNAUTHENTICATED'));
+
+  await enqueueCompletions(store, 1);
+  await jest.advanceTimersByTimeAsync(MAX_RETRY_DELAY_MS);
+
+  expect(listReportedStopIds(api)).toEqual([]);
+});
+
+it('resumes after sign-in when the session had expired', async () => {
   const { api, store } = await createDriverStore();
   failOnce(api, 'stop-1', new FakeApiError(401, 'UNAUTHENTICATED'));
   await enqueueCompletions(store, 1);
   await jest.advanceTimersByTimeAsync(MAX_RETRY_DELAY_MS);
-  expect(listReportedStopIds(api)).toEqual([]);
 
   await signInStore(store, api);
 
   expect(listReportedStopIds(api)).toEqual(['stop-1']);
 });
 
-it('keeps an item for its own user while a different user is signed in', async () => {
-  const { api, store } = await createDriverStore('unreachable');
-  const otherApi = createFakeApi('driver');
-  otherApi.data.profile.user.id = 'user-2';
-  await enqueueCompletions(store, 1);
-  store.dispatch(signedOut());
-  api.mode = 'normal';
+describe('with a pending item of the previous user', () => {
+  async function signInOtherUser() {
+    const { api, store } = await createDriverStore('unreachable');
+    const otherApi = createFakeApi('driver');
+    otherApi.data.profile.user.id = 'user-2';
+    await enqueueCompletions(store, 1);
+    store.dispatch(signedOut());
+    api.mode = 'normal';
+    await signInStore(store, otherApi);
+    return { api, store };
+  }
 
-  await signInStore(store, otherApi);
-  await jest.advanceTimersByTimeAsync(MAX_RETRY_DELAY_MS);
+  it('neither sends nor counts it', async () => {
+    const { api, store } = await signInOtherUser();
 
-  expect(listReportedStopIds(api)).toEqual([]);
-  expect(selectUnsentDeliveryCount(store.getState())).toBe(0);
+    await jest.advanceTimersByTimeAsync(MAX_RETRY_DELAY_MS);
 
-  store.dispatch(signedOut());
-  await signInStore(store, api);
+    expect(listReportedStopIds(api)).toEqual([]);
+    expect(selectUnsentDeliveryCount(store.getState())).toBe(0);
+  });
 
-  expect(listReportedStopIds(api)).toEqual(['stop-1']);
+  it('sends it when that user signs in again', async () => {
+    const { api, store } = await signInOtherUser();
+    store.dispatch(signedOut());
+
+    await signInStore(store, api);
+
+    expect(listReportedStopIds(api)).toEqual(['stop-1']);
+  });
 });
 
 it("sends the time of recording, corrected for the device's clock", async () => {
