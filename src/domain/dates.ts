@@ -35,9 +35,16 @@ export function formatDate(date: string, today: string = date): string {
   return moment.utc(date).format(isSameYear ? 'ddd D MMM' : 'ddd D MMM YYYY');
 }
 
+export function getRelativeDayName(
+  date: string,
+  today: string,
+): string | undefined {
+  return RELATIVE_DAY_NAMES[countDaysBetween(today, date)];
+}
+
 /** Returns "Tomorrow, Tue 12 Jan" for a date next to `today`, and the plain date otherwise. */
 export function formatRelativeDate(date: string, today: string): string {
-  const dayName = RELATIVE_DAY_NAMES[countDaysBetween(today, date)];
+  const dayName = getRelativeDayName(date, today);
   return dayName ? `${dayName}, ${formatDate(date)}` : formatDate(date, today);
 }
 

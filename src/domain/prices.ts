@@ -27,3 +27,6 @@ export function adjustPrice(priceMinor: number, percentage: number): number {
     .round(0, Big.roundHalfUp)
     .toNumber();
 }
+
+/** The list that is created for a supplier without one. */
+export const FIRST_PRICE_LIST_NAME = 'Standard';

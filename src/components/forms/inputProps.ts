@@ -27,5 +27,6 @@ export const INPUT_PROPS = {
     maxLength: 9,
     returnKeyType: 'done',
   },
+  money: { inputMode: 'decimal', maxLength: 14, returnKeyType: 'done' },
   note: { multiline: true, maxLength: MAX_NOTE_LENGTH },
 } satisfies Record<string, TextInputProps>;

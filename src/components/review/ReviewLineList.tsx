@@ -3,7 +3,6 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { type ReactNode, useCallback, useState } from 'react';
-import { Keyboard } from 'react-native';
 import type { CatalogueProduct } from '../../api/api.generated';
 import {
   Banner,
@@ -57,7 +56,6 @@ export function ReviewLineList({
     [],
   );
   const openOptions = useCallback((line: ReviewLine) => {
-    Keyboard.dismiss();
     setOptionsLine(line);
   }, []);
 

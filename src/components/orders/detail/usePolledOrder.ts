@@ -1,22 +1,17 @@
-import { useIsFocused } from '@react-navigation/native';
 import {
   generatedApi,
   type Order,
   useGetOrderQuery,
 } from '../../../api/api.generated';
 import type { QueryState } from '../../../api/QueryState';
-
-const POLLING_INTERVAL_MS = 20_000;
+import { useLivePolling } from '../../../hooks/useLivePolling';
 
 /** Loads an order, and refreshes it while it is on screen and can still change. */
 export function usePolledOrder(id: string): QueryState<Order> {
-  const isFocused = useIsFocused();
+  const pollingOptions = useLivePolling();
   const status = generatedApi.endpoints.getOrder.useQueryState({ id })
     .currentData?.status;
   const isActive =
     status !== undefined && status !== 'delivered' && status !== 'cancelled';
-  return useGetOrderQuery(
-    { id },
-    { pollingInterval: isFocused && isActive ? POLLING_INTERVAL_MS : 0 },
-  );
+  return useGetOrderQuery({ id }, isActive ? pollingOptions : undefined);
 }

@@ -40,11 +40,7 @@ export function ChangePasswordScreen(): ReactNode {
         changePassword({ changePasswordRequest }).unwrap()
       }
       onSaved={() => closeWithToast('Password changed')}
-      fieldError={{
-        code: 'PASSWORD_INCORRECT',
-        name: 'currentPassword',
-        message: 'That isn’t your current password.',
-      }}
+      fieldError={{ code: 'PASSWORD_INCORRECT', name: 'currentPassword' }}
     >
       <FormCard
         icon={KeyRound}

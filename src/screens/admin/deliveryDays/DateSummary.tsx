@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { ScheduledDay } from '../../../api/api.generated';
 import { Banner, SummaryCard, Text } from '../../../design-system';
+import { hasPassed } from '../../../domain/cutoff';
 import { formatCount } from '../../../domain/quantities';
 import { useSupplierTime } from '../../../hooks/useSupplierTime';
 import { formatCutoff } from './cutoffRules';
@@ -30,7 +31,7 @@ export function DateSummary({
   day: ScheduledDay | undefined;
 }): ReactNode {
   const hasCutoffPassed = useSupplierTime(
-    now => day && Date.parse(day.cutoffAt) <= Date.parse(now),
+    now => day && hasPassed(day.cutoffAt, now),
   );
   if (!day?.open) {
     return (

@@ -12,6 +12,7 @@ import type { QueryState } from '../../../api/QueryState';
 import { toRequestError } from '../../../api/requestError';
 import { useCloseWithToast } from '../../../components/forms/useCloseWithToast';
 import { useToast } from '../../../design-system';
+import { toggleItem } from '../../../domain/arrays';
 import { formatDate } from '../../../domain/dates';
 import { formatCount } from '../../../domain/quantities';
 
@@ -84,12 +85,7 @@ export function useDateClosure(date: string): DateClosure {
     isAllSelected,
     isSaving: moveState.isLoading || closeState.isLoading,
     errorMessage,
-    toggleOrder: orderId =>
-      setExcludedIds(ids =>
-        ids.includes(orderId)
-          ? ids.filter(id => id !== orderId)
-          : [...ids, orderId],
-      ),
+    toggleOrder: orderId => setExcludedIds(ids => toggleItem(ids, orderId)),
     toggleAll: () => setExcludedIds(isAllSelected ? selectableIds : []),
     async moveOrders(newDate) {
       const { error } = await moveDateOrders({

@@ -7,6 +7,7 @@ import {
   useListPriceListsQuery,
 } from '../../../api/api.generated';
 import type { QueryState } from '../../../api/QueryState';
+import { FIRST_PRICE_LIST_NAME } from '../../../domain/prices';
 import type { RootRoutes } from '../../../navigation/routeParams';
 import {
   type FieldSource,
@@ -14,9 +15,6 @@ import {
   proposeSources,
   toImportMapping,
 } from './fieldSources';
-
-/** The import creates this list for a supplier that has none. */
-const FIRST_PRICE_LIST_NAME = 'Standard';
 
 export interface ColumnMapping {
   priceListsQuery: QueryState<PriceListCollection>;

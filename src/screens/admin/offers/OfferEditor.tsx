@@ -4,6 +4,7 @@ import { DeleteButton } from '../../../components/editor/DeleteButton';
 import type { EditorProps } from '../../../components/editor/EditorLayout';
 import { FormCard } from '../../../components/forms/FormCard';
 import { FormScreen } from '../../../components/forms/FormScreen';
+import { INPUT_PROPS } from '../../../components/forms/inputProps';
 import { ScreenLoader } from '../../../components/ScreenLoader';
 import { Badge, Banner, FormTextField, Header } from '../../../design-system';
 import { OfferCustomerFields } from './OfferCustomerFields';
@@ -54,9 +55,7 @@ export function OfferEditor(props: EditorProps): ReactNode {
               hint={describeUsualPrices(customerPrices)}
               prefix="£"
               suffix={product?.soldByWeight ? 'per kg' : 'each'}
-              inputMode="decimal"
-              maxLength={14}
-              returnKeyType="done"
+              {...INPUT_PROPS.money}
             />
             {comparison.lowerPriced.length > 0 && (
               <Banner

@@ -1,16 +1,12 @@
 import PoundSterling from 'lucide-react-native/icons/pound-sterling';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import {
-  type PriceListSummary,
-  type Product,
-  useCreatePriceListMutation,
-} from '../../../api/api.generated';
-import { ErrorBanner } from '../../../components/ErrorBanner';
+import type { PriceListSummary, Product } from '../../../api/api.generated';
 import { FormCard } from '../../../components/forms/FormCard';
+import { INPUT_PROPS } from '../../../components/forms/inputProps';
+import { FirstPriceListButton } from '../../../components/products/FirstPriceListButton';
 import {
   Banner,
-  Button,
   Field,
   FormTextField,
   SegmentedControl,
@@ -25,25 +21,6 @@ interface PriceFieldsProps {
   form: ProductForm;
   product: Product | undefined;
   priceLists: PriceListSummary[];
-}
-
-function FirstPriceListButton(): ReactNode {
-  const [createPriceList, { error, isLoading, isSuccess }] =
-    useCreatePriceListMutation();
-  return (
-    <>
-      <Button
-        label="Create a Standard price list"
-        variant="secondary"
-        size="small"
-        isLoading={isLoading || isSuccess}
-        onPress={() =>
-          createPriceList({ createPriceListRequest: { name: 'Standard' } })
-        }
-      />
-      <ErrorBanner error={error} />
-    </>
-  );
 }
 
 export function PriceFields({
@@ -85,9 +62,7 @@ export function PriceFields({
           prefix="£"
           suffix={isSoldByWeight ? 'per kg' : 'each'}
           placeholder="No price"
-          inputMode="decimal"
-          maxLength={14}
-          returnKeyType="done"
+          {...INPUT_PROPS.money}
         />
       ))}
       <Field

@@ -12,16 +12,8 @@ import {
   isValidOptionalPrice,
   parsePrice,
 } from '../../../domain/prices';
-import {
-  isLooseGoods,
-  MAX_QUANTITY,
-  parseQuantity,
-} from '../../../domain/quantities';
-
-function isValidWeight(text: string): boolean {
-  const weightKg = parseQuantity(text) ?? 0;
-  return weightKg > 0 && weightKg <= MAX_QUANTITY;
-}
+import { isLooseGoods } from '../../../domain/quantities';
+import { parseWeight } from '../../../domain/weights';
 
 export const productFormSchema = z
   .object({
@@ -61,7 +53,8 @@ export const productFormSchema = z
   )
   .refine(
     values =>
-      values.saleMethod !== 'weighed' || isValidWeight(values.nominalWeight),
+      values.saleMethod !== 'weighed' ||
+      parseWeight(values.nominalWeight) !== null,
     {
       path: ['nominalWeight'],
       error: 'Enter a weight such as 1.4.',
@@ -145,7 +138,7 @@ export function toPack({
         unit,
         packSize,
         soldByWeight: true,
-        nominalWeightKg: parseQuantity(nominalWeight),
+        nominalWeightKg: parseWeight(nominalWeight),
       };
     case 'loose':
       return { unit: 'kg', packSize, soldByWeight: true, nominalWeightKg: 1 };

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useListStandingOrdersQuery } from '../../../api/api.generated';
+import { AddButton } from '../../../components/editor/AddButton';
 import { QueryList } from '../../../components/QueryList';
 import { QueryPlaceholder } from '../../../components/QueryView';
 import {
   EmptyState,
   Header,
-  IconButton,
   ListDetailLayout,
   Screen,
   ScreenScroll,
@@ -74,9 +73,7 @@ export function StandingOrdersScreen({
           title="Standing orders"
           subtitle={site.siteName}
           trailing={
-            <IconButton
-              variant="primary"
-              icon={Plus}
+            <AddButton
               label="New standing order"
               onPress={startStandingOrder}
             />

@@ -3,19 +3,14 @@ import {
   ORDER_STATUSES,
   STATUS_SEQUENCE,
 } from '../../../components/orders/orderStatuses';
+import { hasPassed } from '../../../domain/cutoff';
 import {
-  countDaysBetween,
   formatDate,
   formatTime,
   getLocalDate,
+  getRelativeDayName,
 } from '../../../domain/dates';
 import { formatQuantity } from '../../../domain/quantities';
-
-const DAY_NAMES: Partial<Record<number, string>> = {
-  [-1]: 'yesterday',
-  0: 'today',
-  1: 'tomorrow',
-};
 
 interface DayTotals {
   orderCount: number;
@@ -66,7 +61,7 @@ export function describeCutoff(cutoffAt: string | null, now: string): string {
   const date = getLocalDate(cutoffAt);
   const today = getLocalDate(now);
   const dayName =
-    DAY_NAMES[countDaysBetween(today, date)] ?? formatDate(date, today);
-  const verb = Date.parse(cutoffAt) <= Date.parse(now) ? 'Closed' : 'Closes';
+    getRelativeDayName(date, today)?.toLowerCase() ?? formatDate(date, today);
+  const verb = hasPassed(cutoffAt, now) ? 'Closed' : 'Closes';
   return `${verb} ${formatTime(cutoffAt)} ${dayName}`;
 }

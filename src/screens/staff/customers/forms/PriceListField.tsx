@@ -1,12 +1,9 @@
-import Tags from 'lucide-react-native/icons/tags';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import {
-  useCreatePriceListMutation,
-  useListPriceListsQuery,
-} from '../../../../api/api.generated';
+import { useListPriceListsQuery } from '../../../../api/api.generated';
 import { ErrorBanner } from '../../../../components/ErrorBanner';
-import { Button, Field, SelectField } from '../../../../design-system';
+import { FirstPriceListButton } from '../../../../components/products/FirstPriceListButton';
+import { Field, SelectField } from '../../../../design-system';
 import { formatCount } from '../../../../domain/quantities';
 import { useRevalidation } from '../../../../hooks/useRevalidation';
 import type { CustomerFormValues } from './customerFormValues';
@@ -17,22 +14,12 @@ export function PriceListField(): ReactNode {
     'priceListId'
   >({ name: 'priceListId' });
   const query = useListPriceListsQuery();
-  const [createPriceList, creation] = useCreatePriceListMutation();
   useRevalidation(query);
   const priceLists = query.currentData?.items;
   const fieldProps = {
     label: 'Price list',
     errorMessage: fieldState.error?.message,
   };
-
-  async function createFirstPriceList(): Promise<void> {
-    const { data } = await createPriceList({
-      createPriceListRequest: { name: 'Standard' },
-    });
-    if (data) {
-      field.onChange(data.id);
-    }
-  }
 
   if (!priceLists && query.error) {
     return (
@@ -47,14 +34,7 @@ export function PriceListField(): ReactNode {
         {...fieldProps}
         hint="Every customer needs one. You can fill in its prices later."
       >
-        <Button
-          label="Create a price list"
-          icon={Tags}
-          variant="secondary"
-          isLoading={creation.isLoading}
-          onPress={createFirstPriceList}
-        />
-        <ErrorBanner error={creation.error} />
+        <FirstPriceListButton onCreated={field.onChange} />
       </Field>
     );
   }

@@ -13,6 +13,7 @@ import {
 import { FormCard } from '../../../../components/forms/FormCard';
 import { FormScreen } from '../../../../components/forms/FormScreen';
 import { FormSwitchRow } from '../../../../components/forms/FormSwitchRow';
+import { INPUT_PROPS } from '../../../../components/forms/inputProps';
 import { KEEP_EDITS } from '../../../../components/forms/resetOptions';
 import { useCloseWithToast } from '../../../../components/forms/useCloseWithToast';
 import { ScreenLoader } from '../../../../components/ScreenLoader';
@@ -60,8 +61,7 @@ function TradingTermsForm({ customer }: { customer: Customer }): ReactNode {
           prefix="£"
           suffix="before VAT"
           placeholder="0.00"
-          keyboardType="decimal-pad"
-          returnKeyType="done"
+          {...INPUT_PROPS.money}
         />
       </FormCard>
       <FormCard

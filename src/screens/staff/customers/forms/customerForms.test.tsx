@@ -75,7 +75,7 @@ describe('a new customer', () => {
     api.setHandler('POST /customers', () => customers[0]);
     await fillNewCustomer();
 
-    await pressControl('Create a price list');
+    await pressControl('Create a Standard price list');
     await pressControl('Save customer');
 
     expect(api.getRequests('POST /customers')[0].body.priceListId).toBe(
