@@ -7,7 +7,7 @@ import {
 import { ApiError } from '../../common/api-error.js';
 import { MAX_COLUMN_COUNT, MAX_UNZIPPED_BYTES } from '../import-limits.js';
 import { appendSheetRow, type SheetRow } from './sheet-row.js';
-import { assertUnzippedSize } from './zip-archive.js';
+import { assertArchiveWithinLimits } from './zip-archive.js';
 
 const EXCEL_SIGNIFICANT_DIGITS = 15;
 
@@ -72,7 +72,7 @@ function padRows(rows: SheetRow[]): SheetRow[] {
 
 async function readWorkbook(content: Buffer): Promise<Workbook> {
   try {
-    assertUnzippedSize(content);
+    assertArchiveWithinLimits(content);
     return await parseXlsx(content, {
       readStyles: true,
       // The cost then follows the number of cells, not the position of the last one.
@@ -80,7 +80,7 @@ async function readWorkbook(content: Buffer): Promise<Workbook> {
       maxDecompressedBytes: MAX_UNZIPPED_BYTES,
     });
   } catch (error) {
-    throw new ApiError('FILE_UNREADABLE', `Invalid XLSX: ${String(error)}`);
+    throw error instanceof ApiError ? error : new ApiError('FILE_UNREADABLE', `Invalid XLSX: ${String(error)}`);
   }
 }
 
