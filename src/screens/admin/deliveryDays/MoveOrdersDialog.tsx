@@ -11,7 +11,7 @@ import { useToday } from '../../../hooks/useSupplierTime';
 
 /** The server opens the weekly pattern's dates for orders 8 weeks ahead. */
 const ORDERABLE_DAY_COUNT = 8 * 7;
-const MAX_NAMED_CUSTOMER_COUNT = 3;
+const MAX_NAMED_CUSTOMER_COUNT = 2;
 
 interface MoveOrdersDialogProps {
   date: string;
@@ -40,7 +40,7 @@ function createWeekdayWarning(
     otherCount > 0
       ? `${listedNames} and ${formatCount(otherCount, 'other')}`
       : listedNames;
-  return `${getWeekdayName(weekday)} isn’t a usual delivery day for ${customers}. Check that they can take it.`;
+  return `${getWeekdayName(weekday)} isn’t a usual delivery day for ${customers}.`;
 }
 
 /** Proposes the next delivery day after `date`. */
