@@ -48,6 +48,15 @@ export const paymentTermsDaysSchema = z.int().min(0).max(365);
 /** An ISO weekday: 1 is Monday. */
 export const weekdaySchema = z.int().min(1).max(7);
 
+/** At least one weekday; parsing sorts them and drops repeats. */
+export const weekdayListSchema = z
+  .array(weekdaySchema)
+  .min(1)
+  .max(7)
+  .overwrite(weekdays =>
+    [...new Set(weekdays)].toSorted((first, second) => first - second),
+  );
+
 export const dateSchema = z.iso
   .date()
   .refine(

@@ -12,7 +12,7 @@ import {
   noteSchema,
   paymentTermsDaysSchema,
   shortTextSchema,
-  weekdaySchema,
+  weekdayListSchema,
 } from '../common/schemas.js';
 import { siteInputSchema, siteSchema } from './sites.dto.js';
 
@@ -40,11 +40,7 @@ export const newCustomerInputSchema = customerInputSchema
 export const tradingTermsInputSchema = z
   .object({
     minimumOrderMinor: moneySchema,
-    deliveryWeekdays: z
-      .array(weekdaySchema)
-      .min(1)
-      .max(7)
-      .overwrite(weekdays => [...new Set(weekdays)].toSorted((a, b) => a - b))
+    deliveryWeekdays: weekdayListSchema
       .nullable()
       .describe('Null means every delivery day'),
     onHold: z.boolean(),

@@ -2,9 +2,10 @@ import { hash } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { categoryIconColumn } from '../categories/category-icon.js';
 import { Database } from '../database/database.js';
 import { aggregateAsJsonText } from '../database/json-text.js';
-import type { CategoryIcon, DB } from '../database/tables.generated.js';
+import type { DB } from '../database/tables.generated.js';
 import { OrderQueryRepository } from '../orders/order-query.repository.js';
 import {
   type DayLine,
@@ -181,9 +182,7 @@ export class DayViewRepository {
         'products.name',
         'products.sku',
         'products.photoStoragePath',
-        sql<CategoryIcon>`coalesce(categories.icon, 'other')`.as(
-          'categoryIcon',
-        ),
+        categoryIconColumn,
       ])
       .where('products.supplierId', '=', supplierId)
       .orderBy('categories.position')

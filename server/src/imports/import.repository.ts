@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { type Insertable, type RawBuilder, sql } from 'kysely';
+import { acquireExclusiveLock } from '../database/advisory-locks.js';
 import { Database } from '../database/database.js';
 import { aggregateAsJsonText } from '../database/json-text.js';
 import { parseRecordSet } from '../database/record-set.js';
@@ -63,9 +64,7 @@ export class ImportRepository {
 
   /** Makes the supplier's other imports wait until the current transaction ends. */
   async lockImports(supplierId: string): Promise<void> {
-    await sql`select pg_advisory_xact_lock(hashtextextended(${`import:${supplierId}`}, 0))`.execute(
-      this.database.query,
-    );
+    await acquireExclusiveLock(this.database.query, `import:${supplierId}`);
   }
 
   async readTables(

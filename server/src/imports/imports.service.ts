@@ -21,7 +21,7 @@ import type {
   ImportUpload,
 } from './imports.dto.js';
 
-const FILE_RETENTION_MS = 24 * 60 * 60 * 1_000;
+const FILE_RETENTION_HOURS = 24;
 
 const rejectDuplicateSku = mapConstraintViolation(
   'products_sku_key',
@@ -131,9 +131,7 @@ export class ImportsService implements OnModuleInit {
   }
 
   private deleteExpiredFiles({ supplierId }: SupplierContext): Promise<void> {
-    const expiry = new Date(
-      Date.parse(this.clock.getNow()) - FILE_RETENTION_MS,
-    );
-    return this.imports.deleteFilesBefore(supplierId, expiry.toISOString());
+    const expiry = this.clock.getInstantAfter({ hours: -FILE_RETENTION_HOURS });
+    return this.imports.deleteFilesBefore(supplierId, expiry);
   }
 }

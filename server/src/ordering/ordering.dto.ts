@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { MAX_ORDER_LINE_COUNT } from '../common/limits.js';
 import { zonedInstantSchema } from '../common/response-timezone.js';
 import {
+  createUniqueListSchema,
   dateSchema,
   idSchema,
   moneySchema,
@@ -23,14 +24,9 @@ const requestedLineSchema = z
 export const orderContentSchema = z.object({
   note: noteSchema.default(''),
   poReference: shortTextSchema.default(''),
-  lines: z
-    .array(requestedLineSchema)
+  lines: createUniqueListSchema(requestedLineSchema, 'productId')
     .min(1)
-    .max(MAX_ORDER_LINE_COUNT)
-    .refine(
-      lines => new Set(lines.map(line => line.productId)).size === lines.length,
-      'Expected each productId at most once',
-    ),
+    .max(MAX_ORDER_LINE_COUNT),
 });
 
 export const placeOrderRequestSchema = orderContentSchema

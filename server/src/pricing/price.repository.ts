@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { type SelectQueryBuilder, sql } from 'kysely';
+import { categoryIconColumn } from '../categories/category-icon.js';
 import type { SupplierContext } from '../common/actor.js';
 import { Clock } from '../common/clock.js';
 import { Database } from '../database/database.js';
@@ -89,9 +90,7 @@ export class PriceRepository {
         'item.unitPriceMinor as listPriceMinor',
         unitPrice.as('unitPriceMinor'),
         sql<boolean>`offer.price_minor is not null`.as('isOffer'),
-        sql<CategoryIcon>`coalesce(categories.icon, 'other')`.as(
-          'categoryIcon',
-        ),
+        categoryIconColumn,
         sql<number>`case when ${vatNumber} is null then 0 else vat_rate end`.as(
           'vatRate',
         ),

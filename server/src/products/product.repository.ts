@@ -1,10 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { categoryIconColumn } from '../categories/category-icon.js';
 import { Database } from '../database/database.js';
 import { matchAnyId } from '../database/expressions.js';
 import { aggregateAsJsonText } from '../database/json-text.js';
-import type { CategoryIcon } from '../database/tables.generated.js';
 import type { ProductInput } from './product-input.js';
 import {
   type CustomerPrice,
@@ -130,9 +130,7 @@ export class ProductRepository {
         'categoryId',
         'photoStoragePath',
         'active',
-        sql<CategoryIcon>`coalesce(categories.icon, 'other')`.as(
-          'categoryIcon',
-        ),
+        categoryIconColumn,
       ])
       .where('products.supplierId', '=', supplierId);
   }

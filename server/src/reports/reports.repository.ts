@@ -1,8 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import { type NotNull, type SelectQueryBuilder, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { categoryIconColumn } from '../categories/category-icon.js';
 import { Database } from '../database/database.js';
-import type { CategoryIcon, DB } from '../database/tables.generated.js';
+import type { DB } from '../database/tables.generated.js';
 import { DOCUMENT_LINE_COLUMNS } from '../documents/document.model.js';
 import type { CustomerSales, DateRange, ProductSales } from './reports.dto.js';
 import { type ExportedDocument, XERO_FILE_DOCUMENT_COUNT } from './xero-csv.js';
@@ -87,9 +88,7 @@ export class ReportsRepository {
         'products.name',
         'photoStoragePath',
         'netMinor',
-        sql<CategoryIcon>`coalesce(categories.icon, 'other')`.as(
-          'categoryIcon',
-        ),
+        categoryIconColumn,
       ])
       .where('products.supplierId', '=', supplierId)
       .orderBy('netMinor', 'desc')

@@ -3,17 +3,13 @@ import {
   dateSchema,
   idSchema,
   versionSchema,
-  weekdaySchema,
+  weekdayListSchema,
 } from '../common/schemas.js';
 import { orderContentSchema } from '../ordering/ordering.dto.js';
 import { orderStatusSchema } from '../orders/orders.dto.js';
 
 const standingOrderContentSchema = orderContentSchema.extend({
-  weekdays: z
-    .array(weekdaySchema)
-    .min(1)
-    .max(7)
-    .overwrite(weekdays => [...new Set(weekdays)].toSorted((a, b) => a - b)),
+  weekdays: weekdayListSchema,
 });
 
 export const createStandingOrderRequestSchema = standingOrderContentSchema
