@@ -106,7 +106,10 @@ it('rejects a long sheet before it parses the workbook', async () => {
   const sheetXml = '<row><c><v>1</v></c></row>'.repeat(2 * MAX_ROW_COUNT);
   const archiveWithoutWorkbook = zipSync({ [SHEET_PATH]: strToU8(sheetXml) });
 
-  const { body } = await sendUpload(tenant, Buffer.from(archiveWithoutWorkbook));
+  const { body } = await sendUpload(
+    tenant,
+    Buffer.from(archiveWithoutWorkbook),
+  );
 
   expect(body.code).toBe('TOO_MANY_ROWS');
 });

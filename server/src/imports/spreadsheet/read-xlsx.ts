@@ -80,7 +80,9 @@ async function readWorkbook(content: Buffer): Promise<Workbook> {
       maxDecompressedBytes: MAX_UNZIPPED_BYTES,
     });
   } catch (error) {
-    throw error instanceof ApiError ? error : new ApiError('FILE_UNREADABLE', `Invalid XLSX: ${String(error)}`);
+    throw error instanceof ApiError
+      ? error
+      : new ApiError('FILE_UNREADABLE', `Invalid XLSX: ${String(error)}`);
   }
 }
 
