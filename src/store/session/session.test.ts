@@ -47,6 +47,17 @@ it('stores the token only in the keychain', async () => {
   expect(await readStoredText(device)).not.toContain(TEST_TOKEN);
 });
 
+it('signs in when the keychain rejects the token', async () => {
+  const device = createFakeDevice();
+  jest
+    .spyOn(device.keychain, 'saveToken')
+    .mockRejectedValue(new Error('Keystore failure'));
+
+  await launchSignedIn(createFakeApi(), device);
+
+  expect(screen.getByLabelText('About me')).toBeOnTheScreen();
+});
+
 describe('launch', () => {
   it('opens the cached app while offline', async () => {
     const { api, device } = await launchWithBasket();

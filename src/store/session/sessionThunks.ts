@@ -35,7 +35,8 @@ export function startSession(response: LoginResponse): AppThunk<Promise<void>> {
     if (previousUser && previousUser.id !== response.user.id) {
       await dispatch(clearUserData());
     }
-    await dispatch(storeToken(response.token));
+    // A broken Android keystore must not block sign-in. The session then lasts until the app closes.
+    await dispatch(storeToken(response.token)).catch(() => undefined);
     dispatch(signedIn(response));
   };
 }
