@@ -58,12 +58,21 @@ it('moves unsaved additions to the basket after the cut-off', async () => {
   expect(queryQuantity('Whole milk', 1)).toBeOnTheScreen();
 });
 
-it("adds a product and keeps the existing line's price", async () => {
+it("keeps an existing line's price when a product is added", async () => {
+  await openOrderEdit();
+  await pressControl('Add products');
+
+  await pressControl('Add Cola');
+  await pressControl('Review');
+
+  expect(screen.getByText('£15.00')).toBeOnTheScreen();
+});
+
+it('saves an added product', async () => {
   const order = await openOrderEdit();
   await pressControl('Add products');
   await pressControl('Add Cola');
   await pressControl('Review');
-  expect(screen.getByText('£15.00')).toBeOnTheScreen();
 
   await pressControl('Save');
 

@@ -3,8 +3,9 @@ import {
   createOrderingTerms,
   MILK,
 } from '../../../../test/factories/catalogueFactories';
+import { createTestOrder } from '../../../../test/factories/orderFactories';
 import { openCustomers } from '../../../../test/openCustomers';
-import { pressControl } from '../../../../test/renderApp';
+import { advanceTime, pressControl } from '../../../../test/renderApp';
 import type { OrderingTerms } from '../../../api/api.generated';
 
 async function openPhoneOrderBasket(terms: Partial<OrderingTerms> = {}) {
@@ -79,4 +80,24 @@ describe('when the site has a closed order for the date', () => {
 
     expect(api.data.orders).toHaveLength(1);
   });
+});
+
+it('stays on the customer when the order is confirmed after leaving', async () => {
+  const api = await openPhoneOrderBasket();
+  api.setHandler(
+    'POST /orders',
+    () =>
+      new Promise(resolve =>
+        setTimeout(() => resolve(createTestOrder()), 5_000),
+      ),
+  );
+  await pressControl('Place order');
+  await pressControl('Back');
+  await pressControl('Back');
+
+  await advanceTime(5_000);
+
+  expect(
+    screen.getByLabelText('Place an order for Quayside'),
+  ).toBeOnTheScreen();
 });
