@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import {
   Avatar,
   Column,
-  Header,
   HeaderBar,
   Icon,
   MIN_TOUCH_SIZE,
@@ -57,21 +56,6 @@ export function ContextHeader({
       {trailing}
     </HeaderBar>
   );
-}
-
-/** The header of any other tab: its title over the supplier and site. */
-export function TabHeader({
-  title,
-  trailing,
-}: {
-  title: string;
-  trailing?: ReactNode;
-}): ReactNode {
-  const { membership, site } = useActiveContext();
-  const subtitle = [membership.supplier.name, site?.name]
-    .filter(Boolean)
-    .join(' · ');
-  return <Header title={title} subtitle={subtitle} trailing={trailing} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Chip, ChipRow, Screen, SearchField } from '../../design-system';
-import { TabHeader } from '../ContextHeader';
+import { TabHeader } from '../TabHeader';
 import { SearchToggle } from './SearchToggle';
 import type { TabSearch } from './useTabSearch';
 

@@ -8,19 +8,16 @@ import { useNotePrompt } from '../useNotePrompt';
 
 type CancellableOrder = Pick<OrderSummary, 'id' | 'number' | 'version'>;
 
-interface OrderCancellation {
-  /** Asks for confirmation and a reason. Resolves with whether the order was cancelled. */
-  cancelOrder: (order: CancellableOrder) => Promise<boolean>;
-  isCancelling: boolean;
-}
-
-export function useCancelOrder(): OrderCancellation {
+/** Returns a function that asks for a reason, and resolves with whether the order was cancelled. */
+export function useCancelOrder(): (
+  order: CancellableOrder,
+) => Promise<boolean> {
   const promptForNote = useNotePrompt();
   const showToast = useToast();
   const isStaff = useActiveContext().membership.role === 'staff';
-  const [sendCancellation, { isLoading }] = useCancelOrderMutation();
+  const [sendCancellation] = useCancelOrderMutation();
 
-  async function cancelOrder({
+  return async function cancelOrder({
     id,
     number,
     version,
@@ -44,7 +41,5 @@ export function useCancelOrder(): OrderCancellation {
       showToast(`Order ${number} cancelled`);
     }
     return cancelledOrder !== undefined;
-  }
-
-  return { cancelOrder, isCancelling: isLoading };
+  };
 }

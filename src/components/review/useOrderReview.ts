@@ -38,7 +38,7 @@ export function useOrderReview(
   const query = useGetOrderQuery({ id: orderId });
   const [saveReview] = useSaveOrderReviewMutation();
   const [approveOrder] = useApproveOrderMutation();
-  const cancellation = useCancelOrder();
+  const confirmCancellation = useCancelOrder();
   const [order, setOrder] = useState(query.currentData);
   const [pendingAction, setPendingAction] = useState<ReviewAction>();
   const [failure, setFailure] = useState<OrderReviewState['failure']>();
@@ -98,7 +98,7 @@ export function useOrderReview(
   }
 
   async function cancelOrder(): Promise<void> {
-    if (order && (await cancellation.cancelOrder(order))) {
+    if (order && (await confirmCancellation(order))) {
       setOrder({ ...order, status: 'cancelled' });
       markSaved();
       onCancelled?.();

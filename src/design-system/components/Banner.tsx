@@ -15,7 +15,6 @@ interface BannerProps {
   tone?: Tone;
   icon?: IconComponent;
   action?: { label: string; onPress: () => unknown };
-  trailing?: ReactNode;
 }
 
 export function Banner({
@@ -23,7 +22,6 @@ export function Banner({
   tone = 'warning',
   icon = CircleAlert,
   action,
-  trailing,
 }: BannerProps): ReactNode {
   const colors = useColors();
   const { foreground, background } = getToneColors(tone);
@@ -56,7 +54,6 @@ export function Banner({
           </Text>
         </Touchable>
       )}
-      {trailing}
     </Row>
   );
 }

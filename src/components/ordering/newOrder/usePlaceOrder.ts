@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { v4 as generateId } from 'uuid';
+import { v4 as createUuid } from 'uuid';
 import {
   type Order,
   type PlaceOrderRequest,
@@ -112,7 +112,7 @@ export function usePlaceOrder(
   return async function placeBasket() {
     const {
       unconfirmedRequest,
-      clientId = generateId(),
+      clientId = createUuid(),
       repeatedFromId,
     } = basket;
     const deliveryDate = choice.selected?.date;

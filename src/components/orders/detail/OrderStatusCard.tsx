@@ -9,7 +9,7 @@ import {
   useSupplierTime,
   useToday,
 } from '../../../hooks/useSupplierTime';
-import { summariseStatus } from './statusSummary';
+import { summarizeStatus } from './statusSummary';
 import { StopTracker } from './StopTracker';
 
 interface OrderStatusCardProps {
@@ -23,7 +23,7 @@ export function OrderStatusCard({
   fetchedAtMs,
 }: OrderStatusCardProps): ReactNode {
   const { membership } = useActiveContext();
-  const { caption, title, detail } = summariseStatus(
+  const { caption, title, detail } = summarizeStatus(
     order,
     membership,
     useToday(),

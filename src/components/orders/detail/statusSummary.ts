@@ -14,7 +14,7 @@ interface StatusSummary {
 }
 
 /** Returns the key fact about an order, in the words of the role that reads it. */
-export function summariseStatus(
+export function summarizeStatus(
   order: Order,
   { role, supplier }: Membership,
   today: string,

@@ -42,7 +42,7 @@ export function useOrderActions(order: Order | undefined): OrderActions {
   const openDocument = useOpenDocument();
   const { repeatOrder, repeatingOrderId } = useTrackedRepeat();
   const startStandingOrder = useStartStandingOrder('order');
-  const { cancelOrder } = useCancelOrder();
+  const cancelOrder = useCancelOrder();
   const { reopenOrder, isReopening, ...errorState } = useReopenOrder();
   if (!order) {
     return { barActions: [], menuActions: [], ...errorState };

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SignOutButton } from '../../../components/account/SignOutButton';
-import { TabHeader } from '../../../components/ContextHeader';
 import { UnsentRecordsBanner } from '../../../components/runs/UnsentRecordsBanner';
+import { TabHeader } from '../../../components/TabHeader';
 import {
   Column,
   Screen,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useGetSetupStatusQuery } from '../../../api/api.generated';
-import { TabHeader } from '../../../components/ContextHeader';
 import { QueryBoundary } from '../../../components/QueryView';
+import { TabHeader } from '../../../components/TabHeader';
 import { Screen, ScreenScroll } from '../../../design-system';
 import { AdminMenu } from './AdminMenu';
 import { BusinessCard } from './BusinessCard';

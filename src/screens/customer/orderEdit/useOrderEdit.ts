@@ -47,7 +47,7 @@ export function useOrderEdit(
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const closeWithToast = useCloseWithToast();
-  const cancellation = useCancelOrder();
+  const confirmCancellation = useCancelOrder();
   const [updateOrder] = useUpdateOrderMutation();
   const draft = useBasketDraft(useBasketScope().basketKey, order);
   const submission = useBasketSubmission(order.netMinor);
@@ -101,7 +101,7 @@ export function useOrderEdit(
       draft.rebaseDraft(await fetchOrder());
     },
     async cancelOrder() {
-      if (await cancellation.cancelOrder(order)) {
+      if (await confirmCancellation(order)) {
         markSaved();
         navigation.goBack();
       }

@@ -1,10 +1,10 @@
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import type { ReactNode } from 'react';
-import { TabHeader } from '../../../components/ContextHeader';
 import { DriverRunPlaceholder } from '../../../components/runs/DriverRunPlaceholder';
 import { RunSwitcher } from '../../../components/runs/RunSwitcher';
 import { SyncBadge } from '../../../components/runs/SyncBadge';
 import { useDriverRuns } from '../../../components/runs/useDriverRuns';
+import { TabHeader } from '../../../components/TabHeader';
 import {
   EmptyState,
   Screen,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { TabHeader } from '../../../components/ContextHeader';
 import { AddButton } from '../../../components/editor/AddButton';
 import { QueryList } from '../../../components/QueryList';
+import { TabHeader } from '../../../components/TabHeader';
 import {
   Chip,
   ChipRow,

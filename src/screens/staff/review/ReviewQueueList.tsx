@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
-import { TabHeader } from '../../../components/ContextHeader';
 import { OpenProblemsBanner } from '../../../components/credits/OpenProblemsBanner';
 import { ErrorBanner } from '../../../components/ErrorBanner';
 import { SearchToggle } from '../../../components/filters/SearchToggle';
 import { QueryList } from '../../../components/QueryList';
+import { TabHeader } from '../../../components/TabHeader';
 import {
   Chip,
   ChipRow,
