@@ -3,7 +3,12 @@ import {
   createTestLine,
   createWeighedLine,
 } from '../../../../test/factories/orderFactories';
-import { enterText, pressControl } from '../../../../test/renderApp';
+import { createFakeApi } from '../../../../test/fakeApi/createFakeApi';
+import {
+  enterText,
+  launchSignedIn,
+  pressControl,
+} from '../../../../test/renderApp';
 import { launchAsStaff } from '../../../../test/staffActions';
 import type { Order } from '../../../api/api.generated';
 
@@ -56,6 +61,31 @@ it('links an empty date to the next date with orders', async () => {
   await pressControl('See Tue 12 Jan');
 
   expect(await screen.findByText('Whole milk')).toBeOnTheScreen();
+});
+
+it('leads a new supplier to the set-up checklist', async () => {
+  const api = createFakeApi('staff');
+  api.setHandler('GET /supplier/setup', () => ({ hasProducts: false }));
+  await launchSignedIn(api);
+
+  await pressControl('Open the checklist');
+
+  expect(
+    screen.getByLabelText(/^Add your products, .*to do/),
+  ).toBeOnTheScreen();
+});
+
+it('reports a delivery conflict on a date without orders', async () => {
+  const api = createFakeApi('staff');
+  api.setHandler('GET /delivery-conflicts', () => ({
+    items: [{ id: 'conflict-1' }],
+  }));
+
+  await launchSignedIn(api);
+
+  expect(
+    await screen.findByText('1 delivery conflict to settle.'),
+  ).toBeOnTheScreen();
 });
 
 it('opens a date from the calendar', async () => {

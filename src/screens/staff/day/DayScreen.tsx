@@ -41,22 +41,25 @@ const PLACEHOLDERS = {
 function DayList({ day }: { day: DayState }): ReactNode {
   const { date, groupBy, query, searchText, selection } = day;
   const dayView = query.currentData;
-  const header = dayView && dayView.statusTotals.length > 0 && (
+  const hasOrders = Boolean(dayView?.statusTotals.length);
+  const header = dayView && (
     <>
       <ConflictBanner />
       <FailedDeliveryBanner
         date={date}
         orderCount={dayView.failedDeliveryCount}
       />
-      {searchText === null && (
+      {hasOrders && searchText === null && (
         <DaySummary date={date} groupBy={groupBy} dayView={dayView} />
       )}
-      <SegmentedControl
-        label="Grouping"
-        options={GROUPINGS}
-        value={groupBy}
-        onChange={day.selectGrouping}
-      />
+      {hasOrders && (
+        <SegmentedControl
+          label="Grouping"
+          options={GROUPINGS}
+          value={groupBy}
+          onChange={day.selectGrouping}
+        />
+      )}
     </>
   );
   const listProps = {
