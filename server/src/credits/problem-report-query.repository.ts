@@ -75,9 +75,23 @@ export class ProblemReportQueryRepository {
   private selectReports(supplierId: string) {
     return this.database.query
       .selectFrom('problemReports as report')
-      .innerJoin('orders', 'orders.id', 'report.orderId')
-      .innerJoin('customers', 'customers.id', 'orders.customerId')
-      .innerJoin('sites', 'sites.id', 'orders.siteId')
+      .crossJoinLateral(eb =>
+        eb
+          .selectFrom('orders')
+          .innerJoin('customers', 'customers.id', 'orders.customerId')
+          .innerJoin('sites', 'sites.id', 'orders.siteId')
+          .select([
+            'orders.number as orderNumber',
+            'orders.deliveryDate',
+            'customers.name as customerName',
+            'sites.name as siteName',
+          ])
+          .whereRef('orders.id', '=', 'report.orderId')
+          // Without the limit, the planner joins all of a supplier's reports to find one page.
+          .limit(sql.lit(1))
+          .as('reportedOrder'),
+      )
+      .selectAll('reportedOrder')
       .select(eb => [
         'report.id',
         'report.status',
@@ -87,10 +101,6 @@ export class ProblemReportQueryRepository {
         'report.response',
         'report.resolvedAt',
         'report.orderId',
-        'orders.number as orderNumber',
-        'orders.deliveryDate',
-        'customers.name as customerName',
-        'sites.name as siteName',
         sql<string[]>`array(
           select name
           from problem_report_lines join order_lines using (supplier_id, order_id, product_id)
