@@ -1,4 +1,5 @@
 import { extname } from 'node:path';
+import { Logger } from '@nestjs/common';
 import { Piscina } from 'piscina';
 
 const MAX_THREAD_COUNT = 2;
@@ -14,11 +15,14 @@ const IDLE_TIMEOUT_MS = 1_000;
 export function createWorkerPool<Task, Result>(
   moduleUrl: URL,
 ): Piscina<Task, Result> {
-  return new Piscina({
+  const pool = new Piscina<Task, Result>({
     filename: `${moduleUrl.href}${extname(import.meta.url)}`,
     minThreads: 0,
     maxThreads: MAX_THREAD_COUNT,
     idleTimeout: IDLE_TIMEOUT_MS,
     resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MB },
   });
+  // Without a listener, a thread that fails outside a task terminates the process.
+  pool.on('error', error => new Logger('WorkerPool').error(error));
+  return pool;
 }
