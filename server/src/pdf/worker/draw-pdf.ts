@@ -1,4 +1,3 @@
-import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import type {
   PdfBlock,
@@ -40,21 +39,25 @@ export default function drawPdf({
   for (const section of sections) {
     drawSection(writer, section);
   }
-  document.end();
-  return buffer(document);
+  return writer.finishDocument();
 }
 
 function drawSection(writer: PageWriter, section: PdfSection): void {
-  writer.addPage();
+  writer.writePages(
+    () => drawContent(writer, section),
+    (pageNumber, pageCount) => {
+      writer.runOperation(drawStripe);
+      drawFooter(writer, section, `Page ${pageNumber} of ${pageCount}`);
+    },
+  );
+}
+
+function drawContent(writer: PageWriter, section: PdfSection): void {
   drawLetterhead(writer, section);
   for (const block of section.blocks.filter(hasContent)) {
     writer.y += BLOCK_GAP;
     drawBlock(writer, block);
   }
-  writer.flushPages((pageNumber, pageCount) => {
-    writer.addOperation(drawStripe);
-    drawFooter(writer, section, `Page ${pageNumber} of ${pageCount}`);
-  });
 }
 
 function hasContent(block: PdfBlock): boolean {

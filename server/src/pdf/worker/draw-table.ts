@@ -24,7 +24,8 @@ type Table = Omit<PdfTableBlock, 'type'>;
 type CellContent = Paragraph[] | PdfBoxCell;
 
 interface RowLayout {
-  cells: CellContent[];
+  /** A function, because holding the cells of a long table would double its memory. */
+  createCells: () => CellContent[];
   height: number;
   isHeading: boolean;
 }
@@ -97,28 +98,21 @@ function layOutTable(
   table: Table,
   bounds: Column,
 ): TableLayout {
-  const rows = table.rows.map(({ cells, isHeading = false }) => ({
-    cells: cells.map(cell => createCellContent(cell, isHeading)),
-    isHeading,
-  }));
   const columns = layOutColumns(
-    table.columns.map((column, index) =>
-      fitColumn(
-        writer,
-        column,
-        rows.map(row => row.cells[index]),
-      ),
-    ),
+    table.columns.map((_column, index) => fitColumn(writer, table, index)),
     bounds,
   );
-  const layOutRow = (cells: CellContent[], isHeading = false): RowLayout => {
-    const heights = cells.map((cell, index) =>
+  const layOutRow = (
+    createCells: () => CellContent[],
+    isHeading = false,
+  ): RowLayout => {
+    const heights = createCells().map((cell, index) =>
       Array.isArray(cell)
         ? writer.measureHeight(cell, columns[index])
         : getBoxHeight(cell),
     );
     return {
-      cells,
+      createCells,
       isHeading,
       height: Math.max(...heights) + 2 * VERTICAL_PADDING,
     };
@@ -126,27 +120,35 @@ function layOutTable(
   return {
     bounds,
     columns,
-    header: layOutRow(
+    header: layOutRow(() =>
       table.columns.map(({ header }) =>
         createParagraphs(TEXT_STYLES.label, header),
       ),
     ),
-    rows: rows.map(({ cells, isHeading }) => layOutRow(cells, isHeading)),
+    rows: table.rows.map(({ cells, isHeading }) =>
+      layOutRow(
+        () => cells.map(cell => createCellContent(cell, isHeading)),
+        isHeading,
+      ),
+    ),
   };
 }
 
 /** Widens a fixed column to its longest value, because a figure that wraps is misread. */
 function fitColumn(
   writer: PageWriter,
-  column: PdfColumn,
-  cells: CellContent[],
+  table: Table,
+  columnIndex: number,
 ): PdfColumn {
+  const column = table.columns[columnIndex];
   if (column.width === undefined) {
     return column;
   }
-  const valueWidth = cells
-    .flatMap(cell => (Array.isArray(cell) ? cell.slice(0, 1) : []))
-    .reduce((width, value) => Math.max(width, writer.measureWidth(value)), 0);
+  const valueWidth = table.rows.reduce((width, { cells, isHeading }) => {
+    const content = createCellContent(cells[columnIndex] ?? '', isHeading);
+    const [value] = Array.isArray(content) ? content : [];
+    return value ? Math.max(width, writer.measureWidth(value)) : width;
+  }, 0);
   const requiredWidth = Math.ceil(valueWidth) + 2 * HORIZONTAL_PADDING;
   return {
     ...column,
@@ -168,7 +170,7 @@ function layOutColumns(columns: PdfColumn[], bounds: Column): Column[] {
   });
 }
 
-function createCellContent(cell: PdfCell, isHeading: boolean): CellContent {
+function createCellContent(cell: PdfCell, isHeading = false): CellContent {
   if (typeof cell === 'string') {
     return createCellContent({ text: cell }, isHeading);
   }
@@ -195,14 +197,14 @@ function drawRow(
   if (row.isHeading) {
     // The offset leaves the rule above the row uncovered.
     const shadingTop = writer.y + 0.5;
-    writer.addOperation(document =>
+    writer.runOperation(document =>
       document
         .rect(bounds.x, shadingTop, bounds.width, row.height - 0.5)
         .fill(COLORS.shading),
     );
   }
   const top = writer.y + VERTICAL_PADDING;
-  row.cells.forEach((cell, index) => {
+  row.createCells().forEach((cell, index) => {
     if (Array.isArray(cell)) {
       writer.drawText(cell, columns[index], top);
     } else {
@@ -225,7 +227,7 @@ function drawBox(
   const width = cell.box === 'checkbox' ? CHECKBOX_SIZE : column.width;
   const x =
     column.align === 'right' ? column.x + column.width - width : column.x;
-  writer.addOperation(document =>
+  writer.runOperation(document =>
     document
       .roundedRect(x, top, width, getBoxHeight(cell), 2)
       .lineWidth(0.75)

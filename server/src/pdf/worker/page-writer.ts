@@ -1,4 +1,5 @@
 import { join } from 'node:path';
+import { buffer } from 'node:stream/consumers';
 import { CORNER_RADIUS, PAGE, type TextStyle } from './theme.js';
 
 const FONT_DIRECTORY = join(import.meta.dirname, '../../../assets/fonts');
@@ -67,43 +68,51 @@ export function insetColumn(column: Column, padding: number): Column {
   };
 }
 
-/**
- * Draws from the top of a page downwards. `y` is where the next content starts. Drawing is deferred
- * until the page count is known, because PDFKit's own page buffer takes about 1 MB a page.
- */
+/** Draws from the top of a page downwards. `y` is where the next content starts. */
 export class PageWriter {
   y = PAGE.contentTop;
   private readonly document: PDFKit.PDFDocument;
-  private readonly pendingPages: DrawOperation[][] = [];
-  private currentPage: DrawOperation[] = [];
+  private readonly outputChunks: Buffer[] = [];
+  private pageNumber = 0;
+  /** Undefined during the pass that only counts pages. */
+  private finishPage?: () => void;
 
   constructor(document: PDFKit.PDFDocument) {
     this.document = document;
   }
 
-  addPage(): void {
-    this.currentPage = [];
-    this.pendingPages.push(this.currentPage);
-    this.y = PAGE.contentTop;
-  }
-
-  addOperation(operation: DrawOperation): void {
-    this.currentPage.push(operation);
-  }
-
-  /** Writes the pages added since the last call. `decoratePage` draws last on each of them. */
-  flushPages(
+  /**
+   * Runs `drawContent` twice from a new page: to count the pages, and then to draw them. Buffering
+   * the pages in PDFKit until their count is known would take about 1 MB each.
+   */
+  writePages(
+    drawContent: () => void,
     decoratePage: (pageNumber: number, pageCount: number) => void,
   ): void {
-    const pages = this.pendingPages.splice(0);
-    for (const [index, page] of pages.entries()) {
-      this.currentPage = page;
-      decoratePage(index + 1, pages.length);
-      // Without margins, PDFKit inserts no page break of its own.
-      this.document.addPage({ size: 'A4', margin: 0 });
-      for (const operation of page.splice(0)) {
-        operation(this.document);
-      }
+    this.finishPage = undefined;
+    this.runPass(drawContent);
+    const pageCount = this.pageNumber;
+    this.finishPage = () => decoratePage(this.pageNumber, pageCount);
+    this.runPass(drawContent);
+    this.finishPage();
+  }
+
+  async finishDocument(): Promise<Buffer> {
+    this.document.end();
+    return Buffer.concat([...this.outputChunks, await buffer(this.document)]);
+  }
+
+  addPage(): void {
+    this.finishPage?.();
+    // Copying the output so far releases the oversized buffers that compression wrote it to.
+    this.outputChunks.push(Buffer.from(this.document.read() ?? ''));
+    this.startPage(this.pageNumber + 1);
+  }
+
+  /** Runs `operation`, except during the pass that only counts pages. */
+  runOperation(operation: DrawOperation): void {
+    if (this.finishPage) {
+      operation(this.document);
     }
   }
 
@@ -140,27 +149,37 @@ export class PageWriter {
     top: number = this.y,
   ): number {
     return paragraphs.reduce((y, paragraph) => {
-      this.addOperation(() => this.writeParagraph(paragraph, column, y));
+      this.runOperation(() => this.writeParagraph(paragraph, column, y));
       return y + this.measureHeight([paragraph], column);
     }, top);
   }
 
   drawRule({ x, width }: Column, color: string, thickness = 0.5): void {
-    const { y } = this;
-    this.addOperation(document =>
+    this.runOperation(document =>
       document
-        .moveTo(x, y)
-        .lineTo(x + width, y)
+        .moveTo(x, this.y)
+        .lineTo(x + width, this.y)
         .lineWidth(thickness)
         .stroke(color),
     );
   }
 
   drawPanel({ x, width }: Column, height: number, color: string): void {
-    const { y } = this;
-    this.addOperation(document =>
-      document.roundedRect(x, y, width, height, CORNER_RADIUS).fill(color),
+    this.runOperation(document =>
+      document.roundedRect(x, this.y, width, height, CORNER_RADIUS).fill(color),
     );
+  }
+
+  private runPass(drawContent: () => void): void {
+    this.startPage(1);
+    drawContent();
+  }
+
+  private startPage(pageNumber: number): void {
+    // Without margins, PDFKit inserts no page break of its own.
+    this.runOperation(document => document.addPage({ size: 'A4', margin: 0 }));
+    this.pageNumber = pageNumber;
+    this.y = PAGE.contentTop;
   }
 
   private writeParagraph(
