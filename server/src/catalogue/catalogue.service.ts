@@ -93,18 +93,19 @@ export class CatalogueService {
     customerId: string,
     etag: string,
   ): Promise<string> {
+    const categories = await this.catalogue.findCategories(actor.supplierId);
     const { productsJson, categoryIds } = await this.catalogue.findProducts(
       actor,
       customerId,
     );
-    const categories = await this.catalogue.findCategories(actor.supplierId);
     const usedCategoryIds = new Set(categoryIds);
     return serializeObject<Catalogue, 'products'>(
       {
         etag,
         categories: categories.filter(({ id }) => usedCategoryIds.has(id)),
       },
-      { products: productsJson },
+      'products',
+      productsJson,
     );
   }
 }

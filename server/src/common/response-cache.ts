@@ -5,6 +5,9 @@ import type { ConditionalResponse } from './conditional-response.js';
 
 const compress = promisify(gzip);
 
+/** Takes half the CPU time of the default level, for a body about 15% larger. */
+const GZIP_LEVEL = 2;
+
 interface CacheableResource {
   /** Must read the database as the caller, and change whenever the body can. */
   getEtag: () => Promise<string>;
@@ -14,6 +17,7 @@ interface CacheableResource {
 /** Compressed JSON bodies by ETag. An entry is never stale, so instances need no coordination. */
 export class ResponseCache {
   private readonly gzippedBodyByEtag: LRUCache<string, Buffer>;
+  private readonly pendingBuildByEtag = new Map<string, Promise<unknown>>();
 
   constructor(maxBytes: number) {
     this.gzippedBodyByEtag = new LRUCache({
@@ -30,17 +34,33 @@ export class ResponseCache {
     if (ifNoneMatch.includes(etag)) {
       return { etag };
     }
+    const pendingBuild = this.pendingBuildByEtag.get(etag);
+    if (pendingBuild) {
+      // A build that fails or is outdated caches nothing, and this request then builds its own.
+      await Promise.allSettled([pendingBuild]);
+    }
     const gzippedBody =
       this.gzippedBodyByEtag.get(etag) ??
-      (await this.buildGzippedBody(resource, etag));
+      (await this.startBuild(resource, etag));
     return { etag, gzippedBody };
+  }
+
+  private startBuild(
+    resource: CacheableResource,
+    etag: string,
+  ): Promise<Buffer> {
+    const build = this.buildGzippedBody(resource, etag);
+    this.pendingBuildByEtag.set(etag, build);
+    return build.finally(() => this.pendingBuildByEtag.delete(etag));
   }
 
   private async buildGzippedBody(
     resource: CacheableResource,
     etag: string,
   ): Promise<Buffer> {
-    const gzippedBody = await compress(await resource.buildJson(etag));
+    const gzippedBody = await compress(await resource.buildJson(etag), {
+      level: GZIP_LEVEL,
+    });
     // After a concurrent change the body may not match `etag`, so it must not be shared.
     if (etag === (await resource.getEtag())) {
       this.gzippedBodyByEtag.set(etag, gzippedBody);

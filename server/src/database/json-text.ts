@@ -18,17 +18,11 @@ export function aggregateAsJsonText<Row>(
     '[]')::text`;
 }
 
-/** Returns the JSON of an object that has both `values` and the already encoded `jsonTexts`. */
-export function serializeObject<Body, TextKey extends keyof Body>(
-  values: Omit<Body, TextKey>,
-  jsonTexts: Record<TextKey, string>,
+/** Returns the JSON of `values`, which must not be empty, with the encoded `json` added as `key`. */
+export function serializeObject<Body, Key extends keyof Body & string>(
+  values: Omit<Body, Key>,
+  key: Key,
+  json: string,
 ): string {
-  const entries = [
-    ...Object.entries(values).map(([key, value]) => [
-      key,
-      JSON.stringify(value),
-    ]),
-    ...Object.entries<string>(jsonTexts),
-  ];
-  return `{${entries.map(([key, json]) => `"${key}":${json}`).join(',')}}`;
+  return `${JSON.stringify(values).slice(0, -1)},"${key}":${json}}`;
 }

@@ -1,12 +1,11 @@
 import { Module } from '@nestjs/common';
 import { OrdersModule } from '../orders/orders.module.js';
-import { PdfModule } from '../pdf/pdf.module.js';
 import { DayViewController } from './day-view.controller.js';
 import { DayViewRepository } from './day-view.repository.js';
 import { DayViewService } from './day-view.service.js';
 
 @Module({
-  imports: [OrdersModule, PdfModule],
+  imports: [OrdersModule],
   controllers: [DayViewController],
   providers: [DayViewRepository, DayViewService],
 })

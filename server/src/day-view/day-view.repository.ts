@@ -17,13 +17,36 @@ import {
 
 type DaySummary = Omit<DayView, 'etag' | 'products'>;
 
-export interface DayLineRow extends DayLine {
+interface DayLineRow extends DayLine {
   productId: string;
   name: string;
   sku: string;
   packSize: string;
   orderNote: string;
 }
+
+const PICK_LIST_LINE_KEYS = [
+  'orderId',
+  'orderNumber',
+  'orderStatus',
+  'orderNote',
+  'customerName',
+  'siteName',
+  'productId',
+  'name',
+  'note',
+  'sku',
+  'unit',
+  'packSize',
+  'soldByWeight',
+  'actualWeightKg',
+  'quantity',
+] as const;
+
+export type PickListLine = Pick<
+  DayLineRow,
+  (typeof PICK_LIST_LINE_KEYS)[number]
+>;
 
 const lineQuantity = sql<number>`coalesce(approved_qty, ordered_qty)`;
 
@@ -96,40 +119,25 @@ export class DayViewRepository {
       .execute();
   }
 
-  /** Sorted by customer; optionally only the lines of `productId`. */
-  findLines(
+  findProductLines(
     supplierId: string,
     date: string,
-    productId?: string,
-  ): Promise<DayLineRow[]> {
-    return this.selectLines(supplierId, date)
-      .innerJoin('customers', 'customers.id', 'orders.customerId')
-      .innerJoin('sites', 'sites.id', 'orders.siteId')
-      .select([
-        'orderId',
-        'orders.number as orderNumber',
-        'orders.status as orderStatus',
-        'orders.note as orderNote',
-        'customers.name as customerName',
-        'sites.name as siteName',
-        'productId',
-        'orderLines.name',
-        'orderLines.note',
-        'sku',
-        'unit',
-        'packSize',
-        'soldByWeight',
-        'nominalWeightKg',
-        'actualWeightKg',
-        'batchReference',
-        lineQuantity.as('quantity'),
-      ])
-      .where(eb => eb.and({ productId }))
-      .orderBy('customerName')
-      .orderBy('siteName')
-      .orderBy('orderNumber')
-      .orderBy('position')
+    productId: string,
+  ): Promise<DayLine[]> {
+    return this.selectSortedLines(supplierId, date)
+      .where('productId', '=', productId)
       .execute();
+  }
+
+  async findPickListLinesJson(
+    supplierId: string,
+    date: string,
+  ): Promise<string> {
+    const { json } = await this.database.query
+      .selectFrom(this.selectSortedLines(supplierId, date).as('line'))
+      .select(aggregateAsJsonText<DayLineRow>(PICK_LIST_LINE_KEYS).as('json'))
+      .executeTakeFirstOrThrow();
+    return json;
   }
 
   findProduct(
@@ -244,6 +252,36 @@ export class DayViewRepository {
       nextOrderDate.as('nextOrderDate'),
       jsonArrayFrom(statusTotals).as('statusTotals'),
     ]);
+  }
+
+  /** Sorted by customer. */
+  private selectSortedLines(supplierId: string, date: string) {
+    return this.selectLines(supplierId, date)
+      .innerJoin('customers', 'customers.id', 'orders.customerId')
+      .innerJoin('sites', 'sites.id', 'orders.siteId')
+      .select([
+        'orderId',
+        'orders.number as orderNumber',
+        'orders.status as orderStatus',
+        'orders.note as orderNote',
+        'customers.name as customerName',
+        'sites.name as siteName',
+        'productId',
+        'orderLines.name',
+        'orderLines.note',
+        'sku',
+        'unit',
+        'packSize',
+        'soldByWeight',
+        'nominalWeightKg',
+        'actualWeightKg',
+        'batchReference',
+        lineQuantity.as('quantity'),
+      ])
+      .orderBy('customerName')
+      .orderBy('siteName')
+      .orderBy('orderNumber')
+      .orderBy('position');
   }
 
   private selectLines(

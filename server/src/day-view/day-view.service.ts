@@ -1,13 +1,13 @@
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import type { Actor } from '../common/actor.js';
 import { NotFoundError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
 import type { ConditionalResponse } from '../common/conditional-response.js';
 import { toZonedInstant } from '../common/dates.js';
 import { ResponseCache } from '../common/response-cache.js';
+import { createWorkerPool } from '../common/worker-pool.js';
 import { serializeObject } from '../database/json-text.js';
 import type { PdfFile } from '../pdf/pdf-file.js';
-import { PdfRenderer } from '../pdf/pdf-renderer.js';
 import {
   type DayOrderList,
   type DayProduct,
@@ -17,11 +17,7 @@ import {
   type PickListQuery,
 } from './day-view.dto.js';
 import { DayViewRepository } from './day-view.repository.js';
-import {
-  createCustomerTable,
-  createProductTable,
-  describePickList,
-} from './pick-list.js';
+import type { PickListTask } from './pick-list-task.js';
 
 /** Part of the ETag. Increment it when `dayViewSchema` changes. */
 const FORMAT_VERSION = 1;
@@ -30,12 +26,15 @@ const MAX_CACHE_BYTES = 8 * 1024 * 1024;
 const summarySchema = dayViewSchema.omit({ products: true });
 
 @Injectable()
-export class DayViewService {
+export class DayViewService implements OnApplicationShutdown {
   private readonly cache = new ResponseCache(MAX_CACHE_BYTES);
+  /** Separate from PdfRenderer's threads, so that no invoice waits behind a thousand pages. */
+  private readonly pickListPool = createWorkerPool<PickListTask, Uint8Array>(
+    new URL('pick-list-task', import.meta.url),
+  );
 
   constructor(
     private readonly days: DayViewRepository,
-    private readonly renderer: PdfRenderer,
     private readonly clock: Clock,
   ) {}
 
@@ -54,9 +53,8 @@ export class DayViewService {
               etag,
               ...(await this.days.findSummary(supplierId, date)),
             }),
-            {
-              products: await this.days.findProductTotalsJson(supplierId, date),
-            },
+            'products',
+            await this.days.findProductTotalsJson(supplierId, date),
           ),
       },
       ifNoneMatch,
@@ -79,7 +77,7 @@ export class DayViewService {
     if (!product) {
       throw new NotFoundError('Product', productId);
     }
-    const lines = await this.days.findLines(supplierId, date, productId);
+    const lines = await this.days.findProductLines(supplierId, date, productId);
     return { name: product.name, lines };
   }
 
@@ -88,25 +86,24 @@ export class DayViewService {
     { date, groupBy }: PickListQuery,
   ): Promise<PdfFile> {
     const supplier = await this.days.getSupplier(supplierId);
-    const lines = await this.days.findLines(supplierId, date);
-    const table =
-      groupBy === 'product'
-        ? createProductTable(
-            await this.days.findProductTotals(supplierId, date),
-            lines,
-          )
-        : createCustomerTable(lines);
-    const description = describePickList({
+    const content = await this.pickListPool.run({
       supplierName: supplier.name,
       date,
       groupBy,
       printedAt: toZonedInstant(this.clock.getNow(), timezone),
-      lines,
-      table,
+      productTotalsJson: await this.days.findProductTotalsJson(
+        supplierId,
+        date,
+      ),
+      linesJson: await this.days.findPickListLinesJson(supplierId, date),
     });
     return {
       fileName: `pick-list-${date}-by-${groupBy}.pdf`,
-      content: await this.renderer.renderPdf(description),
+      content: Buffer.from(content),
     };
+  }
+
+  onApplicationShutdown(): Promise<void> {
+    return this.pickListPool.destroy();
   }
 }

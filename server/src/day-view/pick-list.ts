@@ -12,13 +12,13 @@ import type {
   PdfTableBlock,
 } from '../pdf/pdf-description.js';
 import type { PickListQuery, ProductTotal } from './day-view.dto.js';
-import type { DayLineRow } from './day-view.repository.js';
+import type { PickListLine } from './day-view.repository.js';
 
-interface PickList extends PickListQuery {
+export interface PickList extends PickListQuery {
   supplierName: string;
   /** An instant with the supplier's UTC offset. */
   printedAt: string;
-  lines: DayLineRow[];
+  lines: PickListLine[];
   table: PdfTableBlock;
 }
 
@@ -41,7 +41,7 @@ function formatNote(note: string): string {
 }
 
 /** Returns the customer's name, unless the site's name already holds it. */
-function formatCustomer({ customerName, siteName }: DayLineRow): string {
+function formatCustomer({ customerName, siteName }: PickListLine): string {
   return siteName.includes(customerName) ? '' : customerName;
 }
 
@@ -54,7 +54,7 @@ function formatTotalWeight({
     : '';
 }
 
-function createWeightCell(line: DayLineRow): PdfCell {
+function createWeightCell(line: PickListLine): PdfCell {
   if (line.actualWeightKg !== null) {
     return formatWeight(line.actualWeightKg);
   }
@@ -62,7 +62,7 @@ function createWeightCell(line: DayLineRow): PdfCell {
 }
 
 function createLineRow(
-  line: DayLineRow,
+  line: PickListLine,
   name: string,
   detail: string,
   reference: string,
@@ -81,7 +81,7 @@ function createLineRow(
 
 export function createProductTable(
   products: ProductTotal[],
-  lines: DayLineRow[],
+  lines: PickListLine[],
 ): PdfTableBlock {
   const linesByProductId = Map.groupBy(lines, line => line.productId);
   const rows = products.flatMap(product => {
@@ -118,7 +118,7 @@ export function createProductTable(
   };
 }
 
-export function createCustomerTable(lines: DayLineRow[]): PdfTableBlock {
+export function createCustomerTable(lines: PickListLine[]): PdfTableBlock {
   const linesByOrderId = Map.groupBy(lines, line => line.orderId);
   const rows = [...linesByOrderId.values()].flatMap(orderLines => {
     const [firstLine] = orderLines;

@@ -84,7 +84,8 @@ function runPlanner({ kind, tableJson, mapping, storedTables }: PlanRequest) {
   const stored = parseTables(storedTables);
   const rows = mapRows(JSON.parse(tableJson), mapping);
   const planner = new PLANNER_BY_KIND[kind](rows, mapping, stored);
-  return { planner, report: planRows(rows, planner) };
+  const report = planRows(rows, planner);
+  return { report, changedRecords: planner.getChangedRecords() };
 }
 
 export function previewImport(request: PlanRequest): ImportReport {
@@ -92,13 +93,13 @@ export function previewImport(request: PlanRequest): ImportReport {
 }
 
 export function planImport(request: PlanRequest): ImportPlan {
-  const { planner, report } = runPlanner(request);
-  const changedTables = Object.entries<object[]>(
-    planner.getChangedRecords(),
-  ).map(([table, records]) => ({
-    table: table as ImportTable,
-    json: serializeRecords(records),
-  }));
+  const { report, changedRecords } = runPlanner(request);
+  const changedTables = Object.entries<object[]>(changedRecords).map(
+    ([table, records]) => ({
+      table: table as ImportTable,
+      json: serializeRecords(records),
+    }),
+  );
   return { report, changedTables };
 }
 

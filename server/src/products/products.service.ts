@@ -55,7 +55,8 @@ export class ProductsService {
         buildJson: async etag =>
           serializeObject<ProductCollection, 'items'>(
             { etag },
-            { items: await this.products.findSummariesJson(supplierId) },
+            'items',
+            await this.products.findSummariesJson(supplierId),
           ),
       },
       ifNoneMatch,
