@@ -25,5 +25,5 @@ test('places an order, then adds a second basket to it', async ({ page }) => {
   await pressButton(page, 'Save');
 
   await openTab(page, 'Orders');
-  await expectText(page, /^Order \d+ · 2 products$/);
+  await expectText(page, /^Order \d+ · 2\sproducts$/);
 });

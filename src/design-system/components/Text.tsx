@@ -6,6 +6,7 @@ import {
 import { useColors } from '../theme';
 import type { ColorName } from '../tokens/colors';
 import { type TextVariant, typography } from '../tokens/typography';
+import { insertNonBreakingSpaces } from './insertNonBreakingSpaces';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -15,12 +16,18 @@ interface TextProps extends NativeTextProps {
   fill?: boolean;
 }
 
+/** As in the system's own text styles, a title grows less than body text. */
+function getMaxFontScale(variant: TextVariant): number {
+  return typography[variant].fontSize >= typography.title.fontSize ? 1.5 : 2;
+}
+
 export function Text({
   variant = 'body',
   color,
   align,
   fill,
   style,
+  children,
   ...props
 }: TextProps): ReactNode {
   const colors = useColors();
@@ -32,9 +39,13 @@ export function Text({
   };
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[typography[variant], propStyle, style]}
       {...props}
-    />
+    >
+      {typeof children === 'string'
+        ? insertNonBreakingSpaces(children)
+        : children}
+    </NativeText>
   );
 }
