@@ -7,10 +7,10 @@ import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 import {
   BackActionContext,
-  TAB_BAR_HEIGHT,
   TabBar,
   TabBarContext,
   useIsWide,
+  useTabBarHeight,
 } from '../design-system';
 import { useActiveContext } from '../hooks/useActiveContext';
 import { getBasketKey, selectLineCount } from '../store/baskets/basketsSlice';
@@ -62,7 +62,8 @@ function renderTabBar(props: BottomTabBarProps): ReactNode {
 export function RoleTabs(): ReactNode {
   const { membership } = useActiveContext();
   const [isHidden, setIsHidden] = useState(false);
-  const tabBar = useMemo(() => ({ height: TAB_BAR_HEIGHT, setIsHidden }), []);
+  const height = useTabBarHeight();
+  const tabBar = useMemo(() => ({ height, setIsHidden }), [height]);
   return (
     <BackActionContext value={undefined}>
       <TabBarContext value={tabBar}>

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SunriseIllustration } from '../illustrations/SunriseIllustration';
+import { useWindowHeightClass } from '../layout/useWindowHeightClass';
 import { Button, type ButtonProps } from './Button';
-import { Column } from './Flex';
+import { Column, Row } from './Flex';
 import type { IconComponent } from './Icon';
 import { Text } from './Text';
 
@@ -12,24 +13,53 @@ export interface EmptyStateProps {
   /** What the user can do next. */
   message: string;
   action?: ButtonProps;
+  secondaryAction?: ButtonProps;
 }
 
-export function EmptyState({
+function HorizontalEmptyState({
   icon,
   title,
   message,
   action,
+  secondaryAction,
 }: EmptyStateProps): ReactNode {
+  return (
+    <Row justify="center" gap="lg" padding="xs" style={styles.container}>
+      <SunriseIllustration icon={icon} scale={0.5} />
+      <Column fill gap="xs" style={styles.limitedWidth}>
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+        <Text variant="caption">{message}</Text>
+        <Row wrap>
+          {action && <Button size="small" {...action} />}
+          {secondaryAction && (
+            <Button size="small" variant="link" {...secondaryAction} />
+          )}
+        </Row>
+      </Column>
+    </Row>
+  );
+}
+
+/** Shrinks with the window's height, so that the message and the action stay in view. */
+export function EmptyState(props: EmptyStateProps): ReactNode {
+  const heightClass = useWindowHeightClass();
+  if (heightClass === 'short') {
+    return <HorizontalEmptyState {...props} />;
+  }
+  const { icon, title, message, action, secondaryAction } = props;
+  const isTall = heightClass === 'tall';
   return (
     <Column
       align="center"
       justify="center"
-      gap="lg"
-      padding="xl"
+      gap={isTall ? 'lg' : 'md'}
+      padding={isTall ? 'xl' : 'sm'}
       style={styles.container}
     >
-      <SunriseIllustration icon={icon} />
-      <Column gap="sm" style={styles.text}>
+      <SunriseIllustration icon={icon} scale={isTall ? 1 : 0.7} />
+      <Column gap="sm" style={[styles.text, styles.limitedWidth]}>
         <Text role="heading" variant="title" align="center">
           {title}
         </Text>
@@ -38,8 +68,9 @@ export function EmptyState({
         </Text>
       </Column>
       {action && (
-        <Column style={styles.action}>
+        <Column gap="xs" style={styles.action}>
           <Button {...action} />
+          {secondaryAction && <Button variant="link" {...secondaryAction} />}
         </Column>
       )}
     </Column>
@@ -48,6 +79,7 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1 },
-  text: { width: '100%', maxWidth: 340 },
-  action: { minWidth: 160 },
+  text: { width: '100%' },
+  limitedWidth: { maxWidth: 340 },
+  action: { minWidth: 160, maxWidth: '100%' },
 });

@@ -8,14 +8,23 @@ import { radius, shadows } from '../tokens/layout';
 /** A sunrise behind a tile that holds the subject's icon. */
 export function SunriseIllustration({
   icon,
+  scale,
 }: {
   icon: IconComponent;
+  scale: number;
 }): ReactNode {
   const colors = useColors();
   const styles = useStyles();
+  const tileFrame = {
+    left: 54 * scale,
+    top: 58 * scale,
+    width: 70 * scale,
+    height: 70 * scale,
+    borderRadius: radius.card * scale,
+  };
   return (
     <View aria-hidden>
-      <Svg width={220} height={140} viewBox="0 0 220 140">
+      <Svg width={220 * scale} height={140 * scale} viewBox="0 0 220 140">
         <Path
           d="M10 112a100 100 0 0 1 200 0z"
           fill={colors.sky}
@@ -42,8 +51,8 @@ export function SunriseIllustration({
           strokeLinecap="round"
         />
       </Svg>
-      <View style={styles.tile}>
-        <Icon icon={icon} color="brand" size={34} />
+      <View style={[styles.tile, tileFrame]}>
+        <Icon icon={icon} color="brand" size={34 * scale} />
       </View>
     </View>
   );
@@ -52,13 +61,8 @@ export function SunriseIllustration({
 const useStyles = createStylesHook(colors => ({
   tile: {
     position: 'absolute',
-    left: 54,
-    top: 58,
-    width: 70,
-    height: 70,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,

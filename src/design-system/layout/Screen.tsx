@@ -1,14 +1,12 @@
 import { type ReactNode, useContext, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '../components/Flex';
 import { createStylesHook } from '../theme';
 import { MAX_CONTENT_WIDTH, radius, spacing } from '../tokens/layout';
 import { ScreenContentContext, TabBarContext } from './layoutContexts';
-
-const PINNED_HEADER_MIN_HEIGHT = 480;
-const PINNED_TOOLBAR_MIN_HEIGHT = 700;
+import { useWindowHeightClass } from './useWindowHeightClass';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -37,13 +35,12 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const heightClass = useWindowHeightClass();
   const tabBar = useContext(TabBarContext);
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
 
-  const isHeaderPinned =
-    isHeaderAlwaysPinned || height >= PINNED_HEADER_MIN_HEIGHT;
-  const isToolbarPinned = height >= PINNED_TOOLBAR_MIN_HEIGHT;
+  const isHeaderPinned = isHeaderAlwaysPinned || heightClass !== 'short';
+  const isToolbarPinned = heightClass === 'tall';
   const bottomInset =
     Math.max(insets.bottom, spacing.md) +
     (tabBar ? tabBar.height + spacing.sm : 0);

@@ -5,7 +5,10 @@ import {
 } from '@shopify/flash-list';
 import { type ReactNode, type Ref, useContext } from 'react';
 import { ActivityIndicator, type ScrollViewProps, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
 import { Column } from '../components/Flex';
 import { createStylesHook, useColors } from '../theme';
 import { radius, spacing } from '../tokens/layout';
@@ -43,6 +46,17 @@ function ListScrollView(props: ScrollViewProps): ReactNode {
 
 function renderScrollComponent(props: ScrollViewProps): ReactNode {
   return <ListScrollView {...props} />;
+}
+
+/** Takes the free height to centre an EmptyState, unless the keyboard would then cover it. */
+function EmptyArea({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  return (
+    <View style={[styles.inset, !isKeyboardVisible && styles.grow]}>
+      {children}
+    </View>
+  );
 }
 
 /** A Screen's virtualised list. Rows are recycled, so they must not keep state of their own. */
@@ -91,7 +105,7 @@ export function ScreenList<Item>({
           ) : null}
         </View>
       }
-      ListEmptyComponent={<View style={styles.inset}>{empty}</View>}
+      ListEmptyComponent={empty ? <EmptyArea>{empty}</EmptyArea> : null}
       ListFooterComponent={
         <Column
           gap="md"
@@ -108,6 +122,7 @@ export function ScreenList<Item>({
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{
+        ...(items.length === 0 && styles.grow),
         paddingHorizontal: spacing.lg - HALF_GAP,
         paddingBottom: bottomPadding,
       }}
@@ -119,6 +134,7 @@ export function ScreenList<Item>({
 // Each item carries half of the gap between columns on both sides.
 const useStyles = createStylesHook(colors => ({
   inset: { marginHorizontal: HALF_GAP },
+  grow: { flexGrow: 1 },
   spaced: { paddingHorizontal: HALF_GAP, paddingBottom: spacing.md },
   header: { marginBottom: spacing.md },
   footer: { marginTop: spacing.md },

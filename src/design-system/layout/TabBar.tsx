@@ -6,12 +6,14 @@ import { Icon, type IconComponent } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { createStylesHook } from '../theme';
-import { radius, spacing } from '../tokens/layout';
+import { MIN_TOUCH_SIZE, radius, spacing } from '../tokens/layout';
 import { motion } from '../tokens/motion';
 import { FloatingBar } from './FloatingBar';
 import { useIsWide } from './useIsWide';
+import { useWindowHeightClass } from './useWindowHeightClass';
 
-export const TAB_BAR_HEIGHT = 64;
+const REGULAR_HEIGHT = 64;
+const COMPACT_HEIGHT = 50;
 const MIN_LABELLED_TAB_WIDTH = 64;
 
 export interface TabBarItem {
@@ -27,6 +29,13 @@ interface TabBarProps {
   onSelect: (key: string) => void;
 }
 
+/** On a phone in landscape, each label sits beside its icon. */
+export function useTabBarHeight(): number {
+  const isWide = useIsWide();
+  const isShort = useWindowHeightClass() === 'short';
+  return isWide && isShort ? COMPACT_HEIGHT : REGULAR_HEIGHT;
+}
+
 export function TabBar({
   items,
   selectedKey,
@@ -35,6 +44,8 @@ export function TabBar({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  const height = useTabBarHeight();
+  const isCompact = height === COMPACT_HEIGHT;
   const isMotionReduced = useReducedMotion();
   const [width, setWidth] = useState<number>();
   // Equal widths would cut the labels short on a narrow phone, so there each tab fits its label.
@@ -55,7 +66,9 @@ export function TabBar({
       ]}
     >
       <View style={[styles.underlay, isWide && styles.wideUnderlay]} />
-      <FloatingBar style={styles.bar}>
+      <FloatingBar
+        style={[styles.bar, isCompact && styles.compactBar, { height }]}
+      >
         <View
           role="tablist"
           style={styles.tabs}
@@ -78,25 +91,13 @@ export function TabBar({
                 onPress={() => onSelect(key)}
                 style={[
                   styles.tab,
+                  isCompact && styles.compactTab,
                   hasEqualTabs
                     ? styles.equalTab
                     : isSelected && styles.highlight,
                 ]}
               >
-                <View>
-                  <Icon icon={icon} color={color} size={22} />
-                  {badgeCount ? (
-                    <View style={styles.badge}>
-                      <Text
-                        variant="badge"
-                        color="night"
-                        allowFontScaling={false}
-                      >
-                        {Math.min(badgeCount, 99)}
-                      </Text>
-                    </View>
-                  ) : null}
-                </View>
+                <Icon icon={icon} color={color} size={22} />
                 <Text
                   variant={isSelected ? 'badge' : 'small'}
                   color={color}
@@ -106,6 +107,17 @@ export function TabBar({
                 >
                   {label}
                 </Text>
+                {badgeCount ? (
+                  <View style={[styles.badge, !isCompact && styles.iconBadge]}>
+                    <Text
+                      variant="badge"
+                      color="night"
+                      allowFontScaling={false}
+                    >
+                      {Math.min(badgeCount, 99)}
+                    </Text>
+                  </View>
+                ) : null}
               </Touchable>
             );
           })}
@@ -130,26 +142,36 @@ const useStyles = createStylesHook(colors => ({
     left: 0,
     right: 0,
     bottom: 0,
-    top: TAB_BAR_HEIGHT / 2,
+    top: REGULAR_HEIGHT / 2,
     backgroundColor: colors.background,
   },
   wideUnderlay: { top: -spacing.xs },
   bar: {
     width: '100%',
     maxWidth: 520,
-    height: TAB_BAR_HEIGHT,
     padding: spacing.xs,
   },
+  compactBar: { maxWidth: 600, padding: 2 },
   tabs: { flex: 1, flexDirection: 'row', alignSelf: 'stretch' },
   indicator: { position: 'absolute', top: 0, bottom: 0 },
   highlight: { borderRadius: radius.card, backgroundColor: colors.brandTint },
-  tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  tab: {
+    flexGrow: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
+  compactTab: { flexDirection: 'row', gap: 6 },
   equalTab: { flexBasis: 0 },
   label: { letterSpacing: -0.2 },
-  badge: {
+  iconBadge: {
     position: 'absolute',
-    top: -5,
-    left: 15,
+    top: 2,
+    left: '50%',
+    marginLeft: spacing.xs,
+  },
+  badge: {
     width: 22,
     height: 18,
     alignItems: 'center',

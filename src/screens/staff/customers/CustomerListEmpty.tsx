@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
-import { Button, EmptyState } from '../../../design-system';
+import { EmptyState } from '../../../design-system';
 import type { CustomerListState } from './useCustomerList';
 
 export function CustomerListEmpty({
@@ -15,19 +15,16 @@ export function CustomerListEmpty({
   const navigation = useNavigation();
   if (list.hasNoCustomers) {
     return (
-      <>
-        <EmptyState
-          icon={UsersRound}
-          title="No customers yet"
-          message="Add the businesses you deliver to, one at a time or all at once."
-          action={{ label: 'Add a customer', onPress: onAdd }}
-        />
-        <Button
-          variant="link"
-          label="Import a spreadsheet"
-          onPress={() => navigation.navigate('Import', { kind: 'customers' })}
-        />
-      </>
+      <EmptyState
+        icon={UsersRound}
+        title="No customers yet"
+        message="Add the businesses you deliver to, one at a time or all at once."
+        action={{ label: 'Add a customer', onPress: onAdd }}
+        secondaryAction={{
+          label: 'Import a spreadsheet',
+          onPress: () => navigation.navigate('Import', { kind: 'customers' }),
+        }}
+      />
     );
   }
   if (list.searchText.trim()) {
