@@ -1,5 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode } from 'react';
 import { DateDialog } from './DateField';
 import {
   createStylesHook,
@@ -10,6 +10,7 @@ import {
   spacing,
   Text,
   Touchable,
+  useDialogs,
 } from '../design-system';
 import {
   addDays,
@@ -38,7 +39,19 @@ interface DateStripProps {
 export function DateStrip({ value, onChange }: DateStripProps): ReactNode {
   const styles = useStyles();
   const today = useToday();
-  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const dialogs = useDialogs();
+
+  function showCalendar(): void {
+    dialogs.showDialog(closeDialog => (
+      <DateDialog
+        title="Delivery date"
+        value={value}
+        onChange={onChange}
+        onClose={closeDialog}
+      />
+    ));
+  }
+
   return (
     <Row align="stretch" style={styles.strip}>
       {listDates(value, today).map(date => {
@@ -65,19 +78,11 @@ export function DateStrip({ value, onChange }: DateStripProps): ReactNode {
       })}
       <Touchable
         label="Choose a date"
-        onPress={() => setIsCalendarOpen(true)}
+        onPress={showCalendar}
         style={styles.tile}
       >
         <Icon icon={CalendarDays} color="brand" />
       </Touchable>
-      {isCalendarOpen && (
-        <DateDialog
-          title="Delivery date"
-          value={value}
-          onChange={onChange}
-          onClose={() => setIsCalendarOpen(false)}
-        />
-      )}
     </Row>
   );
 }

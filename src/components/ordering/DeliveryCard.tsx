@@ -9,6 +9,7 @@ import {
   spacing,
   SummaryCard,
   Text,
+  Touchable,
 } from '../../design-system';
 import { formatCountdown, hasPassed } from '../../domain/cutoff';
 import {
@@ -53,7 +54,7 @@ interface DeliveryCardProps {
   delivery: { date: string; cutoffAt: string } | undefined;
   /** Shown instead of a date. */
   placeholder?: string;
-  hasChevron?: boolean;
+  onChangeDate?: () => void;
 }
 
 /** A delivery date with the time left until its cut-off. */
@@ -61,11 +62,33 @@ export function DeliveryCard({
   caption,
   delivery,
   placeholder,
-  hasChevron,
+  onChangeDate,
 }: DeliveryCardProps): ReactNode {
   const today = useToday();
   const { columnCount, isCompact } = usePaneLayout();
   const formatDeliveryDate = isCompact ? formatDate : formatRelativeDate;
+  const dateText = delivery
+    ? formatDeliveryDate(delivery.date, today)
+    : placeholder;
+  const dateBlock = (
+    <>
+      <Row gap="xs">
+        <Text
+          variant="caption"
+          color="onGradientSecondary"
+          maxFontSizeMultiplier={1.4}
+        >
+          {caption}
+        </Text>
+        {onChangeDate && (
+          <Icon icon={ChevronDown} color="onGradientSecondary" size={15} />
+        )}
+      </Row>
+      <Text variant="title" color="onGradient" maxFontSizeMultiplier={1.4}>
+        {dateText}
+      </Text>
+    </>
+  );
   return (
     <SummaryCard
       padding="none"
@@ -73,23 +96,18 @@ export function DeliveryCard({
       style={columnCount > 1 ? styles.headerHeight : styles.regularHeight}
     >
       <Row style={styles.content}>
-        <Column fill>
-          <Row gap="xs">
-            <Text
-              variant="caption"
-              color="onGradientSecondary"
-              maxFontSizeMultiplier={1.4}
-            >
-              {caption}
-            </Text>
-            {hasChevron && (
-              <Icon icon={ChevronDown} color="onGradientSecondary" size={15} />
-            )}
-          </Row>
-          <Text variant="title" color="onGradient" maxFontSizeMultiplier={1.4}>
-            {delivery ? formatDeliveryDate(delivery.date, today) : placeholder}
-          </Text>
-        </Column>
+        {onChangeDate ? (
+          <Touchable
+            label={`${caption}, ${dateText}. Change date`}
+            onPress={onChangeDate}
+            hitSlop={spacing.sm}
+            style={styles.date}
+          >
+            {dateBlock}
+          </Touchable>
+        ) : (
+          <Column fill>{dateBlock}</Column>
+        )}
         {delivery && <CutoffCountdown cutoffAt={delivery.cutoffAt} />}
       </Row>
     </SummaryCard>
@@ -101,7 +119,8 @@ const styles = StyleSheet.create({
   // Over a grid, the card sits beside the header.
   headerHeight: { minHeight: 60 },
   content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  countdown: { maxWidth: '55%', gap: 2 },
+  date: { flex: 1 },
+  countdown: { maxWidth: '48%', gap: 2 },
   // The font has no tabular figures, so without a fixed width the icon would move each second.
   ticking: { minWidth: 90 },
 });

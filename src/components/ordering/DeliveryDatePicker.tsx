@@ -1,9 +1,6 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode } from 'react';
 import type { OrderableDate } from '../../api/api.generated';
-import { Touchable } from '../../design-system';
-import { formatDeadline } from '../../domain/cutoff';
-import { formatRelativeDate } from '../../domain/dates';
-import { useToday } from '../../hooks/useSupplierTime';
+import { useDialogs } from '../../design-system';
 import { DateDialog } from '../DateField';
 import { DeliveryCard } from './DeliveryCard';
 import type { DeliveryChoice } from './useDeliveryChoice';
@@ -15,18 +12,34 @@ function describeMissingDate({ termsQuery }: DeliveryChoice): string {
   return termsQuery.error ? 'Dates didn’t load' : 'Checking dates…';
 }
 
-/** The basket's DeliveryCard. Pressing it opens a calendar of the open dates. */
+/** The basket's DeliveryCard. Pressing its date opens a calendar of the open dates. */
 export function DeliveryDatePicker({
   choice,
 }: {
   choice: DeliveryChoice;
 }): ReactNode {
-  const today = useToday();
-  const [isOpen, setIsOpen] = useState(false);
+  const dialogs = useDialogs();
   const { options, selected } = choice;
 
   function findOption(date: string): OrderableDate | undefined {
     return options.find(option => option.date === date);
+  }
+
+  function showCalendar(selectedDate: string): void {
+    dialogs.showDialog(closeDialog => (
+      <DateDialog
+        title="Delivery date"
+        value={selectedDate}
+        isDateEnabled={date => findOption(date) !== undefined}
+        getMarker={date =>
+          findOption(date)?.openOrder
+            ? { color: 'successFill', label: 'has an open order' }
+            : undefined
+        }
+        onChange={choice.selectDate}
+        onClose={closeDialog}
+      />
+    ));
   }
 
   if (!selected) {
@@ -39,31 +52,10 @@ export function DeliveryDatePicker({
     );
   }
   return (
-    <>
-      <Touchable
-        label={`Delivery ${formatRelativeDate(selected.date, today)}, cut-off ${formatDeadline(selected.cutoffAt, today)}. Change date`}
-        onPress={() => setIsOpen(true)}
-      >
-        <DeliveryCard
-          caption={choice.isNextDelivery ? 'Next delivery' : 'Delivery'}
-          delivery={selected}
-          hasChevron
-        />
-      </Touchable>
-      {isOpen && (
-        <DateDialog
-          title="Delivery date"
-          value={selected.date}
-          isDateEnabled={date => findOption(date) !== undefined}
-          getMarker={date =>
-            findOption(date)?.openOrder
-              ? { color: 'successFill', label: 'has an open order' }
-              : undefined
-          }
-          onChange={choice.selectDate}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
+    <DeliveryCard
+      caption={choice.isNextDelivery ? 'Next delivery' : 'Delivery'}
+      delivery={selected}
+      onChangeDate={() => showCalendar(selected.date)}
+    />
   );
 }

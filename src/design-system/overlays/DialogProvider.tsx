@@ -32,6 +32,8 @@ interface ConfirmationRequest extends DialogText {
 }
 
 interface Dialogs {
+  /** For a caller that a resize remounts, such as a Screen's toolbar, whose own dialog would close. */
+  showDialog(renderDialog: (closeDialog: () => void) => ReactNode): void;
   /** Resolves with undefined when the dialog is closed without a choice. */
   requestChoice<Value>(
     request: ChoiceRequest<Value>,
@@ -104,6 +106,7 @@ function createDialogs(
 
   return {
     requestChoice,
+    showDialog: addDialog,
     async requestConfirmation({
       confirmLabel,
       cancelLabel = 'Go back',

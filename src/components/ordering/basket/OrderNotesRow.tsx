@@ -1,18 +1,20 @@
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode } from 'react';
 import {
   Button,
   Dialog,
   Icon,
   ListRow,
   TextField,
+  useDialogs,
 } from '../../../design-system';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../../domain/limits';
 import {
   type Basket,
   basketChanged,
+  selectBasket,
 } from '../../../store/baskets/basketsSlice';
-import { useAppDispatch } from '../../../store/storeHooks';
+import { useAppDispatch, useAppSelector } from '../../../store/storeHooks';
 import { useBasketScope } from '../BasketScope';
 
 function getTitle({ note, poReference }: Basket): string {
@@ -22,50 +24,65 @@ function getTitle({ note, poReference }: Basket): string {
   return note ? 'Order note' : 'Add a note or PO number';
 }
 
-/** The order's note and PO number. Each keystroke goes to the basket, so closing loses nothing. */
-export function OrderNotesRow({ basket }: { basket: Basket }): ReactNode {
+/** Each keystroke goes to the basket, so closing loses nothing. */
+function OrderNotesDialog({
+  basketKey,
+  onClose,
+}: {
+  basketKey: string;
+  onClose: () => void;
+}): ReactNode {
   const dispatch = useAppDispatch();
-  const { basketKey, isReadOnly } = useBasketScope();
-  const [isOpen, setIsOpen] = useState(false);
+  const basket = useAppSelector(state => selectBasket(state, basketKey));
 
   function changeBasket(changes: Partial<Basket>): void {
     dispatch(basketChanged({ basketKey, changes }));
   }
 
   return (
-    <>
-      <ListRow
-        leading={<Icon icon={MessageSquareText} color="brand" />}
-        title={getTitle(basket)}
-        titleColor={isReadOnly ? 'textSecondary' : undefined}
-        subtitle={basket.note}
-        onPress={isReadOnly ? undefined : () => setIsOpen(true)}
+    <Dialog title="Note and PO number" onClose={onClose}>
+      <TextField
+        autoFocus
+        multiline
+        label="Order note"
+        placeholder="Anything the packers or driver should know"
+        maxLength={MAX_NOTE_LENGTH}
+        value={basket.note}
+        onChangeText={note => changeBasket({ note })}
       />
-      {isOpen && (
-        <Dialog title="Note and PO number" onClose={() => setIsOpen(false)}>
-          <TextField
-            autoFocus
-            multiline
-            label="Order note"
-            placeholder="Anything the packers or driver should know"
-            maxLength={MAX_NOTE_LENGTH}
-            value={basket.note}
-            onChangeText={note => changeBasket({ note })}
-          />
-          <TextField
-            label="PO number"
-            hint="Printed on the invoice."
-            autoCapitalize="characters"
-            autoCorrect={false}
-            returnKeyType="done"
-            maxLength={MAX_NAME_LENGTH}
-            value={basket.poReference}
-            onChangeText={poReference => changeBasket({ poReference })}
-            onSubmitEditing={() => setIsOpen(false)}
-          />
-          <Button label="Done" onPress={() => setIsOpen(false)} />
-        </Dialog>
-      )}
-    </>
+      <TextField
+        label="PO number"
+        hint="Printed on the invoice."
+        autoCapitalize="characters"
+        autoCorrect={false}
+        returnKeyType="done"
+        maxLength={MAX_NAME_LENGTH}
+        value={basket.poReference}
+        onChangeText={poReference => changeBasket({ poReference })}
+        onSubmitEditing={onClose}
+      />
+      <Button label="Done" onPress={onClose} />
+    </Dialog>
+  );
+}
+
+export function OrderNotesRow({ basket }: { basket: Basket }): ReactNode {
+  const dialogs = useDialogs();
+  const { basketKey, isReadOnly } = useBasketScope();
+
+  function showNotesDialog(): void {
+    dialogs.showDialog(closeDialog => (
+      <OrderNotesDialog basketKey={basketKey} onClose={closeDialog} />
+    ));
+  }
+
+  return (
+    <ListRow
+      leading={<Icon icon={MessageSquareText} color="brand" />}
+      title={getTitle(basket)}
+      titleColor={isReadOnly ? 'textSecondary' : undefined}
+      subtitle={basket.note}
+      onPress={isReadOnly ? undefined : showNotesDialog}
+    />
   );
 }

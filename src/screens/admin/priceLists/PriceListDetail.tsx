@@ -110,6 +110,8 @@ export function PriceListDetail({
 
   return (
     <Screen
+      // Unpinning would remount the header on rotation, and close its menu.
+      isHeaderAlwaysPinned
       header={
         <Header
           title={priceList?.name ?? 'Price list'}
