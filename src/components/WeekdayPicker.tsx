@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import {
   Column,
   createStylesHook,
@@ -23,6 +23,7 @@ import {
 const TILE_MARGIN = 2;
 /** Lets seven targets share one line of a card in a 360 point window. */
 const HIT_SLOP = 1;
+const SINGLE_ROW_MIN_WIDTH = WEEKDAYS.length * (MIN_TOUCH_SIZE - 2 * HIT_SLOP);
 
 interface WeekdayPickerProps extends FieldProps {
   /** ISO weekdays in ascending order. */
@@ -38,6 +39,7 @@ export function WeekdayPicker({
   ...fieldProps
 }: WeekdayPickerProps): ReactNode {
   const styles = useStyles();
+  const [hasTwoRows, setHasTwoRows] = useState(false);
 
   function toggleWeekday(weekday: number): void {
     onChange(
@@ -49,7 +51,14 @@ export function WeekdayPicker({
 
   return (
     <Field {...fieldProps}>
-      <Row gap="none" wrap style={styles.row}>
+      <Row
+        gap="none"
+        wrap
+        style={styles.row}
+        onLayout={event =>
+          setHasTwoRows(event.nativeEvent.layout.width < SINGLE_ROW_MIN_WIDTH)
+        }
+      >
         {WEEKDAYS.map(weekday => {
           const isSelected = value.includes(weekday);
           const color = isSelected ? 'onPrimary' : 'textSecondary';
@@ -62,7 +71,7 @@ export function WeekdayPicker({
               disabled={!isSelected && isWeekdayEnabled?.(weekday) === false}
               onPress={() => toggleWeekday(weekday)}
               hitSlop={HIT_SLOP}
-              style={styles.target}
+              style={[styles.target, hasTwoRows && styles.wideTarget]}
             >
               <Column
                 align="center"
@@ -87,11 +96,8 @@ export function WeekdayPicker({
 
 const useStyles = createStylesHook(colors => ({
   row: { margin: -TILE_MARGIN },
-  target: {
-    width: '14.28%',
-    minWidth: MIN_TOUCH_SIZE - 2 * HIT_SLOP,
-    padding: TILE_MARGIN,
-  },
+  target: { width: '14.28%', padding: TILE_MARGIN },
+  wideTarget: { width: '25%' },
   tile: {
     gap: 2,
     paddingVertical: spacing.sm,

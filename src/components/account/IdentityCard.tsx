@@ -34,7 +34,7 @@ export function IdentityCard({
           <Avatar name={name} size={52} />
         </View>
         <Column fill>
-          <Text variant="title" color="onGradient">
+          <Text variant="title" color="onGradient" maxFontSizeMultiplier={1.2}>
             {name}
           </Text>
           <Text variant="caption" color="onGradientSecondary">

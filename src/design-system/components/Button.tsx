@@ -47,6 +47,8 @@ export function Button({
 }: ButtonProps): ReactNode {
   const colors = useColors();
   const isPressPending = useRef(false);
+  // Without an icon to replace, the spinner covers the label, so that the button keeps its size.
+  const isLabelHidden = isLoading && !icon;
   const { background, foreground } = COLORS_BY_VARIANT[variant];
 
   async function handlePress(): Promise<void> {
@@ -78,7 +80,11 @@ export function Button({
       ]}
     >
       {isLoading ? (
-        <ActivityIndicator aria-hidden color={colors[foreground]} />
+        <ActivityIndicator
+          aria-hidden
+          color={colors[foreground]}
+          style={isLabelHidden && StyleSheet.absoluteFill}
+        />
       ) : (
         icon && <Icon icon={icon} color={foreground} size={18} />
       )}
@@ -86,7 +92,8 @@ export function Button({
         variant={size === 'small' ? 'label' : 'heading'}
         color={foreground}
         align="center"
-        style={styles.label}
+        maxFontSizeMultiplier={1.5}
+        style={[styles.label, isLabelHidden && styles.hidden]}
       >
         {label}
       </Text>
@@ -146,4 +153,5 @@ const styles = StyleSheet.create({
   link: { minWidth: MIN_TOUCH_SIZE, paddingHorizontal: spacing.xs },
   fill: { flexGrow: 1, flexShrink: 1, minWidth: '36%' },
   label: { flexShrink: 1 },
+  hidden: { opacity: 0 },
 });

@@ -41,6 +41,7 @@ export function SegmentedControl<Value>({
             <Text
               variant="label"
               align="center"
+              maxFontSizeMultiplier={1.25}
               color={isSelected ? 'brand' : 'textSecondary'}
             >
               {option.label}

@@ -52,7 +52,7 @@ export function Dialog({
       ]}
     >
       <Row style={styles.header}>
-        <Text role="heading" variant="title" fill>
+        <Text role="heading" variant="title" maxFontSizeMultiplier={1.3} fill>
           {title}
         </Text>
         <IconButton icon={X} label="Close" onPress={onClose} />

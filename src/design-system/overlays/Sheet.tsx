@@ -1,6 +1,7 @@
 import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
@@ -28,10 +29,25 @@ interface SheetProps {
   children: ReactNode;
 }
 
-function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+function Backdrop({ style, ...props }: BottomSheetBackdropProps): ReactNode {
   return (
-    <BottomSheetBackdrop appearsOnIndex={0} disappearsOnIndex={-1} {...props} />
+    <BottomSheetBackdrop
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      style={[style, useStyles().backdrop]}
+      {...props}
+    />
   );
+}
+
+// The library's background and handle announce themselves as sliders, which they are not.
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle(): ReactNode {
+  return <View style={useStyles().handle} />;
 }
 
 /** VoiceOver hides only the siblings of a modal view, and this one is the navigator's sibling. */
@@ -73,13 +89,15 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
     <BottomSheetModal
       ref={sheetRef}
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       onDismiss={handleDismiss}
       containerComponent={ModalContainer}
       topInset={insets.top + spacing.lg}
       backdropComponent={Backdrop}
       style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={Background}
+      handleComponent={Handle}
     >
       <BottomSheetScrollView>
         <Column
@@ -93,7 +111,12 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
           ]}
         >
           <Row>
-            <Text role="heading" variant="title" fill>
+            <Text
+              role="heading"
+              variant="title"
+              maxFontSizeMultiplier={1.3}
+              fill
+            >
               {title}
             </Text>
             <IconButton icon={X} label="Close" onPress={onClose} />
@@ -107,11 +130,20 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
 
 const useStyles = createStylesHook(colors => ({
   container: { pointerEvents: 'box-none' },
+  backdrop: { backgroundColor: colors.backdrop },
   background: {
+    pointerEvents: 'none',
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.card,
   },
-  handle: { width: 40, backgroundColor: colors.track },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: 10,
+    borderRadius: radius.full,
+    backgroundColor: colors.track,
+  },
   content: { paddingHorizontal: spacing.lg },
 }));

@@ -8,13 +8,13 @@ const fixedColors = {
   onGradient: '#FFFFFF',
   onGradientSecondary: '#D3DDF5',
   onGradientTint: 'rgba(255, 255, 255, 0.18)',
-  backdrop: 'rgba(4, 8, 20, 0.55)',
   transparent: 'transparent',
 };
 
 export const lightColors = {
   ...fixedColors,
   background: '#F8FAFC',
+  backdrop: 'rgba(8, 20, 48, 0.55)',
   card: '#FFFFFF',
   muted: '#F1F5F9',
   track: '#E2E8F0',
@@ -53,6 +53,7 @@ export type ColorName = keyof Colors;
 export const darkColors: Colors = {
   ...fixedColors,
   background: '#040814',
+  backdrop: 'rgba(1, 3, 10, 0.78)',
   card: '#0D1730',
   muted: '#17223F',
   track: '#263353',

@@ -37,7 +37,7 @@ export function EmailNoticesScreen(): ReactNode {
               <Text variant="caption" color="onGradientSecondary">
                 Sent to
               </Text>
-              <Text variant="title" color="onGradient">
+              <Text variant="heading" color="onGradient">
                 {user.email}
               </Text>
             </SummaryCard>

@@ -26,23 +26,21 @@ export function SalesOverview({ report }: { report: SalesReport }): ReactNode {
   return (
     <>
       <SummaryCard>
-        <Row wrap justify="space-between" align="flex-start">
-          <Column>
-            <Text variant="caption" color="onGradientSecondary">
-              Net sales
-            </Text>
-            <Text variant="display" color="onGradient">
-              {formatMoney(netMinor)}
-            </Text>
-          </Column>
-          <Column align="flex-end" gap="sm">
-            <Text variant="caption" color="onGradientSecondary">
-              {formatDate(selectedDay.date, today)}
-            </Text>
-            <Text variant="heading" color="onGradient">
-              {formatMoney(selectedDay.netMinor)}
-            </Text>
-          </Column>
+        <Column>
+          <Text variant="caption" color="onGradientSecondary">
+            Net sales
+          </Text>
+          <Text variant="display" color="onGradient">
+            {formatMoney(netMinor)}
+          </Text>
+        </Column>
+        <Row wrap align="baseline">
+          <Text variant="caption" color="onGradientSecondary">
+            {formatDate(selectedDay.date, today)}
+          </Text>
+          <Text variant="heading" color="onGradient">
+            {formatMoney(selectedDay.netMinor)}
+          </Text>
         </Row>
         <SalesChart
           days={days}

@@ -64,10 +64,7 @@ export function DeliveryConflictsScreen(): ReactNode {
   return (
     <Screen
       header={
-        <Header
-          title="Delivery conflicts"
-          subtitle="Records that arrived after a change"
-        />
+        <Header title="Delivery conflicts" subtitle="Recorded after a change" />
       }
       footer={error && <ErrorBanner error={error} onReload={reloadConflicts} />}
     >
