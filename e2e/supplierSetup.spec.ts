@@ -20,7 +20,7 @@ const CHEF = { name: 'Tom Ellis', email: 'tom@bellinn.example' };
 test.use({ hasDemoData: false });
 
 function openSetupStep(page: Page, title: string) {
-  return pressButton(page, `${title}, to do`);
+  return pressButton(page, new RegExp(`${title}, .*, to do$`));
 }
 
 /** Waits for the form to close, which it does only after a successful save. */

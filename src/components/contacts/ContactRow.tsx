@@ -1,11 +1,12 @@
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import {
+  Icon,
   type IconComponent,
   IconTile,
   ListRow,
-  Text,
   type Tone,
 } from '../../design-system';
 import { createPhoneUrl } from '../../domain/contactDetails';
@@ -49,11 +50,7 @@ export function ContactRow({ kind, name, address }: Contact): ReactNode {
       title={name}
       subtitle={address}
       accessibilityLabel={`${kind.verb} ${name}, ${address}`}
-      trailing={
-        <Text variant="label" color="brand">
-          {kind.verb}
-        </Text>
-      }
+      trailing={<Icon icon={ArrowUpRight} color="brand" size={18} />}
       onPress={() => openLink(kind.createUrl(address), fallback)}
     />
   );

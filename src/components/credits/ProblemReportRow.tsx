@@ -21,21 +21,18 @@ export function describeReportedProducts({
 
 export function ProblemReportRow({
   report,
+  detail,
   ...rowProps
-}: ListRowProps & { report: ProblemReportSummary }): ReactNode {
+}: ListRowProps & {
+  report: ProblemReportSummary;
+  detail?: string;
+}): ReactNode {
   const status = REPORT_STATUSES[report.status];
   const creditText =
     report.creditNote && formatMoney(Math.abs(report.creditNote.totalMinor));
   return (
     <ListRow
-      accessibilityLabel={[
-        rowProps.title,
-        rowProps.subtitle,
-        status.label,
-        creditText,
-      ]
-        .filter(Boolean)
-        .join(', ')}
+      accessibilityDetails={[detail, status.label, creditText]}
       trailing={
         <Column align="flex-end" gap="xs">
           <Badge {...status} />
@@ -47,6 +44,8 @@ export function ProblemReportRow({
         </Column>
       }
       {...rowProps}
-    />
+    >
+      {detail ? <Text variant="caption">{detail}</Text> : null}
+    </ListRow>
   );
 }

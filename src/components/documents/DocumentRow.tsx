@@ -35,9 +35,7 @@ export function DocumentRow({
       leading={<IconTile icon={icon} tone={tone} />}
       title={label}
       subtitle={subtitle}
-      accessibilityLabel={[label, subtitle, totalText, dueText]
-        .filter(Boolean)
-        .join(', ')}
+      accessibilityDetails={[totalText, dueText]}
       trailing={
         totalText ? (
           <Column align="flex-end">

@@ -19,7 +19,7 @@ interface ProductRowLayoutProps extends Pick<
   };
   /** Leaves out the thumbnail. */
   isCompact: boolean;
-  /** Overlaps the thumbnail's lower edge, or follows `children` when there is no thumbnail. */
+  /** Overlaps the thumbnail's lower edge, or precedes the name when there is no thumbnail. */
   badge?: ReactNode;
   onPress?: () => void;
   control: ReactNode;
@@ -47,9 +47,9 @@ export function ProductRowLayout({
         </Column>
       )}
       <Column fill style={styles.text}>
+        {isCompact && badge}
         <Text variant="bodyStrong">{product.name}</Text>
         {children}
-        {isCompact && badge}
       </Column>
     </>
   );

@@ -43,17 +43,17 @@ export function formatOrderTotal({
 /** One order in a staff list; `title` is its site or its date. */
 export function OrderSummaryRow({
   order,
+  detail,
   ...rowProps
-}: ListRowProps & { order: OrderFacts }): ReactNode {
+}: ListRowProps & { order: OrderFacts; detail?: string }): ReactNode {
   return (
     <ListRow
       subtitle={describeOrder(order)}
-      accessibilityLabel={[
-        rowProps.title,
-        describeOrder(order),
+      accessibilityDetails={[
+        detail,
         ORDER_STATUSES[order.status].label,
         formatOrderTotal(order),
-      ].join(', ')}
+      ]}
       trailing={
         <Column align="flex-end" gap="xs">
           <OrderStatusChip status={order.status} />
@@ -63,6 +63,12 @@ export function OrderSummaryRow({
         </Column>
       }
       {...rowProps}
-    />
+    >
+      {detail ? (
+        <Text variant="caption" color="text">
+          {detail}
+        </Text>
+      ) : null}
+    </ListRow>
   );
 }

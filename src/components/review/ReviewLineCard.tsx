@@ -14,7 +14,7 @@ import {
   Touchable,
 } from '../../design-system';
 import { getBilledQty } from '../../domain/lineAmounts';
-import { formatMoney, formatUnitPrice } from '../../domain/money';
+import { formatAmount, formatMoney, formatUnitPrice } from '../../domain/money';
 import {
   formatCount,
   formatQuantity,
@@ -65,8 +65,7 @@ function LineHeading({
   const total = formatMoney(line.lineTotalMinor);
   return (
     <Touchable
-      label={`Options for ${line.name}`}
-      accessibilityValue={{ text: `${describeLine(line)}, ${total}` }}
+      label={`Options for ${line.name}, ${formatAmount(line.lineTotalMinor, line.isEstimate)}, ${describeLine(line)}`}
       onPress={onPress}
       style={styles.heading}
     >

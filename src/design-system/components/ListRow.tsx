@@ -16,6 +16,8 @@ export interface ListRowProps extends Pick<
   titleColor?: ColorName;
   subtitle?: string;
   accessibilityLabel?: string;
+  /** The text of `children` and `trailing`, which a screen reader announces after the subtitle. */
+  accessibilityDetails?: (string | false | null | undefined)[];
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row. */
   trailing?: ReactNode;
@@ -30,6 +32,7 @@ export function ListRow({
   titleColor,
   subtitle,
   accessibilityLabel,
+  accessibilityDetails = [],
   leading,
   trailing,
   children,
@@ -61,7 +64,8 @@ export function ListRow({
     <Pressable
       role="button"
       aria-label={
-        accessibilityLabel ?? (subtitle ? `${title}, ${subtitle}` : title)
+        accessibilityLabel ??
+        [title, subtitle, ...accessibilityDetails].filter(Boolean).join(', ')
       }
       onPress={() => {
         onPress();

@@ -17,11 +17,7 @@ function formatUsualPrice({
 /** Returns the text of ProductPrice for a screen reader. */
 export function describePrice(product: CatalogueProduct): string {
   const usualPrice = formatUsualPrice(product);
-  return [
-    formatUnitPrice(product),
-    product.isOffer && 'on offer',
-    usualPrice && `usually ${usualPrice}`,
-  ]
+  return [formatUnitPrice(product), usualPrice && `${usualPrice} usually`]
     .filter(Boolean)
     .join(', ');
 }

@@ -25,7 +25,7 @@ function ProductRowContent({
       product={product}
       isCompact={isCompact}
       badge={<OfferBadge product={product} />}
-      label={`${product.name}, ${pack}, ${describePrice(product)}`}
+      label={`${product.isOffer ? 'Offer, ' : ''}${product.name}, ${pack}, ${describePrice(product)}`}
       accessibilityHint="Shows details and allergens"
       onPress={() => onOpen(product.id)}
       control={

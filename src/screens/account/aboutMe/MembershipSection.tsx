@@ -27,6 +27,7 @@ export function MembershipSection(): ReactNode {
             }
             title={membership.supplier.name}
             subtitle={describeAccess(membership)}
+            accessibilityDetails={[membership.id === membershipId && 'Current']}
             trailing={
               membership.id === membershipId ? (
                 <Badge label="Current" tone="success" />

@@ -2,6 +2,7 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactNode } from 'react';
 import type { OrderSummary } from '../../../api/api.generated';
 import { OrderStatusChip } from '../../../components/orders/OrderStatusChip';
+import { ORDER_STATUSES } from '../../../components/orders/orderStatuses';
 import {
   describeOrder,
   formatOrderTotal,
@@ -44,6 +45,7 @@ function OrderChoiceRow({
     <ChoiceRow
       {...text}
       role="checkbox"
+      accessibilityDetails={[ORDER_STATUSES[order.status].label]}
       isChecked={closure.selectedIds.has(order.id)}
       onPress={() => closure.toggleOrder(order.id)}
     >

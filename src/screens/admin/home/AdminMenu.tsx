@@ -28,7 +28,7 @@ function MenuRow({ item, tone }: { item: MenuItem; tone: Tone }): ReactNode {
       leading={<IconTile icon={icon} tone={tone} />}
       title={title}
       subtitle={subtitle}
-      accessibilityLabel={`${title}, ${badgeLabel ?? subtitle}`}
+      accessibilityDetails={[badgeLabel]}
       trailing={badgeLabel && <Badge label={badgeLabel} tone="warning" />}
       onPress={() => navigation.dispatch(action)}
     />

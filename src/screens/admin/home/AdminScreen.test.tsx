@@ -22,7 +22,9 @@ it('counts the completed set-up steps', async () => {
   await openAdmin({ hasCustomers: false, hasUsers: false });
 
   expect(screen.getByText('4 of 6 done')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Invite your users, to do')).toBeOnTheScreen();
+  expect(
+    screen.getByLabelText(/Invite your users, .*, to do$/),
+  ).toBeOnTheScreen();
 });
 
 it('opens the first incomplete step from the summary', async () => {

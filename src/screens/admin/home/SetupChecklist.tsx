@@ -46,7 +46,11 @@ function StepRow({ step, stepNumber, isDone }: StepRowProps): ReactNode {
       title={step.title}
       titleColor={isDone ? 'textSecondary' : 'text'}
       subtitle={isDone ? undefined : step.subtitle}
-      accessibilityLabel={`${step.title}, ${isDone ? 'done' : 'to do'}`}
+      accessibilityLabel={
+        isDone
+          ? `${step.title}, done`
+          : `Step ${stepNumber}, ${step.title}, ${step.subtitle}, to do`
+      }
       onPress={() => navigation.dispatch(step.action)}
     />
   );

@@ -76,6 +76,7 @@ export function FieldSourceRow(props: FieldSourceProps): ReactNode {
       <ListRow
         title={label}
         subtitle={subtitle}
+        accessibilityDetails={[samples]}
         leading={<IconTile {...tile} size={TILE_SIZE} />}
         onPress={() => setIsChoosing(true)}
       >

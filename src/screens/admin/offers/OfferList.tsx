@@ -54,10 +54,20 @@ function OfferCard({
     unitPriceMinor: offer.priceMinor,
   });
   const period = describePeriod(offer, today);
+  const timing = describeTiming(offer, today);
   const customers = describeCustomers(offer.customerIds);
   return (
     <Touchable
-      label={`${product.name}, ${price}, ${period}, ${customers}`}
+      label={[
+        product.name,
+        period,
+        price,
+        timing,
+        customers,
+        !product.active && 'Product inactive',
+      ]
+        .filter(Boolean)
+        .join(', ')}
       onPress={onPress}
     >
       <Card isHighlighted={isSelected}>
@@ -72,10 +82,7 @@ function OfferCard({
           </Column>
         </Row>
         <Row wrap>
-          <Badge
-            label={describeTiming(offer, today)}
-            tone={OFFER_STATUSES[offer.status].tone}
-          />
+          <Badge label={timing} tone={OFFER_STATUSES[offer.status].tone} />
           <Badge label={customers} icon={Users} />
           {!product.active && <Badge label="Product inactive" tone="warning" />}
         </Row>

@@ -43,7 +43,9 @@ function PriceListCard({
   const unpricedLabel = `${formatQuantity(unpricedProductCount)} unpriced`;
   return (
     <Touchable
-      label={`${name}, ${summary}, ${unpricedLabel}`}
+      label={[name, unpricedProductCount > 0 && unpricedLabel, summary]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => selection.selectId(id)}
     >
       <Card isHighlighted={id === selection.selectedId}>

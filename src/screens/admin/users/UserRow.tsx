@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { SupplierUser } from '../../../api/api.generated';
 import { describeAccess } from '../../../components/account/describeAccess';
 import { RoleTile } from '../../../components/account/RoleTile';
@@ -20,16 +21,22 @@ export function UserRow({ user, ...rowProps }: UserRowProps): ReactNode {
     <ListRow
       leading={<RoleTile role={user.role} />}
       title={title}
-      accessibilityLabel={`${title}, ${describeAccess(user)}, ${label}`}
+      accessibilityDetails={[
+        describeAccess(user),
+        user.id === membership.id && 'You',
+        label,
+      ]}
       {...rowProps}
     >
       <Row>
-        {user.status !== 'active' && <Badge label={label} tone={tone} />}
-        {user.id === membership.id && <Badge label="You" tone="success" />}
-        <Text variant="caption" numberOfLines={1} fill>
+        <Text variant="caption" numberOfLines={1} style={styles.access}>
           {describeAccess(user)}
         </Text>
+        {user.status !== 'active' && <Badge label={label} tone={tone} />}
+        {user.id === membership.id && <Badge label="You" tone="success" />}
       </Row>
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({ access: { flexShrink: 1 } });

@@ -35,9 +35,7 @@ function OccurrenceRow({
     <ListRow
       title={title}
       subtitle={subtitle}
-      accessibilityLabel={[title, subtitle, label, problem]
-        .filter(Boolean)
-        .join(', ')}
+      accessibilityDetails={[problem, label]}
       trailing={<Badge label={label} tone={tone} />}
       onPress={
         order

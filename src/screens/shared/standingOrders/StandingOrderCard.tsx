@@ -12,7 +12,6 @@ import {
   Touchable,
 } from '../../../design-system';
 import { formatDate } from '../../../domain/dates';
-import { formatCount } from '../../../domain/quantities';
 import { useToday } from '../../../hooks/useSupplierTime';
 import { describePause, getStatusBadge } from './standingOrderStatus';
 import { WeekdayStrip } from './WeekdayStrip';
@@ -31,6 +30,8 @@ export function StandingOrderCard({
   const today = useToday();
   const { weekdays, lines, nextDeliveryDate } = standingOrder;
   const schedule = describeSchedule(weekdays);
+  const status = getStatusBadge(standingOrder, today);
+  const productNames = lines.map(line => line.name).join(' · ');
   const timing =
     describePause(standingOrder, today) ??
     (nextDeliveryDate
@@ -38,7 +39,7 @@ export function StandingOrderCard({
       : 'No delivery date open');
   return (
     <Touchable
-      label={`${schedule}, ${formatCount(lines.length, 'product')}, ${timing}`}
+      label={`${schedule}, ${status.label}, ${productNames}, ${timing}`}
       onPress={onPress}
     >
       <Card isHighlighted={isSelected}>
@@ -47,10 +48,10 @@ export function StandingOrderCard({
             <Text variant="heading" fill>
               {schedule}
             </Text>
-            <Badge {...getStatusBadge(standingOrder, today)} />
+            <Badge {...status} />
           </Row>
           <Text variant="caption" numberOfLines={2}>
-            {lines.map(line => line.name).join(' · ')}
+            {productNames}
           </Text>
         </Column>
         <WeekdayStrip weekdays={weekdays} surface="card" />

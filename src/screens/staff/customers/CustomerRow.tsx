@@ -30,9 +30,7 @@ export function CustomerRow({
       leading={<Avatar name={customer.name} size={44} />}
       title={customer.name}
       subtitle={subtitle}
-      accessibilityLabel={[customer.name, subtitle, badge?.label]
-        .filter(Boolean)
-        .join(', ')}
+      accessibilityDetails={[badge?.label]}
       trailing={badge && <Badge {...badge} />}
       {...rowProps}
     />

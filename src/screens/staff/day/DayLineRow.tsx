@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { DayLine } from '../../../api/api.generated';
 import { OrderStatusChip } from '../../../components/orders/OrderStatusChip';
+import { ORDER_STATUSES } from '../../../components/orders/orderStatuses';
 import { BatchBadge } from '../../../components/review/BatchBadge';
 import { LineNote } from '../../../components/review/LineNote';
 import type { WeightEntry } from '../../../components/weighing/useWeightEntry';
@@ -59,14 +60,12 @@ export function DayLineRow({ line, weights }: DayLineRowProps): ReactNode {
     <ListRow
       title={title}
       subtitle={`Order ${line.orderNumber}`}
-      accessibilityLabel={[
-        title,
-        `Order ${line.orderNumber}`,
-        amount,
+      accessibilityDetails={[
         line.note,
-      ]
-        .filter(Boolean)
-        .join(', ')}
+        line.batchReference && `Batch ${line.batchReference}`,
+        amount,
+        ORDER_STATUSES[line.orderStatus].label,
+      ]}
       trailing={
         <Column align="flex-end" gap="xs">
           <Text variant="bodyStrong" maxFontSizeMultiplier={1.3}>

@@ -45,14 +45,7 @@ function ProductTotalRow({
     <ListRow
       leading={<ProductThumbnail product={product} />}
       title={product.name}
-      accessibilityLabel={[
-        product.name,
-        `${total} ${detail}`,
-        customers,
-        weighing,
-      ]
-        .filter(Boolean)
-        .join(', ')}
+      accessibilityDetails={[customers, weighing, `${total} ${detail}`]}
       trailing={
         <Column align="flex-end">
           <Text variant="heading" maxFontSizeMultiplier={1.3}>

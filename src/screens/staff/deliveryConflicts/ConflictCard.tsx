@@ -5,6 +5,7 @@ import type {
   SettleConflictRequest,
 } from '../../../api/api.generated';
 import { OrderStatusChip } from '../../../components/orders/OrderStatusChip';
+import { ORDER_STATUSES } from '../../../components/orders/orderStatuses';
 import { DeliveryRecord } from '../../../components/runs/DeliveryRecord';
 import { CONFLICT_DESCRIPTIONS } from '../../../components/runs/describeStops';
 import {
@@ -69,6 +70,7 @@ export function ConflictCard({
       <ListRow
         title={formatDestination(order)}
         subtitle={`Order ${order.number}`}
+        accessibilityDetails={[ORDER_STATUSES[order.status].label]}
         onPress={() =>
           navigation.navigate('OrderDetail', { orderId: order.id })
         }

@@ -14,7 +14,6 @@ import {
   Screen,
   SegmentedControl,
   type Selection,
-  Text,
 } from '../../../design-system';
 import { formatInstant } from '../../../domain/dates';
 import { formatDestination } from '../../../domain/orderNames';
@@ -77,9 +76,8 @@ export function ProblemReportList({
             subtitle={describeReportedProducts(report)}
             isSelected={report.id === selection.selectedId}
             onPress={() => selection.selectId(report.id)}
-          >
-            <Text variant="caption">{`Order ${report.orderNumber} · ${formatInstant(report.reportedAt, today)}`}</Text>
-          </ProblemReportRow>
+            detail={`Order ${report.orderNumber} · ${formatInstant(report.reportedAt, today)}`}
+          />
         )}
         empty={<EmptyState {...EMPTY_STATE_BY_FILTER[filter]} />}
       />

@@ -55,7 +55,7 @@ it('needs no weight for a line that is out of stock', async () => {
   const { api } = await openOrderReview({
     lines: [createWeighedLine(), createTestLine()],
   });
-  await pressControl('Options for Beef mince');
+  await pressControl(/^Options for Beef mince/);
   await pressControl(/Out of stock/);
 
   await pressControl('Approve');
@@ -65,7 +65,7 @@ it('needs no weight for a line that is out of stock', async () => {
 
 it('records a batch reference', async () => {
   const api = await openMilkOrder();
-  await pressControl('Options for Whole milk');
+  await pressControl(/^Options for Whole milk/);
   await pressControl(/Batch reference/);
   await enterText('Batch reference', 'LOT-7');
   await pressControl('Done');
@@ -113,7 +113,7 @@ it('covers a shortage with a substitute', async () => {
 
 it('replaces a whole line with a substitute', async () => {
   const api = await openMilkOrder();
-  await pressControl('Options for Whole milk');
+  await pressControl(/^Options for Whole milk/);
   await pressControl(/^Substitute/);
   await pressControl(/^Oat milk/);
 
@@ -133,7 +133,7 @@ it('proposes the same weight of a weighed substitute', async () => {
     categories: [],
     products: [createWeighedLine({ id: 'lamb', name: 'Lamb mince' })],
   }));
-  await pressControl('Options for Beef mince');
+  await pressControl(/^Options for Beef mince/);
   await pressControl(/^Substitute/);
 
   await pressControl(/^Lamb mince/);

@@ -34,15 +34,11 @@ export function QueuedOrderRow({
     <ListRow
       title={title}
       subtitle={describeOrder(order)}
-      accessibilityLabel={[
-        title,
-        describeOrder(order),
+      accessibilityDetails={[
         readiness,
-        order.hasNote && 'Has a note',
         formatOrderTotal(order),
-      ]
-        .filter(Boolean)
-        .join(', ')}
+        order.hasNote && 'Has a note',
+      ]}
       trailing={
         <Column align="flex-end" gap="xs">
           <Badge

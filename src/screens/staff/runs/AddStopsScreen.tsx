@@ -21,6 +21,7 @@ import { formatCount } from '../../../domain/quantities';
 import type { ScreenProps } from '../../../navigation/routeParams';
 import {
   describeRunOrder,
+  listUnassignedOrderDetails,
   UnassignedOrderDetails,
 } from './UnassignedOrderDetails';
 
@@ -100,6 +101,7 @@ export function AddStopsScreen({ route }: ScreenProps<'AddStops'>): ReactNode {
             role="checkbox"
             title={formatDestination(order)}
             subtitle={describeRunOrder(order)}
+            accessibilityDetails={listUnassignedOrderDetails(order, date)}
             isChecked={orderIds.includes(order.id)}
             onPress={() => toggleOrder(order.id)}
           >

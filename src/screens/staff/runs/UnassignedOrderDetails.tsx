@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { RunOrder, UnassignedOrder } from '../../../api/api.generated';
 import { OrderStatusChip } from '../../../components/orders/OrderStatusChip';
+import { ORDER_STATUSES } from '../../../components/orders/orderStatuses';
 import { Badge, Row } from '../../../design-system';
 import { formatDate } from '../../../domain/dates';
 import { formatCount } from '../../../domain/quantities';
@@ -11,6 +12,18 @@ export function describeRunOrder({
   lineCount,
 }: RunOrder): string {
   return `${postcode} · Order ${number} · ${formatCount(lineCount, 'product')}`;
+}
+
+/** Returns the text of UnassignedOrderDetails for a screen reader. */
+export function listUnassignedOrderDetails(
+  { status, skipReason, deliveryDate }: UnassignedOrder,
+  date: string,
+): string[] {
+  const statusLabel =
+    skipReason === null ? ORDER_STATUSES[status].label : 'Not delivered';
+  return deliveryDate === date
+    ? [statusLabel]
+    : [statusLabel, `Due ${formatDate(deliveryDate, date)}`];
 }
 
 /** The status of an order in the plan of `date`, and why it has no stop if it once had one. */

@@ -8,7 +8,7 @@ import { DocumentRow } from '../../../../components/documents/DocumentRow';
 import { useOpenDocument } from '../../../../components/documents/useOpenDocument';
 import { OrderSummaryRow } from '../../../../components/orders/OrderSummaryRow';
 import { QueryList } from '../../../../components/QueryList';
-import { EmptyState, Text } from '../../../../design-system';
+import { EmptyState } from '../../../../design-system';
 import { formatDate } from '../../../../domain/dates';
 import { useToday } from '../../../../hooks/useSupplierTime';
 
@@ -34,13 +34,8 @@ export function CustomerOrders({
           onPress={() =>
             navigation.navigate('OrderDetail', { orderId: order.id })
           }
-        >
-          {hasSeveralSites && (
-            <Text variant="caption" color="text">
-              {order.siteName}
-            </Text>
-          )}
-        </OrderSummaryRow>
+          detail={hasSeveralSites ? order.siteName : undefined}
+        />
       )}
       empty={
         <EmptyState

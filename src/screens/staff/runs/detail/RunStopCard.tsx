@@ -26,6 +26,10 @@ interface RunStopCardProps {
   onPress: () => void;
 }
 
+function describeShortLine(line: RunStop['shortages'][number]): string {
+  return `${line.name}: ${describeShortage(line)}`;
+}
+
 export function RunStopCard({
   stop,
   number,
@@ -41,7 +45,16 @@ export function RunStopCard({
           leading={<StopMarker status={status} number={number} />}
           title={title}
           subtitle={subtitle}
-          accessibilityLabel={`Stop ${number}, ${title}, ${subtitle}`}
+          accessibilityLabel={[
+            `Stop ${number}`,
+            title,
+            subtitle,
+            isAwaitingApproval(order) && 'Waiting for approval',
+            ...shortages.map(describeShortLine),
+            comment,
+          ]
+            .filter(Boolean)
+            .join(', ')}
           trailing={false}
           onPress={onPress}
         >
@@ -50,7 +63,7 @@ export function RunStopCard({
             <Badge
               key={line.lineId}
               tone="warning"
-              label={`${line.name}: ${describeShortage(line)}`}
+              label={describeShortLine(line)}
             />
           ))}
           {comment ? (

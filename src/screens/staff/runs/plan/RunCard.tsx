@@ -11,6 +11,7 @@ import {
   ProgressBar,
   Row,
   Text,
+  type Tone,
   Touchable,
 } from '../../../../design-system';
 import { formatCount } from '../../../../domain/quantities';
@@ -23,6 +24,18 @@ interface RunCardProps {
   onPress: () => void;
 }
 
+function listCountBadges(run: Run): { label: string; tone: Tone }[] {
+  const { shortCount, skippedCount, unapprovedCount } = calculateProgress(run);
+  const counts = [
+    { count: unapprovedCount, suffix: 'to approve', tone: 'neutral' },
+    { count: shortCount, suffix: 'short', tone: 'warning' },
+    { count: skippedCount, suffix: 'not delivered', tone: 'danger' },
+  ] as const;
+  return counts
+    .filter(({ count }) => count > 0)
+    .map(({ count, suffix, tone }) => ({ label: `${count} ${suffix}`, tone }));
+}
+
 export function RunCard({
   run,
   activeDrivers,
@@ -30,8 +43,8 @@ export function RunCard({
   onPress,
 }: RunCardProps): ReactNode {
   const { name, driverName, status, stops } = run;
-  const { doneCount, shortCount, skippedCount, unapprovedCount } =
-    calculateProgress(run);
+  const { doneCount } = calculateProgress(run);
+  const countBadges = listCountBadges(run);
   const isDriverDisabled =
     run.driverId !== null &&
     status !== 'done' &&
@@ -45,9 +58,13 @@ export function RunCard({
       : formatCount(stops.length, 'stop');
   return (
     <Touchable
-      label={[name, driverLabel, RUN_STATUSES[status].label, position].join(
-        ', ',
-      )}
+      label={[
+        name,
+        driverLabel,
+        RUN_STATUSES[status].label,
+        position,
+        ...countBadges.map(({ label }) => label),
+      ].join(', ')}
       onPress={onPress}
     >
       <Card isHighlighted={isSelected}>
@@ -78,15 +95,9 @@ export function RunCard({
         />
         <Row wrap>
           <Text variant="label">{position}</Text>
-          {unapprovedCount > 0 && (
-            <Badge label={`${unapprovedCount} to approve`} />
-          )}
-          {shortCount > 0 && (
-            <Badge tone="warning" label={`${shortCount} short`} />
-          )}
-          {skippedCount > 0 && (
-            <Badge tone="danger" label={`${skippedCount} not delivered`} />
-          )}
+          {countBadges.map(badge => (
+            <Badge key={badge.label} {...badge} />
+          ))}
         </Row>
       </Card>
     </Touchable>

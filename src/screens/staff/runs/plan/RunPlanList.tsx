@@ -26,6 +26,7 @@ import { useToday } from '../../../../hooks/useSupplierTime';
 import { RunFormDialog } from '../RunFormDialog';
 import {
   describeRunOrder,
+  listUnassignedOrderDetails,
   UnassignedOrderDetails,
 } from '../UnassignedOrderDetails';
 import { usePlanChange } from '../usePlanChange';
@@ -122,6 +123,7 @@ export function RunPlanList({
           <ListRow
             title={formatDestination(order)}
             subtitle={describeRunOrder(order)}
+            accessibilityDetails={listUnassignedOrderDetails(order, date)}
             onPress={() => setOpenOrderId(order.id)}
           >
             <UnassignedOrderDetails order={order} date={date} />
