@@ -1,0 +1,19 @@
+import { defineConfig } from '@playwright/test';
+import e2eConfig from '../playwright.config';
+
+export default defineConfig(e2eConfig, {
+  globalSetup: '../support/globalSetup.ts',
+  outputDir: '../../test-results',
+  testMatch: '*.screens.ts',
+  fullyParallel: true,
+  workers: '100%',
+  timeout: 600_000,
+  use: {
+    contextOptions: { reducedMotion: 'reduce' },
+    // Without a GPU, software compositing costs far less than an emulated one.
+    launchOptions: {
+      ...e2eConfig.use.launchOptions,
+      args: ['--disable-gpu', '--disable-software-rasterizer'],
+    },
+  },
+});
