@@ -16,8 +16,7 @@ import {
 } from '../../../../test/renderApp';
 
 /** Opens an order of 2 bottles of milk at £6.00, a price that the catalogue no longer has. */
-async function openOrderEdit() {
-  const api = createOrderingApi();
+async function openOrderEdit(api = createOrderingApi()) {
   const order = createTestOrder({
     lines: [createProductLine(MILK, { unitPriceMinor: 600 })],
   });
@@ -123,4 +122,15 @@ it('drops the error of a failed save once the order is read-only', async () => {
   await passCutoff();
 
   expect(screen.queryByText('This order changed; reload.')).toBeNull();
+});
+
+it('tells a customer on hold before they edit', async () => {
+  const api = createOrderingApi();
+  api.data.orderingTerms.onHold = true;
+
+  await openOrderEdit(api);
+
+  expect(
+    screen.getByText(/cancel this order, but not change it/),
+  ).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import Ban from 'lucide-react-native/icons/ban';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import type { Order, OrderStatus } from '../../../api/api.generated';
@@ -7,10 +8,19 @@ import { BasketEditor } from '../../../components/ordering/BasketEditor';
 import { useBasketScope } from '../../../components/ordering/BasketScope';
 import { DeliveryCard } from '../../../components/ordering/DeliveryCard';
 import type { Notice } from '../../../components/ordering/Notices';
+import { useOrderingTerms } from '../../../components/ordering/useOrderingTerms';
 import { OrderStatusChip } from '../../../components/orders/OrderStatusChip';
 import { Header, Icon, ListRow } from '../../../design-system';
+import { useActiveContext } from '../../../hooks/useActiveContext';
 import { BasketOffer } from './BasketOffer';
 import { type OrderEdit, useOrderEdit } from './useOrderEdit';
+
+const HOLD_NOTICE: Notice = {
+  tone: 'danger',
+  icon: CirclePause,
+  message:
+    'Your account is on hold. You can cancel this order, but not change it.',
+};
 
 function listReadOnlyNotices(status: OrderStatus, edit: OrderEdit): Notice[] {
   const message =
@@ -40,6 +50,10 @@ export function OrderEditor({
 }: OrderEditorProps): ReactNode {
   const { isReadOnly } = useBasketScope();
   const edit = useOrderEdit(order, fetchOrder);
+  const isCustomer = useActiveContext().membership.role === 'customer';
+  const terms = useOrderingTerms().currentData;
+  const isBlockedByHold = isCustomer && Boolean(terms?.onHold);
+  const holdNotices = isBlockedByHold ? [HOLD_NOTICE] : [];
   return (
     <BasketEditor
       header={
@@ -56,7 +70,9 @@ export function OrderEditor({
         />
       }
       panelTitle={`Order ${order.number}`}
-      notices={isReadOnly ? listReadOnlyNotices(order.status, edit) : []}
+      notices={
+        isReadOnly ? listReadOnlyNotices(order.status, edit) : holdNotices
+      }
       fields={
         !isReadOnly &&
         edit.offeredBasket && (
@@ -83,7 +99,7 @@ export function OrderEditor({
         <BasketActionBar
           submission={edit.submission}
           label="Save"
-          disabled={isReadOnly || !edit.hasChanges}
+          disabled={isReadOnly || isBlockedByHold || !edit.hasChanges}
           onSubmit={edit.saveChanges}
           onReload={edit.reloadOrder}
         />
