@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import Truck from 'lucide-react-native/icons/truck';
-import type { Run, RunDriver } from '../../../../api/api.generated';
+import type { Run } from '../../../../api/api.generated';
 import { describePosition } from '../../../../components/runs/describeStops';
 import {
   Avatar,
@@ -19,7 +19,6 @@ import { calculateProgress, RUN_STATUSES } from '../runProgress';
 
 interface RunCardProps {
   run: Run;
-  activeDrivers: RunDriver[];
   isSelected: boolean;
   onPress: () => void;
 }
@@ -36,22 +35,11 @@ function listCountBadges(run: Run): { label: string; tone: Tone }[] {
     .map(({ count, suffix, tone }) => ({ label: `${count} ${suffix}`, tone }));
 }
 
-export function RunCard({
-  run,
-  activeDrivers,
-  isSelected,
-  onPress,
-}: RunCardProps): ReactNode {
+export function RunCard({ run, isSelected, onPress }: RunCardProps): ReactNode {
   const { name, driverName, status, stops } = run;
   const { doneCount } = calculateProgress(run);
   const countBadges = listCountBadges(run);
-  const isDriverDisabled =
-    run.driverId !== null &&
-    status !== 'done' &&
-    activeDrivers.every(({ id }) => id !== run.driverId);
-  const driverLabel = isDriverDisabled
-    ? `${driverName} no longer has access`
-    : (driverName ?? 'No driver yet');
+  const driverLabel = driverName ?? 'No driver yet';
   const position =
     status === 'in_progress'
       ? describePosition(doneCount, stops.length)
@@ -78,9 +66,7 @@ export function RunCard({
             <Text variant="heading">{name}</Text>
             <Text
               variant="caption"
-              color={
-                driverName && !isDriverDisabled ? 'textSecondary' : 'warning'
-              }
+              color={driverName ? 'textSecondary' : 'warning'}
             >
               {driverLabel}
             </Text>

@@ -18,14 +18,6 @@ it('shows the empty state of a date without orders', async () => {
   expect(await screen.findByText('Nothing to deliver')).toBeOnTheScreen();
 });
 
-it("warns when a run's driver has been disabled", async () => {
-  await openRunPlan({ drivers: [] });
-
-  expect(
-    await screen.findByText('Dan Price no longer has access'),
-  ).toBeOnTheScreen();
-});
-
 it('creates a named run with a driver', async () => {
   const { api } = await openRunPlan({ runs: [] });
   api.setHandler('POST /runs', () => createTestRun());

@@ -71,7 +71,6 @@ export function RunPlanList({
         <RunCard
           key={run.id}
           run={run}
-          activeDrivers={plan.drivers}
           isSelected={run.id === selection.selectedId}
           onPress={() => selection.selectId(run.id)}
         />
