@@ -14,6 +14,7 @@ import {
   Text,
   Touchable,
 } from '../design-system';
+import { toggleItem } from '../domain/arrays';
 import {
   getShortWeekdayName,
   getWeekdayName,
@@ -42,11 +43,7 @@ export function WeekdayPicker({
   const [hasTwoRows, setHasTwoRows] = useState(false);
 
   function toggleWeekday(weekday: number): void {
-    onChange(
-      value.includes(weekday)
-        ? value.filter(selected => selected !== weekday)
-        : [...value, weekday].sort((a, b) => a - b),
-    );
+    onChange(toggleItem(value, weekday).sort((a, b) => a - b));
   }
 
   return (

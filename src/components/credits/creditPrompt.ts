@@ -1,5 +1,5 @@
 import { formatMoney } from '../../domain/money';
-import type { NotePromptText } from '../useNotePrompt';
+import type { NotePromptText } from '../../hooks/useNotePrompt';
 
 export function describeCreditPrompt(totalMinor: number): NotePromptText {
   return {

@@ -8,7 +8,7 @@ import { useToast, useUnsavedChangesGuard } from '../../design-system';
 import { calculateCredit } from '../../domain/creditAmounts';
 import { useActiveContext } from '../../hooks/useActiveContext';
 import { useDraftValues } from '../../hooks/useDraftValues';
-import { useNotePrompt } from '../useNotePrompt';
+import { useNotePrompt } from '../../hooks/useNotePrompt';
 import { describeCreditPrompt } from './creditPrompt';
 
 export interface ReportResolution {

@@ -4,7 +4,7 @@ import {
 } from '../../api/api.generated';
 import { useToast } from '../../design-system';
 import { useActiveContext } from '../../hooks/useActiveContext';
-import { useNotePrompt } from '../useNotePrompt';
+import { useNotePrompt } from '../../hooks/useNotePrompt';
 
 type CancellableOrder = Pick<OrderSummary, 'id' | 'number' | 'version'>;
 

@@ -41,7 +41,7 @@ export function summarizeStatus(
       };
     case 'approved':
       return attempt
-        ? summariseFailedDelivery(order, attempt.comment)
+        ? summarizeFailedDelivery(order, attempt.comment)
         : {
             caption: 'Checked and packed',
             title: 'Ready for delivery',
@@ -71,7 +71,7 @@ export function summarizeStatus(
   }
 }
 
-function summariseFailedDelivery(
+function summarizeFailedDelivery(
   { events, deliveryDate }: Order,
   reason: string,
 ): StatusSummary {

@@ -2,10 +2,10 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useUpdateProfileMutation } from '../../../api/api.generated';
 import { IdentityCard } from '../../../components/account/IdentityCard';
-import { useNamePrompt } from '../../../components/editor/useNamePrompt';
 import { ROLE_LABELS } from '../../../components/roleLabels';
 import { IconButton } from '../../../design-system';
 import { useActiveContext } from '../../../hooks/useActiveContext';
+import { useNamePrompt } from '../../../hooks/useNamePrompt';
 
 export function ProfileCard(): ReactNode {
   const { user, membership } = useActiveContext();

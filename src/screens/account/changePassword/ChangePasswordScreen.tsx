@@ -10,13 +10,13 @@ import {
 } from '../../../components/account/fieldProps';
 import { FormCard } from '../../../components/forms/FormCard';
 import { FormScreen } from '../../../components/forms/FormScreen';
-import { useCloseWithToast } from '../../../components/forms/useCloseWithToast';
 import { FormTextField, Header } from '../../../design-system';
 import {
   currentPasswordSchema,
   newPasswordSchema,
 } from '../../../domain/credentialSchemas';
 import { useActiveContext } from '../../../hooks/useActiveContext';
+import { useCloseWithToast } from '../../../hooks/useCloseWithToast';
 
 const changePasswordSchema = z.object({
   currentPassword: currentPasswordSchema,

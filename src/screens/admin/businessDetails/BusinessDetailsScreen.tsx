@@ -8,9 +8,9 @@ import {
 } from '../../../api/api.generated';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { KEEP_EDITS } from '../../../components/forms/resetOptions';
-import { useCloseWithToast } from '../../../components/forms/useCloseWithToast';
 import { ScreenLoader } from '../../../components/ScreenLoader';
 import { Header } from '../../../design-system';
+import { useCloseWithToast } from '../../../hooks/useCloseWithToast';
 import { BusinessFields } from './BusinessFields';
 import {
   businessFormSchema,

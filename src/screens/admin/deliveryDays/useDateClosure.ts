@@ -10,11 +10,11 @@ import {
 import { getErrorMessage } from '../../../api/errorMessages';
 import type { QueryState } from '../../../api/QueryState';
 import { toRequestError } from '../../../api/requestError';
-import { useCloseWithToast } from '../../../components/forms/useCloseWithToast';
 import { useToast } from '../../../design-system';
 import { toggleItem } from '../../../domain/arrays';
 import { formatDate } from '../../../domain/dates';
 import { formatCount } from '../../../domain/quantities';
+import { useCloseWithToast } from '../../../hooks/useCloseWithToast';
 
 export interface DateClosure {
   query: QueryState<unknown>;

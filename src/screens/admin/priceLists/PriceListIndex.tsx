@@ -8,7 +8,6 @@ import {
   useListPriceListsQuery,
 } from '../../../api/api.generated';
 import { AddButton } from '../../../components/editor/AddButton';
-import { useNamePrompt } from '../../../components/editor/useNamePrompt';
 import { QueryList } from '../../../components/QueryList';
 import {
   Badge,
@@ -27,6 +26,7 @@ import {
   Touchable,
 } from '../../../design-system';
 import { formatCount, formatQuantity } from '../../../domain/quantities';
+import { useNamePrompt } from '../../../hooks/useNamePrompt';
 
 interface PriceListCardProps {
   priceList: PriceListSummary;

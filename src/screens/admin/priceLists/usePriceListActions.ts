@@ -7,9 +7,9 @@ import {
 } from '../../../api/api.generated';
 import { getErrorMessage } from '../../../api/errorMessages';
 import { toRequestError } from '../../../api/requestError';
-import { useNamePrompt } from '../../../components/editor/useNamePrompt';
 import { type Selection, useDialogs, useToast } from '../../../design-system';
 import { useDevice } from '../../../device/DeviceServices';
+import { useNamePrompt } from '../../../hooks/useNamePrompt';
 import { downloadApiFile } from '../../../store/downloadApiFile';
 import { useAppDispatch } from '../../../store/storeHooks';
 

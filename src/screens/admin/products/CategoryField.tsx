@@ -7,8 +7,8 @@ import {
   useCreateCategoryMutation,
 } from '../../../api/api.generated';
 import { CATEGORY_ICONS } from '../../../components/categoryIcons';
-import { useNamePrompt } from '../../../components/editor/useNamePrompt';
 import { IconButton, IconTile, Row, SelectField } from '../../../design-system';
+import { useNamePrompt } from '../../../hooks/useNamePrompt';
 import type { ProductForm } from './productForm';
 
 const NO_CATEGORY = { id: null, name: 'No category', icon: 'other' } as const;

@@ -7,7 +7,6 @@ import { EMAIL_FIELD_PROPS } from '../../../components/account/fieldProps';
 import { RoleTile } from '../../../components/account/RoleTile';
 import { FormCard } from '../../../components/forms/FormCard';
 import { FormScreen } from '../../../components/forms/FormScreen';
-import { useCloseWithToast } from '../../../components/forms/useCloseWithToast';
 import { ROLE_LABELS } from '../../../components/roleLabels';
 import {
   ChoiceRow,
@@ -17,6 +16,7 @@ import {
   SectionTitle,
 } from '../../../design-system';
 import { useActiveContext } from '../../../hooks/useActiveContext';
+import { useCloseWithToast } from '../../../hooks/useCloseWithToast';
 import type { ScreenProps } from '../../../navigation/routeParams';
 import { CustomerField } from './CustomerField';
 import { invitationSchema, ROLES, toInvitationRequest } from './invitationForm';

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { type Order, useUpdateOrderMutation } from '../../../api/api.generated';
-import { useCloseWithToast } from '../../../components/forms/useCloseWithToast';
 import {
   type BasketSubmission,
   type RequestContent,
@@ -19,6 +18,7 @@ import {
   type MergeMode,
 } from '../../../domain/basketContent';
 import { useActiveContext } from '../../../hooks/useActiveContext';
+import { useCloseWithToast } from '../../../hooks/useCloseWithToast';
 import {
   basketChanged,
   basketCleared,

@@ -7,13 +7,13 @@ import {
 } from '../../../api/api.generated';
 import type { QueryState } from '../../../api/QueryState';
 import { describeCreditPrompt } from '../../../components/credits/creditPrompt';
-import { useCloseWithToast } from '../../../components/forms/useCloseWithToast';
-import { useNotePrompt } from '../../../components/useNotePrompt';
 import { useUnsavedChangesGuard } from '../../../design-system';
 import { calculateCredit } from '../../../domain/creditAmounts';
 import { useActiveContext } from '../../../hooks/useActiveContext';
 import { useClientId } from '../../../hooks/useClientId';
+import { useCloseWithToast } from '../../../hooks/useCloseWithToast';
 import { useDraftValues } from '../../../hooks/useDraftValues';
+import { useNotePrompt } from '../../../hooks/useNotePrompt';
 
 export interface LineProblem {
   reason: ProblemReason;

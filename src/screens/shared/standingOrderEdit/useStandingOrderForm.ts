@@ -6,7 +6,6 @@ import {
   useListStandingOrdersQuery,
   useUpdateStandingOrderMutation,
 } from '../../../api/api.generated';
-import { useCloseWithToast } from '../../../components/forms/useCloseWithToast';
 import {
   type BasketSubmission,
   type RequestContent,
@@ -20,6 +19,7 @@ import { hasPassed } from '../../../domain/cutoff';
 import { getWeekday } from '../../../domain/weekdays';
 import { useActiveContext } from '../../../hooks/useActiveContext';
 import { useClientId } from '../../../hooks/useClientId';
+import { useCloseWithToast } from '../../../hooks/useCloseWithToast';
 import { useSupplierTime } from '../../../hooks/useSupplierTime';
 import type { RootRoutes } from '../../../navigation/routeParams';
 import {

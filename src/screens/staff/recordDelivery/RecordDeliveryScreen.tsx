@@ -10,11 +10,11 @@ import {
 } from '../../../api/api.generated';
 import { getErrorMessage } from '../../../api/errorMessages';
 import { toRequestError } from '../../../api/requestError';
-import { useCloseWithToast } from '../../../components/forms/useCloseWithToast';
 import { DeliveryForm } from '../../../components/runs/DeliveryForm';
 import { ScreenLoader } from '../../../components/ScreenLoader';
 import { Banner, Header } from '../../../design-system';
 import { formatDestination } from '../../../domain/orderNames';
+import { useCloseWithToast } from '../../../hooks/useCloseWithToast';
 import type { ScreenProps } from '../../../navigation/routeParams';
 import type { StopOutcome } from '../../../store/deliveryQueue/pendingDelivery';
 import { useAppSelector } from '../../../store/storeHooks';

@@ -5,7 +5,6 @@ import {
   useGetRunPlanQuery,
 } from '../../../api/api.generated';
 import { ErrorBanner } from '../../../components/ErrorBanner';
-import { useCloseWithToast } from '../../../components/forms/useCloseWithToast';
 import { QueryList } from '../../../components/QueryList';
 import {
   ActionBar,
@@ -16,8 +15,10 @@ import {
   Screen,
   Text,
 } from '../../../design-system';
+import { toggleItem } from '../../../domain/arrays';
 import { formatDestination } from '../../../domain/orderNames';
 import { formatCount } from '../../../domain/quantities';
+import { useCloseWithToast } from '../../../hooks/useCloseWithToast';
 import type { ScreenProps } from '../../../navigation/routeParams';
 import {
   describeRunOrder,
@@ -36,14 +37,6 @@ export function AddStopsScreen({ route }: ScreenProps<'AddStops'>): ReactNode {
   // Someone else may have put a checked order on a run.
   const orderIds = checkedIds.filter(id => availableIds.includes(id));
   const isAllChecked = orderIds.length === availableIds.length;
-
-  function toggleOrder(id: string): void {
-    setCheckedIds(
-      orderIds.includes(id)
-        ? orderIds.filter(other => other !== id)
-        : [...orderIds, id],
-    );
-  }
 
   async function submitStops(): Promise<void> {
     const result = await addStops({ id: runId, addStopsRequest: { orderIds } });
@@ -103,7 +96,7 @@ export function AddStopsScreen({ route }: ScreenProps<'AddStops'>): ReactNode {
             subtitle={describeRunOrder(order)}
             accessibilityDetails={listUnassignedOrderDetails(order, date)}
             isChecked={orderIds.includes(order.id)}
-            onPress={() => toggleOrder(order.id)}
+            onPress={() => setCheckedIds(toggleItem(orderIds, order.id))}
           >
             <UnassignedOrderDetails order={order} date={date} />
           </ChoiceRow>

@@ -15,11 +15,11 @@ import { FormScreen } from '../../../../components/forms/FormScreen';
 import { FormSwitchRow } from '../../../../components/forms/FormSwitchRow';
 import { INPUT_PROPS } from '../../../../components/forms/inputProps';
 import { KEEP_EDITS } from '../../../../components/forms/resetOptions';
-import { useCloseWithToast } from '../../../../components/forms/useCloseWithToast';
 import { ScreenLoader } from '../../../../components/ScreenLoader';
 import { WeekdayPicker } from '../../../../components/WeekdayPicker';
 import { FormTextField, Header } from '../../../../design-system';
 import { formatWeekdays } from '../../../../domain/weekdays';
+import { useCloseWithToast } from '../../../../hooks/useCloseWithToast';
 import type { ScreenProps } from '../../../../navigation/routeParams';
 import {
   createTradingTermsFormValues,

@@ -11,6 +11,7 @@ import {
   useUpdateRunMutation,
 } from '../../../../api/api.generated';
 import { useDialogs, useToast } from '../../../../design-system';
+import { moveItem } from '../../../../domain/arrays';
 import { useAppDispatch } from '../../../../store/storeHooks';
 import { type PlanChange, usePlanChange } from '../usePlanChange';
 
@@ -63,8 +64,7 @@ export function useRunEditor(run: Run, onDeleted: () => void): RunEditor {
     if (fromIndex === toIndex) {
       return;
     }
-    const stops = [...run.stops];
-    stops.splice(toIndex, 0, ...stops.splice(fromIndex, 1));
+    const stops = moveItem(run.stops, fromIndex, toIndex);
     const patch = dispatch(
       generatedApi.util.updateQueryData('getRunPlan', { date }, plan => {
         plan.runs = plan.runs.map(other =>

@@ -3,7 +3,7 @@ import {
   type NavigationAction,
   useNavigation,
 } from '@react-navigation/native';
-import { useToast } from '../../design-system';
+import { useToast } from '../design-system';
 
 /**
  * Returns a function that confirms a save and closes the screen with `closeAction`. If the user

@@ -1,6 +1,6 @@
-import { getErrorMessage } from '../../api/errorMessages';
-import { type PromptDialogProps, useDialogs } from '../../design-system';
-import { MAX_NAME_LENGTH } from '../../domain/limits';
+import { getErrorMessage } from '../api/errorMessages';
+import { type PromptDialogProps, useDialogs } from '../design-system';
+import { MAX_NAME_LENGTH } from '../domain/limits';
 
 interface NamePrompt extends Pick<
   PromptDialogProps,
