@@ -2,7 +2,12 @@ import assert from 'node:assert/strict';
 import { setTimeout } from 'node:timers/promises';
 import type { ApiProcess } from '../../dev/api-process.js';
 import type { Order } from '../../src/orders/orders.dto.js';
-import { type ApiRequest, assertSuccess, sendRequest } from '../api-client.js';
+import {
+  type ApiRequest,
+  assertSuccess,
+  fetchSuccessBody,
+  sendRequest,
+} from '../api-client.js';
 import { assertTransitionedOnce } from '../database-checks.js';
 import type { Deployment } from '../deployment.js';
 import {
@@ -122,6 +127,12 @@ export async function testCutoff(
     .distinct()
     .execute();
   assert.deepEqual(new Set(storedOrders), new Set(orders));
+  // A placement that was in flight at the cut-off is closed by the next request.
+  await fetchSuccessBody(deployment.instances[0], {
+    method: 'GET',
+    path: '/review-queue',
+    member: supplier.staff,
+  });
   await assertTransitionedOnce(database, 'closed', 'closed');
 
   const editedCount = orders.filter(
