@@ -59,7 +59,9 @@ function getCreatedOffers(api: FakeApi) {
 it('lists a current offer with its price', async () => {
   await openOffers();
 
-  expect(await screen.findByLabelText(/^Whole milk, £1.50/)).toBeOnTheScreen();
+  expect(
+    await screen.findByLabelText(/^Whole milk, .*, £1.50/),
+  ).toBeOnTheScreen();
 });
 
 it('shows the empty state of a status without offers', async () => {
