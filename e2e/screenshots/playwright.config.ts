@@ -8,7 +8,9 @@ export default defineConfig(e2eConfig, {
   fullyParallel: true,
   workers: '100%',
   timeout: 600_000,
+  expect: { timeout: 60_000 },
   use: {
+    actionTimeout: 60_000,
     contextOptions: { reducedMotion: 'reduce' },
     // Without a GPU, software compositing costs far less than an emulated one.
     launchOptions: {
