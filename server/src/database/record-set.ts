@@ -9,21 +9,10 @@ function toSnakeCase(name: string): string {
 export function serializeRecords<Row extends object>(rows: Row[]): string {
   const keys = Object.keys(rows[0] ?? {}) as (keyof Row & string)[];
   const columns = keys.map(toSnakeCase);
-  // Encoding row by row keeps a large import from holding a second copy of every object.
   const records = rows.map(row =>
-    JSON.stringify(
-      Object.fromEntries(keys.map((key, index) => [columns[index], row[key]])),
-    ),
+    Object.fromEntries(keys.map((key, index) => [columns[index], row[key]])),
   );
-  return `[${records.join(',')}]`;
-}
-
-/** Passes the result of `serializeRecords` as one parameter, typed as rows of `table`. */
-export function parseRecordSet<Row>(
-  table: keyof DB,
-  json: string,
-): RawBuilder<Row> {
-  return sql<Row>`json_populate_recordset(null::${sql.table(table)}, ${json})`;
+  return JSON.stringify(records);
 }
 
 /**
@@ -34,5 +23,5 @@ export function toRecordSet<Row extends object>(
   table: keyof DB,
   rows: Row[],
 ): RawBuilder<Row> {
-  return parseRecordSet(table, serializeRecords(rows));
+  return sql<Row>`json_populate_recordset(null::${sql.table(table)}, ${serializeRecords(rows)})`;
 }

@@ -1,11 +1,11 @@
 // The entry module of the import's worker threads.
 import 'zod/compile';
 import { ApiError, type ErrorResponse } from '../common/api-error.js';
-import { serializeRecords } from '../database/record-set.js';
-import type {
-  ImportRecords,
-  ImportTable,
-  SerializedTable,
+import {
+  COLUMNS_BY_TABLE,
+  type ImportRecords,
+  type ImportTable,
+  type SerializedTable,
 } from './import-records.js';
 import type {
   ImportFile,
@@ -46,7 +46,7 @@ export interface PlanRequest {
 
 export interface ImportPlan {
   report: ImportReport;
-  /** In the order in which foreign keys allow them to be written. */
+  /** Rows as tuples of COLUMNS_BY_TABLE; tables in the order that foreign keys allow. */
   changedTables: SerializedTable[];
 }
 
@@ -58,6 +58,17 @@ export interface ExportRequest {
 function parseTables(tables: SerializedTable[]): ImportRecords<ImportKind> {
   const entries = tables.map(({ table, json }) => [table, JSON.parse(json)]);
   return Object.fromEntries(entries);
+}
+
+/** Tuples halve the size of the text, which is copied several times on its way to PostgreSQL. */
+function serializeAsTuples(
+  table: ImportTable,
+  records: Record<string, unknown>[],
+): string {
+  const columns = COLUMNS_BY_TABLE[table];
+  return JSON.stringify(
+    records.map(record => columns.map(column => record[column])),
+  );
 }
 
 export async function parseFile({
@@ -94,12 +105,12 @@ export function previewImport(request: PlanRequest): ImportReport {
 
 export function planImport(request: PlanRequest): ImportPlan {
   const { report, changedRecords } = runPlanner(request);
-  const changedTables = Object.entries<object[]>(changedRecords).map(
-    ([table, records]) => ({
-      table: table as ImportTable,
-      json: serializeRecords(records),
-    }),
-  );
+  const changedTables = Object.entries<Record<string, unknown>[]>(
+    changedRecords,
+  ).map(([table, records]) => ({
+    table: table as ImportTable,
+    json: serializeAsTuples(table as ImportTable, records),
+  }));
   return { report, changedTables };
 }
 

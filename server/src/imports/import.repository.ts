@@ -3,7 +3,6 @@ import { type Insertable, type RawBuilder, sql } from 'kysely';
 import { acquireExclusiveLock } from '../database/advisory-locks.js';
 import { Database } from '../database/database.js';
 import { aggregateAsJsonText } from '../database/json-text.js';
-import { parseRecordSet } from '../database/record-set.js';
 import type { ImportFiles } from '../database/tables.generated.js';
 import {
   COLUMNS_BY_TABLE,
@@ -93,9 +92,15 @@ export class ImportRepository {
     const assignments = columns
       .filter(column => !primaryKey.includes(column))
       .map(column => sql`${sql.ref(column)} = excluded.${sql.ref(column)}`);
+    const namedValues = columns.map(
+      (column, index) => sql`tuple -> ${sql.lit(index)} as ${sql.ref(column)}`,
+    );
     await sql`
       insert into ${sql.table(table)} (supplier_id, ${joinColumns(columns)})
-      select ${supplierId}, ${joinColumns(columns)} from ${parseRecordSet(table, json)}
+      select ${supplierId}, ${joinColumns(columns)}
+      from jsonb_array_elements(${json}) as tuple,
+        jsonb_populate_record(null::${sql.table(table)},
+          (select to_jsonb(record) from (select ${sql.join(namedValues)}) as record))
       on conflict (${joinColumns(primaryKey)}) do update set ${sql.join(assignments)}`.execute(
       this.database.query,
     );
