@@ -49,6 +49,8 @@ create index orders_closed_by_date on orders (supplier_id, delivery_date, number
   where status = 'closed';
 create index orders_by_date on orders (supplier_id, delivery_date, number);
 create index orders_by_customer on orders (supplier_id, customer_id, delivery_date, number);
+create index orders_upcoming_by_customer on orders (supplier_id, customer_id, delivery_date, number)
+  where status in ('open', 'closed', 'approved', 'out_for_delivery');
 
 call enable_supplier_isolation('orders');
 call create_customer_read_policy('orders');

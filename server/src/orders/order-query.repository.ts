@@ -90,7 +90,11 @@ export class OrderQueryRepository {
       eb.and({ customerId, siteId, deliveryDate }),
     );
     if (filter !== 'all') {
-      query = query.where('status', 'in', STATUSES_BY_FILTER[filter]);
+      // A cached plan can match a partial index to literals, but not to parameters.
+      const statuses = STATUSES_BY_FILTER[filter].map(status =>
+        sql.lit(status),
+      );
+      query = query.where('status', 'in', statuses);
     }
     if (search) {
       query = query.where(eb =>
