@@ -32,6 +32,8 @@ async function placeOrder(page: Page, productNames: string[]) {
   }
   await pressButton(page, 'View basket');
   await pressButton(page, 'Place order');
+  // The demo data already has an approved order for this site today.
+  await pressButton(page, 'Place a second order');
   const heading = await page
     .getByText(/^Order \d+ · Harbour Foods/)
     .innerText();
