@@ -1,5 +1,5 @@
 import type { Kysely } from 'kysely';
-import { NotFoundError } from '../common/api-error.js';
+import { ApiError } from '../common/api-error.js';
 import { matchAnyId } from './expressions.js';
 import type { DB } from './tables.generated.js';
 
@@ -9,7 +9,7 @@ interface SupplierRows {
   ids: string[];
 }
 
-/** Throws NotFoundError for the first of `ids` that is not a row of the supplier in `table`. */
+/** Throws NOT_FOUND unless each of `ids` is a row of the supplier in `table`. */
 export async function assertRowsExist(
   query: Kysely<DB>,
   { table, supplierId, ids }: SupplierRows,
@@ -22,8 +22,10 @@ export async function assertRowsExist(
     .where(matchAnyId('id', [...missingIds]))
     .execute();
   rows.forEach(row => missingIds.delete(row.id));
-  const [missingId] = missingIds;
-  if (missingId) {
-    throw new NotFoundError(`Row of ${table}`, missingId);
+  if (missingIds.size > 0) {
+    throw new ApiError(
+      'NOT_FOUND',
+      `Rows not found: table=${table} count=${missingIds.size}`,
+    );
   }
 }
