@@ -10,10 +10,6 @@ import { type ApiRequest, type Credentials, sendRequest } from './sendRequest';
 
 export const CACHE_RETENTION_SECONDS = 14 * 24 * 60 * 60;
 
-/** Covers the upload of a 10 MB file, which Android's timeout includes, or work on 50,000 rows. */
-const IMPORT_TIMEOUT_MS = 120_000;
-const IMPORT_ENDPOINTS = ['uploadImportFile', 'previewImport', 'applyImport'];
-
 interface State {
   session: Credentials;
   api: { queries: Partial<Record<string, { data?: { etag?: string } }>> };
@@ -24,7 +20,7 @@ const baseQuery: BaseQueryFn<ApiRequest, unknown, RequestError> = async (
   request,
   queryApi,
 ) => {
-  const { dispatch, endpoint, signal, queryCacheKey = '' } = queryApi;
+  const { dispatch, signal, queryCacheKey = '' } = queryApi;
   const getState = queryApi.getState as () => State;
   const { httpClient } = queryApi.extra as { httpClient: AxiosInstance };
   const cachedData = getState().api.queries[queryCacheKey]?.data;
@@ -33,9 +29,6 @@ const baseQuery: BaseQueryFn<ApiRequest, unknown, RequestError> = async (
     {
       ...request,
       headers: { 'If-None-Match': cachedData?.etag },
-      timeoutMs: IMPORT_ENDPOINTS.includes(endpoint)
-        ? IMPORT_TIMEOUT_MS
-        : undefined,
     },
   );
   if (result.error) {

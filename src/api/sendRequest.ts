@@ -1,11 +1,12 @@
 import type { Dispatch } from '@reduxjs/toolkit';
-import { AxiosError, type AxiosInstance, type AxiosResponse } from 'axios';
+import type { AxiosInstance, AxiosResponse } from 'axios';
 import moment from 'moment';
 import {
   membershipRejected,
   serverClockMeasured,
   sessionRejected,
 } from './apiActions';
+import { startIdleTimeout } from './idleTimeout';
 import { createResponseError, type RequestError } from './requestError';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
@@ -18,8 +19,6 @@ export interface ApiRequest {
   headers?: Record<string, string | undefined>;
   /** Defaults to the chosen membership. */
   membershipId?: string;
-  /** Defaults to REQUEST_TIMEOUT_MS. */
-  timeoutMs?: number;
 }
 
 export interface Credentials {
@@ -56,6 +55,7 @@ export async function sendRequest<Data>(
     token,
     membershipId: request.membershipId ?? membershipId,
   };
+  const timeout = startIdleTimeout(REQUEST_TIMEOUT_MS, context.signal);
   let response: AxiosResponse;
   try {
     response = await context.httpClient.request({
@@ -69,17 +69,18 @@ export async function sendRequest<Data>(
         ...createAuthHeaders(credentials),
         ...request.headers,
       },
-      signal: context.signal,
-      timeout: request.timeoutMs ?? REQUEST_TIMEOUT_MS,
-      transitional: { clarifyTimeoutError: true },
+      signal: timeout.signal,
+      // A fixed timeout would make a large upload impossible on a slow connection.
+      onUploadProgress: timeout.restart,
       validateStatus: () => true,
     });
-  } catch (error) {
-    const isTimeout =
-      error instanceof AxiosError && error.code === AxiosError.ETIMEDOUT;
+  } catch {
+    const isTimeout = timeout.signal.aborted;
     return {
       error: { code: isTimeout ? 'REQUEST_TIMEOUT' : 'NETWORK_UNREACHABLE' },
     };
+  } finally {
+    timeout.cancel();
   }
 
   const serverTime: string | undefined = response.headers['x-server-time'];

@@ -3,12 +3,10 @@ import { createResponseError, type RequestError } from '../api/requestError';
 import {
   createAuthHeaders,
   reportRejectedCredentials,
+  REQUEST_TIMEOUT_MS,
 } from '../api/sendRequest';
 import type { LocalFile } from '../device/Files';
 import type { AppThunk } from './storeTypes';
-
-/** The server sends nothing while it renders, and a pick list can have a thousand pages. */
-const DOWNLOAD_TIMEOUT_MS = 60_000;
 
 export interface ApiFile {
   /** The route, with its query string. */
@@ -42,7 +40,7 @@ export function downloadApiFile({
         // The name may hold user text, and becomes part of a path and a URI.
         fileName: fileName.replace(/[^\w.-]+/g, '-'),
         mimeType,
-        timeoutMs: DOWNLOAD_TIMEOUT_MS,
+        timeoutMs: REQUEST_TIMEOUT_MS,
       })
       .catch(() => undefined);
     if (!result) {

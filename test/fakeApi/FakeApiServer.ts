@@ -49,8 +49,10 @@ export class FakeApiServer {
     }
     const { status, body } = await this.createResponse(config);
     if (mode === 'slow') {
-      await new Promise(resolve => setTimeout(resolve, config.timeout));
-      throw new AxiosError('Timeout', AxiosError.ETIMEDOUT);
+      await new Promise(resolve =>
+        config.signal?.addEventListener?.('abort', resolve),
+      );
+      throw new AxiosError('canceled', AxiosError.ERR_CANCELED);
     }
     return {
       status,

@@ -65,14 +65,14 @@ describe('choosing a file', () => {
     expect(screen.getByText(/at most 50,000 rows/)).toBeOnTheScreen();
   });
 
-  it('allows an upload longer than REQUEST_TIMEOUT_MS', async () => {
+  it('offers Retry when an upload stalls', async () => {
     const api = await openImport();
     api.mode = 'slow';
     await pressControl('Choose a file');
 
-    await advanceTime(2 * REQUEST_TIMEOUT_MS);
+    await advanceTime(REQUEST_TIMEOUT_MS);
 
-    expect(screen.getByLabelText('Reading your file…')).toBeBusy();
+    expect(screen.getByLabelText('Retry')).toBeOnTheScreen();
   });
 
   it('retries the same file after a connection error', async () => {
