@@ -12,6 +12,11 @@ import {
 } from './import-records.js';
 import type { ImportKind } from './imports.dto.js';
 
+const REWRITTEN_TABLES_BY_KIND: Record<ImportKind, ImportTable[]> = {
+  products: ['products'],
+  customers: ['customers', 'sites'],
+};
+
 function joinColumns(columns: readonly string[]): RawBuilder<unknown> {
   return sql.join(columns.map(column => sql.ref(column)));
 }
@@ -64,6 +69,17 @@ export class ImportRepository {
   /** Makes the supplier's other imports wait until the current transaction ends. */
   async lockImports(supplierId: string): Promise<void> {
     await acquireExclusiveLock(this.database.query, `import:${supplierId}`);
+  }
+
+  /** An import rewrites whole rows, which would undo an edit saved after it read them. */
+  async lockRecords(supplierId: string, kind: ImportKind): Promise<void> {
+    for (const table of REWRITTEN_TABLES_BY_KIND[kind]) {
+      await sql`
+        select count(*) from (
+          select from ${sql.table(table)} where supplier_id = ${supplierId}
+          order by id for no key update
+        ) as locked`.execute(this.database.query);
+    }
   }
 
   async readTables(

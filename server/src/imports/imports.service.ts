@@ -73,9 +73,9 @@ export class ImportsService implements OnModuleInit {
     id: string,
     mapping: ImportMapping,
   ): Promise<ImportReport> {
-    return this.worker.previewImport(
-      await this.loadPlanRequest(supplierId, id, mapping),
-    );
+    const file = await this.getFile(supplierId, id);
+    const storedTables = await this.imports.readTables(supplierId, file.kind);
+    return this.worker.previewImport({ ...file, mapping, storedTables });
   }
 
   /** Plans again from the current data, so a repeated request changes nothing. */
@@ -85,9 +85,7 @@ export class ImportsService implements OnModuleInit {
     mapping: ImportMapping,
   ): Promise<ImportReport> {
     await this.imports.lockImports(supplierId);
-    const plan = await this.worker.planImport(
-      await this.loadPlanRequest(supplierId, id, mapping),
-    );
+    const plan = await this.planFromLockedRecords(supplierId, id, mapping);
     for (const table of plan.changedTables) {
       await this.imports
         .upsertRecords(supplierId, table)
@@ -117,17 +115,19 @@ export class ImportsService implements OnModuleInit {
     });
   }
 
-  private async loadPlanRequest(
-    supplierId: string,
-    id: string,
-    mapping: ImportMapping,
-  ): Promise<PlanRequest> {
+  private async planFromLockedRecords(supplierId: string, id: string, mapping: ImportMapping): ReturnType<ImportWorker['planImport']> {
+    const file = await this.getFile(supplierId, id);
+    await this.imports.lockRecords(supplierId, file.kind);
+    const storedTables = await this.imports.readTables(supplierId, file.kind);
+    return this.worker.planImport({ ...file, mapping, storedTables });
+  }
+
+  private async getFile(supplierId: string, id: string): Promise<Pick<PlanRequest, 'kind' | 'tableJson'>> {
     const file = await this.imports.findFile(supplierId, id);
     if (!file) {
       throw new NotFoundError('Import file', id);
     }
-    const storedTables = await this.imports.readTables(supplierId, file.kind);
-    return { ...file, mapping, storedTables };
+    return file;
   }
 
   private deleteExpiredFiles({ supplierId }: SupplierContext): Promise<void> {
