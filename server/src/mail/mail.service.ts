@@ -22,6 +22,9 @@ const unknownMailboxErrorSchema = z.object({
   response: z.string().regex(/^5\d\d[ -]5\.1\.1\b/),
 });
 
+/** Omits the message and the server's response, which can name the recipient. */
+const loggableErrorSchema = z.object({ code: z.string(), syscall: z.string(), command: z.string(), responseCode: z.number() }).partial();
+
 @Injectable()
 export class MailService {
   private readonly logger = new Logger(MailService.name);
@@ -56,7 +59,7 @@ export class MailService {
       });
     } catch (error) {
       if (!unknownMailboxErrorSchema.safeParse(error).success) {
-        throw error;
+        throw new Error(`SMTP delivery failed: ${JSON.stringify(loggableErrorSchema.parse(error))}`);
       }
       this.logger.warn('Email discarded: the recipient mailbox does not exist');
     }

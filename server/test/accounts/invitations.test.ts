@@ -1,3 +1,4 @@
+import { inspect } from 'node:util';
 import { sql } from 'kysely';
 import {
   acceptInvitation,
@@ -187,4 +188,14 @@ it.each([
   server.clock.advanceTime({ days });
 
   expect(await findListedUser(tenant, email)).toMatchObject({ status });
+});
+
+it("keeps the recipient's address out of a failed job's error", async () => {
+  const { email } = await createTestInvitation(await createTestTenant(server));
+  inbox.rejectRecipient(email, 451, `4.2.2 Mailbox ${email} is full`);
+
+  const error = await server.executeQueuedJobs('send-invitation').catch(inspect);
+
+  expect(error).toContain('451');
+  expect(error).not.toContain(email);
 });
