@@ -115,14 +115,21 @@ export class ImportsService implements OnModuleInit {
     });
   }
 
-  private async planFromLockedRecords(supplierId: string, id: string, mapping: ImportMapping): ReturnType<ImportWorker['planImport']> {
+  private async planFromLockedRecords(
+    supplierId: string,
+    id: string,
+    mapping: ImportMapping,
+  ): ReturnType<ImportWorker['planImport']> {
     const file = await this.getFile(supplierId, id);
     await this.imports.lockRecords(supplierId, file.kind);
     const storedTables = await this.imports.readTables(supplierId, file.kind);
     return this.worker.planImport({ ...file, mapping, storedTables });
   }
 
-  private async getFile(supplierId: string, id: string): Promise<Pick<PlanRequest, 'kind' | 'tableJson'>> {
+  private async getFile(
+    supplierId: string,
+    id: string,
+  ): Promise<Pick<PlanRequest, 'kind' | 'tableJson'>> {
     const file = await this.imports.findFile(supplierId, id);
     if (!file) {
       throw new NotFoundError('Import file', id);

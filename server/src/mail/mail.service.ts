@@ -23,7 +23,14 @@ const unknownMailboxErrorSchema = z.object({
 });
 
 /** Omits the message and the server's response, which can name the recipient. */
-const loggableErrorSchema = z.object({ code: z.string(), syscall: z.string(), command: z.string(), responseCode: z.number() }).partial();
+const loggableErrorSchema = z
+  .object({
+    code: z.string(),
+    syscall: z.string(),
+    command: z.string(),
+    responseCode: z.number(),
+  })
+  .partial();
 
 @Injectable()
 export class MailService {
@@ -59,7 +66,9 @@ export class MailService {
       });
     } catch (error) {
       if (!unknownMailboxErrorSchema.safeParse(error).success) {
-        throw new Error(`SMTP delivery failed: ${JSON.stringify(loggableErrorSchema.parse(error))}`);
+        throw new Error(
+          `SMTP delivery failed: ${JSON.stringify(loggableErrorSchema.parse(error))}`,
+        );
       }
       this.logger.warn('Email discarded: the recipient mailbox does not exist');
     }

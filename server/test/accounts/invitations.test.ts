@@ -194,7 +194,9 @@ it("keeps the recipient's address out of a failed job's error", async () => {
   const { email } = await createTestInvitation(await createTestTenant(server));
   inbox.rejectRecipient(email, 451, `4.2.2 Mailbox ${email} is full`);
 
-  const error = await server.executeQueuedJobs('send-invitation').catch(inspect);
+  const error = await server
+    .executeQueuedJobs('send-invitation')
+    .catch(inspect);
 
   expect(error).toContain('451');
   expect(error).not.toContain(email);
