@@ -23,7 +23,7 @@ async function openQueuedReport() {
   );
   await pressControl('Review');
   await pressControl('Answer');
-  await pressControl('The Anchor, Quayside, Whole milk, Waiting');
+  await pressControl(/^The Anchor, Quayside, Whole milk, .*Waiting$/);
   return api;
 }
 
