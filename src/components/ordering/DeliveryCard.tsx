@@ -33,7 +33,7 @@ function CutoffCountdown({ cutoffAt }: { cutoffAt: string }): ReactNode {
         align="right"
         maxFontSizeMultiplier={1.4}
       >
-        {countdown ? 'Order by' : 'Cut-off'} {formatInstant(cutoffAt, today)}
+        {`${countdown ? 'Order by' : 'Cut-off'} ${formatInstant(cutoffAt, today)}`}
       </Text>
       <Row
         gap="xs"
@@ -120,7 +120,7 @@ const styles = StyleSheet.create({
   headerHeight: { minHeight: 60 },
   content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   date: { flex: 1 },
-  countdown: { maxWidth: '48%', gap: 2 },
+  countdown: { maxWidth: '55%', gap: 2 },
   // The font has no tabular figures, so without a fixed width the icon would move each second.
   ticking: { minWidth: 90 },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SunriseIllustration } from '../illustrations/SunriseIllustration';
 import { useWindowHeightClass } from '../layout/useWindowHeightClass';
+import { spacing } from '../tokens/layout';
 import { Button, type ButtonProps } from './Button';
 import { Column, Row } from './Flex';
 import type { IconComponent } from './Icon';
@@ -31,7 +32,7 @@ function HorizontalEmptyState({
           {title}
         </Text>
         <Text variant="caption">{message}</Text>
-        <Row wrap>
+        <Row wrap style={styles.inlineActions}>
           {action && <Button size="small" {...action} />}
           {secondaryAction && (
             <Button size="small" variant="link" {...secondaryAction} />
@@ -81,5 +82,6 @@ const styles = StyleSheet.create({
   container: { flexGrow: 1 },
   text: { width: '100%' },
   limitedWidth: { maxWidth: 340 },
+  inlineActions: { marginTop: spacing.xs },
   action: { minWidth: 160, maxWidth: '100%' },
 });

@@ -6,6 +6,7 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import { EmptyState, type EmptyStateProps } from '../components/EmptyState';
+import { spacing } from '../tokens/layout';
 import {
   BackActionContext,
   TabBarContext,
@@ -59,11 +60,13 @@ export function ListDetailLayout({
 
   const detail =
     selectedId === null ? (
-      <Screen>
-        <ScreenScroll>
-          <EmptyState {...placeholder} />
-        </ScreenScroll>
-      </Screen>
+      <View style={styles.placeholder}>
+        <Screen isPanel isFullWidth>
+          <ScreenScroll>
+            <EmptyState {...placeholder} />
+          </ScreenScroll>
+        </Screen>
+      </View>
     ) : (
       <Fragment key={selectedId}>{renderDetail(selectedId)}</Fragment>
     );
@@ -104,4 +107,5 @@ const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   listPane: { width: '45%', maxWidth: 440 },
   fill: { flex: 1 },
+  placeholder: { flex: 1, paddingRight: spacing.lg },
 });
