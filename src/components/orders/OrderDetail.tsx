@@ -73,9 +73,6 @@ export function OrderDetail({ orderId }: { orderId: string }): ReactNode {
               />
               {order.status === 'closed' && <SupplierContact />}
               <OrderTimeline order={order} />
-              {order.status === 'delivered' && (
-                <OrderProblemReports orderId={order.id} />
-              )}
             </>
           )
         }
@@ -83,6 +80,9 @@ export function OrderDetail({ orderId }: { orderId: string }): ReactNode {
           order && (
             <>
               <OrderActionMenu actions={menuActions} />
+              {order.status === 'delivered' && (
+                <OrderProblemReports orderId={order.id} />
+              )}
               <OrderDocuments documents={order.documents} />
               <DeliveryDetails order={order} />
             </>
