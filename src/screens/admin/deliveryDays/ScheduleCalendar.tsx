@@ -25,7 +25,7 @@ function Legend(): ReactNode {
   return (
     <Row aria-hidden wrap justify="center" style={styles.legend}>
       {Object.values(DAY_KINDS).map(({ label, color }) => (
-        <Row key={label} gap="xs">
+        <Row key={label} gap="xs" style={styles.legendItem}>
           <View style={[styles.dot, { backgroundColor: colors[color] }]} />
           <Text variant="small" color="textSecondary">
             {label}
@@ -62,5 +62,6 @@ export function ScheduleCalendar({
 
 const styles = StyleSheet.create({
   legend: { padding: spacing.xs },
+  legendItem: { minWidth: '42%' },
   dot: { width: 7, height: 7, borderRadius: radius.full },
 });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { type ReactNode, useMemo, useState } from 'react';
 import type {
@@ -53,7 +53,7 @@ export function UserList({ query, selection }: UserListProps): ReactNode {
 
   const emptyState = searchText.trim() ? (
     <EmptyState
-      icon={Search}
+      icon={SearchX}
       title="No matching users"
       message="Try part of a name, an email or a customer."
     />
