@@ -37,7 +37,7 @@ const useStyles = createStylesHook(colors => ({
     justifyContent: 'center',
     borderRadius: radius.full,
   },
-  pending: { backgroundColor: colors.muted },
+  pending: { backgroundColor: colors.track },
   delivered: { backgroundColor: colors.successTint },
   skipped: { backgroundColor: colors.dangerTint },
 }));
