@@ -140,5 +140,7 @@ const useStyles = createStylesHook(colors => ({
     alignSelf: 'center',
     marginBottom: spacing.xl,
     borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
   },
 }));
