@@ -39,6 +39,7 @@ export * from './layout/ScreenScroll';
 export * from './layout/TabBar';
 export * from './layout/layoutContexts';
 export * from './layout/unsavedChanges';
+export * from './layout/useIsNarrow';
 export * from './layout/useIsWide';
 export * from './layout/usePaneBack';
 export * from './layout/useSelection';

@@ -11,6 +11,7 @@ import {
   ScreenList,
   SectionTitle,
   TextField,
+  useIsNarrow,
   useUnsavedChangesGuard,
 } from '../../design-system';
 import { MAX_NOTE_LENGTH } from '../../domain/limits';
@@ -51,6 +52,7 @@ export function DeliveryForm({
   const [isSkipping, setIsSkipping] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
+  const buttonSize = useIsNarrow() ? 'small' : 'regular';
   const hasLines = lines.length > 0;
 
   async function submitOutcome(outcome: StopOutcome): Promise<void> {
@@ -85,6 +87,7 @@ export function DeliveryForm({
             <Button
               label="Can’t deliver"
               variant="secondary"
+              size={buttonSize}
               disabled={isSaving}
               onPress={() => setIsSkipping(true)}
             />
@@ -92,6 +95,7 @@ export function DeliveryForm({
           <Button
             label="Complete"
             icon={Check}
+            size={buttonSize}
             disabled={!hasLines}
             isLoading={isSaving && !isSkipping}
             onPress={completeStop}
@@ -153,5 +157,5 @@ export function DeliveryForm({
   );
 }
 
-// In a narrow window the two-word label wraps, so that Complete does not.
+// At a large font scale the two-word label wraps, so that Complete does not.
 const styles = StyleSheet.create({ skipButton: { maxWidth: '42%' } });

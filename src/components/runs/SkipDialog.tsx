@@ -1,10 +1,11 @@
 import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import {
   Banner,
   Button,
   Chip,
   Dialog,
-  Row,
+  spacing,
   Text,
   TextField,
 } from '../../design-system';
@@ -56,7 +57,7 @@ export function SkipDialog({
       <Text color="textSecondary">
         Nothing is charged. The office and the customer see the reason.
       </Text>
-      <Row wrap gap="xs" role="radiogroup">
+      <View role="radiogroup" style={styles.reasons}>
         {COMMON_REASONS.map(label => (
           <Chip
             key={label}
@@ -65,7 +66,7 @@ export function SkipDialog({
             onPress={() => setCommonReason(label === commonReason ? '' : label)}
           />
         ))}
-      </Row>
+      </View>
       <TextField
         label="Details"
         value={details}
@@ -84,3 +85,8 @@ export function SkipDialog({
     </Dialog>
   );
 }
+
+// The chips' touch targets provide the vertical gap.
+const styles = StyleSheet.create({
+  reasons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

@@ -12,3 +12,13 @@ it('keeps the breaking spaces around a phrase', () => {
     'about 1\u00a0kg or 2 good packs',
   );
 });
+
+it('joins a weekday to its date inside a sentence', () => {
+  expect(insertNonBreakingSpaces('Due Sun 7 Feb')).toBe(
+    'Due Sun\u00a07\u00a0Feb',
+  );
+});
+
+it('keeps the breaking space after a leading weekday', () => {
+  expect(insertNonBreakingSpaces('Sun 7 Feb')).toBe('Sun 7\u00a0Feb');
+});

@@ -2,6 +2,8 @@ const UNBREAKABLE_PHRASES = [
   /est\. /,
   / \/ kg\b/,
   /\d (?:kg|g|ml|litre|products?|short)\b/,
+  // Excludes a weekday at index 0, so that a date can still wrap in a narrow field.
+  /(?<= )(?:Mon|Tue|Wed|Thu|Fri|Sat|Sun) (?=\d)/,
   /\d (?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)\b/,
   /\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}\b/,
 ];

@@ -28,6 +28,7 @@ export const shadows = {
 
 export const MIN_TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 800;
+export const REGULAR_WINDOW_MIN_WIDTH = 350;
 export const TWO_PANE_MIN_WIDTH = 720;
 /** A phone in landscape is below the first height, and a small phone below the second. */
 export const MEDIUM_WINDOW_MIN_HEIGHT = 480;

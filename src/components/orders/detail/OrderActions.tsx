@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, useWindowDimensions } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import {
   ActionBar,
   Button,
@@ -7,19 +7,16 @@ import {
   ListRow,
   RowGroup,
   useColors,
+  useIsNarrow,
 } from '../../../design-system';
 import type { ActionControl } from './useOrderActions';
-
-/** Below this, the labels of two regular buttons wrap. */
-const REGULAR_BUTTONS_MIN_WIDTH = 350;
 
 interface OrderActionsProps {
   actions: ActionControl[];
 }
 
 export function OrderActionBar({ actions }: OrderActionsProps): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const isCompact = width / fontScale < REGULAR_BUTTONS_MIN_WIDTH;
+  const isNarrow = useIsNarrow();
   if (actions.length === 0) {
     return null;
   }
@@ -31,9 +28,9 @@ export function OrderActionBar({ actions }: OrderActionsProps): ReactNode {
           <Button
             key={action.label}
             {...action}
-            icon={isCompact || isDestructive ? undefined : icon}
+            icon={isNarrow || isDestructive ? undefined : icon}
             variant={isDestructive ? 'danger' : emphasis}
-            size={isCompact ? 'small' : 'regular'}
+            size={isNarrow ? 'small' : 'regular'}
             fill
           />
         );

@@ -1,6 +1,7 @@
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { DateField } from '../../../components/DateField';
 import { FormCard } from '../../../components/forms/FormCard';
 import { Row } from '../../../design-system';
@@ -32,22 +33,26 @@ export function OfferDateFields({ form }: { form: OfferForm }): ReactNode {
       icon={CalendarRange}
       tone="orange"
     >
-      <Row align="flex-start">
-        <DateField
-          label="First day"
-          fill
-          value={startsOn.value}
-          onChange={changeFirstDay}
-        />
-        <DateField
-          label="Last day"
-          fill
-          value={endsOn.value}
-          onChange={endsOn.onChange}
-          isDateEnabled={date => date >= startsOn.value}
-          errorMessage={fieldState.error?.message}
-        />
+      <Row wrap align="flex-start">
+        <View style={styles.field}>
+          <DateField
+            label="First day"
+            value={startsOn.value}
+            onChange={changeFirstDay}
+          />
+        </View>
+        <View style={styles.field}>
+          <DateField
+            label="Last day"
+            value={endsOn.value}
+            onChange={endsOn.onChange}
+            isDateEnabled={date => date >= startsOn.value}
+            errorMessage={fieldState.error?.message}
+          />
+        </View>
       </Row>
     </FormCard>
   );
 }
+
+const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 140 } });

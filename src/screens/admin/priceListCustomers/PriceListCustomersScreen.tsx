@@ -14,6 +14,7 @@ import {
   Screen,
   SearchField,
   SegmentedControl,
+  useIsNarrow,
 } from '../../../design-system';
 import { formatCount } from '../../../domain/quantities';
 import { createTextSearch } from '../../../domain/textSearch';
@@ -51,6 +52,7 @@ export function PriceListCustomersScreen({
   const { group, customers, checkedIds, moveCustomers } = assignment;
   const [searchText, setSearchText] = useState('');
   const [isChoosingList, setIsChoosingList] = useState(false);
+  const buttonSize = useIsNarrow() ? 'small' : 'regular';
   const matches =
     customers && createTextSearch(customers, ({ name }) => name)(searchText);
   const checkedLabel = formatCount(checkedIds.length, 'customer');
@@ -91,7 +93,12 @@ export function PriceListCustomersScreen({
           <>
             <ErrorBanner error={assignment.error} />
             <ActionBar>
-              <Button fill isLoading={assignment.isSaving} {...moveAction} />
+              <Button
+                fill
+                size={buttonSize}
+                isLoading={assignment.isSaving}
+                {...moveAction}
+              />
             </ActionBar>
           </>
         )

@@ -1,10 +1,5 @@
 import { type ComponentRef, type ReactNode, type Ref, useState } from 'react';
-import {
-  TextInput,
-  type TextInputProps,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { TextInput, type TextInputProps, View } from 'react-native';
 import type { ProductSummary } from '../../../api/api.generated';
 import { describeProduct } from '../../../components/products/describeProduct';
 import { ProductThumbnail } from '../../../components/ProductThumbnail';
@@ -18,12 +13,10 @@ import {
   Text,
   useColors,
   useFieldStyles,
+  useIsNarrow,
 } from '../../../design-system';
 import { formatMoney, formatMoneyInput } from '../../../domain/money';
 import type { PriceDraft } from './usePriceDraft';
-
-/** In a narrower window, the name needs the thumbnail's space. */
-const THUMBNAIL_MIN_WINDOW_WIDTH = 360;
 
 interface PriceInputProps extends TextInputProps {
   ref: Ref<ComponentRef<typeof TextInput>>;
@@ -89,7 +82,7 @@ export function PriceRow({
   onNext,
 }: PriceRowProps): ReactNode {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const entry = draft.getEntry(product.id);
   const savedPriceMinor = draft.getSavedPrice(product.id);
   const savedText =
@@ -109,11 +102,7 @@ export function PriceRow({
     <ListRow
       title={product.name}
       subtitle={describeProduct(product)}
-      leading={
-        width / fontScale >= THUMBNAIL_MIN_WINDOW_WIDTH && (
-          <ProductThumbnail product={product} />
-        )
-      }
+      leading={!isNarrow && <ProductThumbnail product={product} />}
       trailing={
         <Column gap="xs" style={styles.field}>
           <PriceInput

@@ -3,7 +3,13 @@ import type { ProductTotal } from '../../../api/api.generated';
 import type { QueryState } from '../../../api/QueryState';
 import { ProductThumbnail } from '../../../components/ProductThumbnail';
 import { QueryList } from '../../../components/QueryList';
-import { Column, ListRow, type Selection, Text } from '../../../design-system';
+import {
+  Column,
+  ListRow,
+  type Selection,
+  Text,
+  useIsNarrow,
+} from '../../../design-system';
 import { getProductSearch } from '../../../domain/productSearch';
 import {
   formatCount,
@@ -36,6 +42,7 @@ function ProductTotalRow({
   product: ProductTotal;
   selection: Selection;
 }): ReactNode {
+  const isNarrow = useIsNarrow();
   const [total, detail] = describeTotal(product);
   const customers = formatCount(product.customerCount, 'customer');
   const weighing =
@@ -43,7 +50,7 @@ function ProductTotalRow({
     `${product.missingWeightCount}\u00a0to\u00a0weigh`;
   return (
     <ListRow
-      leading={<ProductThumbnail product={product} />}
+      leading={!isNarrow && <ProductThumbnail product={product} />}
       title={product.name}
       accessibilityDetails={[customers, weighing, `${total} ${detail}`]}
       trailing={

@@ -38,11 +38,6 @@ function SiteCard({
           <Text variant="caption">
             {formatAddress(site.addressLines, site.postcode)}
           </Text>
-          {site.deliveryInstructions ? (
-            <Text variant="caption" color="text">
-              {site.deliveryInstructions}
-            </Text>
-          ) : null}
           {site.archived && <Badge label="Archived" />}
         </Column>
         <IconButton
@@ -51,6 +46,11 @@ function SiteCard({
           onPress={() => navigation.navigate('SiteEdit', siteKey)}
         />
       </Row>
+      {site.deliveryInstructions ? (
+        <Text variant="caption" color="text">
+          {site.deliveryInstructions}
+        </Text>
+      ) : null}
       {!site.archived && !customer.archived && (
         <Row wrap>
           <Button
@@ -65,7 +65,6 @@ function SiteCard({
           <Button
             label="Standing orders"
             accessibilityLabel={`Standing orders for ${site.name}`}
-
             variant="secondary"
             size="small"
             fill
