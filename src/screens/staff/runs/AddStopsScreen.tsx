@@ -30,7 +30,7 @@ export function AddStopsScreen({ route }: ScreenProps<'AddStops'>): ReactNode {
   const { date, runId } = route.params;
   const closeWithToast = useCloseWithToast();
   const query = useGetRunPlanQuery({ date });
-  const [addStops, { error, isLoading }] = useAddStopsMutation();
+  const [addStops, { error, isLoading, reset }] = useAddStopsMutation();
   const [checkedIds, setCheckedIds] = useState<string[]>([]);
   const orders = query.currentData?.unassignedOrders;
   const availableIds = orders?.map(order => order.id) ?? [];
@@ -49,7 +49,7 @@ export function AddStopsScreen({ route }: ScreenProps<'AddStops'>): ReactNode {
 
   const footer = availableIds.length > 0 && (
     <>
-      <ErrorBanner error={error} />
+      <ErrorBanner error={error} onReload={() => query.refetch().then(reset)} />
       <ActionBar>
         <Button
           label={isAllChecked ? 'Clear' : 'Select all'}
