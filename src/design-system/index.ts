@@ -43,6 +43,7 @@ export * from './layout/useIsNarrow';
 export * from './layout/useIsWide';
 export * from './layout/usePaneBack';
 export * from './layout/useSelection';
+export * from './layout/useWindowHeightClass';
 export * from './overlays/Dialog';
 export * from './overlays/DialogProvider';
 export * from './overlays/OptionDialog';

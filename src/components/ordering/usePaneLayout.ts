@@ -1,6 +1,10 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { TWO_PANE_MIN_WIDTH, useIsWide } from '../../design-system';
+import {
+  TWO_PANE_MIN_WIDTH,
+  useIsWide,
+  useWindowHeightClass,
+} from '../../design-system';
 
 const MAX_PANEL_WIDTH = 392;
 const PANEL_WIDTH_RATIO = 0.48;
@@ -9,6 +13,8 @@ const MIN_REGULAR_WIDTH = 355;
 
 interface PaneLayout {
   hasBasketPanel: boolean;
+  /** In a short window, the card would push the first product out of view. */
+  isDeliveryCardInPanel: boolean;
   panelWidth: number;
   columnCount: 1 | 2;
   isCompact: boolean;
@@ -18,6 +24,7 @@ export function usePaneLayout(): PaneLayout {
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const hasBasketPanel = useIsWide();
+  const isShort = useWindowHeightClass() === 'short';
   const width = windowWidth - insets.left - insets.right;
   const panelWidth = hasBasketPanel
     ? Math.min(width * PANEL_WIDTH_RATIO, MAX_PANEL_WIDTH)
@@ -25,6 +32,7 @@ export function usePaneLayout(): PaneLayout {
   const textScale = Math.max(fontScale, 1);
   return {
     hasBasketPanel,
+    isDeliveryCardInPanel: hasBasketPanel && isShort,
     panelWidth,
     columnCount: (width - panelWidth) / textScale >= TWO_PANE_MIN_WIDTH ? 2 : 1,
     isCompact: (panelWidth || width) / textScale < MIN_REGULAR_WIDTH,

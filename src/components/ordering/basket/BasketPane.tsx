@@ -26,7 +26,7 @@ import { BasketTotals } from './BasketTotals';
 import { OrderNotesRow } from './OrderNotesRow';
 
 export interface BasketPaneProps {
-  /** As a side panel, the pane leaves `header` and `deliveryCard` to the catalogue. */
+  /** As a side panel, the pane leaves `header` to the catalogue, and `deliveryCard` too unless the window is short. */
   header: ReactNode;
   deliveryCard?: ReactNode;
   panelTitle: string;
@@ -50,7 +50,11 @@ export function BasketPane({
   onBrowse,
   ...props
 }: BasketPaneProps): ReactNode {
-  const { hasBasketPanel: isPanel, isCompact } = usePaneLayout();
+  const {
+    hasBasketPanel: isPanel,
+    isDeliveryCardInPanel,
+    isCompact,
+  } = usePaneLayout();
   const { basket, catalogueQuery, productsById, totals } = usePricedBasket();
   const refreshAll = useRefreshAll(catalogueQuery);
   const isEmpty = basket.lines.length === 0;
@@ -115,7 +119,12 @@ export function BasketPane({
       </Row>
     );
     return (
-      <Screen isPanel header={title} footer={footer}>
+      <Screen
+        isPanel
+        header={title}
+        toolbar={isDeliveryCardInPanel && props.deliveryCard}
+        footer={footer}
+      >
         <ScreenList items={lines ?? []} {...listProps} />
       </Screen>
     );

@@ -61,6 +61,8 @@ export function CataloguePane({
   const allProducts = list.query.currentData?.products ?? [];
   const openProduct = allProducts.find(({ id }) => id === openProductId);
   const isGrid = columnCount > 1;
+  const hasDeliveryCard =
+    Boolean(deliveryCard) && !layout.isDeliveryCardInPanel;
 
   function renderProduct(product: CatalogueProduct): ReactNode {
     const row = (
@@ -78,7 +80,7 @@ export function CataloguePane({
     <Screen
       isFullWidth
       header={
-        isGrid && deliveryCard ? (
+        isGrid && hasDeliveryCard ? (
           <Row gap="md">
             <Column fill>{header}</Column>
             <Column fill>{deliveryCard}</Column>
@@ -89,7 +91,7 @@ export function CataloguePane({
       }
       toolbar={
         <>
-          {!isGrid && deliveryCard}
+          {!isGrid && hasDeliveryCard && deliveryCard}
           <CatalogueFilters
             list={list}
             onChange={() => listRef.current?.scrollToTop()}
