@@ -127,6 +127,7 @@ test('sales', async ({ page, recorder }) => {
   });
   await selectRadio(page, 'Dates');
   await recorder.captureState('sales-custom-dates');
+  await recorder.captureDialog('sales-date-dialog', /^From:/);
   await pressButton(page, 'Export for Xero');
   await recorder.captureState('xero-export');
 });

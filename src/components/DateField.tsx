@@ -6,6 +6,7 @@ import {
   Dialog,
   type FieldProps,
   PickerField,
+  useDialogs,
 } from '../design-system';
 import { formatDate } from '../domain/dates';
 import { useToday } from '../hooks/useSupplierTime';
@@ -64,5 +65,40 @@ export function DateField({
         />
       )}
     </>
+  );
+}
+
+/**
+ * A DateField whose calendar stays open when a resize remounts a Screen's toolbar.
+ * Inside a Dialog use DateField, because iOS cannot present two sibling Modals.
+ */
+export function ToolbarDateField({
+  value,
+  onChange,
+  isDateEnabled,
+  ...fieldProps
+}: DateFieldProps): ReactNode {
+  const today = useToday();
+  const dialogs = useDialogs();
+
+  function showCalendar(): void {
+    dialogs.showDialog(closeDialog => (
+      <DateDialog
+        title={fieldProps.label}
+        value={value}
+        onChange={onChange}
+        isDateEnabled={isDateEnabled}
+        onClose={closeDialog}
+      />
+    ));
+  }
+
+  return (
+    <PickerField
+      icon={CalendarDays}
+      valueText={value && formatDate(value, today)}
+      onPress={showCalendar}
+      {...fieldProps}
+    />
   );
 }

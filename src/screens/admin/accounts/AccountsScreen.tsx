@@ -6,7 +6,7 @@ import {
   type SalesReport,
   useGetSalesReportQuery,
 } from '../../../api/api.generated';
-import { DateField } from '../../../components/DateField';
+import { ToolbarDateField } from '../../../components/DateField';
 import { ProductThumbnail } from '../../../components/ProductThumbnail';
 import { QueryView } from '../../../components/QueryView';
 import {
@@ -74,14 +74,14 @@ function PeriodPicker({
       {!preset && (
         <Card padding="md">
           <Row align="flex-start">
-            <DateField
+            <ToolbarDateField
               label="From"
               fill
               value={range.startDate}
               isDateEnabled={isDateEnabled}
               onChange={date => onChange({ range: setStartDate(range, date) })}
             />
-            <DateField
+            <ToolbarDateField
               label="To"
               fill
               value={range.endDate}
