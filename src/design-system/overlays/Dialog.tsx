@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../components/Button';
 import { Row } from '../components/Flex';
 import { Text } from '../components/Text';
+import { useWindowHeightClass } from '../layout/useWindowHeightClass';
 import { createStylesHook } from '../theme';
 import { radius, spacing } from '../tokens/layout';
 import { motion } from '../tokens/motion';
@@ -35,6 +36,7 @@ export function Dialog({
 }: DialogProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isShort = useWindowHeightClass() === 'short';
   const isMotionReduced = useReducedMotion();
   const isTopModal = useIsTopModal();
   if (!isTopModal) {
@@ -45,6 +47,7 @@ export function Dialog({
     <View
       style={[
         styles.card,
+        isShort && styles.wideCard,
         {
           marginTop: insets.top + spacing.md,
           marginBottom: insets.bottom + spacing.md,
@@ -110,6 +113,8 @@ const useStyles = createStylesHook(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  // Fewer lines wrap, which keeps the buttons in view in a short window.
+  wideCard: { maxWidth: 600 },
   header: { padding: spacing.lg, paddingBottom: spacing.sm },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: 0 },
   scroll: { flexGrow: 0 },

@@ -10,6 +10,7 @@ import {
   SegmentedControl,
   Text,
   TextField,
+  useWindowHeightClass,
 } from '../../../design-system';
 import { formatMoney } from '../../../domain/money';
 import { adjustPrice } from '../../../domain/prices';
@@ -21,6 +22,7 @@ import {
 import type { PriceDraft } from './usePriceDraft';
 
 const EXAMPLE_COUNT = 3;
+const SHORT_WINDOW_EXAMPLE_COUNT = 1;
 const MAX_PERCENTAGE = 99;
 const DIRECTIONS = [
   { value: 1, label: 'Raise' },
@@ -75,7 +77,9 @@ export function PercentageDialog({
   const pricedProducts = products.filter(
     ({ id }) => draft.getPrice(id) !== null,
   );
-  const hiddenCount = pricedProducts.length - EXAMPLE_COUNT;
+  const isShort = useWindowHeightClass() === 'short';
+  const exampleCount = isShort ? SHORT_WINDOW_EXAMPLE_COUNT : EXAMPLE_COUNT;
+  const hiddenCount = pricedProducts.length - exampleCount;
 
   function previewPrices(): void {
     setIsSubmitted(true);
@@ -113,7 +117,7 @@ export function PercentageDialog({
         onChangeText={setText}
       />
       <Card padding="md" gap="sm">
-        {pricedProducts.slice(0, EXAMPLE_COUNT).map(({ id, name }) => (
+        {pricedProducts.slice(0, exampleCount).map(({ id, name }) => (
           <PriceExample
             key={id}
             name={name}
