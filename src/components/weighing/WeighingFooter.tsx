@@ -6,6 +6,7 @@ import {
   Banner,
   Button,
   type ButtonProps,
+  useIsWide,
 } from '../../design-system';
 import { formatWeight } from '../../domain/quantities';
 import type { WeightEntry } from './useWeightEntry';
@@ -60,6 +61,7 @@ export function WeighingFooter({
   summary,
   action,
 }: WeighingFooterProps): ReactNode {
+  const isWide = useIsWide();
   return (
     <>
       {entry.rejectedField && (
@@ -69,13 +71,14 @@ export function WeighingFooter({
       <ActionBar summary={summary}>
         {entry.hasNextField ? (
           <Button
+            fill={isWide}
             label="Next"
             accessibilityLabel="Next weight"
             icon={ArrowDown}
             onPress={entry.handlers.focusNextField}
           />
         ) : (
-          <Button {...action} />
+          <Button fill={isWide} {...action} />
         )}
       </ActionBar>
     </>
