@@ -17,6 +17,11 @@ export interface EmptyStateProps {
   secondaryAction?: ButtonProps;
 }
 
+/** Makes the last space of `text` non-breaking, so that its last line has at least two words. */
+function joinLastTwoWords(text: string): string {
+  return text.replace(/ (\S+)$/, '\u00a0$1');
+}
+
 function HorizontalEmptyState({
   icon,
   title,
@@ -65,7 +70,7 @@ export function EmptyState(props: EmptyStateProps): ReactNode {
           {title}
         </Text>
         <Text color="textSecondary" align="center">
-          {message}
+          {joinLastTwoWords(message)}
         </Text>
       </Column>
       {action && (
