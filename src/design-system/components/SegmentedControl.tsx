@@ -57,7 +57,7 @@ const useStyles = createStylesHook(colors => ({
   track: {
     padding: 3,
     borderRadius: radius.button,
-    backgroundColor: colors.track,
+    backgroundColor: colors.segmentTrack,
   },
   segment: {
     flex: 1,
@@ -66,5 +66,5 @@ const useStyles = createStylesHook(colors => ({
     paddingHorizontal: spacing.xs,
     borderRadius: radius.control,
   },
-  selected: { backgroundColor: colors.card, boxShadow: shadows.card },
+  selected: { backgroundColor: colors.segmentThumb, boxShadow: shadows.card },
 }));
