@@ -23,5 +23,13 @@ export function toRecordSet<Row extends object>(
   table: keyof DB,
   rows: Row[],
 ): RawBuilder<Row> {
-  return sql<Row>`json_populate_recordset(null::${sql.table(table)}, ${serializeRecords(rows)})`;
+  return parseRecordSet(table, serializeRecords(rows));
+}
+
+/** Reads `json`, a result of `serializeRecords`, as rows of `table`. */
+export function parseRecordSet<Row>(
+  table: keyof DB,
+  json: string,
+): RawBuilder<Row> {
+  return sql<Row>`json_populate_recordset(null::${sql.table(table)}, ${json})`;
 }

@@ -1,8 +1,9 @@
 import { Injectable } from '@nestjs/common';
-import { type SelectQueryBuilder, sql } from 'kysely';
+import { type Compilable, type SelectQueryBuilder, sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { Database } from '../database/database.js';
 import { matchAnyId } from '../database/expressions.js';
+import { ReusableQuery } from '../database/reusable-query.js';
 import type { DB } from '../database/tables.generated.js';
 import type { OrderableDate, PlaceOrderRequest } from './ordering.dto.js';
 import type { TradingTerms } from './trading-terms.js';
@@ -17,39 +18,25 @@ export interface PlacementContext extends TradingTerms {
 
 @Injectable()
 export class OrderingRepository {
+  private readonly placementContextQuery = new ReusableQuery(
+    this.selectPlacementContext.bind(this),
+  );
+
   constructor(private readonly database: Database) {}
 
   /** Returns undefined when the site is unknown to the actor or archived. */
-  findPlacementContext(
+  async findPlacementContext(
     supplierId: string,
     { siteId, deliveryDate, clientId }: PlaceOrderRequest,
   ): Promise<PlacementContext | undefined> {
-    return this.selectTradingTerms(supplierId, siteId)
-      .select(({ selectFrom }) => [
-        selectFrom('deliveryDays')
-          .select('cutoffAt')
-          .where(eb => eb.and({ supplierId, date: deliveryDate, open: true }))
-          .as('cutoffAt'),
-        jsonObjectFrom(
-          selectFrom('orders')
-            .select(['orders.id', 'requestHash'])
-            .where(eb => eb.and({ supplierId, clientId }))
-            .whereRef('orders.customerId', '=', 'sites.customerId'),
-        ).as('previousAttempt'),
-        selectFrom('orders')
-          .select('orders.id')
-          .where(eb =>
-            eb.and({
-              supplierId,
-              siteId,
-              deliveryDate,
-              status: sql.lit('open' as const),
-            }),
-          )
-          .as('openOrderId'),
-      ])
-      .where('sites.archived', '=', false)
-      .executeTakeFirst();
+    const [context] = await this.placementContextQuery.execute(
+      this.database.query,
+      supplierId,
+      siteId,
+      deliveryDate,
+      clientId,
+    );
+    return context;
   }
 
   findProductNames(
@@ -104,6 +91,39 @@ export class OrderingRepository {
       .where('date', '>=', startDate)
       .orderBy('date')
       .execute();
+  }
+
+  private selectPlacementContext(
+    supplierId: string,
+    siteId: string,
+    deliveryDate: string,
+    clientId: string,
+  ): Compilable<PlacementContext> {
+    return this.selectTradingTerms(supplierId, siteId)
+      .select(({ selectFrom }) => [
+        selectFrom('deliveryDays')
+          .select('cutoffAt')
+          .where(eb => eb.and({ supplierId, date: deliveryDate, open: true }))
+          .as('cutoffAt'),
+        jsonObjectFrom(
+          selectFrom('orders')
+            .select(['orders.id', 'requestHash'])
+            .where(eb => eb.and({ supplierId, clientId }))
+            .whereRef('orders.customerId', '=', 'sites.customerId'),
+        ).as('previousAttempt'),
+        selectFrom('orders')
+          .select('orders.id')
+          .where(eb =>
+            eb.and({
+              supplierId,
+              siteId,
+              deliveryDate,
+              status: sql.lit('open' as const),
+            }),
+          )
+          .as('openOrderId'),
+      ])
+      .where('sites.archived', '=', false);
   }
 
   private selectTradingTerms(

@@ -1,11 +1,12 @@
 import { Injectable } from '@nestjs/common';
-import { type SelectQueryBuilder, sql } from 'kysely';
+import { type Compilable, type SelectQueryBuilder, sql } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { z } from 'zod';
 import { parseCursor } from '../common/pagination.js';
 import { dateSchema } from '../common/schemas.js';
 import { Database } from '../database/database.js';
 import { matchSubstring } from '../database/expressions.js';
+import { ReusableQuery } from '../database/reusable-query.js';
 import type { DB, OrderStatus } from '../database/tables.generated.js';
 import {
   ORDER_LINE_COLUMNS,
@@ -34,6 +35,10 @@ const sortKeySchema = z.tuple([dateSchema, z.coerce.number().pipe(z.int32())]);
 /** Reads orders in the shape of the API's responses. */
 @Injectable()
 export class OrderQueryRepository {
+  private readonly detailQuery = new ReusableQuery(
+    this.selectDetail.bind(this),
+  );
+
   constructor(private readonly database: Database) {}
 
   selectSummaries(
@@ -128,10 +133,22 @@ export class OrderQueryRepository {
       .execute();
   }
 
-  findDetail(
+  async findDetail(
     supplierId: string,
     orderId: string,
   ): Promise<OrderDetailRow | undefined> {
+    const [order] = await this.detailQuery.execute(
+      this.database.query,
+      supplierId,
+      orderId,
+    );
+    return order;
+  }
+
+  private selectDetail(
+    supplierId: string,
+    orderId: string,
+  ): Compilable<OrderDetailRow> {
     const { query } = this.database;
     const key = { supplierId, orderId };
     const lines = query
@@ -181,7 +198,6 @@ export class OrderQueryRepository {
           'runPosition',
         ),
       ])
-      .where('id', '=', orderId)
-      .executeTakeFirst();
+      .where('id', '=', orderId);
   }
 }

@@ -1,9 +1,24 @@
 import { Injectable } from '@nestjs/common';
-import { type Insertable, sql, type Updateable } from 'kysely';
+import {
+  type Compilable,
+  type Insertable,
+  type Selectable,
+  sql,
+  type Updateable,
+} from 'kysely';
 import { Database } from '../database/database.js';
 import { matchAnyId } from '../database/expressions.js';
-import { toRecordSet } from '../database/record-set.js';
-import type { OrderEvents, Orders } from '../database/tables.generated.js';
+import {
+  parseRecordSet,
+  serializeRecords,
+  toRecordSet,
+} from '../database/record-set.js';
+import { ReusableQuery } from '../database/reusable-query.js';
+import type {
+  OrderEvents,
+  OrderLines,
+  Orders,
+} from '../database/tables.generated.js';
 import {
   ORDER_LINE_COLUMNS,
   type OrderLine,
@@ -27,6 +42,10 @@ const EVENT_COLUMNS = [
 /** Locks and writes orders. Each method is one statement, whatever the number of rows. */
 @Injectable()
 export class OrderRepository {
+  private readonly lineUpsertQuery = new ReusableQuery(
+    this.buildLineUpsert.bind(this),
+  );
+
   constructor(private readonly database: Database) {}
 
   findOrder(
@@ -127,36 +146,10 @@ export class OrderRepository {
       ({ order: { id, supplierId, customerId }, lines }) =>
         lines.map(line => ({ ...line, supplierId, customerId, orderId: id })),
     );
-    const columns = [
-      'supplierId',
-      'customerId',
-      'orderId',
-      ...ORDER_LINE_COLUMNS,
-    ] as const;
-    await this.database.query
-      .insertInto('orderLines')
-      .columns(columns)
-      .expression(eb =>
-        eb
-          .selectFrom(toRecordSet('orderLines', rows).as('line'))
-          .select(columns),
-      )
-      .onConflict(conflict =>
-        conflict.column('id').doUpdateSet(eb => ({
-          position: eb.ref('excluded.position'),
-          orderedQty: eb.ref('excluded.orderedQty'),
-          approvedQty: eb.ref('excluded.approvedQty'),
-          actualWeightKg: eb.ref('excluded.actualWeightKg'),
-          deliveredQty: eb.ref('excluded.deliveredQty'),
-          lineTotalMinor: eb.ref('excluded.lineTotalMinor'),
-          vatMinor: eb.ref('excluded.vatMinor'),
-          isEstimate: eb.ref('excluded.isEstimate'),
-          note: eb.ref('excluded.note'),
-          batchReference: eb.ref('excluded.batchReference'),
-          substitutesProductId: eb.ref('excluded.substitutesProductId'),
-        })),
-      )
-      .execute();
+    await this.lineUpsertQuery.execute(
+      this.database.query,
+      serializeRecords(rows),
+    );
   }
 
   /** Sets each line's vatRate to its product's, or to 0. The caller recalculates the amounts. */
@@ -199,6 +192,42 @@ export class OrderRepository {
           .select(EVENT_COLUMNS),
       )
       .execute();
+  }
+
+  private buildLineUpsert(linesJson: string): Compilable {
+    const columns = [
+      'supplierId',
+      'customerId',
+      'orderId',
+      ...ORDER_LINE_COLUMNS,
+    ] as const;
+    return this.database.query
+      .insertInto('orderLines')
+      .columns(columns)
+      .expression(eb =>
+        eb
+          .selectFrom(
+            parseRecordSet<Selectable<OrderLines>>('orderLines', linesJson).as(
+              'line',
+            ),
+          )
+          .select(columns),
+      )
+      .onConflict(conflict =>
+        conflict.column('id').doUpdateSet(eb => ({
+          position: eb.ref('excluded.position'),
+          orderedQty: eb.ref('excluded.orderedQty'),
+          approvedQty: eb.ref('excluded.approvedQty'),
+          actualWeightKg: eb.ref('excluded.actualWeightKg'),
+          deliveredQty: eb.ref('excluded.deliveredQty'),
+          lineTotalMinor: eb.ref('excluded.lineTotalMinor'),
+          vatMinor: eb.ref('excluded.vatMinor'),
+          isEstimate: eb.ref('excluded.isEstimate'),
+          note: eb.ref('excluded.note'),
+          batchReference: eb.ref('excluded.batchReference'),
+          substitutesProductId: eb.ref('excluded.substitutesProductId'),
+        })),
+      );
   }
 
   /** Locks in id order, so that two bulk operations cannot deadlock. */

@@ -6,6 +6,7 @@ import type { SupplierContext } from '../common/actor.js';
 import { Clock } from '../common/clock.js';
 import { Database } from '../database/database.js';
 import { matchAnyId } from '../database/expressions.js';
+import { ReusableQuery } from '../database/reusable-query.js';
 import type { CategoryIcon, DB } from '../database/tables.generated.js';
 
 /** A product as one customer can order it today. */
@@ -30,11 +31,26 @@ export interface PricedProduct {
 
 type PricedProductQuery = Pick<
   SelectQueryBuilder<DB, 'products', PricedProduct>,
-  'as' | 'execute'
+  'as'
 >;
 
 @Injectable()
 export class PriceRepository {
+  private readonly pricedProductsQuery = new ReusableQuery(
+    (
+      supplierId: string,
+      customerId: string,
+      date: string,
+      productIds: string[],
+    ) =>
+      this.database.query
+        .selectFrom(
+          this.selectPricesOnDate(supplierId, customerId, date).as('product'),
+        )
+        .selectAll()
+        .where(matchAnyId('id', productIds)),
+  );
+
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
@@ -43,18 +59,31 @@ export class PriceRepository {
   findPricedProducts(
     context: SupplierContext,
     customerId: string,
-    productIds?: string[],
+    productIds: string[],
   ): Promise<PricedProduct[]> {
-    return this.selectPricedProducts(context, customerId, productIds).execute();
+    return this.pricedProductsQuery.execute(
+      this.database.query,
+      context.supplierId,
+      customerId,
+      this.clock.getToday(context.timezone),
+      productIds,
+    );
   }
 
-  /** Selects the active products that have a price for the customer, optionally only `productIds`. */
+  /** Selects the active products that have a price for the customer today. */
   selectPricedProducts(
-    context: SupplierContext,
+    { supplierId, timezone }: SupplierContext,
     customerId: string,
-    productIds?: string[],
   ): PricedProductQuery {
-    const { supplierId } = context;
+    const today = this.clock.getToday(timezone);
+    return this.selectPricesOnDate(supplierId, customerId, today);
+  }
+
+  private selectPricesOnDate(
+    supplierId: string,
+    customerId: string,
+    date: string,
+  ): PricedProductQuery {
     const { query } = this.database;
     const priceListId = query
       .selectFrom('customers')
@@ -64,7 +93,7 @@ export class PriceRepository {
       .selectFrom('suppliers')
       .select('vatNumber')
       .where('id', '=', supplierId);
-    const activeOffers = this.selectActiveOffers(context, customerId);
+    const activeOffers = this.selectActiveOffers(supplierId, customerId, date);
     const unitPrice = sql<number>`coalesce(offer.price_minor, item.unit_price_minor)`;
 
     return query
@@ -97,10 +126,7 @@ export class PriceRepository {
       ])
       .where('products.supplierId', '=', supplierId)
       .where('products.active', '=', true)
-      .where(unitPrice, 'is not', null)
-      .where(
-        productIds ? matchAnyId('products.id', productIds) : sql.lit(true),
-      );
+      .where(unitPrice, 'is not', null);
   }
 
   /**
@@ -111,6 +137,11 @@ export class PriceRepository {
     context: SupplierContext,
     customerId: string,
   ): Promise<string | undefined> {
+    const activeOffers = this.selectActiveOffers(
+      context.supplierId,
+      customerId,
+      this.clock.getToday(context.timezone),
+    );
     const inputs = await this.database.query
       .selectFrom('customers')
       .innerJoin('suppliers', 'suppliers.id', 'customers.supplierId')
@@ -121,7 +152,7 @@ export class PriceRepository {
           .select(sql`string_agg(id::text, ',' order by id)`.as('ids'))
           .where('supplierId', '=', context.supplierId)
           .as('revisions'),
-        selectFrom(this.selectActiveOffers(context, customerId).as('offer'))
+        selectFrom(activeOffers.as('offer'))
           .select(
             sql`string_agg(offer::text, ',' order by product_id)`.as('prices'),
           )
@@ -133,22 +164,22 @@ export class PriceRepository {
     return inputs && hash('sha256', JSON.stringify(inputs), 'base64url');
   }
 
-  /** Selects each product's lowest offer price for the customer today. */
+  /** Selects each product's lowest offer price for the customer on `date`. */
   private selectActiveOffers(
-    { supplierId, timezone }: SupplierContext,
+    supplierId: string,
     customerId: string,
+    date: string,
   ): SelectQueryBuilder<
     DB,
     'offers',
     { productId: string; priceMinor: number }
   > {
-    const today = this.clock.getToday(timezone);
     return this.database.query
       .selectFrom('offers')
       .select(eb => ['productId', eb.fn.min('priceMinor').as('priceMinor')])
       .where('supplierId', '=', supplierId)
-      .where('startsOn', '<=', today)
-      .where('endsOn', '>=', today)
+      .where('startsOn', '<=', date)
+      .where('endsOn', '>=', date)
       .where(
         sql<boolean>`(customer_ids is null or ${customerId} = any(customer_ids))`,
       )
