@@ -35,3 +35,9 @@ body,
   content-visibility: hidden;
   pointer-events: none !important;
 }
+
+/* simulateFontScale.ts sets the attribute and the variables. */
+[data-font-scaled] {
+  font-size: calc(var(--font-size) * var(--font-scale)) !important;
+  line-height: calc(var(--line-height) * var(--font-scale)) !important;
+}

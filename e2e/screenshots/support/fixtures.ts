@@ -9,6 +9,12 @@ export const test = e2eTest.extend<{ recorder: ScreenRecorder }>({
     if (settings.hasLongNames) {
       await context.route(/\/api\/(?!imports)/, respondWithLongNames);
     }
+    if (settings.fontScale) {
+      await context.addInitScript(
+        fontScale => localStorage.setItem('fontScale', fontScale),
+        settings.fontScale,
+      );
+    }
     const api = new ApiInterceptor(page);
     await api.install();
     const devTools = await context.newCDPSession(page);

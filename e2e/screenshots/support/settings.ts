@@ -24,6 +24,16 @@ function readListVariable<Value extends string>(
   return allowedValues.filter(value => values.includes(value));
 }
 
+function readFontScale() {
+  const value = process.env.SCREENSHOT_FONT_SCALE;
+  if (value && !(Number(value) > 0)) {
+    throw new Error(
+      `Invalid SCREENSHOT_FONT_SCALE=${value}; expected a positive number`,
+    );
+  }
+  return value;
+}
+
 export const settings = {
   namePattern: new RegExp(process.env.SCREENSHOT_NAME ?? ''),
   sizes: readListVariable(
@@ -32,4 +42,5 @@ export const settings = {
   ),
   themes: readListVariable<ThemeName>('SCREENSHOT_THEMES', ['light', 'dark']),
   hasLongNames: process.env.SCREENSHOT_LONG_NAMES === '1',
+  fontScale: readFontScale(),
 };
