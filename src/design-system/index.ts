@@ -40,6 +40,7 @@ export * from './layout/TabBar';
 export * from './layout/layoutContexts';
 export * from './layout/unsavedChanges';
 export * from './layout/useIsNarrow';
+export * from './layout/useIsShort';
 export * from './layout/useIsWide';
 export * from './layout/usePaneBack';
 export * from './layout/useSelection';

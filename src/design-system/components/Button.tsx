@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from 'react';
+import { createContext, type ReactNode, useContext, useRef } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useColors } from '../theme';
 import type { ColorName } from '../tokens/colors';
@@ -20,13 +20,18 @@ const COLORS_BY_VARIANT = {
 
 export type ButtonVariant = keyof typeof COLORS_BY_VARIANT;
 
+type ButtonSize = 'regular' | 'small';
+
+/** The size of the buttons inside it that set none. */
+export const ButtonSizeContext = createContext<ButtonSize>('regular');
+
 export interface ButtonProps {
   label: string;
   /** While a returned promise is pending, further presses are ignored. */
   onPress: () => unknown;
   accessibilityLabel?: string;
   variant?: ButtonVariant;
-  size?: 'regular' | 'small';
+  size?: ButtonSize;
   icon?: IconComponent;
   isLoading?: boolean;
   disabled?: boolean;
@@ -39,13 +44,15 @@ export function Button({
   onPress,
   accessibilityLabel = label,
   variant = 'primary',
-  size = 'regular',
+  size: ownSize,
   icon,
   isLoading,
   disabled,
   fill,
 }: ButtonProps): ReactNode {
   const colors = useColors();
+  const defaultSize = useContext(ButtonSizeContext);
+  const size = ownSize ?? defaultSize;
   const isPressPending = useRef(false);
   // Without an icon to replace, the spinner covers the label, so that the button keeps its size.
   const isLabelHidden = isLoading && !icon;

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
+import { ButtonSizeContext } from '../components/Button';
 import { Column, type FlexProps, Row } from '../components/Flex';
 import { Text } from '../components/Text';
 import { createStylesHook } from '../theme';
 import { radius, shadows, spacing } from '../tokens/layout';
+import { useIsShort } from './useIsShort';
 
 /** The rounded, raised surface of headers, action bars and the tab bar. */
 export function FloatingBar({ style, ...props }: FlexProps): ReactNode {
@@ -18,13 +20,15 @@ interface ActionBarProps {
 /** A Screen's footer, which holds its main buttons. */
 export function ActionBar({ summary, children }: ActionBarProps): ReactNode {
   const styles = useStyles();
+  const isShort = useIsShort();
   return (
-    <FloatingBar style={styles.actionBar}>
+    <FloatingBar style={isShort ? styles.compactActionBar : styles.actionBar}>
       {summary && (
         <Column
           accessible
           style={[
             styles.summary,
+            isShort && styles.compactSummary,
             Boolean(summary.detail) && styles.limitedSummary,
           ]}
         >
@@ -46,7 +50,9 @@ export function ActionBar({ summary, children }: ActionBarProps): ReactNode {
           ) : null}
         </Column>
       )}
-      {children}
+      <ButtonSizeContext value={isShort ? 'small' : 'regular'}>
+        {children}
+      </ButtonSizeContext>
     </FloatingBar>
   );
 }
@@ -60,6 +66,11 @@ const useStyles = createStylesHook(colors => ({
     boxShadow: shadows.floating,
   },
   actionBar: { padding: 10 },
+  compactActionBar: {
+    padding: spacing.xs,
+    borderRadius: radius.control + spacing.xs,
+  },
   summary: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
+  compactSummary: { paddingLeft: spacing.md },
   limitedSummary: { maxWidth: '48%' },
 }));

@@ -4,9 +4,10 @@ import { StyleSheet } from 'react-native';
 import { IconButton } from '../components/Button';
 import { Column } from '../components/Flex';
 import { Text } from '../components/Text';
-import { spacing } from '../tokens/layout';
+import { radius, spacing } from '../tokens/layout';
 import { FloatingBar } from './FloatingBar';
 import { BackActionContext } from './layoutContexts';
+import { useIsShort } from './useIsShort';
 
 interface HeaderProps {
   title: string;
@@ -17,8 +18,15 @@ interface HeaderProps {
 /** The bar of a header with custom content. It has a back button wherever there is a way back. */
 export function HeaderBar({ children }: { children: ReactNode }): ReactNode {
   const goBack = useContext(BackActionContext);
+  const isShort = useIsShort();
   return (
-    <FloatingBar style={styles.bar}>
+    <FloatingBar
+      style={
+        isShort
+          ? [styles.compactBar, !goBack && styles.leadingInset]
+          : styles.bar
+      }
+    >
       {goBack && (
         <IconButton icon={ChevronLeft} label="Back" onPress={goBack} />
       )}
@@ -40,7 +48,7 @@ export function Header({ title, subtitle, trailing }: HeaderProps): ReactNode {
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={1.4}>
             {subtitle}
           </Text>
         ) : null}
@@ -56,5 +64,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     paddingVertical: 7,
   },
+  compactBar: { minHeight: 50, padding: 2, borderRadius: radius.button },
+  leadingInset: { paddingLeft: 10 },
   text: { paddingHorizontal: spacing.xs },
 });

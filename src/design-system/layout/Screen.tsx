@@ -39,7 +39,10 @@ export function Screen({
   const tabBar = useContext(TabBarContext);
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
 
-  const isHeaderPinned = isHeaderAlwaysPinned || heightClass !== 'short';
+  const isShort = heightClass === 'short';
+  const gap = isShort ? 'sm' : 'md';
+  const blockStyle = { marginBottom: spacing[gap] };
+  const isHeaderPinned = isHeaderAlwaysPinned || !isShort;
   const isToolbarPinned = heightClass === 'tall';
   const bottomInset =
     Math.max(insets.bottom, spacing.md) +
@@ -48,10 +51,10 @@ export function Screen({
   const footerBottom = isPanel ? spacing.md : bottomInset;
   const footerHeight = footer ? measuredFooterHeight : 0;
   const headerBlock = header ? (
-    <Column style={styles.block}>{header}</Column>
+    <Column style={blockStyle}>{header}</Column>
   ) : null;
   const toolbarBlock = toolbar ? (
-    <Column gap="md" style={styles.block}>
+    <Column gap={gap} style={blockStyle}>
       {toolbar}
     </Column>
   ) : null;
@@ -71,7 +74,7 @@ export function Screen({
       style={[
         styles.screen,
         {
-          paddingTop: insets.top + spacing.md,
+          paddingTop: insets.top + spacing[gap],
           paddingLeft: insets.left,
           paddingRight: insets.right,
         },
@@ -103,7 +106,7 @@ export function Screen({
               ]}
             />
             <Column
-              gap="sm"
+              gap={isShort ? 'xs' : 'sm'}
               onLayout={event =>
                 setMeasuredFooterHeight(event.nativeEvent.layout.height)
               }
@@ -128,7 +131,6 @@ const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.muted,
   },
   pinned: { zIndex: 1, paddingHorizontal: spacing.lg },
-  block: { marginBottom: spacing.md },
   // Hides the content that would show between and below the footer's bars.
   footerUnderlay: {
     position: 'absolute',
