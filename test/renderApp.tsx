@@ -10,6 +10,7 @@ import {
 } from './fakeDevice/createFakeDevice';
 
 export const PHONE_SIZE = { width: 390, height: 844 };
+export const LANDSCAPE_SIZE = { width: 844, height: 390 };
 export const TABLET_SIZE = { width: 1180, height: 820 };
 
 const config = { apiUrl: 'https://api.test.example', appVersion: '1.2.3' };

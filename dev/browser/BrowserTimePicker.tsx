@@ -29,7 +29,13 @@ export function BrowserTimePicker({
     font: `28px ${fonts.bold}`,
   };
   return (
-    <Dialog title={title} onClose={onCancel}>
+    <Dialog
+      title={title}
+      onClose={onCancel}
+      actions={
+        <Button label="Done" disabled={!time} onPress={() => onConfirm(time)} />
+      }
+    >
       <input
         type="time"
         aria-label="Time"
@@ -37,7 +43,6 @@ export function BrowserTimePicker({
         onChange={event => setTime(event.target.value)}
         style={style}
       />
-      <Button label="Done" disabled={!time} onPress={() => onConfirm(time)} />
     </Dialog>
   );
 }

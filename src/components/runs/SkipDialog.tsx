@@ -53,7 +53,23 @@ export function SkipDialog({
   }
 
   return (
-    <Dialog title="What went wrong?" onClose={onClose}>
+    <Dialog
+      title="What went wrong?"
+      onClose={onClose}
+      actions={
+        <>
+          {errorMessage ? (
+            <Banner tone="danger" message={errorMessage} />
+          ) : null}
+          <Button
+            label="Mark as not delivered"
+            variant="danger"
+            isLoading={isSubmitting}
+            onPress={submitReason}
+          />
+        </>
+      }
+    >
       <Text color="textSecondary">
         Nothing is charged. The office and the customer see the reason.
       </Text>
@@ -74,13 +90,6 @@ export function SkipDialog({
         maxLength={MAX_NOTE_LENGTH}
         errorMessage={wasSubmitted && !isValid ? validationMessage : undefined}
         multiline
-      />
-      {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
-      <Button
-        label="Mark as not delivered"
-        variant="danger"
-        isLoading={isSubmitting}
-        onPress={submitReason}
       />
     </Dialog>
   );

@@ -1,13 +1,16 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAvoidingView,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '../components/Button';
-import { Row } from '../components/Flex';
+import { ButtonSizeContext, IconButton } from '../components/Button';
+import { Column, Row } from '../components/Flex';
 import { Text } from '../components/Text';
-import { useWindowHeightClass } from '../layout/useWindowHeightClass';
+import { useIsShort } from '../layout/useIsShort';
 import { createStylesHook } from '../theme';
 import { radius, spacing } from '../tokens/layout';
 import { motion } from '../tokens/motion';
@@ -23,6 +26,8 @@ interface DialogProps {
   title: string;
   onClose: () => void;
   children: ReactNode;
+  /** The buttons, and any banner about them. They stay in view while the content scrolls. */
+  actions?: ReactNode;
   /** False when the content has a list that scrolls by itself. */
   isScrollable?: boolean;
 }
@@ -32,17 +37,33 @@ export function Dialog({
   title,
   onClose,
   children,
+  actions,
   isScrollable = true,
 }: DialogProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isShort = useWindowHeightClass() === 'short';
+  const isShort = useIsShort();
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const isMotionReduced = useReducedMotion();
   const isTopModal = useIsTopModal();
   if (!isTopModal) {
     return null;
   }
 
+  // Above the keyboard of a short window, pinned actions would leave no room for the field.
+  const areActionsPinned = !(isShort && isKeyboardVisible);
+  const actionBlock = actions ? (
+    <ButtonSizeContext value={isShort ? 'small' : 'regular'}>
+      <Column
+        gap="sm"
+        style={
+          areActionsPinned && [styles.actions, isShort && styles.compactActions]
+        }
+      >
+        {actions}
+      </Column>
+    </ButtonSizeContext>
+  ) : null;
   const card = (
     <View
       style={[
@@ -54,7 +75,7 @@ export function Dialog({
         },
       ]}
     >
-      <Row style={styles.header}>
+      <Row style={[styles.header, isShort && styles.compactHeader]}>
         <Text role="heading" variant="title" maxFontSizeMultiplier={1.3} fill>
           {title}
         </Text>
@@ -68,10 +89,12 @@ export function Dialog({
           contentContainerStyle={styles.content}
         >
           {children}
+          {!areActionsPinned && actionBlock}
         </ScrollView>
       ) : (
         <View style={[styles.content, styles.shrink]}>{children}</View>
       )}
+      {areActionsPinned && actionBlock}
     </View>
   );
 
@@ -113,9 +136,17 @@ const useStyles = createStylesHook(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  // Fewer lines wrap, which keeps the buttons in view in a short window.
+  // Fewer lines wrap, so more of the content fits a short window.
   wideCard: { maxWidth: 600 },
   header: { padding: spacing.lg, paddingBottom: spacing.sm },
+  compactHeader: { paddingTop: spacing.sm },
+  actions: { padding: spacing.lg, paddingTop: 0 },
+  compactActions: {
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: 0 },
   scroll: { flexGrow: 0 },
   shrink: { flexShrink: 1 },

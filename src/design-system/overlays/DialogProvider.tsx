@@ -10,7 +10,6 @@ import {
   useState,
 } from 'react';
 import { Button, type ButtonVariant } from '../components/Button';
-import { Column } from '../components/Flex';
 import { Text } from '../components/Text';
 import { Dialog } from './Dialog';
 import { ModalStack } from './ModalStack';
@@ -53,18 +52,19 @@ function ChoiceDialog<Value>({
   onClose,
 }: ChoiceRequest<Value> & { onClose: (value?: Value) => void }): ReactNode {
   return (
-    <Dialog title={title} onClose={() => onClose()}>
+    <Dialog
+      title={title}
+      onClose={() => onClose()}
+      actions={choices.map(({ value, label, variant }) => (
+        <Button
+          key={label}
+          label={label}
+          variant={variant}
+          onPress={() => onClose(value)}
+        />
+      ))}
+    >
       <Text color="textSecondary">{message}</Text>
-      <Column gap="sm">
-        {choices.map(({ value, label, variant }) => (
-          <Button
-            key={label}
-            label={label}
-            variant={variant}
-            onPress={() => onClose(value)}
-          />
-        ))}
-      </Column>
     </Dialog>
   );
 }

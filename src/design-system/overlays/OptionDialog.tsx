@@ -79,7 +79,12 @@ export function OptionDialog<Value>({
     );
   }
   return (
-    <Dialog title={title} onClose={onClose} isScrollable={false}>
+    <Dialog
+      title={title}
+      onClose={onClose}
+      isScrollable={false}
+      actions={isMultiple && <Button label="Done" onPress={onClose} />}
+    >
       {options.length > MAX_VISIBLE_OPTION_COUNT && (
         <SearchField
           placeholder="Search"
@@ -112,7 +117,6 @@ export function OptionDialog<Value>({
           )}
         />
       </View>
-      {isMultiple && <Button label="Done" onPress={onClose} />}
     </Dialog>
   );
 }

@@ -43,7 +43,18 @@ export function PromptDialog({
   }
 
   return (
-    <Dialog title={title} onClose={onClose}>
+    <Dialog
+      title={title}
+      onClose={onClose}
+      actions={
+        <Button
+          label={submitLabel}
+          variant={isDestructive ? 'danger' : 'primary'}
+          isLoading={isSubmitting}
+          onPress={submitText}
+        />
+      }
+    >
       {message ? <Text color="textSecondary">{message}</Text> : null}
       <TextField
         autoFocus
@@ -56,12 +67,6 @@ export function PromptDialog({
             onSubmitEditing: submitText,
           })}
         {...field}
-      />
-      <Button
-        label={submitLabel}
-        variant={isDestructive ? 'danger' : 'primary'}
-        isLoading={isSubmitting}
-        onPress={submitText}
       />
     </Dialog>
   );

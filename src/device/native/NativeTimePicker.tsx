@@ -65,7 +65,13 @@ function IosTimePicker({
   const colorScheme = useContext(ColorSchemeContext);
   const [value, setValue] = useState(() => parseTime(initialTime));
   return (
-    <Dialog title={title} onClose={onCancel}>
+    <Dialog
+      title={title}
+      onClose={onCancel}
+      actions={
+        <Button label="Done" onPress={() => onConfirm(formatTime(value))} />
+      }
+    >
       <Column align="center">
         <DateTimePicker
           {...TIME_OPTIONS}
@@ -76,7 +82,6 @@ function IosTimePicker({
           onValueChange={(_event, date) => setValue(date)}
         />
       </Column>
-      <Button label="Done" onPress={() => onConfirm(formatTime(value))} />
     </Dialog>
   );
 }

@@ -40,7 +40,11 @@ function OrderNotesDialog({
   }
 
   return (
-    <Dialog title="Note and PO number" onClose={onClose}>
+    <Dialog
+      title="Note and PO number"
+      onClose={onClose}
+      actions={<Button label="Done" onPress={onClose} />}
+    >
       <TextField
         autoFocus
         multiline
@@ -61,7 +65,6 @@ function OrderNotesDialog({
         onChangeText={poReference => changeBasket({ poReference })}
         onSubmitEditing={onClose}
       />
-      <Button label="Done" onPress={onClose} />
     </Dialog>
   );
 }

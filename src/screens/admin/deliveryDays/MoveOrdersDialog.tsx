@@ -64,22 +64,26 @@ export function MoveOrdersDialog({
     <Dialog
       title={`Move ${formatCount(orders.length, 'order')}`}
       onClose={onClose}
+      actions={
+        <>
+          {warning ? <Banner message={warning} /> : null}
+          <Button
+            label={
+              newDate
+                ? `Move to ${formatDate(newDate, today)}`
+                : 'Choose a delivery day'
+            }
+            disabled={!newDate}
+            onPress={() => newDate && onMove(newDate)}
+          />
+        </>
+      }
     >
       <Calendar
         today={today}
         value={newDate}
         onChange={setNewDate}
         isDateEnabled={candidate => openDates.includes(candidate)}
-      />
-      {warning ? <Banner message={warning} /> : null}
-      <Button
-        label={
-          newDate
-            ? `Move to ${formatDate(newDate, today)}`
-            : 'Choose a delivery day'
-        }
-        disabled={!newDate}
-        onPress={() => newDate && onMove(newDate)}
       />
     </Dialog>
   );

@@ -10,7 +10,6 @@ import {
   SegmentedControl,
   Text,
   TextField,
-  useWindowHeightClass,
 } from '../../../design-system';
 import { formatMoney } from '../../../domain/money';
 import { adjustPrice } from '../../../domain/prices';
@@ -22,7 +21,6 @@ import {
 import type { PriceDraft } from './usePriceDraft';
 
 const EXAMPLE_COUNT = 3;
-const SHORT_WINDOW_EXAMPLE_COUNT = 1;
 const MAX_PERCENTAGE = 99;
 const DIRECTIONS = [
   { value: 1, label: 'Raise' },
@@ -77,9 +75,7 @@ export function PercentageDialog({
   const pricedProducts = products.filter(
     ({ id }) => draft.getPrice(id) !== null,
   );
-  const isShort = useWindowHeightClass() === 'short';
-  const exampleCount = isShort ? SHORT_WINDOW_EXAMPLE_COUNT : EXAMPLE_COUNT;
-  const hiddenCount = pricedProducts.length - exampleCount;
+  const hiddenCount = pricedProducts.length - EXAMPLE_COUNT;
 
   function previewPrices(): void {
     setIsSubmitted(true);
@@ -93,7 +89,16 @@ export function PercentageDialog({
   }
 
   return (
-    <Dialog title="Raise or lower prices" onClose={onClose}>
+    <Dialog
+      title="Raise or lower prices"
+      onClose={onClose}
+      actions={
+        <Button
+          label={`Preview ${formatCount(pricedProducts.length, 'price')}`}
+          onPress={previewPrices}
+        />
+      }
+    >
       <SegmentedControl
         label="Direction"
         options={DIRECTIONS}
@@ -117,7 +122,7 @@ export function PercentageDialog({
         onChangeText={setText}
       />
       <Card padding="md" gap="sm">
-        {pricedProducts.slice(0, exampleCount).map(({ id, name }) => (
+        {pricedProducts.slice(0, EXAMPLE_COUNT).map(({ id, name }) => (
           <PriceExample
             key={id}
             name={name}
@@ -129,10 +134,6 @@ export function PercentageDialog({
           <Text variant="caption">{`and ${formatQuantity(hiddenCount)} more`}</Text>
         )}
       </Card>
-      <Button
-        label={`Preview ${formatCount(pricedProducts.length, 'price')}`}
-        onPress={previewPrices}
-      />
       <Text variant="caption" align="center">
         Nothing changes until you save.
       </Text>

@@ -45,7 +45,21 @@ export function PauseDialog({
   }
 
   return (
-    <Dialog title="Pause deliveries" onClose={onClose}>
+    <Dialog
+      title="Pause deliveries"
+      onClose={onClose}
+      actions={
+        <>
+          {placedOrders ? <Banner message={placedOrders} /> : null}
+          <ErrorBanner error={error} />
+          <Button
+            label="Pause these dates"
+            isLoading={isLoading}
+            onPress={savePause}
+          />
+        </>
+      }
+    >
       <Text color="textSecondary">
         Nothing is ordered for these dates. It starts again by itself
         afterwards.
@@ -61,13 +75,6 @@ export function PauseDialog({
         value={endsOn}
         onChange={setEndsOn}
         isDateEnabled={date => date >= startsOn}
-      />
-      {placedOrders ? <Banner message={placedOrders} /> : null}
-      <ErrorBanner error={error} />
-      <Button
-        label="Pause these dates"
-        isLoading={isLoading}
-        onPress={savePause}
       />
     </Dialog>
   );

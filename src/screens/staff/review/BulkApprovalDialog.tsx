@@ -54,6 +54,7 @@ export function BulkApprovalDialog({
     <Dialog
       title={`${formatCount(approvedCount, 'order')} approved`}
       onClose={onClose}
+      actions={<Button label="Done" onPress={onClose} />}
     >
       <Text color="textSecondary">{`${formatQuantity(skippedOrders.length)} left to review:`}</Text>
       <RowGroup>
@@ -72,7 +73,6 @@ export function BulkApprovalDialog({
           align="center"
         >{`The other ${formatQuantity(unlistedCount)} are in the list.`}</Text>
       )}
-      <Button label="Done" onPress={onClose} />
     </Dialog>
   );
 }

@@ -62,7 +62,20 @@ export function RunFormDialog({
     },
   ];
   return (
-    <Dialog title={title} onClose={onClose}>
+    <Dialog
+      title={title}
+      onClose={onClose}
+      actions={
+        <>
+          <ErrorBanner error={error} />
+          <Button
+            label={submitLabel}
+            isLoading={isSubmitting}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
       <FormTextField
         form={form}
         name="name"
@@ -88,12 +101,6 @@ export function RunFormDialog({
             onChange={field.onChange}
           />
         )}
-      />
-      <ErrorBanner error={error} />
-      <Button
-        label={submitLabel}
-        isLoading={isSubmitting}
-        onPress={submitForm}
       />
     </Dialog>
   );
