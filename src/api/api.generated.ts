@@ -1735,6 +1735,7 @@ export type OrderLine = {
   unit: string;
   packSize: string;
   categoryIcon: CategoryIcon;
+  photoStoragePath: string | null;
   soldByWeight: boolean;
   nominalWeightKg: number | null;
   vatRate: number;
@@ -2001,6 +2002,7 @@ export type CreditableLine = {
   name: string;
   unit: string;
   categoryIcon: CategoryIcon;
+  photoStoragePath: string | null;
   soldByWeight: boolean;
   nominalWeightKg: number | null;
   vatRate: number;
@@ -2027,6 +2029,7 @@ export type ProblemReportLine = {
   name: string;
   unit: string;
   categoryIcon: CategoryIcon;
+  photoStoragePath: string | null;
   soldByWeight: boolean;
   nominalWeightKg: number | null;
   vatRate: number;
@@ -2320,6 +2323,7 @@ export type DriverLine = {
   unit: string;
   packSize: string;
   categoryIcon: CategoryIcon;
+  photoStoragePath: string | null;
   soldByWeight: boolean;
   approvedQty: number;
   actualWeightKg: number | null;

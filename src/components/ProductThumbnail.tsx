@@ -12,7 +12,7 @@ import { useProductPhotoUri } from '../hooks/useProductPhotoUri';
 import { CATEGORY_ICONS } from './categoryIcons';
 
 interface ProductThumbnailProps {
-  product: { categoryIcon: CategoryIcon; photoStoragePath?: string | null };
+  product: { categoryIcon: CategoryIcon; photoStoragePath: string | null };
   /** A photo that has not been saved yet, shown in place of the stored one. */
   previewUri?: string;
   size?: number;

@@ -7,7 +7,7 @@ const DOWNLOAD_DELAY_MS = 80;
 
 /** Returns the local URI of a product photo, or undefined until it has been downloaded. */
 export function useProductPhotoUri(
-  storagePath: string | null | undefined,
+  storagePath: string | null,
 ): string | undefined {
   const dispatch = useAppDispatch();
   const isOnline = useAppSelector(state => state.connection.isOnline);

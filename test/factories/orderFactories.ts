@@ -14,6 +14,7 @@ export function createTestLine(overrides: Partial<OrderLine> = {}): OrderLine {
     unit: 'bottle',
     packSize: '',
     categoryIcon: 'dairy' as const,
+    photoStoragePath: null,
     soldByWeight: false,
     nominalWeightKg: null,
     vatRate: 0,

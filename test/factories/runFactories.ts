@@ -42,6 +42,7 @@ export function createTestDriverStop(
         unit: 'bottle',
         packSize: '2 l',
         categoryIcon: 'dairy',
+        photoStoragePath: null,
         soldByWeight: false,
         approvedQty: 3,
         actualWeightKg: null,

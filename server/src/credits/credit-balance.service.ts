@@ -3,8 +3,10 @@ import Big from 'big.js';
 import { NotFoundError } from '../common/api-error.js';
 import type { DocumentLine, Invoice } from '../documents/document.model.js';
 import { DocumentRepository } from '../documents/document.repository.js';
-import type { OrderLine } from '../orders/order.model.js';
-import { OrderRepository } from '../orders/order.repository.js';
+import {
+  type LineWithPhoto,
+  OrderQueryRepository,
+} from '../orders/order-query.repository.js';
 import type {
   LineBalance,
   ReportedLine,
@@ -24,7 +26,7 @@ interface InvoiceBalance {
 export class CreditBalanceService {
   constructor(
     private readonly documents: DocumentRepository,
-    private readonly orders: OrderRepository,
+    private readonly orders: OrderQueryRepository,
     private readonly reports: ProblemReportRepository,
   ) {}
 
@@ -42,9 +44,7 @@ export class CreditBalanceService {
     if (!invoice) {
       throw new NotFoundError('Invoiced order', orderId);
     }
-    const orderLines = await this.orders.findLinesByOrderId(supplierId, [
-      orderId,
-    ]);
+    const orderLines = await this.orders.findLines(supplierId, orderId);
     const reportLinesByProductId = Map.groupBy(
       await this.reports.findOrderReportLines(supplierId, orderId),
       line => line.productId,
@@ -54,7 +54,7 @@ export class CreditBalanceService {
     );
 
     const balance: InvoiceBalance = { invoice, lines: [], reportedLines: [] };
-    for (const orderLine of orderLines.get(orderId) ?? []) {
+    for (const orderLine of orderLines) {
       const invoiceLine = invoiceLineByProductId.get(orderLine.productId);
       if (!invoiceLine) {
         continue;
@@ -77,7 +77,7 @@ export class CreditBalanceService {
 }
 
 function calculateLineBalance(
-  orderLine: OrderLine,
+  orderLine: LineWithPhoto,
   invoiceLine: DocumentLine,
   reportLines: ReportLineRow[],
 ): LineBalance {

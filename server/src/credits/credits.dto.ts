@@ -18,6 +18,7 @@ const creditableLineSchema = orderLineSchema
     name: true,
     unit: true,
     categoryIcon: true,
+    photoStoragePath: true,
     soldByWeight: true,
     nominalWeightKg: true,
     vatRate: true,

@@ -35,6 +35,7 @@ const driverLineSchema = z
     unit: z.string(),
     packSize: z.string(),
     categoryIcon: categoryIconSchema,
+    photoStoragePath: z.string().nullable(),
     soldByWeight: z.boolean(),
     approvedQty: z.number(),
     actualWeightKg: z.number().nullable(),

@@ -4,6 +4,7 @@ import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Actor } from '../common/actor.js';
 import { Database } from '../database/database.js';
 import type { DB } from '../database/tables.generated.js';
+import { linePhotoColumn } from '../orders/line-photo.js';
 import type { DriverRun } from './deliveries.dto.js';
 
 /** The queries that run under the driver role. */
@@ -48,6 +49,7 @@ export class DriverRunRepository {
         'unit',
         'packSize',
         'categoryIcon',
+        linePhotoColumn,
         'soldByWeight',
         'approvedQty',
         'actualWeightKg',

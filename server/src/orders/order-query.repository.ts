@@ -8,6 +8,7 @@ import { Database } from '../database/database.js';
 import { matchSubstring } from '../database/expressions.js';
 import { ReusableQuery } from '../database/reusable-query.js';
 import type { DB, OrderStatus } from '../database/tables.generated.js';
+import { linePhotoColumn } from './line-photo.js';
 import {
   ORDER_LINE_COLUMNS,
   type OrderLine,
@@ -16,8 +17,9 @@ import {
 import type { Order, OrderListQuery, OrderSummary } from './orders.dto.js';
 
 export type OrderSummaryRow = Omit<OrderSummary, 'allowedActions'>;
+export type LineWithPhoto = OrderLine & { photoStoragePath: string | null };
 type OrderDetailRow = Omit<Order, 'allowedActions' | 'lines'> & {
-  lines: OrderLine[];
+  lines: LineWithPhoto[];
 };
 
 const STATUSES_BY_FILTER: Record<
@@ -145,17 +147,25 @@ export class OrderQueryRepository {
     return order;
   }
 
+  findLines(supplierId: string, orderId: string): Promise<LineWithPhoto[]> {
+    return this.selectLines(supplierId, orderId).execute();
+  }
+
+  private selectLines(supplierId: string, orderId: string) {
+    return this.database.query
+      .selectFrom('orderLines')
+      .select([...ORDER_LINE_COLUMNS, linePhotoColumn])
+      .where(eb => eb.and({ supplierId, orderId }))
+      .orderBy('position');
+  }
+
   private selectDetail(
     supplierId: string,
     orderId: string,
   ): Compilable<OrderDetailRow> {
     const { query } = this.database;
     const key = { supplierId, orderId };
-    const lines = query
-      .selectFrom('orderLines')
-      .select(ORDER_LINE_COLUMNS)
-      .where(eb => eb.and(key))
-      .orderBy('position');
+    const lines = this.selectLines(supplierId, orderId);
     const events = query
       .selectFrom('orderEvents')
       .select(['kind', 'occurredAt', 'actorName', 'actorRole', 'reason'])

@@ -39,6 +39,7 @@ export const orderLineSchema = z
     unit: z.string(),
     packSize: z.string(),
     categoryIcon: categoryIconSchema,
+    photoStoragePath: z.string().nullable(),
     soldByWeight: z.boolean(),
     nominalWeightKg: z.number().nullable(),
     vatRate: z.int(),

@@ -91,7 +91,10 @@ export class ProductsController {
   }
 
   @Get('product-photos')
-  @Endpoint({ access: ['customer', 'staff'], contentType: PHOTO_CONTENT_TYPE })
+  @Endpoint({
+    access: ['customer', 'staff', 'driver'],
+    contentType: PHOTO_CONTENT_TYPE,
+  })
   getProductPhoto(
     @CurrentActor() actor: Actor,
     @Query({ schema: photoQuerySchema }) query: PhotoQuery,

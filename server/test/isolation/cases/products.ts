@@ -5,6 +5,7 @@ import {
   getPhotoUrl,
 } from '../../support/product-admin-factories.js';
 import { createTestProduct } from '../../support/product-factories.js';
+import { createPlannedRun } from '../../support/run-factories.js';
 import type { TestTenant } from '../../support/tenant-factories.js';
 import type { MemberRouteCase, RouteCases } from '../route-case.js';
 
@@ -77,11 +78,14 @@ export const cases: RouteCases = {
     ...createSaveRequests('PUT', createProductUrl),
   },
   getProductPhoto: {
-    access: ['customer', 'staff'],
+    access: ['customer', 'staff', 'driver'],
     target: 'shared-resource',
-    createRequest: async tenant => ({
-      method: 'GET',
-      url: getPhotoUrl(await createProductWithPhoto(tenant)),
-    }),
+    async createRequest(tenant) {
+      await createPlannedRun(tenant);
+      return {
+        method: 'GET',
+        url: getPhotoUrl(await createProductWithPhoto(tenant)),
+      };
+    },
   },
 };

@@ -53,7 +53,11 @@ function BasketLineRowContent({
   if (!product) {
     return (
       <ProductRowLayout
-        product={{ name: line.name, categoryIcon: 'other' }}
+        product={{
+          name: line.name,
+          categoryIcon: 'other',
+          photoStoragePath: null,
+        }}
         isCompact={isCompact}
         label={line.name}
         control={

@@ -23,7 +23,11 @@ export function StandingLineRow({
   if (!product) {
     return (
       <ListRow
-        leading={<ProductThumbnail product={{ categoryIcon: 'other' }} />}
+        leading={
+          <ProductThumbnail
+            product={{ categoryIcon: 'other', photoStoragePath: null }}
+          />
+        }
         title={line.name}
         trailing={<Badge tone="danger" label="Unavailable" />}
       />
