@@ -44,7 +44,7 @@ const FAULTS = [
   CONNECTION_FAULT,
 ];
 
-/** Retries a network error or a 5xx on the next instance. */
+/** Retries a network error or a 503 on the next instance. */
 async function sendWithRetry(
   { instances }: Deployment,
   request: ApiRequest,
@@ -56,7 +56,11 @@ async function sendWithRetry(
     const response = await sendRequest(instance, request).catch(
       () => undefined,
     );
-    if (response && response.status < 500) {
+    assert(
+      response?.status !== 500,
+      `Received status=500: path=${request.path}`,
+    );
+    if (response && response.status !== 503) {
       return { ...response, request, failedAttemptCount: attempt };
     }
     await setTimeout(RETRY_DELAY_MS);

@@ -25,6 +25,8 @@ const MESSAGE_BY_CODE: Record<
   UNSUPPORTED_MEDIA_TYPE: 'That type of file can’t be used.',
   TOO_MANY_REQUESTS: 'Too many attempts. Wait 15 minutes and try again.',
   INTERNAL_ERROR: 'Something went wrong. Try again in a moment.',
+  DATABASE_UNAVAILABLE:
+    'Dawnrun can’t reach its records just now. Try again in a moment.',
   SERVICE_UNAVAILABLE:
     'Dawnrun is unavailable just now. Try again in a moment.',
 

@@ -1,5 +1,8 @@
 import type { ErrorCode, ErrorDetails, ErrorResponse } from './api.generated';
 
+/** The API sends 503; a proxy that cannot reach it sends any of these. */
+const UNAVAILABLE_STATUSES = [502, 503, 504];
+
 export interface RequestError {
   code: ErrorCode | 'NETWORK_UNREACHABLE' | 'REQUEST_TIMEOUT';
   /** Absent when no response arrived. */
@@ -29,4 +32,10 @@ export function toRequestError(error: unknown): RequestError {
 export function isConnectionError(error: unknown): boolean {
   const { code } = toRequestError(error);
   return code === 'NETWORK_UNREACHABLE' || code === 'REQUEST_TIMEOUT';
+}
+
+/** Whether the same request may succeed in a moment. */
+export function isTemporaryError(error: unknown): boolean {
+  const { status = 0 } = toRequestError(error);
+  return isConnectionError(error) || UNAVAILABLE_STATUSES.includes(status);
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { getErrorMessage } from '../api/errorMessages';
 import {
-  isConnectionError,
+  isTemporaryError,
   type RequestError,
   toRequestError,
 } from '../api/requestError';
@@ -16,7 +16,7 @@ const CONFLICT_CODES: RequestError['code'][] = [
 interface ErrorBannerProps {
   /** The error of a mutation. Nothing is shown without one. */
   error: unknown;
-  /** Offered after a connection error. */
+  /** Offered after a connection error or an outage. */
   onRetry?: () => unknown;
   /** Offered after a conflict with someone else's change. */
   onReload?: () => unknown;
@@ -31,7 +31,7 @@ export function ErrorBanner({
     return null;
   }
   const retryAction =
-    onRetry && isConnectionError(error)
+    onRetry && isTemporaryError(error)
       ? { label: 'Retry', onPress: onRetry }
       : undefined;
   const reloadAction =

@@ -1,6 +1,7 @@
 import { Logger } from '@nestjs/common';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { withConnectionErrors } from './connection-errors.js';
 import { withPreparedStatements } from './prepared-statements.js';
 import type { DB } from './tables.generated.js';
 
@@ -37,7 +38,9 @@ export function createConnectionPool(config: pg.PoolConfig): Kysely<DB> {
   pool.on('error', logConnectionError);
   pool.on('connect', client => client.on('error', logConnectionError));
   return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool: withPreparedStatements(pool) }),
+    dialect: new PostgresDialect({
+      pool: withConnectionErrors(withPreparedStatements(pool)),
+    }),
     plugins: [new CamelCasePlugin()],
   });
 }

@@ -1,6 +1,5 @@
 import { Controller, Get } from '@nestjs/common';
 import { sql } from 'kysely';
-import { ApiError } from '../common/api-error.js';
 import { Endpoint } from '../common/decorators.js';
 import { Database } from '../database/database.js';
 
@@ -16,8 +15,6 @@ export class HealthController {
   @Get('ready')
   @Endpoint({ access: 'public' })
   async checkReadiness(): Promise<void> {
-    await sql`select 1`.execute(this.database.query).catch(() => {
-      throw new ApiError('SERVICE_UNAVAILABLE', 'PostgreSQL is unreachable');
-    });
+    await sql`select 1`.execute(this.database.query);
   }
 }

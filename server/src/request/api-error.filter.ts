@@ -8,6 +8,7 @@ import {
 import type { FastifyReply } from 'fastify';
 import { ApiError } from '../common/api-error.js';
 import type { ErrorCode } from '../common/error-codes.js';
+import { DatabaseUnavailableError } from '../database/connection-errors.js';
 
 const ERROR_CODE_BY_FRAMEWORK_STATUS: Partial<Record<number, ErrorCode>> = {
   400: 'VALIDATION_FAILED',
@@ -43,6 +44,8 @@ export class ApiErrorFilter implements ExceptionFilter {
       }
     }
     this.logger.error(error);
-    return new ApiError('INTERNAL_ERROR', 'Internal server error');
+    return error instanceof DatabaseUnavailableError
+      ? new ApiError('DATABASE_UNAVAILABLE', error.message)
+      : new ApiError('INTERNAL_ERROR', 'Internal server error');
   }
 }

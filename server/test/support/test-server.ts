@@ -14,6 +14,9 @@ import type { DB } from '../../src/database/tables.generated.js';
 import { JobQueue } from '../../src/jobs/job-queue.js';
 import { NOW } from './test-dates.js';
 
+/** Returns the settings that replace the defaults. */
+type EnvironmentFactory = (databaseUrl: string) => NodeJS.ProcessEnv;
+
 /** The whole application on a database of its own, with a manual clock and no job workers. */
 export class TestServer {
   readonly clock = new ManualClock();
@@ -22,7 +25,7 @@ export class TestServer {
   /** Connects as the table owner, which row-level security does not restrict. */
   database!: Kysely<DB>;
 
-  async start(environment: NodeJS.ProcessEnv = {}) {
+  async start(getEnvironment?: EnvironmentFactory) {
     this.databaseUrl = await createTemporaryDatabase(
       inject('templateDatabaseUrl'),
     );
@@ -37,7 +40,7 @@ export class TestServer {
       MAIL_FROM: 'orders@dawnrun.example',
       OPERATOR_NAME: 'Test Operator Ltd',
       OPERATOR_EMAIL: 'privacy@dawnrun.example',
-      ...environment,
+      ...getEnvironment?.(this.databaseUrl),
     });
     this.application = await createInProcessApplication(config, this.clock);
   }
@@ -86,10 +89,10 @@ export class TestServer {
 }
 
 /** Runs a server for the current test file, and resets its clock to NOW before each test. */
-export function useTestServer(getEnvironment?: () => NodeJS.ProcessEnv) {
+export function useTestServer(getEnvironment?: EnvironmentFactory) {
   const server = new TestServer();
   server.clock.setNow(NOW);
-  beforeAll(() => server.start(getEnvironment?.()));
+  beforeAll(() => server.start(getEnvironment));
   beforeEach(() => server.clock.setNow(NOW));
   afterAll(() => server.stop());
   return server;

@@ -111,6 +111,19 @@ it('explains a 404 as an archived site instead of inviting a retry', async () =>
   ).toBeNull();
 });
 
+it('offers to send the same request again after a 503', async () => {
+  const { api } = await launchWithBasket();
+  api.setHandler('POST /orders', () => {
+    throw new FakeApiError(503, 'DATABASE_UNAVAILABLE');
+  });
+  await pressControl('Place order');
+
+  await pressControl('Retry');
+
+  const [first, second] = api.getRequests('POST /orders');
+  expect(second.body).toEqual(first.body);
+});
+
 it('keeps the basket after a 403', async () => {
   const { api } = await launchWithBasket();
   api.mode = 'forbidden';
