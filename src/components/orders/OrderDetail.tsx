@@ -24,12 +24,18 @@ import { useCutoffLock } from './useCutoffLock';
 /** The last row of the list, so that the totals share a card with the lines. */
 const TOTALS_ROW = 'totals';
 
+interface OrderDetailProps {
+  orderId: string;
+  /** The previous screen is this order's review, so the Review button goes back to it. */
+  isFromReview?: boolean;
+}
+
 /** One order, as a screen or as the detail pane of a list. */
-export function OrderDetail({ orderId }: { orderId: string }): ReactNode {
+export function OrderDetail({ orderId, isFromReview = false }: OrderDetailProps): ReactNode {
   const today = useToday();
   const query = usePolledOrder(orderId);
   const order = useCutoffLock(query.currentData);
-  const { barActions, menuActions, error, clearError } = useOrderActions(order);
+  const { barActions, menuActions, error, clearError } = useOrderActions(order, isFromReview);
 
   function reloadOrder(): void {
     clearError();

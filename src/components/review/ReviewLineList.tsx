@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -43,7 +42,6 @@ export function ReviewLineList({
   review,
   notice,
 }: ReviewLineListProps): ReactNode {
-  const navigation = useNavigation();
   const showToast = useToast();
   const [optionsLine, setOptionsLine] = useState<ReviewLine>();
   const [addition, setAddition] = useState<{ replacedLine?: ReviewLine }>();
@@ -95,9 +93,7 @@ export function ReviewLineList({
           variant="secondary"
           size="small"
           fill
-          onPress={() =>
-            navigation.navigate('OrderDetail', { orderId: order.id })
-          }
+          onPress={review.openDetails}
         />
       </Row>
       <Button

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import {
@@ -20,7 +21,9 @@ export interface OrderReviewState {
   draft: ReviewDraft;
   pendingAction: ReviewAction | undefined;
   failure: { action: ReviewAction; error: unknown } | undefined;
-  submitDraft: (action: ReviewAction) => Promise<void>;
+  /** Resolves to true once the server has the draft. */
+  submitDraft: (action: ReviewAction) => Promise<boolean>;
+  openDetails: () => Promise<void>;
   reloadOrder: () => Promise<void>;
   cancelOrder: () => Promise<void>;
 }
@@ -34,6 +37,7 @@ export function useOrderReview(
   orderId: string,
   { onApproved, onCancelled }: ReviewCallbacks,
 ): OrderReviewState {
+  const navigation = useNavigation();
   const showToast = useToast();
   const query = useGetOrderQuery({ id: orderId });
   const [saveReview] = useSaveOrderReviewMutation();
@@ -57,14 +61,14 @@ export function useOrderReview(
     draft.clearChanges();
   }
 
-  async function submitDraft(action: ReviewAction): Promise<void> {
+  async function submitDraft(action: ReviewAction): Promise<boolean> {
     const isApproval = action === 'approve';
     if (
       !order ||
       pendingAction ||
       !draft.weights.validateWeights({ areAllRequired: isApproval })
     ) {
-      return;
+      return false;
     }
     setFailure(undefined);
     setPendingAction(action);
@@ -76,7 +80,7 @@ export function useOrderReview(
     setPendingAction(undefined);
     if (!data) {
       setFailure({ action, error });
-      return;
+      return false;
     }
     setOrder(data);
     draft.clearChanges();
@@ -86,6 +90,14 @@ export function useOrderReview(
       onApproved?.(data);
     } else {
       showToast('Saved');
+    }
+    return true;
+  }
+
+  /** Saves first, because the details screen can change the order's version under the draft. */
+  async function openDetails(): Promise<void> {
+    if (!hasUnsavedChanges || (await submitDraft('save'))) {
+      navigation.navigate('OrderDetail', { orderId, isFromReview: true });
     }
   }
 
@@ -112,6 +124,7 @@ export function useOrderReview(
     pendingAction,
     failure,
     submitDraft,
+    openDetails,
     reloadOrder,
     cancelOrder,
   };

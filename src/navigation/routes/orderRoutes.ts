@@ -6,7 +6,7 @@ import { ProblemReportsScreen } from '../../screens/staff/problemReports/Problem
 import type { ScreenMap } from './ScreenMap';
 
 export type OrderRoutes = {
-  OrderDetail: { orderId: string };
+  OrderDetail: { orderId: string; isFromReview?: boolean };
   PdfViewer: {
     title: string;
     subtitle?: string;

@@ -35,7 +35,7 @@ interface OrderActions {
   clearError: () => void;
 }
 
-export function useOrderActions(order: Order | undefined): OrderActions {
+export function useOrderActions(order: Order | undefined, isFromReview: boolean): OrderActions {
   const navigation = useNavigation();
   const isStaff = useActiveContext().membership.role === 'staff';
   const isOnline = useAppSelector(state => state.connection.isOnline);
@@ -73,7 +73,7 @@ export function useOrderActions(order: Order | undefined): OrderActions {
       accessibilityLabel: 'Review this order',
       icon: ClipboardCheck,
       disabled: isDisabled('approve'),
-      onPress: () => navigation.navigate('OrderReview', { orderId }),
+      onPress: () => isFromReview ? navigation.goBack() : navigation.navigate('OrderReview', { orderId }),
     },
     reopen: {
       label: 'Reopen',

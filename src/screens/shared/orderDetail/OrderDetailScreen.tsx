@@ -5,5 +5,5 @@ import type { ScreenProps } from '../../../navigation/routeParams';
 export function OrderDetailScreen({
   route,
 }: ScreenProps<'OrderDetail'>): ReactNode {
-  return <OrderDetail orderId={route.params.orderId} />;
+  return <OrderDetail {...route.params} />;
 }
