@@ -5,6 +5,7 @@ import {
 } from '../../api/api.generated';
 import { type Option, OptionDialog } from '../../design-system';
 import { formatUnitPrice } from '../../domain/money';
+import { describeProduct } from '../products/describeProduct';
 import { ProductThumbnail } from '../ProductThumbnail';
 import { QueryPlaceholder } from '../QueryView';
 import type { ReviewLine } from './reviewLines';
@@ -26,9 +27,7 @@ function createOptions(
   ].map(product => ({
     value: product,
     label: product.name,
-    description: [formatUnitPrice(product), product.packSize, product.sku]
-      .filter(Boolean)
-      .join(' · '),
+    description: `${describeProduct(product)} · ${formatUnitPrice(product)}`,
     leading: <ProductThumbnail product={product} />,
   }));
 }
