@@ -31,11 +31,17 @@ interface OrderDetailProps {
 }
 
 /** One order, as a screen or as the detail pane of a list. */
-export function OrderDetail({ orderId, isFromReview = false }: OrderDetailProps): ReactNode {
+export function OrderDetail({
+  orderId,
+  isFromReview = false,
+}: OrderDetailProps): ReactNode {
   const today = useToday();
   const query = usePolledOrder(orderId);
   const order = useCutoffLock(query.currentData);
-  const { barActions, menuActions, error, clearError } = useOrderActions(order, isFromReview);
+  const { barActions, menuActions, error, clearError } = useOrderActions(
+    order,
+    isFromReview,
+  );
 
   function reloadOrder(): void {
     clearError();

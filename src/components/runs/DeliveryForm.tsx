@@ -52,7 +52,8 @@ export function DeliveryForm({
   const [isSkipping, setIsSkipping] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
-  const buttonSize = useIsNarrow() ? 'small' : 'regular';
+  const isNarrow = useIsNarrow();
+  const buttonSize = isNarrow ? 'small' : undefined;
   const hasLines = lines.length > 0;
 
   async function submitOutcome(outcome: StopOutcome): Promise<void> {
@@ -94,7 +95,7 @@ export function DeliveryForm({
           </View>
           <Button
             label="Complete"
-            icon={Check}
+            icon={isNarrow ? undefined : Check}
             size={buttonSize}
             disabled={!hasLines}
             isLoading={isSaving && !isSkipping}
@@ -158,4 +159,4 @@ export function DeliveryForm({
 }
 
 // At a large font scale the two-word label wraps, so that Complete does not.
-const styles = StyleSheet.create({ skipButton: { maxWidth: '42%' } });
+const styles = StyleSheet.create({ skipButton: { maxWidth: '48%' } });

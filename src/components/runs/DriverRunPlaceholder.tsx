@@ -18,7 +18,7 @@ export function DriverRunPlaceholder({
     return (
       <EmptyState
         icon={HardDrive}
-        title="Can’t read this phone’s storage"
+        title="Can’t read this device’s storage"
         message="Your saved deliveries didn’t load. Free up some space, then try again."
         action={{ label: 'Retry', onPress: () => dispatch(dataInvalidated()) }}
       />

@@ -20,17 +20,13 @@ export function Badge({
 }: BadgeProps): ReactNode {
   const colors = useColors();
   const { foreground, background } = getToneColors(tone);
+  // A selected row has the brand tint, so a badge of that tone is translucent to stand out on it.
+  const backgroundColor =
+    tone === 'brand' ? colors.brandOverlay : colors[background];
   // The outer row stops a column parent from stretching the badge.
   return (
     <Row>
-      <Row
-        gap="xs"
-        style={[
-          styles.badge,
-          styles.shrink,
-          { backgroundColor: colors[background] },
-        ]}
-      >
+      <Row gap="xs" style={[styles.badge, styles.shrink, { backgroundColor }]}>
         {icon && <Icon icon={icon} color={foreground} size={14} />}
         <Text
           variant="badge"

@@ -35,7 +35,10 @@ interface OrderActions {
   clearError: () => void;
 }
 
-export function useOrderActions(order: Order | undefined, isFromReview: boolean): OrderActions {
+export function useOrderActions(
+  order: Order | undefined,
+  isFromReview: boolean,
+): OrderActions {
   const navigation = useNavigation();
   const isStaff = useActiveContext().membership.role === 'staff';
   const isOnline = useAppSelector(state => state.connection.isOnline);
@@ -73,7 +76,10 @@ export function useOrderActions(order: Order | undefined, isFromReview: boolean)
       accessibilityLabel: 'Review this order',
       icon: ClipboardCheck,
       disabled: isDisabled('approve'),
-      onPress: () => isFromReview ? navigation.goBack() : navigation.navigate('OrderReview', { orderId }),
+      onPress: () =>
+        isFromReview
+          ? navigation.goBack()
+          : navigation.navigate('OrderReview', { orderId }),
     },
     reopen: {
       label: 'Reopen',

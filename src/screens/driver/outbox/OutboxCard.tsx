@@ -43,13 +43,13 @@ function RejectionActions({ item }: { item: PendingDelivery }): ReactNode {
     const isConfirmed = await dialogs.requestConfirmation({
       title: 'Discard this record?',
       message:
-        'It exists only on this phone. Tell the office what happened first, so they can record it for you.',
+        'It exists only on this device. Tell the office what happened first, so they can record it for you.',
       confirmLabel: 'Discard record',
       isDestructive: true,
     });
     if (isConfirmed) {
       await dispatch(discardDelivery(item)).catch(() =>
-        showToast('This phone couldn’t discard that. Try again.'),
+        showToast('This device couldn’t discard that. Try again.'),
       );
     }
   }

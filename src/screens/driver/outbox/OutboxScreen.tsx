@@ -31,7 +31,7 @@ export function OutboxScreen(): ReactNode {
 
   return (
     <Screen
-      header={<Header title="Saved on this phone" trailing={<SyncBadge />} />}
+      header={<Header title="Saved on this device" trailing={<SyncBadge />} />}
       footer={
         pendingItems.length + rejectedItems.length > 0 && (
           <ActionBar>

@@ -192,7 +192,9 @@ describe('a stop', () => {
 
     await pressControl('Complete');
 
-    expect(screen.getByText(/This phone couldn’t save that/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/This device couldn’t save that/),
+    ).toBeOnTheScreen();
     expect(api.data.deliveryReports).toEqual([]);
   });
 

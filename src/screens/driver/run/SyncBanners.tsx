@@ -27,8 +27,8 @@ export function SyncBanners(): ReactNode {
           icon={WifiOff}
           message={
             nextItem
-              ? 'Offline. Saved on this phone.'
-              : 'Offline. Deliveries save on this phone.'
+              ? 'Offline. Saved on this device.'
+              : 'Offline. Deliveries save on this device.'
           }
           action={pendingAction}
         />
@@ -38,7 +38,7 @@ export function SyncBanners(): ReactNode {
           icon={CloudUpload}
           tone={nextItem.error ? 'warning' : 'brand'}
           message={
-            nextItem.error ? 'Not sent yet. Saved on this phone.' : 'Sending…'
+            nextItem.error ? 'Not sent yet. Saved on this device.' : 'Sending…'
           }
           action={pendingAction}
         />

@@ -103,7 +103,7 @@ it('shows the offline banner when the connection carries no requests', async () 
 
   await pressControl('Complete');
 
-  expect(screen.getByText('Offline. Saved on this phone.')).toBeOnTheScreen();
+  expect(screen.getByText('Offline. Saved on this device.')).toBeOnTheScreen();
 });
 
 it('replays as soon as a refresh gets through', async () => {

@@ -43,7 +43,7 @@ export function useMapsApp(destination: Destination): MapsHandOff {
     const chosenApp = await dialogs.requestChoice({
       title: 'Navigate with',
       message:
-        'This phone remembers your choice. You can change it on any stop.',
+        'This device remembers your choice. You can change it on any stop.',
       choices: apps.map(app => ({
         value: app,
         label: app.name,

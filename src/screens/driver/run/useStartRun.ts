@@ -4,7 +4,7 @@ import type { TrackedRun } from '../../../store/deliveryQueue/trackedRuns';
 import { useAppDispatch } from '../../../store/storeHooks';
 
 export const STORAGE_ERROR_MESSAGE =
-  'This phone couldn’t save that. Free up some space and try again.';
+  'This device couldn’t save that. Free up some space and try again.';
 
 interface RunStart {
   startRun: () => Promise<void>;

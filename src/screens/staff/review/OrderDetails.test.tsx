@@ -1,10 +1,15 @@
 import { screen } from '@testing-library/react-native';
-import { createTestLine, createWeighedLine } from '../../../../test/factories/orderFactories';
+import {
+  createTestLine,
+  createWeighedLine,
+} from '../../../../test/factories/orderFactories';
 import { pressControl, setOnline } from '../../../../test/renderApp';
 import { enterWeight, openOrderReview } from '../../../../test/staffActions';
 
 async function openReviewWithUnsavedWeight() {
-  const context = await openOrderReview({ lines: [createWeighedLine(), createTestLine()] });
+  const context = await openOrderReview({
+    lines: [createWeighedLine(), createTestLine()],
+  });
   await enterWeight('Beef mince', '2.35');
   return context;
 }
@@ -23,7 +28,9 @@ it('stays on the review with the typed weight when that save fails', async () =>
 
   await pressControl('Order details');
 
-  expect(screen.getByLabelText('Weight for Beef mince')).toHaveDisplayValue('2.35');
+  expect(screen.getByLabelText('Weight for Beef mince')).toHaveDisplayValue(
+    '2.35',
+  );
   expect(screen.queryByLabelText('Change order')).toBeNull();
 });
 
