@@ -8,7 +8,7 @@ import { RootSiblingParent } from 'react-native-root-siblings';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { CrashScreen } from './components/CrashScreen';
-import { ColorSchemeContext } from './design-system';
+import { ColorSchemeContext, UnsavedChangesProvider } from './design-system';
 import {
   DeviceContext,
   type DeviceServices,
@@ -42,7 +42,9 @@ function ThemedApp(): ReactNode {
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <RootSiblingParent>
         <ErrorBoundary FallbackComponent={CrashScreen}>
-          <RootNavigator />
+          <UnsavedChangesProvider>
+            <RootNavigator />
+          </UnsavedChangesProvider>
         </ErrorBoundary>
       </RootSiblingParent>
     </ColorSchemeContext>

@@ -1,6 +1,10 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
-import { Button, useDialogs } from '../../design-system';
+import {
+  Button,
+  useDialogs,
+  useUnsavedChangesCheck,
+} from '../../design-system';
 import { formatCount } from '../../domain/quantities';
 import { selectUnsentDeliveryCount } from '../../store/deliveryQueue/deliveryQueueSlice';
 import { endSession } from '../../store/session/sessionThunks';
@@ -9,6 +13,7 @@ import { useAppDispatch, useAppSelector } from '../../store/storeHooks';
 export function SignOutButton(): ReactNode {
   const dispatch = useAppDispatch();
   const dialogs = useDialogs();
+  const hasUnsavedChanges = useUnsavedChangesCheck();
   const unsentCount = useAppSelector(selectUnsentDeliveryCount);
   const isCustomer = useAppSelector(state =>
     state.session.memberships.some(({ role }) => role === 'customer'),
@@ -32,6 +37,9 @@ export function SignOutButton(): ReactNode {
   async function confirmSignOut(): Promise<void> {
     const isConfirmed = await dialogs.requestConfirmation({
       ...question,
+      message: hasUnsavedChanges()
+        ? `Your unsaved changes on another tab will be lost. ${question.message}`
+        : question.message,
       cancelLabel: 'Stay signed in',
       isDestructive: true,
     });

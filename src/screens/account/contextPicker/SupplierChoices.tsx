@@ -3,7 +3,13 @@ import type { ReactNode } from 'react';
 import type { Membership, MembershipSite } from '../../../api/api.generated';
 import { RoleTile } from '../../../components/account/RoleTile';
 import { ROLE_LABELS } from '../../../components/roleLabels';
-import { ChoiceRow, RowGroup, SectionTitle } from '../../../design-system';
+import {
+  ChoiceRow,
+  RowGroup,
+  SectionTitle,
+  useDiscardConfirmation,
+  useUnsavedChangesCheck,
+} from '../../../design-system';
 import { contextChosen } from '../../../store/session/sessionSlice';
 import { useAppDispatch, useAppSelector } from '../../../store/storeHooks';
 
@@ -21,6 +27,10 @@ function listChoices(membership: Membership): ContextChoice[] {
 function ContextRow({ membership, site }: ContextChoice): ReactNode {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const hasUnsavedChanges = useUnsavedChangesCheck();
+  const confirmDiscard = useDiscardConfirmation(
+    'You have unsaved changes in this account. Switching will lose them.',
+  );
   const context = { membershipId: membership.id, siteId: site?.id ?? null };
   const isChosen = useAppSelector(
     ({ session }) =>
@@ -36,6 +46,15 @@ function ContextRow({ membership, site }: ContextChoice): ReactNode {
     staff: 'Orders, runs and admin',
     driver: 'Your delivery runs',
   };
+
+  async function chooseContext(): Promise<void> {
+    if (isChosen || (hasUnsavedChanges() && !(await confirmDiscard()))) {
+      navigation.goBack();
+    } else {
+      dispatch(contextChosen(context));
+    }
+  }
+
   return (
     <ChoiceRow
       leading={<RoleTile role={membership.role} />}
@@ -43,9 +62,7 @@ function ContextRow({ membership, site }: ContextChoice): ReactNode {
       subtitle={subtitleByRole[membership.role]}
       accessibilityLabel={`${membership.supplier.name}, ${[roleLabel, siteLabel].filter(Boolean).join(' · ')}`}
       isChecked={isChosen}
-      onPress={() =>
-        isChosen ? navigation.goBack() : dispatch(contextChosen(context))
-      }
+      onPress={chooseContext}
     />
   );
 }

@@ -1,20 +1,51 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useCallback, useContext, useEffect, useRef } from 'react';
+import {
+  createContext,
+  type ReactNode,
+  type RefObject,
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { useDialogs } from '../overlays/DialogProvider';
 import { UnsavedDetailContext } from './layoutContexts';
 
-export function useDiscardConfirmation(): () => Promise<boolean> {
+const GuardsContext = createContext<Set<RefObject<boolean>> | undefined>(
+  undefined,
+);
+
+/** Tracks the guards of every mounted screen, including the panes of inactive tabs. */
+export function UnsavedChangesProvider({
+  children,
+}: {
+  children: ReactNode;
+}): ReactNode {
+  const [guards] = useState(() => new Set<RefObject<boolean>>());
+  return <GuardsContext value={guards}>{children}</GuardsContext>;
+}
+
+/** For an action that unmounts every screen. The returned function tells whether edits would be lost. */
+export function useUnsavedChangesCheck(): () => boolean {
+  const guards = useContext(GuardsContext) ?? [];
+  return () => [...guards].some(isUnsavedRef => isUnsavedRef.current);
+}
+
+export function useDiscardConfirmation(
+  message = 'What you entered here has not been saved.',
+): () => Promise<boolean> {
   const dialogs = useDialogs();
   return useCallback(
     () =>
       dialogs.requestConfirmation({
         title: 'Discard your changes?',
-        message: 'What you entered here has not been saved.',
+        message,
         confirmLabel: 'Discard changes',
         cancelLabel: 'Keep editing',
         isDestructive: true,
       }),
-    [dialogs],
+    [dialogs, message],
   );
 }
 
@@ -27,11 +58,14 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): () => void {
   const confirmDiscard = useDiscardConfirmation();
   const ownRef = useRef(false);
   const isUnsavedRef = useContext(UnsavedDetailContext) ?? ownRef;
+  const guards = useContext(GuardsContext);
 
   useEffect(() => {
     isUnsavedRef.current = hasUnsavedChanges;
+    guards?.add(isUnsavedRef);
     return () => {
       isUnsavedRef.current = false;
+      guards?.delete(isUnsavedRef);
     };
   });
 
