@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActionBar, Banner, Button } from '../../design-system';
+import { ActionBar, Banner, Button, useIsShort } from '../../design-system';
 import { ErrorBanner } from '../ErrorBanner';
 
 interface FormFooterProps {
@@ -21,9 +21,11 @@ export function FormFooter({
   onSubmit,
   secondaryButton,
 }: FormFooterProps): ReactNode {
+  // Above the keyboard of a short window, the banner would cover the invalid field.
+  const isShort = useIsShort();
   return (
     <>
-      {hasFieldErrors && !error && (
+      {hasFieldErrors && !error && !isShort && (
         <Banner tone="danger" message="Some details need correcting." />
       )}
       <ErrorBanner error={error} onRetry={onSubmit} />

@@ -36,7 +36,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
   secondaryButton,
   children,
 }: FormScreenProps<Values, Output, Result>): ReactNode {
-  const { isDirty, errors } = form.formState;
+  const { isDirty, errors, submitCount } = form.formState;
   const markSaved = useUnsavedChangesGuard(isDirty);
   const { error, isSubmitting, submitForm } = useFormSubmission(
     form,
@@ -63,7 +63,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
         />
       }
     >
-      <ScreenScroll>{children}</ScreenScroll>
+      <ScreenScroll submitCount={submitCount}>{children}</ScreenScroll>
     </Screen>
   );
 }

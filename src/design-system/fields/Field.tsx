@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Column } from '../components/Flex';
+import { View } from 'react-native';
 import { Text } from '../components/Text';
 import { useErrorAnnouncement } from '../components/useErrorAnnouncement';
+import { useFieldRegistration } from '../layout/useInvalidFieldScroll';
 import { createStylesHook } from '../theme';
 import { radius, spacing } from '../tokens/layout';
 import { fonts } from '../tokens/typography';
@@ -23,9 +24,10 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
   const styles = useFieldStyles();
+  const fieldRef = useFieldRegistration(Boolean(errorMessage));
   useErrorAnnouncement(errorMessage);
   return (
-    <Column fill={fill} style={styles.field}>
+    <View ref={fieldRef} style={[styles.field, fill && styles.fill]}>
       <Text variant="label">{label}</Text>
       {children}
       {errorMessage ? (
@@ -34,12 +36,13 @@ export function Field({
         </Text>
       ) : null}
       {hint && !errorMessage ? <Text variant="caption">{hint}</Text> : null}
-    </Column>
+    </View>
   );
 }
 
 export const useFieldStyles = createStylesHook(colors => ({
   field: { gap: 6 },
+  fill: { flex: 1 },
   box: {
     flexDirection: 'row',
     alignItems: 'center',
