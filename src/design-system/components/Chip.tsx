@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { useIsWide } from '../layout/useIsWide';
 import { createStylesHook } from '../theme';
 import type { ColorName } from '../tokens/colors';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../tokens/layout';
+import { EdgeFade } from './EdgeFade';
 import { Row } from './Flex';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
@@ -50,19 +52,30 @@ export function Chip({
   );
 }
 
-/** One line of chips that scrolls to the edges of the screen. */
+/** One line of chips that scrolls to the edges of the screen, or fades at the edges of a pane. */
 export function ChipRow({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
+  const isWide = useIsWide();
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.row}
-      contentContainerStyle={styles.rowContent}
-    >
-      {children}
-    </ScrollView>
+    <View style={styles.row}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.rowContent,
+          isWide && styles.fadedContent,
+        ]}
+      >
+        {children}
+      </ScrollView>
+      {isWide && (
+        <>
+          <EdgeFade edge="left" width={spacing.lg} />
+          <EdgeFade edge="right" width={spacing.xxl} />
+        </>
+      )}
+    </View>
   );
 }
 
@@ -83,10 +96,9 @@ const useStyles = createStylesHook(colors => ({
   },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
   row: {
-    flexGrow: 0,
-    flexShrink: 0,
     marginHorizontal: -spacing.lg,
     marginVertical: -spacing.xs,
   },
   rowContent: { paddingHorizontal: spacing.lg, gap: spacing.sm },
+  fadedContent: { paddingRight: spacing.xxl },
 }));

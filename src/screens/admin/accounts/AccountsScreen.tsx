@@ -23,6 +23,7 @@ import {
   Row,
   Screen,
   ScreenScroll,
+  useIsNarrow,
   useIsWide,
 } from '../../../design-system';
 import { useToday } from '../../../hooks/useSupplierTime';
@@ -51,6 +52,8 @@ function PeriodPicker({
   onChange: (period: Period) => void;
 }): ReactNode {
   const today = useToday();
+  const isNarrow = useIsNarrow();
+  const Fields = isNarrow ? Column : Row;
   const isDateEnabled = (date: string): boolean => date <= today;
   return (
     <>
@@ -73,22 +76,22 @@ function PeriodPicker({
       </ChipRow>
       {!preset && (
         <Card padding="md">
-          <Row align="flex-start">
+          <Fields gap="sm" align="stretch">
             <ToolbarDateField
               label="From"
-              fill
+              fill={!isNarrow}
               value={range.startDate}
               isDateEnabled={isDateEnabled}
               onChange={date => onChange({ range: setStartDate(range, date) })}
             />
             <ToolbarDateField
               label="To"
-              fill
+              fill={!isNarrow}
               value={range.endDate}
               isDateEnabled={isDateEnabled}
               onChange={date => onChange({ range: setEndDate(range, date) })}
             />
-          </Row>
+          </Fields>
         </Card>
       )}
     </>

@@ -62,8 +62,8 @@ export function OfferCustomerFields({
       <SegmentedControl
         label="Who gets it"
         options={[
-          { value: true, label: 'All customers' },
-          { value: false, label: 'Chosen customers' },
+          { value: true, label: 'Everyone' },
+          { value: false, label: 'Only some' },
         ]}
         value={isForAll.value}
         onChange={isForAll.onChange}

@@ -98,7 +98,7 @@ it('repeats the clientId when a failed save is retried', async () => {
 
 it('requires a customer when the offer is for chosen customers', async () => {
   await enterMilkOffer('1.40');
-  await pressControl('Chosen customers');
+  await pressControl('Only some');
 
   await pressControl('Save offer');
 
@@ -152,7 +152,7 @@ describe('when a customer’s own price is lower', () => {
 
   it('ignores a customer who is not among those chosen', async () => {
     const api = await enterMilkOffer('1.50');
-    await pressControl('Chosen customers');
+    await pressControl('Only some');
     await pressControl(/^Customers:/);
     await pressControl(/^The Anchor/);
     await pressControl('Done');
