@@ -12,7 +12,6 @@ export function combineQueries(
     isFetching: started.some(query => query.isFetching),
     isUninitialized: started.length === 0,
     fulfilledTimeStamp: Math.min(
-      Date.now(),
       ...started.map(query => query.fulfilledTimeStamp ?? Infinity),
     ),
     refetch: () => Promise.all(started.map(query => query.refetch())),

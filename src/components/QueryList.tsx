@@ -21,8 +21,10 @@ export function QueryList<Item>({
   empty,
   ...listProps
 }: QueryListProps<Item>): ReactNode {
+  // Without an empty state, the list's header holds what can be selected.
+  const hasItems = items && (items.length > 0 || !empty);
   return (
-    <QueryBoundary query={query}>
+    <QueryBoundary query={query} hasItems={hasItems}>
       <ScreenList
         items={items ?? []}
         empty={items ? empty : <QueryPlaceholder query={query} />}

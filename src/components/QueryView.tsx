@@ -2,21 +2,19 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Lock from 'lucide-react-native/icons/lock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactNode, useContext } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../api/errorMessages';
 import type { QueryState } from '../api/QueryState';
 import { isConnectionError, toRequestError } from '../api/requestError';
 import {
-  Banner,
   EmptyState,
   ScreenContentContext,
+  ScreenNoticeContext,
   ScreenScroll,
   Skeleton,
-  spacing,
+  useListStatusReport,
 } from '../design-system';
 import { useRevalidation } from '../hooks/useRevalidation';
-import { useAge } from '../hooks/useSupplierTime';
-import { useAppSelector } from '../store/storeHooks';
+import { useCachedDataNotice } from './useCachedDataNotice';
 
 /** The skeleton or the error of a query that has no data. */
 export function QueryPlaceholder({
@@ -42,41 +40,28 @@ export function QueryPlaceholder({
   );
 }
 
-function CachedDataNotice({
-  query,
-}: {
+interface QueryBoundaryProps {
   query: QueryState<unknown>;
-}): ReactNode {
-  const age = useAge(query.fulfilledTimeStamp ?? 0);
-  const isOffline = !query.error || isConnectionError(query.error);
-  return (
-    <View style={styles.notice}>
-      <Banner
-        icon={isOffline ? WifiOff : CloudAlert}
-        message={`${isOffline ? 'Offline' : 'Couldn’t refresh'}. Updated ${age}.`}
-        action={{ label: 'Retry', onPress: query.refetch }}
-      />
-    </View>
-  );
+  /** Whether the content has anything to select; undefined until it has loaded. */
+  hasItems?: boolean;
+  children: ReactNode;
 }
 
 /** Keeps the query fresh, and tells the user when the content under it comes from the cache. */
 export function QueryBoundary({
   query,
+  hasItems,
   children,
-}: {
-  query: QueryState<unknown>;
-  children: ReactNode;
-}): ReactNode {
+}: QueryBoundaryProps): ReactNode {
   useRevalidation(query);
+  useListStatusReport(query.error ? Boolean(hasItems) : hasItems);
   const content = useContext(ScreenContentContext);
-  const isOnline = useAppSelector(state => state.connection.isOnline);
-  const isFromCache =
-    query.currentData !== undefined && (Boolean(query.error) || !isOnline);
+  const screenNotice = useContext(ScreenNoticeContext);
+  const notice = useCachedDataNotice(query);
   const scrollingHeader = (
     <>
       {content.scrollingHeader}
-      {isFromCache && <CachedDataNotice query={query} />}
+      {!screenNotice && notice}
     </>
   );
   return (
@@ -98,7 +83,10 @@ export function QueryView<Data>({
   children,
 }: QueryViewProps<Data>): ReactNode {
   return (
-    <QueryBoundary query={query}>
+    <QueryBoundary
+      query={query}
+      hasItems={query.currentData === undefined ? undefined : true}
+    >
       {query.currentData === undefined ? (
         <ScreenScroll>
           <QueryPlaceholder query={query} />
@@ -109,5 +97,3 @@ export function QueryView<Data>({
     </QueryBoundary>
   );
 }
-
-const styles = StyleSheet.create({ notice: { marginBottom: spacing.md } });

@@ -1,8 +1,14 @@
 import type { ReactNode } from 'react';
 import type { QueryState } from '../api/QueryState';
-import { Header, Screen, ScreenScroll } from '../design-system';
+import {
+  Header,
+  Screen,
+  ScreenNoticeContext,
+  ScreenScroll,
+} from '../design-system';
 import { useRevalidation } from '../hooks/useRevalidation';
 import { QueryPlaceholder } from './QueryView';
+import { useCachedDataNotice } from './useCachedDataNotice';
 
 interface ScreenLoaderProps<Data> {
   title: string;
@@ -11,15 +17,20 @@ interface ScreenLoaderProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Shows a skeleton or an error in place of a screen that cannot render without its data. */
+/** The loading, error and offline states of a screen that cannot render without its data. */
 export function ScreenLoader<Data>({
   title,
   query,
   children,
 }: ScreenLoaderProps<Data>): ReactNode {
   useRevalidation(query);
+  const notice = useCachedDataNotice(query);
   if (query.currentData !== undefined) {
-    return children(query.currentData);
+    return (
+      <ScreenNoticeContext value={notice}>
+        {children(query.currentData)}
+      </ScreenNoticeContext>
+    );
   }
   return (
     <Screen header={<Header title={title} />}>

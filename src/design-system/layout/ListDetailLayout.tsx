@@ -5,17 +5,20 @@ import {
   SafeAreaInsetsContext,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
-import { EmptyState, type EmptyStateProps } from '../components/EmptyState';
-import { spacing } from '../tokens/layout';
+import type { EmptyStateProps } from '../components/EmptyState';
+import { DetailPlaceholder } from './DetailPlaceholder';
 import {
   BackActionContext,
+  ListStatusContext,
+  PaneCacheContext,
   TabBarContext,
   UnsavedDetailContext,
 } from './layoutContexts';
-import { Screen } from './Screen';
-import { ScreenScroll } from './ScreenScroll';
+import { SwipeBackView } from './SwipeBackView';
 import { useIsWide } from './useIsWide';
+import { useListStatus } from './useListStatus';
 import { usePaneBack } from './usePaneBack';
+import { usePaneCaches } from './usePaneCache';
 import type { Selection } from './useSelection';
 
 interface ListDetailLayoutProps {
@@ -24,7 +27,7 @@ interface ListDetailLayoutProps {
   list: ReactNode;
   /** Returns a Screen. */
   renderDetail: (selectedId: string) => ReactNode;
-  /** Fills the detail pane of a wide window while nothing is selected. */
+  /** Fills the detail pane of a wide window while nothing is selected, unless the list is empty. */
   placeholder: EmptyStateProps;
 }
 
@@ -43,6 +46,10 @@ export function ListDetailLayout({
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const tabBar = useContext(TabBarContext);
+  const [listStatus, reportListStatus] = useListStatus();
+  // An emptied list keeps its width, so that its search field and filters do not move during use.
+  const hasTwoPanes = isWide && (listStatus !== 'empty' || selectedId !== null);
+  const caches = usePaneCaches(hasTwoPanes);
   const isListCovered = !isWide && selectedId !== null;
   const closeDetail = isListCovered
     ? () => {
@@ -60,13 +67,9 @@ export function ListDetailLayout({
 
   const detail =
     selectedId === null ? (
-      <View style={styles.placeholder}>
-        <Screen isPanel isFullWidth>
-          <ScreenScroll>
-            <EmptyState {...placeholder} />
-          </ScreenScroll>
-        </Screen>
-      </View>
+      <DetailPlaceholder
+        prompt={listStatus === 'emptied' ? undefined : placeholder}
+      />
     ) : (
       <Fragment key={selectedId}>{renderDetail(selectedId)}</Fragment>
     );
@@ -76,28 +79,36 @@ export function ListDetailLayout({
       <View
         collapsable={false}
         aria-hidden={isListCovered}
-        style={isWide ? styles.listPane : styles.fill}
+        style={hasTwoPanes ? styles.listPane : styles.fill}
       >
         <SafeAreaInsetsContext
-          value={isWide ? { ...insets, right: 0 } : insets}
+          value={hasTwoPanes ? { ...insets, right: 0 } : insets}
         >
-          {list}
+          <ListStatusContext value={reportListStatus}>
+            <PaneCacheContext value={caches.list}>{list}</PaneCacheContext>
+          </ListStatusContext>
         </SafeAreaInsetsContext>
       </View>
-      {(isWide || isListCovered) && (
-        <View style={isWide ? styles.fill : StyleSheet.absoluteFill}>
+      {(hasTwoPanes || isListCovered) && (
+        <SwipeBackView
+          onClose={closeDetail}
+          isUnsavedRef={isUnsavedRef}
+          style={isWide ? styles.fill : StyleSheet.absoluteFill}
+        >
           <SafeAreaInsetsContext
             value={isWide ? { ...insets, left: 0 } : insets}
           >
             <TabBarContext value={isWide ? tabBar : undefined}>
               <BackActionContext value={closeDetail}>
                 <UnsavedDetailContext value={isUnsavedRef}>
-                  {detail}
+                  <PaneCacheContext value={caches.detail}>
+                    {detail}
+                  </PaneCacheContext>
                 </UnsavedDetailContext>
               </BackActionContext>
             </TabBarContext>
           </SafeAreaInsetsContext>
-        </View>
+        </SwipeBackView>
       )}
     </View>
   );
@@ -107,5 +118,4 @@ const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   listPane: { width: '45%', maxWidth: 440 },
   fill: { flex: 1 },
-  placeholder: { flex: 1, paddingRight: spacing.lg },
 });

@@ -5,7 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '../components/Flex';
 import { createStylesHook } from '../theme';
 import { MAX_CONTENT_WIDTH, radius, spacing } from '../tokens/layout';
-import { ScreenContentContext, TabBarContext } from './layoutContexts';
+import {
+  ScreenContentContext,
+  ScreenNoticeContext,
+  TabBarContext,
+} from './layoutContexts';
 import { useWindowHeightClass } from './useWindowHeightClass';
 
 interface ScreenProps {
@@ -37,6 +41,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const heightClass = useWindowHeightClass();
   const tabBar = useContext(TabBarContext);
+  const notice = useContext(ScreenNoticeContext);
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
 
   const isShort = heightClass === 'short';
@@ -63,6 +68,7 @@ export function Screen({
       <>
         {!isHeaderPinned && headerBlock}
         {!isToolbarPinned && toolbarBlock}
+        {!isPanel && notice}
       </>
     ),
     footerHeight,

@@ -25,3 +25,21 @@ export const ScreenContentContext = createContext<{
 export const UnsavedDetailContext = createContext<
   RefObject<boolean> | undefined
 >(undefined);
+
+/** A notice that each Screen inside it, except a panel, shows above its content. */
+export const ScreenNoticeContext = createContext<ReactNode>(null);
+
+/** Lets the list pane tell its ListDetailLayout whether it has anything to select. */
+export const ListStatusContext = createContext<
+  ((hasItems: boolean) => void) | undefined
+>(undefined);
+
+/** Lets two adjacent panes show one notice of cached data. A time is undefined for fresh data. */
+export const PaneCacheContext = createContext<
+  | {
+      isDetail: boolean;
+      adjacentCachedAt: number | undefined;
+      setCachedAt: (cachedAt: number | undefined) => void;
+    }
+  | undefined
+>(undefined);

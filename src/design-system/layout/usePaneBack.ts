@@ -5,7 +5,7 @@ import { useHardwareBack } from './useHardwareBack';
 
 /**
  * Treats a pane that covers the rest of its screen as a screen of its own, for as long as
- * `closePane` is defined. Android's Back closes it. The back swipe of iOS is disabled, because it
+ * `closePane` is defined. Android's Back closes it. The stack's back swipe is disabled, because it
  * would close the whole screen. The keyboard of a covered field is dismissed.
  */
 export function usePaneBack(closePane: (() => void) | undefined): void {
