@@ -4,6 +4,7 @@ import { DateDialog } from './DateField';
 import {
   createStylesHook,
   Icon,
+  MIN_TOUCH_SIZE,
   radius,
   Row,
   shadows,
@@ -11,6 +12,7 @@ import {
   Text,
   Touchable,
   useDialogs,
+  useIsShort,
 } from '../design-system';
 import {
   addDays,
@@ -40,6 +42,8 @@ export function DateStrip({ value, onChange }: DateStripProps): ReactNode {
   const styles = useStyles();
   const today = useToday();
   const dialogs = useDialogs();
+  const isShort = useIsShort();
+  const tileStyle = [styles.tile, isShort && styles.compactTile];
 
   function showCalendar(): void {
     dialogs.showDialog(closeDialog => (
@@ -65,22 +69,22 @@ export function DateStrip({ value, onChange }: DateStripProps): ReactNode {
             aria-checked={isSelected}
             label={formatRelativeDate(date, today)}
             onPress={() => onChange(date)}
-            style={[styles.tile, isSelected && styles.selected]}
+            style={[tileStyle, isSelected && styles.selected]}
           >
             <Text variant="small" color={color} maxFontSizeMultiplier={1.2}>
               {date === today ? 'Today' : weekday}
             </Text>
-            <Text variant="title" color={color} maxFontSizeMultiplier={1.3}>
+            <Text
+              variant={isShort ? 'heading' : 'title'}
+              color={color}
+              maxFontSizeMultiplier={1.3}
+            >
               {dayOfMonth}
             </Text>
           </Touchable>
         );
       })}
-      <Touchable
-        label="Choose a date"
-        onPress={showCalendar}
-        style={styles.tile}
-      >
+      <Touchable label="Choose a date" onPress={showCalendar} style={tileStyle}>
         <Icon icon={CalendarDays} color="brand" />
       </Touchable>
     </Row>
@@ -100,6 +104,11 @@ const useStyles = createStylesHook(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
     boxShadow: shadows.card,
+  },
+  compactTile: {
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: 0,
+    borderRadius: radius.control,
   },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
 }));

@@ -15,6 +15,7 @@ export * from './components/Flex';
 export * from './components/Gradient';
 export * from './components/Icon';
 export * from './components/ListRow';
+export * from './components/ListSummary';
 export * from './components/ProgressBar';
 export * from './components/Section';
 export * from './components/SegmentedControl';

@@ -1,8 +1,9 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useCallback, useRef } from 'react';
 import { KeyboardController } from 'react-native-keyboard-controller';
+import { useIsShort } from '../design-system';
 
-/** Keeps the end of the previous row in view. */
+/** Keeps the end of the previous row in view. A short window has no room for it. */
 const ROW_TOP_OFFSET = 72;
 
 /**
@@ -27,13 +28,14 @@ export function useRowFocus<Item>(): RowFocus<Item> {
   const listRef = useRef<FlashListRef<Item>>(null);
   const inputById = useRef(new Map<string, FocusableInput | null>());
   const requestedId = useRef('');
+  const isShort = useIsShort();
 
   function scrollToRow(index: number): Promise<void> | undefined {
     return listRef.current?.scrollToIndex({
       index,
       // An animation would pass over other rows and recycle the target on the way.
       animated: false,
-      viewOffset: -ROW_TOP_OFFSET,
+      viewOffset: isShort ? 0 : -ROW_TOP_OFFSET,
     });
   }
 

@@ -4,11 +4,10 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import type { PriceList } from '../../../api/api.generated';
 import {
-  Button,
   Column,
+  ListSummary,
   ProgressBar,
-  Row,
-  SummaryCard,
+  type SummaryAction,
   Text,
 } from '../../../design-system';
 import { formatCount, formatQuantity } from '../../../domain/quantities';
@@ -28,16 +27,39 @@ export function PriceListSummaryCard({
   const { id, name, customerCount, pricedProductCount, unpricedProductCount } =
     priceList;
   const productCount = pricedProductCount + unpricedProductCount;
+  const title = `${formatQuantity(pricedProductCount)} of ${formatQuantity(productCount)}`;
+  const actions: SummaryAction[] = [
+    {
+      label: 'Raise or lower',
+      icon: Percent,
+      disabled: !canAdjust,
+      onPress: onAdjust,
+    },
+    {
+      label:
+        customerCount === 0
+          ? 'Add customers'
+          : formatCount(customerCount, 'customer'),
+      icon: Users,
+      onPress: () =>
+        navigation.navigate('PriceListCustomers', {
+          priceListId: id,
+          priceListName: name,
+        }),
+    },
+  ];
   return (
-    <SummaryCard>
+    <ListSummary
+      compactText={{ title, caption: 'products priced' }}
+      actions={actions}
+    >
       <Column accessible>
         <Text variant="caption" color="onGradientSecondary">
           Active products with a price
         </Text>
-        <Text
-          variant="display"
-          color="onGradient"
-        >{`${formatQuantity(pricedProductCount)} of ${formatQuantity(productCount)}`}</Text>
+        <Text variant="display" color="onGradient">
+          {title}
+        </Text>
       </Column>
       <ProgressBar
         label="Priced products"
@@ -46,34 +68,6 @@ export function PriceListSummaryCard({
         color="gold"
         trackColor="onGradientTint"
       />
-      <Row wrap>
-        <Button
-          label="Raise or lower"
-          icon={Percent}
-          variant="onGradient"
-          size="small"
-          fill
-          disabled={!canAdjust}
-          onPress={onAdjust}
-        />
-        <Button
-          label={
-            customerCount === 0
-              ? 'Add customers'
-              : formatCount(customerCount, 'customer')
-          }
-          icon={Users}
-          variant="onGradient"
-          size="small"
-          fill
-          onPress={() =>
-            navigation.navigate('PriceListCustomers', {
-              priceListId: id,
-              priceListName: name,
-            })
-          }
-        />
-      </Row>
-    </SummaryCard>
+    </ListSummary>
   );
 }

@@ -6,14 +6,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { DayView } from '../../../api/api.generated';
 import {
-  Button,
   Column,
   Icon,
+  ListSummary,
   MIN_TOUCH_SIZE,
   ProgressBar,
   Row,
   spacing,
-  SummaryCard,
+  type SummaryAction,
   Text,
   Touchable,
 } from '../../../design-system';
@@ -40,6 +40,8 @@ export function DaySummary({
     describeCutoff(dayView.cutoffAt, now),
   );
   const totals = summarizeDay(dayView.statusTotals);
+  const title = formatCount(totals.orderCount, 'order');
+  const valueText = formatWholePounds(totals.totalMinor);
 
   function openPickList(): void {
     navigation.navigate('PdfViewer', {
@@ -50,8 +52,22 @@ export function DaySummary({
     });
   }
 
+  const actions: SummaryAction[] = [
+    { label: 'Pick list', icon: Printer, onPress: openPickList },
+    {
+      label: 'Runs',
+      icon: Truck,
+      onPress: () => navigation.navigate('Runs', { date }),
+    },
+  ];
   return (
-    <SummaryCard>
+    <ListSummary
+      compactText={{
+        title,
+        caption: `${totals.isEstimate ? 'est. ' : ''}${valueText} · ${formatQuantity(totals.approvedCount)} approved`,
+      }}
+      actions={actions}
+    >
       <Column>
         <Row align="flex-start">
           <Text variant="caption" color="onGradientSecondary" fill>
@@ -67,10 +83,10 @@ export function DaySummary({
         </Row>
         <Row wrap justify="space-between" align="baseline">
           <Text variant="display" color="onGradient">
-            {formatCount(totals.orderCount, 'order')}
+            {title}
           </Text>
           <Text variant="title" color="onGradient">
-            {formatWholePounds(totals.totalMinor)}
+            {valueText}
           </Text>
         </Row>
       </Column>
@@ -104,25 +120,7 @@ export function DaySummary({
           </Touchable>
         )}
       </Row>
-      <Row>
-        <Button
-          label="Pick list"
-          icon={Printer}
-          variant="onGradient"
-          size="small"
-          fill
-          onPress={openPickList}
-        />
-        <Button
-          label="Runs"
-          icon={Truck}
-          variant="onGradient"
-          size="small"
-          fill
-          onPress={() => navigation.navigate('Runs', { date })}
-        />
-      </Row>
-    </SummaryCard>
+    </ListSummary>
   );
 }
 

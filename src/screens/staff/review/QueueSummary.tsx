@@ -2,14 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { QueuedOrder } from '../../../api/api.generated';
 import {
-  Button,
   Column,
+  ListSummary,
   ProgressBar,
-  Row,
-  SummaryCard,
+  type SummaryAction,
   Text,
 } from '../../../design-system';
-import { formatRelativeDate } from '../../../domain/dates';
+import { formatDate, formatRelativeDate } from '../../../domain/dates';
 import { formatCount, formatQuantity } from '../../../domain/quantities';
 import { useToday } from '../../../hooks/useSupplierTime';
 import type { BulkApprovalState } from './useBulkApproval';
@@ -36,16 +35,35 @@ export function QueueSummary({
     missingWeightCount > 0
       ? `${formatCount(missingWeightCount, 'weight')} to enter`
       : 'nothing to weigh';
+  const title = `${formatQuantity(orders.length)} to review`;
+  const readyText = `${formatQuantity(readyCount)} ready`;
+  const weighAction: SummaryAction = {
+    label: 'Weigh by product',
+    compactLabel: 'Weigh',
+    onPress: () => navigation.navigate('WeighByProduct', { date }),
+  };
+  const approveAction: SummaryAction = {
+    label: 'Approve all ready',
+    compactLabel: 'Approve all',
+    variant: readyCount > 0 ? 'gold' : 'onGradient',
+    disabled: readyCount === 0,
+    isLoading: bulkApproval.isApproving,
+    onPress: bulkApproval.approveReadyOrders,
+  };
   return (
-    <SummaryCard>
+    <ListSummary
+      compactText={{ title, caption: `${formatDate(date)} · ${readyText}` }}
+      actions={
+        missingWeightCount > 0 ? [weighAction, approveAction] : [approveAction]
+      }
+    >
       <Column>
         <Text variant="caption" color="onGradientSecondary">
           {formatRelativeDate(date, today)}
         </Text>
-        <Text
-          variant="display"
-          color="onGradient"
-        >{`${formatQuantity(orders.length)} to review`}</Text>
+        <Text variant="display" color="onGradient">
+          {title}
+        </Text>
       </Column>
       <ProgressBar
         label="Orders ready to approve"
@@ -57,27 +75,7 @@ export function QueueSummary({
       <Text
         variant="labelMedium"
         color="onGradient"
-      >{`${formatQuantity(readyCount)} ready · ${weighing}`}</Text>
-      <Row wrap>
-        {missingWeightCount > 0 && (
-          <Button
-            label="Weigh by product"
-            variant="onGradient"
-            size="small"
-            fill
-            onPress={() => navigation.navigate('WeighByProduct', { date })}
-          />
-        )}
-        <Button
-          label="Approve all ready"
-          variant={readyCount > 0 ? 'gold' : 'onGradient'}
-          size="small"
-          fill
-          disabled={readyCount === 0}
-          isLoading={bulkApproval.isApproving}
-          onPress={bulkApproval.approveReadyOrders}
-        />
-      </Row>
-    </SummaryCard>
+      >{`${readyText} · ${weighing}`}</Text>
+    </ListSummary>
   );
 }
