@@ -14,6 +14,7 @@ import type {
   MoveOrdersInput,
   UndeliveredOrderList,
 } from './delivery-schedule.dto.js';
+import { DeliveryScheduleService } from './delivery-schedule.service.js';
 
 /** Moves or cancels a date's orders, so that staff can close it. Each call changes all or none. */
 @Injectable()
@@ -21,6 +22,7 @@ export class DateOrdersService {
   constructor(
     private readonly dateOrders: DateOrdersRepository,
     private readonly days: DeliveryDayRepository,
+    private readonly schedule: DeliveryScheduleService,
     private readonly orders: OrderRepository,
     private readonly mutations: OrderMutationService,
     private readonly events: OrderEventService,
@@ -49,7 +51,7 @@ export class DateOrdersService {
     date: string,
     { orderIds, newDate }: MoveOrdersInput,
   ): Promise<void> {
-    await this.days.lockScheduleForUpdate(actor.supplierId);
+    await this.schedule.beginScheduleChange(actor);
     const orders = await this.lockOrdersOfDate(actor, date, orderIds);
     const newDay = await this.days.findDay(actor.supplierId, newDate);
     if (
@@ -73,6 +75,7 @@ export class DateOrdersService {
       actor,
       occurredAt: this.clock.getNow(),
     });
+    await this.schedule.endScheduleChange(actor);
   }
 
   async cancelOrders(

@@ -82,6 +82,7 @@ export class DeliveryScheduleService {
     await this.days.upsertDays(supplierId, [...updatedDays, ...keptDays]);
     await this.days.deleteDays(supplierId, removedDates);
     await this.generator.generateDeliveryDays(actor);
+    await this.endScheduleChange(actor);
     return { keptDates: keptDays.map(day => day.date) };
   }
 
@@ -96,6 +97,7 @@ export class DeliveryScheduleService {
     await this.days.upsertDays(supplierId, [
       { date, open: true, cutoffAt, isOverride },
     ]);
+    await this.endScheduleChange(actor);
   }
 
   async closeDate(actor: Actor, date: string): Promise<void> {
@@ -119,7 +121,7 @@ export class DeliveryScheduleService {
 
   /**
    * Gives each cut-off that has not passed the same wall-clock time in `newTimezone`.
-   * Call `beginScheduleChange` first.
+   * Call it between `beginScheduleChange` and `endScheduleChange`.
    */
   async convertFutureCutoffs(
     { supplierId, timezone }: SupplierContext,
@@ -145,6 +147,13 @@ export class DeliveryScheduleService {
     await this.days.lockScheduleForUpdate(actor.supplierId);
     await this.database.elevateToSystem(() =>
       this.cutoff.closeExpiredOrders(actor),
+    );
+  }
+
+  /** Closes, as of now, the orders whose cut-off the change moved into the past. */
+  async endScheduleChange(actor: Actor): Promise<void> {
+    await this.database.elevateToSystem(() =>
+      this.cutoff.closeExpiredOrders(actor, { isAtCutoff: false }),
     );
   }
 

@@ -25,7 +25,14 @@ export class CutoffService implements OnModuleInit {
     });
   }
 
-  async closeExpiredOrders(context: SupplierContext): Promise<void> {
+  /**
+   * An order closes at its cut-off, however much later this runs. `isAtCutoff` is false when
+   * cut-offs have just moved into the past: those orders were open until now.
+   */
+  async closeExpiredOrders(
+    context: SupplierContext,
+    { isAtCutoff = true } = {},
+  ): Promise<void> {
     const orders = await this.orders.lockExpiredOrders(
       context.supplierId,
       this.clock.getNow(),
@@ -34,6 +41,7 @@ export class CutoffService implements OnModuleInit {
       createSystemActor(context),
       orders,
       'closed',
+      { isAtCutoff },
     );
   }
 }

@@ -11,18 +11,12 @@ export interface OrderEvent {
   orders: OrderRow[];
   actor: Actor | SystemActor;
   occurredAt: string;
+  /** The timeline shows each order's cut-off instead of `occurredAt`. */
+  isAtCutoff?: boolean;
   reason?: string;
 }
 
 type OrderEventListener = (event: OrderEvent) => Promise<void>;
-
-/**
- * An order closes at its cut-off, however much later that is recorded. Staff can move a cut-off
- * to before the placement, which the timeline must not show as closing first.
- */
-function getClosingTime({ cutoffAt, placedAt }: OrderRow): string {
-  return Date.parse(cutoffAt) < Date.parse(placedAt) ? placedAt : cutoffAt;
-}
 
 /**
  * Writes the order timeline, and lets other features react without this one importing them.
@@ -42,7 +36,7 @@ export class OrderEventService {
   }
 
   async recordEvent(event: OrderEvent): Promise<void> {
-    const { kind, actor, occurredAt, reason } = event;
+    const { kind, actor, occurredAt, isAtCutoff, reason } = event;
     const user = actor.role === 'system' ? undefined : actor;
     await this.orders.insertEvents(
       event.orders.map(order => ({
@@ -50,7 +44,7 @@ export class OrderEventService {
         customerId: order.customerId,
         orderId: order.id,
         kind,
-        occurredAt: kind === 'closed' ? getClosingTime(order) : occurredAt,
+        occurredAt: isAtCutoff ? order.cutoffAt : occurredAt,
         actorUserId: user?.userId,
         actorName: user?.displayName,
         actorRole: user?.role,

@@ -7,15 +7,14 @@ import {
 import { ApiError, NotFoundError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
 import type { OrderEventKind } from '../database/tables.generated.js';
-import { OrderEventService } from './order-event.service.js';
+import { type OrderEvent, OrderEventService } from './order-event.service.js';
 import { calculateOrderContent } from './order-lines.js';
 import { getAllowedActions, getTransition } from './order-transitions.js';
 import type { DraftLine, OrderRow } from './order.model.js';
 import { OrderRepository } from './order.repository.js';
 import type { OrderAction } from './orders.dto.js';
 
-interface TransitionOptions {
-  reason?: string;
+interface TransitionOptions extends Pick<OrderEvent, 'isAtCutoff' | 'reason'> {
   /** Defaults to now. */
   occurredAt?: string;
 }
@@ -85,7 +84,11 @@ export class OrderMutationService {
     actor: Actor | SystemActor,
     lockedOrders: OrderRow[],
     kind: OrderEventKind,
-    { reason, occurredAt = this.clock.getNow() }: TransitionOptions = {},
+    {
+      reason,
+      isAtCutoff,
+      occurredAt = this.clock.getNow(),
+    }: TransitionOptions = {},
   ): Promise<OrderRow[]> {
     const [transition] = lockedOrders.map(order =>
       getTransition(order, kind, actor.role),
@@ -104,7 +107,14 @@ export class OrderMutationService {
       lockedOrders.map(order => order.id),
       { status: transition.to, ...changesByKind[kind] },
     );
-    await this.events.recordEvent({ kind, orders, actor, occurredAt, reason });
+    await this.events.recordEvent({
+      kind,
+      orders,
+      actor,
+      occurredAt,
+      isAtCutoff,
+      reason,
+    });
     return orders;
   }
 }

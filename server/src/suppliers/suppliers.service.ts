@@ -43,6 +43,7 @@ export class SuppliersService {
         { supplierId, timezone },
         changes.timezone,
       );
+      await this.schedule.endScheduleChange(actor);
     }
     const isVatRegistered = changes.vatNumber !== null;
     if (isVatRegistered !== (vatNumber !== null)) {
