@@ -419,6 +419,81 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.archiveInput,
       }),
     }),
+    listStandingOrders: build.query<
+      ListStandingOrdersApiResponse,
+      ListStandingOrdersApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/standing-orders`,
+        params: {
+          siteId: queryArg.siteId,
+        },
+      }),
+    }),
+    createStandingOrder: build.mutation<
+      CreateStandingOrderApiResponse,
+      CreateStandingOrderApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/standing-orders`,
+        method: "POST",
+        body: queryArg.createStandingOrderRequest,
+      }),
+    }),
+    updateStandingOrder: build.mutation<
+      UpdateStandingOrderApiResponse,
+      UpdateStandingOrderApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/standing-orders/${encodeURIComponent(String(queryArg.id))}`,
+        method: "PUT",
+        body: queryArg.updateStandingOrderRequest,
+      }),
+    }),
+    endStandingOrder: build.mutation<
+      EndStandingOrderApiResponse,
+      EndStandingOrderApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/standing-orders/${encodeURIComponent(String(queryArg.id))}`,
+        method: "DELETE",
+      }),
+    }),
+    pauseStandingOrder: build.mutation<
+      PauseStandingOrderApiResponse,
+      PauseStandingOrderApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/standing-orders/${encodeURIComponent(String(queryArg.id))}/pause`,
+        method: "PUT",
+        body: queryArg.pauseRequest,
+      }),
+    }),
+    resumeStandingOrder: build.mutation<
+      ResumeStandingOrderApiResponse,
+      ResumeStandingOrderApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/standing-orders/${encodeURIComponent(String(queryArg.id))}/pause`,
+        method: "DELETE",
+      }),
+    }),
+    getNoticePreferences: build.query<
+      GetNoticePreferencesApiResponse,
+      GetNoticePreferencesApiArg
+    >({
+      query: () => ({ url: `/notice-preferences` }),
+    }),
+    setNoticePreference: build.mutation<
+      SetNoticePreferenceApiResponse,
+      SetNoticePreferenceApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/notice-preferences`,
+        method: "POST",
+        body: queryArg.noticePreferenceRequest,
+      }),
+    }),
     getDayView: build.query<GetDayViewApiResponse, GetDayViewApiArg>({
       query: (queryArg) => ({
         url: `/day-view`,
@@ -665,22 +740,6 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/me/memberships`,
         method: "POST",
         body: queryArg.addMembershipRequest,
-      }),
-    }),
-    getNoticePreferences: build.query<
-      GetNoticePreferencesApiResponse,
-      GetNoticePreferencesApiArg
-    >({
-      query: () => ({ url: `/notice-preferences` }),
-    }),
-    setNoticePreference: build.mutation<
-      SetNoticePreferenceApiResponse,
-      SetNoticePreferenceApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/notice-preferences`,
-        method: "POST",
-        body: queryArg.noticePreferenceRequest,
       }),
     }),
     listOffers: build.query<ListOffersApiResponse, ListOffersApiArg>({
@@ -946,65 +1005,6 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.membershipRequest,
       }),
     }),
-    listStandingOrders: build.query<
-      ListStandingOrdersApiResponse,
-      ListStandingOrdersApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/standing-orders`,
-        params: {
-          siteId: queryArg.siteId,
-        },
-      }),
-    }),
-    createStandingOrder: build.mutation<
-      CreateStandingOrderApiResponse,
-      CreateStandingOrderApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/standing-orders`,
-        method: "POST",
-        body: queryArg.createStandingOrderRequest,
-      }),
-    }),
-    updateStandingOrder: build.mutation<
-      UpdateStandingOrderApiResponse,
-      UpdateStandingOrderApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/standing-orders/${encodeURIComponent(String(queryArg.id))}`,
-        method: "PUT",
-        body: queryArg.updateStandingOrderRequest,
-      }),
-    }),
-    endStandingOrder: build.mutation<
-      EndStandingOrderApiResponse,
-      EndStandingOrderApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/standing-orders/${encodeURIComponent(String(queryArg.id))}`,
-        method: "DELETE",
-      }),
-    }),
-    pauseStandingOrder: build.mutation<
-      PauseStandingOrderApiResponse,
-      PauseStandingOrderApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/standing-orders/${encodeURIComponent(String(queryArg.id))}/pause`,
-        method: "PUT",
-        body: queryArg.pauseRequest,
-      }),
-    }),
-    resumeStandingOrder: build.mutation<
-      ResumeStandingOrderApiResponse,
-      ResumeStandingOrderApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/standing-orders/${encodeURIComponent(String(queryArg.id))}/pause`,
-        method: "DELETE",
-      }),
-    }),
   }),
   overrideExisting: false,
 });
@@ -1240,6 +1240,44 @@ export type SetSiteArchivedApiArg = {
   id: string;
   archiveInput: ArchiveInput;
 };
+export type ListStandingOrdersApiResponse =
+  /** status 200 Success */ StandingOrderList;
+export type ListStandingOrdersApiArg = {
+  siteId: string;
+};
+export type CreateStandingOrderApiResponse =
+  /** status 200 Success */ StandingOrder;
+export type CreateStandingOrderApiArg = {
+  createStandingOrderRequest: CreateStandingOrderRequest;
+};
+export type UpdateStandingOrderApiResponse =
+  /** status 200 Success */ StandingOrder;
+export type UpdateStandingOrderApiArg = {
+  id: string;
+  updateStandingOrderRequest: UpdateStandingOrderRequest;
+};
+export type EndStandingOrderApiResponse = unknown;
+export type EndStandingOrderApiArg = {
+  id: string;
+};
+export type PauseStandingOrderApiResponse =
+  /** status 200 Success */ StandingOrder;
+export type PauseStandingOrderApiArg = {
+  id: string;
+  pauseRequest: PauseRequest;
+};
+export type ResumeStandingOrderApiResponse =
+  /** status 200 Success */ StandingOrder;
+export type ResumeStandingOrderApiArg = {
+  id: string;
+};
+export type GetNoticePreferencesApiResponse =
+  /** status 200 Success */ NoticePreferences;
+export type GetNoticePreferencesApiArg = void;
+export type SetNoticePreferenceApiResponse = unknown;
+export type SetNoticePreferenceApiArg = {
+  noticePreferenceRequest: NoticePreferenceRequest;
+};
 export type GetDayViewApiResponse = /** status 200 Success */ DayView;
 export type GetDayViewApiArg = {
   date: string;
@@ -1377,13 +1415,6 @@ export type AcceptInvitationApiArg = {
 export type AddMembershipApiResponse = /** status 200 Success */ Profile;
 export type AddMembershipApiArg = {
   addMembershipRequest: AddMembershipRequest;
-};
-export type GetNoticePreferencesApiResponse =
-  /** status 200 Success */ NoticePreferences;
-export type GetNoticePreferencesApiArg = void;
-export type SetNoticePreferenceApiResponse = unknown;
-export type SetNoticePreferenceApiArg = {
-  noticePreferenceRequest: NoticePreferenceRequest;
 };
 export type ListOffersApiResponse = /** status 200 Success */ OfferPage;
 export type ListOffersApiArg = {
@@ -1529,37 +1560,6 @@ export type UpdateMembershipApiResponse = unknown;
 export type UpdateMembershipApiArg = {
   id: string;
   membershipRequest: MembershipRequest;
-};
-export type ListStandingOrdersApiResponse =
-  /** status 200 Success */ StandingOrderList;
-export type ListStandingOrdersApiArg = {
-  siteId: string;
-};
-export type CreateStandingOrderApiResponse =
-  /** status 200 Success */ StandingOrder;
-export type CreateStandingOrderApiArg = {
-  createStandingOrderRequest: CreateStandingOrderRequest;
-};
-export type UpdateStandingOrderApiResponse =
-  /** status 200 Success */ StandingOrder;
-export type UpdateStandingOrderApiArg = {
-  id: string;
-  updateStandingOrderRequest: UpdateStandingOrderRequest;
-};
-export type EndStandingOrderApiResponse = unknown;
-export type EndStandingOrderApiArg = {
-  id: string;
-};
-export type PauseStandingOrderApiResponse =
-  /** status 200 Success */ StandingOrder;
-export type PauseStandingOrderApiArg = {
-  id: string;
-  pauseRequest: PauseRequest;
-};
-export type ResumeStandingOrderApiResponse =
-  /** status 200 Success */ StandingOrder;
-export type ResumeStandingOrderApiArg = {
-  id: string;
 };
 export type User = {
   id: string;
@@ -2233,6 +2233,92 @@ export type TradingTermsInput = {
 export type ArchiveInput = {
   archived: boolean;
 };
+export type StandingOrderLine = {
+  productId: string;
+  name: string;
+  orderedQty: number;
+  note: string;
+};
+export type OccurrenceOutcome =
+  | "placed"
+  | "order_exists"
+  | "account_on_hold"
+  | "no_delivery"
+  | "no_products"
+  | "total_too_large"
+  | "failed"
+  | "missed";
+export type StandingOrderOccurrence = {
+  deliveryDate: string;
+  outcome: OccurrenceOutcome;
+  order: {
+    id: string;
+    number: number;
+    status: OrderStatus;
+    deliveryDate: string;
+  } | null;
+  droppedProductNames: string[];
+};
+export type StandingOrder = {
+  id: string;
+  version: number;
+  siteName: string;
+  weekdays: number[];
+  note: string;
+  poReference: string;
+  pauseStartsOn: string | null;
+  pauseEndsOn: string | null;
+  /** The first date for which an order is still to be placed */
+  nextDeliveryDate: string | null;
+  lines: StandingOrderLine[];
+  /** The most recent, latest first */
+  occurrences: StandingOrderOccurrence[];
+};
+export type StandingOrderList = {
+  items: StandingOrder[];
+};
+export type CreateStandingOrderRequest = {
+  note?: string;
+  poReference?: string;
+  lines: RequestedLine[];
+  weekdays: number[];
+  /** Idempotency key: a retry updates the same standing order */
+  clientId: string;
+  siteId: string;
+};
+export type UpdateStandingOrderRequest = {
+  note?: string;
+  poReference?: string;
+  lines: RequestedLine[];
+  weekdays: number[];
+  version: number;
+};
+export type PauseRequest = {
+  startsOn: string;
+  endsOn: string;
+};
+export type NoticeKind =
+  | "order_confirmed"
+  | "order_rescheduled"
+  | "order_adjusted"
+  | "order_cancelled"
+  | "not_delivered"
+  | "invoice"
+  | "standing_order";
+export type NoticePreferences = {
+  disabledKinds: NoticeKind[];
+};
+export type NoticePreferenceRequest = {
+  kind:
+    | "order_confirmed"
+    | "order_rescheduled"
+    | "order_adjusted"
+    | "order_cancelled"
+    | "not_delivered"
+    | "invoice"
+    | "standing_order";
+  isEnabled: boolean;
+};
 export type StatusTotal = {
   status: OrderStatus;
   orderCount: number;
@@ -2643,28 +2729,6 @@ export type AcceptInvitationRequest = {
 export type AddMembershipRequest = {
   code: string;
 };
-export type NoticeKind =
-  | "order_confirmed"
-  | "order_rescheduled"
-  | "order_adjusted"
-  | "order_cancelled"
-  | "not_delivered"
-  | "invoice"
-  | "standing_order";
-export type NoticePreferences = {
-  disabledKinds: NoticeKind[];
-};
-export type NoticePreferenceRequest = {
-  kind:
-    | "order_confirmed"
-    | "order_rescheduled"
-    | "order_adjusted"
-    | "order_cancelled"
-    | "not_delivered"
-    | "invoice"
-    | "standing_order";
-  isEnabled: boolean;
-};
 export type ProductSummary = {
   id: string;
   name: string;
@@ -2948,69 +3012,6 @@ export type SupplierUserList = {
 export type MembershipRequest = {
   active: boolean;
 };
-export type StandingOrderLine = {
-  productId: string;
-  name: string;
-  orderedQty: number;
-  note: string;
-};
-export type OccurrenceOutcome =
-  | "placed"
-  | "order_exists"
-  | "account_on_hold"
-  | "no_delivery"
-  | "no_products"
-  | "total_too_large"
-  | "failed";
-export type StandingOrderOccurrence = {
-  deliveryDate: string;
-  outcome: OccurrenceOutcome;
-  order: {
-    id: string;
-    number: number;
-    status: OrderStatus;
-    deliveryDate: string;
-  } | null;
-  droppedProductNames: string[];
-};
-export type StandingOrder = {
-  id: string;
-  version: number;
-  siteName: string;
-  weekdays: number[];
-  note: string;
-  poReference: string;
-  pauseStartsOn: string | null;
-  pauseEndsOn: string | null;
-  /** The first date for which an order is still to be placed */
-  nextDeliveryDate: string | null;
-  lines: StandingOrderLine[];
-  /** The most recent, latest first */
-  occurrences: StandingOrderOccurrence[];
-};
-export type StandingOrderList = {
-  items: StandingOrder[];
-};
-export type CreateStandingOrderRequest = {
-  note?: string;
-  poReference?: string;
-  lines: RequestedLine[];
-  weekdays: number[];
-  /** Idempotency key: a retry updates the same standing order */
-  clientId: string;
-  siteId: string;
-};
-export type UpdateStandingOrderRequest = {
-  note?: string;
-  poReference?: string;
-  lines: RequestedLine[];
-  weekdays: number[];
-  version: number;
-};
-export type PauseRequest = {
-  startsOn: string;
-  endsOn: string;
-};
 export const {
   useLogInMutation,
   useLogOutMutation,
@@ -3060,6 +3061,14 @@ export const {
   useUpdateSiteMutation,
   useDeleteSiteMutation,
   useSetSiteArchivedMutation,
+  useListStandingOrdersQuery,
+  useCreateStandingOrderMutation,
+  useUpdateStandingOrderMutation,
+  useEndStandingOrderMutation,
+  usePauseStandingOrderMutation,
+  useResumeStandingOrderMutation,
+  useGetNoticePreferencesQuery,
+  useSetNoticePreferenceMutation,
   useGetDayViewQuery,
   useListDayOrdersQuery,
   useGetDayProductQuery,
@@ -3092,8 +3101,6 @@ export const {
   usePreviewInvitationMutation,
   useAcceptInvitationMutation,
   useAddMembershipMutation,
-  useGetNoticePreferencesQuery,
-  useSetNoticePreferenceMutation,
   useListOffersQuery,
   useCreateOfferMutation,
   useGetOfferQuery,
@@ -3127,10 +3134,4 @@ export const {
   useGetSetupStatusQuery,
   useListUsersQuery,
   useUpdateMembershipMutation,
-  useListStandingOrdersQuery,
-  useCreateStandingOrderMutation,
-  useUpdateStandingOrderMutation,
-  useEndStandingOrderMutation,
-  usePauseStandingOrderMutation,
-  useResumeStandingOrderMutation,
 } = injectedRtkApi;

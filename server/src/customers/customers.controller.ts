@@ -85,7 +85,7 @@ export class CustomersController {
     @IdParam() id: string,
     @Body({ schema: archiveInputSchema }) input: ArchiveInput,
   ): Promise<Customer> {
-    return this.customers.updateCustomer(actor, id, input);
+    return this.customers.setArchived(actor, id, input);
   }
 
   @Delete(':id')

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { Actor } from '../common/actor.js';
 import { ApiError, NotFoundError } from '../common/api-error.js';
 import { rejectDuplicateName } from '../database/constraint-errors.js';
+import { StandingOrdersService } from '../standing-orders/standing-orders.service.js';
 import {
   rejectReferencedRow,
   rejectUnknownPriceList,
@@ -24,6 +25,7 @@ export class CustomersService {
   constructor(
     private readonly customers: CustomerRepository,
     private readonly sites: SiteRepository,
+    private readonly standingOrders: StandingOrdersService,
   ) {}
 
   async listCustomers(
@@ -67,13 +69,28 @@ export class CustomersService {
   async updateCustomer(
     actor: Actor,
     id: string,
-    changes: CustomerInput | TradingTermsInput | ArchiveInput,
+    changes: CustomerInput | TradingTermsInput,
   ): Promise<Customer> {
     await this.getSummary(actor, id);
     await this.customers
       .updateCustomer(actor.supplierId, id, changes)
       .catch(rejectDuplicateName)
       .catch(rejectUnknownPriceList);
+    return this.getCustomer(actor, id);
+  }
+
+  async setArchived(
+    actor: Actor,
+    id: string,
+    { archived }: ArchiveInput,
+  ): Promise<Customer> {
+    const current = await this.getSummary(actor, id);
+    await this.customers.updateCustomer(actor.supplierId, id, { archived });
+    if (current.archived && !archived) {
+      await this.standingOrders.restartStandingOrders(actor, {
+        customerId: id,
+      });
+    }
     return this.getCustomer(actor, id);
   }
 

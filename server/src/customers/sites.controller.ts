@@ -41,7 +41,7 @@ export class SitesController {
     @IdParam() id: string,
     @Body({ schema: archiveInputSchema }) input: ArchiveInput,
   ): Promise<Customer> {
-    return this.sites.updateSite(actor, id, input);
+    return this.sites.setArchived(actor, id, input);
   }
 
   @Delete('sites/:id')

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { Actor } from '../common/actor.js';
 import { NotFoundError } from '../common/api-error.js';
 import { rejectDuplicateName } from '../database/constraint-errors.js';
+import { StandingOrdersService } from '../standing-orders/standing-orders.service.js';
 import { rejectReferencedRow } from './customer-errors.js';
 import type { ArchiveInput, Customer } from './customers.dto.js';
 import { CustomersService } from './customers.service.js';
@@ -14,6 +15,7 @@ export class SitesService {
   constructor(
     private readonly sites: SiteRepository,
     private readonly customers: CustomersService,
+    private readonly standingOrders: StandingOrdersService,
   ) {}
 
   async createSite(
@@ -31,13 +33,26 @@ export class SitesService {
   async updateSite(
     actor: Actor,
     id: string,
-    changes: SiteInput | ArchiveInput,
+    changes: SiteInput,
   ): Promise<Customer> {
     const { customerId } = await this.getSite(actor, id);
     await this.sites
       .updateSite(actor.supplierId, id, changes)
       .catch(rejectDuplicateName);
     return this.customers.getCustomer(actor, customerId);
+  }
+
+  async setArchived(
+    actor: Actor,
+    id: string,
+    { archived }: ArchiveInput,
+  ): Promise<Customer> {
+    const current = await this.getSite(actor, id);
+    await this.sites.updateSite(actor.supplierId, id, { archived });
+    if (current.archived && !archived) {
+      await this.standingOrders.restartStandingOrders(actor, { siteId: id });
+    }
+    return this.customers.getCustomer(actor, current.customerId);
   }
 
   async deleteSite(actor: Actor, id: string): Promise<void> {

@@ -6,8 +6,11 @@ const MIGRATIONS_DIRECTORY = fileURLToPath(
   new URL('../../migrations', import.meta.url),
 );
 
-/** Brings the database up to date and returns the names of the applied migrations. */
-export async function migrateDatabase(databaseUrl: string): Promise<string[]> {
+/** Applies up to `maxCount` pending migrations, and returns their names. */
+export async function migrateDatabase(
+  databaseUrl: string,
+  maxCount = Infinity,
+): Promise<string[]> {
   // pg-boss installs its schema first because the migrations grant access to it.
   const boss = new PgBoss({
     connectionString: databaseUrl,
@@ -21,6 +24,7 @@ export async function migrateDatabase(databaseUrl: string): Promise<string[]> {
     databaseUrl,
     dir: MIGRATIONS_DIRECTORY,
     direction: 'up',
+    count: maxCount,
     migrationsSchema: 'migrations',
     createMigrationsSchema: true,
     migrationsTable: 'applied',

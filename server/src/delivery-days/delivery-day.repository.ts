@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import { Clock } from '../common/clock.js';
 import {
   acquireExclusiveLock,
   acquireSharedLock,
@@ -19,7 +20,10 @@ function formatTimeColumn(column: string): RawBuilder<string> {
 
 @Injectable()
 export class DeliveryDayRepository {
-  constructor(private readonly database: Database) {}
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+  ) {}
 
   /**
    * Keeps the supplier's schedule unchanged until the transaction ends. The lock is advisory
@@ -101,9 +105,10 @@ export class DeliveryDayRepository {
     supplierId: string,
     days: DeliveryDate[],
   ): Promise<void> {
+    const addedAt = this.clock.getNow();
     await this.database.query
       .insertInto('deliveryDays')
-      .values(days.map(day => ({ supplierId, ...day })))
+      .values(days.map(day => ({ supplierId, addedAt, ...day })))
       .onConflict(conflict => conflict.doNothing())
       .execute();
   }
@@ -116,6 +121,7 @@ export class DeliveryDayRepository {
     if (days.length === 0) {
       return;
     }
+    const now = this.clock.getNow();
     await this.database.query
       .insertInto('deliveryDays')
       .values(
@@ -125,6 +131,7 @@ export class DeliveryDayRepository {
           open,
           cutoffAt,
           isOverride,
+          addedAt: now,
         })),
       )
       .onConflict(conflict =>
@@ -132,6 +139,9 @@ export class DeliveryDayRepository {
           open: eb.ref('excluded.open'),
           cutoffAt: eb.ref('excluded.cutoffAt'),
           isOverride: eb.ref('excluded.isOverride'),
+          orderingClosedAt: sql`case when excluded.cutoff_at <= ${now}
+            then least(${now}, coalesce(delivery_days.ordering_closed_at, delivery_days.cutoff_at))
+            end`,
         })),
       )
       .execute();

@@ -105,7 +105,7 @@ export class OrderPlacementService {
     const now = this.clock.getNow();
     const isLate = this.clock.hasPassed(cutoffAt);
     const canOrderLate =
-      actor.role === 'staff' &&
+      actor.role !== 'customer' &&
       request.deliveryDate >= this.clock.getToday(actor.timezone);
     if (isLate && !canOrderLate) {
       throw new ApiError(

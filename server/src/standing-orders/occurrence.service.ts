@@ -14,7 +14,10 @@ import {
   OccurrenceRepository,
   type OccurrenceResult,
 } from './occurrence.repository.js';
-import { StandingOrderQueryRepository } from './standing-order-query.repository.js';
+import {
+  type DueOccurrence,
+  StandingOrderQueryRepository,
+} from './standing-order-query.repository.js';
 import {
   StandingOrderRepository,
   type StandingOrderRow,
@@ -24,6 +27,7 @@ import type { StandingOrderLine } from './standing-orders.dto.js';
 /** The placement errors that skip an occurrence. After any other, the next job run tries again. */
 const OUTCOME_BY_ERROR_CODE: Partial<Record<ErrorCode, OccurrenceOutcome>> = {
   ACCOUNT_ON_HOLD: 'account_on_hold',
+  CUTOFF_PASSED: 'missed',
   DELIVERY_DATE_UNAVAILABLE: 'no_delivery',
   ORDER_EXISTS: 'order_exists',
   ORDER_TOTAL_TOO_LARGE: 'total_too_large',
@@ -60,52 +64,70 @@ export class OccurrenceService {
       supplierId,
       { id },
     );
-    for (const { deliveryDate } of dueOccurrences) {
+    for (const occurrence of dueOccurrences) {
       const result = await this.placeOccurrence(
         actor,
         row,
         lines,
-        deliveryDate,
+        occurrence.deliveryDate,
       ).catch(toSkippedResult);
-      await this.recordOccurrence(row, siteName, deliveryDate, result);
+      await this.recordOccurrence(row, siteName, occurrence, result);
     }
   }
 
   /** Call after a failed placement. Records the due dates within FAILURE_NOTICE_PERIOD as failed. */
-  async failImminentOccurrences(
+  failImminentOccurrences(
     { supplierId }: SystemActor,
     id: string,
   ): Promise<void> {
+    const latestCutoff = this.clock.getInstantAfter(FAILURE_NOTICE_PERIOD);
+    return this.skipOccurrences(supplierId, id, latestCutoff, 'failed');
+  }
+
+  /** Call before a change, after which the standing order covers no date that is past its cut-off. */
+  skipOverdueOccurrences(supplierId: string, id: string): Promise<void> {
+    return this.skipOccurrences(supplierId, id, this.clock.getNow(), 'missed');
+  }
+
+  private async skipOccurrences(
+    supplierId: string,
+    id: string,
+    latestCutoff: string,
+    outcome: OccurrenceOutcome,
+  ): Promise<void> {
     const row = await this.standingOrders.lockStandingOrder(supplierId, id);
-    if (!row) {
-      return;
-    }
     const dueOccurrences = await this.queries.findDueOccurrences(
       supplierId,
       id,
     );
+    const skippedOccurrences = dueOccurrences.filter(
+      ({ cutoffAt }) => Date.parse(cutoffAt) <= Date.parse(latestCutoff),
+    );
+    if (!row || skippedOccurrences.length === 0) {
+      return;
+    }
     const [{ siteName }] = await this.queries.findStandingOrders(supplierId, {
       id,
     });
-    const latestCutoff = this.clock.getInstantAfter(FAILURE_NOTICE_PERIOD);
-    for (const { deliveryDate, cutoffAt } of dueOccurrences) {
-      if (Date.parse(cutoffAt) <= Date.parse(latestCutoff)) {
-        await this.recordOccurrence(row, siteName, deliveryDate, {
-          outcome: 'failed',
-        });
-      }
+    for (const occurrence of skippedOccurrences) {
+      await this.recordOccurrence(row, siteName, occurrence, { outcome });
     }
   }
 
-  /** Tells the customer, unless the order was placed in full. */
+  /** Tells the customer, unless the order was placed in full before its cut-off. */
   private async recordOccurrence(
     row: StandingOrderRow,
     siteName: string,
-    deliveryDate: string,
+    { deliveryDate, cutoffAt }: DueOccurrence,
     result: OccurrenceResult,
   ): Promise<void> {
     await this.occurrences.insertOccurrence(row, deliveryDate, result);
-    const content = createOccurrenceEmail(siteName, deliveryDate, result);
+    const content = createOccurrenceEmail({
+      ...result,
+      siteName,
+      deliveryDate,
+      isLate: this.clock.hasPassed(cutoffAt),
+    });
     if (content) {
       await this.notices.enqueueNotice({
         supplierId: row.supplierId,

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { type RawBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { Clock } from '../common/clock.js';
 import { Database } from '../database/database.js';
@@ -7,6 +7,8 @@ import type { StandingOrder } from './standing-orders.dto.js';
 
 const RECENT_OCCURRENCE_COUNT = 8;
 const PLACEMENT_LEAD_TIME = '24 hours';
+/** Keeps the cost of the search for overdue dates independent of a standing order's age. */
+const MAX_OVERDUE_DAY_COUNT = 14;
 
 export interface DueOccurrence {
   standingOrderId: string;
@@ -19,18 +21,20 @@ export interface DueOccurrence {
 const isOrderableDay = sql`(day.open
   and coalesce(extract(isodow from day.date) = any (customers.delivery_weekdays), true))`;
 
-/** The standing order's delivery days that are before their cut-off, not paused and not decided. */
-function selectPendingDays(now: string): RawBuilder<unknown> {
-  return sql`
-    select * from delivery_days
-    where supplier_id = standing_orders.supplier_id and cutoff_at > ${now}
-      and extract(isodow from date) = any (standing_orders.weekdays)
-      and (date between pause_starts_on and pause_ends_on) is not true
-      and not exists (
-        select from standing_order_occurrences
-        where supplier_id = standing_orders.supplier_id
-          and standing_order_id = standing_orders.id and delivery_date = date)`;
-}
+/** The standing order's delivery days that are not paused and not decided. */
+const pendingDays = sql`
+  select * from delivery_days
+  where supplier_id = standing_orders.supplier_id
+    and extract(isodow from date) = any (standing_orders.weekdays)
+    and (date between pause_starts_on and pause_ends_on) is not true
+    and not exists (
+      select from standing_order_occurrences
+      where supplier_id = standing_orders.supplier_id
+        and standing_order_id = standing_orders.id and delivery_date = date)`;
+
+/** Whether the day took orders at any time since the standing order took effect. */
+const wasOpenWhileEffective = sql`coalesce(pending.ordering_closed_at, pending.cutoff_at)
+  > greatest(standing_orders.effective_from, pending.added_at)`;
 
 @Injectable()
 export class StandingOrderQueryRepository {
@@ -60,8 +64,9 @@ export class StandingOrderQueryRepository {
           .$notNull()
           .as('siteName'),
         sql<string | null>`(
-          select min(day.date) from customers, (${selectPendingDays(this.clock.getNow())}) as day
-          where customers.id = standing_orders.customer_id and ${isOrderableDay})`.as(
+          select min(day.date) from customers, (${pendingDays}) as day
+          where customers.id = standing_orders.customer_id
+            and day.cutoff_at > ${this.clock.getNow()} and ${isOrderableDay})`.as(
           'nextDeliveryDate',
         ),
         jsonArrayFrom(
@@ -101,12 +106,18 @@ export class StandingOrderQueryRepository {
       .execute();
   }
 
-  /** A date is due once it is the customer's next open date, or near its cut-off if that is sooner. */
+  /**
+   * A date is due once it is the customer's next open date, or near its cut-off if that is sooner.
+   * It stays due after the cut-off until it is decided.
+   */
   async findDueOccurrences(
     supplierId: string,
     standingOrderId?: string,
   ): Promise<DueOccurrence[]> {
     const now = this.clock.getNow();
+    const earliestCutoff = this.clock.getInstantAfter({
+      days: -MAX_OVERDUE_DAY_COUNT,
+    });
     const { rows } = await sql<DueOccurrence>`
       select standing_orders.id as standing_order_id, pending.date as delivery_date, pending.cutoff_at
       from standing_orders
@@ -116,9 +127,10 @@ export class StandingOrderQueryRepository {
         select min(day.date) as date from delivery_days as day
         where day.supplier_id = ${supplierId} and day.cutoff_at > ${now} and ${isOrderableDay}
       ) next_open
-      cross join lateral (${selectPendingDays(now)}) pending
+      cross join lateral (${pendingDays}) pending
       where standing_orders.supplier_id = ${supplierId}
         and ${standingOrderId ? sql`standing_orders.id = ${standingOrderId}` : sql`true`}
+        and pending.cutoff_at > ${earliestCutoff} and ${wasOpenWhileEffective}
         and (pending.date = next_open.date
           or pending.cutoff_at - ${PLACEMENT_LEAD_TIME}::interval <= ${now})
       order by pending.date`.execute(this.database.query);

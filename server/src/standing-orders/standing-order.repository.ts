@@ -6,6 +6,7 @@ import type { StandingOrders } from '../database/tables.generated.js';
 import type { RequestedLine } from '../ordering/ordering.dto.js';
 
 export type StandingOrderRow = Selectable<StandingOrders>;
+export type StandingOrderOwner = { customerId: string } | { siteId: string };
 
 /** Locks and writes standing orders. */
 @Injectable()
@@ -69,6 +70,18 @@ export class StandingOrderRepository {
       .where(eb => eb.and({ supplierId, id }))
       .returningAll()
       .executeTakeFirstOrThrow();
+  }
+
+  async setEffectiveFrom(
+    supplierId: string,
+    owner: StandingOrderOwner,
+    effectiveFrom: string,
+  ): Promise<void> {
+    await this.database.query
+      .updateTable('standingOrders')
+      .set({ effectiveFrom })
+      .where(eb => eb.and({ supplierId, ...owner }))
+      .execute();
   }
 
   async replaceLines(

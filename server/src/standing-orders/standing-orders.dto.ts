@@ -54,6 +54,7 @@ const occurrenceSchema = z
         'no_products',
         'total_too_large',
         'failed',
+        'missed',
       ])
       .meta({ id: 'OccurrenceOutcome' }),
     order: z

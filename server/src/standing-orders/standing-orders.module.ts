@@ -21,5 +21,6 @@ import { StandingOrdersService } from './standing-orders.service.js';
     StandingOrderRepository,
     StandingOrdersService,
   ],
+  exports: [StandingOrdersService],
 })
 export class StandingOrdersModule {}

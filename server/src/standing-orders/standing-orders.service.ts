@@ -5,6 +5,7 @@ import {
   NotFoundError,
   ValidationError,
 } from '../common/api-error.js';
+import { Clock } from '../common/clock.js';
 import { Database } from '../database/database.js';
 import { LineResolver } from '../ordering/line-resolver.js';
 import {
@@ -18,6 +19,7 @@ import { calculateOrderContent } from '../orders/order-lines.js';
 import { OccurrenceService } from './occurrence.service.js';
 import { StandingOrderQueryRepository } from './standing-order-query.repository.js';
 import {
+  type StandingOrderOwner,
   StandingOrderRepository,
   type StandingOrderRow,
 } from './standing-order.repository.js';
@@ -39,6 +41,7 @@ export class StandingOrdersService {
     private readonly tradingTerms: TradingTermsService,
     private readonly lineResolver: LineResolver,
     private readonly database: Database,
+    private readonly clock: Clock,
   ) {}
 
   async listStandingOrders(
@@ -65,6 +68,7 @@ export class StandingOrdersService {
       ...fields,
       supplierId,
       customerId: terms.customerId,
+      effectiveFrom: this.clock.getNow(),
     });
     await this.assertWeekdaysFree(row);
     await this.standingOrders.replaceLines(row, lines);
@@ -89,7 +93,7 @@ export class StandingOrdersService {
       current.siteId,
     );
     await this.validateContent(actor, terms, request);
-    const row = await this.standingOrders.updateStandingOrder(current, {
+    const row = await this.saveChanges(current, {
       ...fields,
       version: version + 1,
     });
@@ -104,19 +108,28 @@ export class StandingOrdersService {
     id: string,
     pause: PauseRequest | null,
   ): Promise<StandingOrder> {
-    await this.standingOrders.updateStandingOrder(
-      await this.lockStandingOrder(actor, id),
-      {
-        pauseStartsOn: pause?.startsOn ?? null,
-        pauseEndsOn: pause?.endsOn ?? null,
-      },
-    );
+    await this.saveChanges(await this.lockStandingOrder(actor, id), {
+      pauseStartsOn: pause?.startsOn ?? null,
+      pauseEndsOn: pause?.endsOn ?? null,
+    });
     return this.applySchedule(actor, id);
   }
 
   async endStandingOrder(actor: Actor, id: string): Promise<void> {
     await this.standingOrders.deleteStandingOrder(
       await this.lockStandingOrder(actor, id),
+    );
+  }
+
+  /** Call on restoring a customer or site, so that no date that closed while it was archived is placed. */
+  restartStandingOrders(
+    { supplierId }: Actor,
+    owner: StandingOrderOwner,
+  ): Promise<void> {
+    return this.standingOrders.setEffectiveFrom(
+      supplierId,
+      owner,
+      this.clock.getNow(),
     );
   }
 
@@ -129,6 +142,20 @@ export class StandingOrdersService {
       throw new NotFoundError('Standing order', id);
     }
     return row;
+  }
+
+  private async saveChanges(
+    current: StandingOrderRow,
+    changes: Partial<StandingOrderRow>,
+  ): Promise<StandingOrderRow> {
+    const effectiveFrom = this.clock.getNow();
+    await this.database.elevateToSystem(() =>
+      this.occurrences.skipOverdueOccurrences(current.supplierId, current.id),
+    );
+    return this.standingOrders.updateStandingOrder(current, {
+      ...changes,
+      effectiveFrom,
+    });
   }
 
   private async validateContent(

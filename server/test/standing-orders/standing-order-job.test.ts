@@ -11,9 +11,12 @@ import { updateRows } from '../support/row-updates.js';
 import { useSmtpInbox } from '../support/smtp-inbox.js';
 import {
   createStandingOrder,
+  createTenantWithStandingOrder,
   FRIDAY,
-  listStandingOrders,
+  listOccurrences,
+  listOrders,
   TUESDAY,
+  WEDNESDAY_DATE,
 } from '../support/standing-order-factories.js';
 import {
   createTestSite,
@@ -22,8 +25,6 @@ import {
 } from '../support/tenant-factories.js';
 import { AFTER_CUTOFF, DELIVERY_DATE, NOW } from '../support/test-dates.js';
 import { useTestServer } from '../support/test-server.js';
-
-const WEDNESDAY_DATE = '2027-01-13';
 
 const inbox = useSmtpInbox();
 const server = useTestServer(() => ({ SMTP_URL: inbox.url }));
@@ -34,14 +35,6 @@ function runJob(now = AFTER_CUTOFF) {
   return server.executeJob('place-standing-orders');
 }
 
-async function listOrders({ staff }: TestTenant) {
-  return (await staff.get('/orders')).body.items;
-}
-
-async function listOccurrences(tenant: TestTenant) {
-  return (await listStandingOrders(tenant))[0].occurrences;
-}
-
 async function readEmailText({ customer }: TestTenant) {
   await server.executeQueuedJobs('send-notice');
   return inbox
@@ -50,14 +43,8 @@ async function readEmailText({ customer }: TestTenant) {
     .join();
 }
 
-async function createTenantWithStandingOrder(overrides = {}) {
-  const tenant = await createTestTenant(server);
-  const { id } = await createStandingOrder(tenant, overrides);
-  return { ...tenant, url: `/standing-orders/${id}` };
-}
-
 it('places an open order at current prices when its date becomes the next open one', async () => {
-  const tenant = await createTenantWithStandingOrder();
+  const tenant = await createTenantWithStandingOrder(server);
   await updateRows(tenant, 'priceListItems', { unitPriceMinor: 200 });
 
   await runJob();
@@ -68,7 +55,7 @@ it('places an open order at current prices when its date becomes the next open o
 });
 
 it('places the next open date more than 24 hours before its cut-off', async () => {
-  const tenant = await createTenantWithStandingOrder();
+  const tenant = await createTenantWithStandingOrder(server);
   await updateRows(
     tenant,
     'deliveryDays',
@@ -82,7 +69,9 @@ it('places the next open date more than 24 hours before its cut-off', async () =
 });
 
 it("takes the next open date from the customer's permitted weekdays", async () => {
-  const tenant = await createTenantWithStandingOrder({ weekdays: [FRIDAY] });
+  const tenant = await createTenantWithStandingOrder(server, {
+    weekdays: [FRIDAY],
+  });
   await updateRows(tenant, 'customers', { deliveryWeekdays: [FRIDAY] });
 
   await runJob(NOW);
@@ -98,7 +87,7 @@ it.each([
 ])(
   'places %d orders for a later date %s before its cut-off',
   async (expectedCount, _name, cutoffAt) => {
-    const tenant = await createTenantWithStandingOrder();
+    const tenant = await createTenantWithStandingOrder(server);
     await updateRows(
       tenant,
       'deliveryDays',
@@ -113,7 +102,7 @@ it.each([
 );
 
 it("leaves the site's existing order unchanged", async () => {
-  const tenant = await createTenantWithStandingOrder();
+  const tenant = await createTenantWithStandingOrder(server);
   const { id } = await createOpenOrder(tenant, {
     deliveryDate: WEDNESDAY_DATE,
   });
@@ -127,7 +116,7 @@ it("leaves the site's existing order unchanged", async () => {
 });
 
 it('tells the customer that their existing order stands', async () => {
-  const tenant = await createTenantWithStandingOrder();
+  const tenant = await createTenantWithStandingOrder(server);
   await createOpenOrder(tenant, { deliveryDate: WEDNESDAY_DATE });
 
   await runJob();
@@ -136,7 +125,7 @@ it('tells the customer that their existing order stands', async () => {
 });
 
 it('creates one order from two concurrent jobs', async () => {
-  const tenant = await createTenantWithStandingOrder();
+  const tenant = await createTenantWithStandingOrder(server);
 
   await Promise.all([runJob(), runJob()]);
 
@@ -145,7 +134,9 @@ it('creates one order from two concurrent jobs', async () => {
 });
 
 it('does not place a cancelled occurrence again', async () => {
-  const tenant = await createTenantWithStandingOrder({ weekdays: [TUESDAY] });
+  const tenant = await createTenantWithStandingOrder(server, {
+    weekdays: [TUESDAY],
+  });
   const [{ id, version }] = await listOrders(tenant);
   await tenant.customer.post(`/orders/${id}/cancel`, { version });
 
@@ -186,7 +177,7 @@ it.each([
 ] as const)(
   'skips with outcome %s after %s change to %o',
   async (outcome, table, changes) => {
-    const tenant = await createTenantWithStandingOrder();
+    const tenant = await createTenantWithStandingOrder(server);
     await updateRows(tenant, table, changes);
 
     await runJob();
@@ -212,7 +203,7 @@ it.each<[string, (tenant: TestTenant & { url: string }) => Promise<unknown>]>([
     tenant => updateRows(tenant, 'sites', { archived: true }),
   ],
 ])('places nothing when %s', async (_name, applyChange) => {
-  const tenant = await createTenantWithStandingOrder();
+  const tenant = await createTenantWithStandingOrder(server);
   await applyChange(tenant);
 
   await runJob();
@@ -222,7 +213,7 @@ it.each<[string, (tenant: TestTenant & { url: string }) => Promise<unknown>]>([
 
 describe('when one of two standing orders fails', () => {
   async function runFailingJob(now?: string) {
-    const tenant = await createTenantWithStandingOrder();
+    const tenant = await createTenantWithStandingOrder(server);
     await createStandingOrder(tenant, {
       siteId: await createTestSite(tenant, { name: 'Clifton' }),
     });

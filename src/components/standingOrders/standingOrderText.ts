@@ -15,6 +15,7 @@ const SKIP_REASONS: Record<Exclude<OccurrenceOutcome, 'placed'>, string> = {
   no_products: 'none of its products was available',
   total_too_large: 'its total was too large',
   failed: 'a system fault stopped it',
+  missed: 'the cut-off passed before it was placed',
 };
 
 /** Returns "Every Tuesday" or "Every Mon, Wed and Fri". */
