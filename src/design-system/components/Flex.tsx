@@ -1,5 +1,6 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { ReactNode } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { spacing, type SpacingName } from '../tokens/layout';
 
 export interface FlexProps extends ViewProps {
@@ -11,6 +12,30 @@ export interface FlexProps extends ViewProps {
   fill?: boolean;
 }
 
+/** Equal props share one style object, which the renderer then need not compare or convert again. */
+const getFlexStyle = weakMapMemoize(
+  (
+    flexDirection: 'column' | 'row',
+    gap: SpacingName,
+    padding: FlexProps['padding'],
+    alignItems: FlexProps['align'],
+    justifyContent: FlexProps['justify'],
+    fill?: boolean,
+    wrap?: boolean,
+  ) =>
+    StyleSheet.create({
+      flex: {
+        flexDirection,
+        gap: spacing[gap],
+        padding: padding && spacing[padding],
+        alignItems,
+        justifyContent,
+        flex: fill ? 1 : undefined,
+        flexWrap: wrap ? 'wrap' : undefined,
+      },
+    }).flex,
+);
+
 export function Column({
   gap = 'none',
   padding,
@@ -20,26 +45,28 @@ export function Column({
   style,
   ...props
 }: FlexProps): ReactNode {
-  const propStyle = {
-    gap: spacing[gap],
-    padding: padding && spacing[padding],
-    alignItems: align,
-    justifyContent: justify,
-    flex: fill ? 1 : undefined,
-  };
-  return <View style={[propStyle, style]} {...props} />;
+  const flexStyle = getFlexStyle('column', gap, padding, align, justify, fill);
+  return <View style={[flexStyle, style]} {...props} />;
 }
 
 export function Row({
+  gap = 'sm',
+  padding,
+  align = 'center',
+  justify,
+  fill,
   wrap,
   style,
   ...props
 }: FlexProps & { wrap?: boolean }): ReactNode {
-  const rowStyle: ViewStyle = {
-    flexDirection: 'row',
-    flexWrap: wrap ? 'wrap' : 'nowrap',
-  };
-  return (
-    <Column gap="sm" align="center" style={[rowStyle, style]} {...props} />
+  const flexStyle = getFlexStyle(
+    'row',
+    gap,
+    padding,
+    align,
+    justify,
+    fill,
+    wrap,
   );
+  return <View style={[flexStyle, style]} {...props} />;
 }

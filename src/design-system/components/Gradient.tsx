@@ -1,4 +1,4 @@
-import { type ReactNode, useId } from 'react';
+import { memo, type ReactNode, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
@@ -7,8 +7,7 @@ interface GradientProps {
   direction?: 'diagonal' | 'vertical';
 }
 
-/** Fills its parent. */
-export function Gradient({
+function GradientContent({
   stopColors,
   direction = 'diagonal',
 }: GradientProps): ReactNode {
@@ -43,3 +42,6 @@ export function Gradient({
     </View>
   );
 }
+
+/** Fills its parent. */
+export const Gradient = memo(GradientContent);

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useColors } from '../theme';
 import { type ColorName, getToneColors, type Tone } from '../tokens/colors';
 import { MIN_TOUCH_SIZE, radius } from '../tokens/layout';
@@ -20,9 +21,9 @@ function IconContent({
 }: IconProps): ReactNode {
   const colors = useColors();
   return (
-    <Column aria-hidden>
+    <View aria-hidden>
       <Glyph color={colors[color]} size={size} />
-    </Column>
+    </View>
   );
 }
 

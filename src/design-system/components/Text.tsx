@@ -1,5 +1,7 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { ReactNode } from 'react';
 import {
+  StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
@@ -21,6 +23,24 @@ function getMaxFontScale(variant: TextVariant): number {
   return typography[variant].fontSize >= typography.title.fontSize ? 1.5 : 2;
 }
 
+/** Equal props share one style object, which the renderer then need not compare or convert again. */
+const getTextStyle = weakMapMemoize(
+  (
+    variant: TextVariant,
+    color: string,
+    textAlign: TextProps['align'],
+    fill?: boolean,
+  ) =>
+    StyleSheet.create({
+      text: {
+        ...typography[variant],
+        color,
+        textAlign,
+        flex: fill ? 1 : undefined,
+      },
+    }).text,
+);
+
 export function Text({
   variant = 'body',
   color,
@@ -32,15 +52,10 @@ export function Text({
 }: TextProps): ReactNode {
   const colors = useColors();
   const colorName = color ?? (variant === 'caption' ? 'textSecondary' : 'text');
-  const propStyle = {
-    color: colors[colorName],
-    textAlign: align,
-    flex: fill ? 1 : undefined,
-  };
   return (
     <NativeText
       maxFontSizeMultiplier={getMaxFontScale(variant)}
-      style={[typography[variant], propStyle, style]}
+      style={[getTextStyle(variant, colors[colorName], align, fill), style]}
       {...props}
     >
       {typeof children === 'string'
