@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import type { QueryState } from '../api/QueryState';
 import { useAppSelector } from '../store/storeHooks';
@@ -13,20 +13,34 @@ export function useRevalidation({
   isUninitialized,
   refetch,
 }: QueryState<unknown>): void {
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
   const dataRevision = useAppSelector(state => state.connection.dataRevision);
   const fetchedRevision = useRef<number | null>(dataRevision);
 
+  // Listeners instead of useIsFocused, which would render both screens on every navigation.
   useEffect(() => {
-    if (!isFocused) {
-      fetchedRevision.current = null;
-    } else if (
-      fetchedRevision.current !== dataRevision &&
-      !isFetching &&
-      !isUninitialized
-    ) {
-      fetchedRevision.current = dataRevision;
-      refetch();
+    function revalidateQuery(): void {
+      if (!navigation.isFocused()) {
+        fetchedRevision.current = null;
+      } else if (
+        fetchedRevision.current !== dataRevision &&
+        !isFetching &&
+        !isUninitialized
+      ) {
+        fetchedRevision.current = dataRevision;
+        refetch();
+      }
     }
-  }, [dataRevision, isFetching, isFocused, isUninitialized, refetch]);
+
+    revalidateQuery();
+    const removeFocusListener = navigation.addListener(
+      'focus',
+      revalidateQuery,
+    );
+    const removeBlurListener = navigation.addListener('blur', revalidateQuery);
+    return () => {
+      removeFocusListener();
+      removeBlurListener();
+    };
+  }, [dataRevision, isFetching, isUninitialized, navigation, refetch]);
 }

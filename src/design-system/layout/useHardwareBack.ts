@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler } from 'react-native';
 
-/** Handles Android's Back for as long as `onBack` is defined. */
+/** Handles Android's Back while `onBack` is defined and the screen has focus. */
 export function useHardwareBack(onBack: (() => void) | undefined): void {
+  const navigation = useNavigation();
   const handleBack = useEffectEvent(() => onBack?.());
   const isEnabled = onBack !== undefined;
   useEffect(() => {
@@ -12,10 +14,13 @@ export function useHardwareBack(onBack: (() => void) | undefined): void {
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
       () => {
+        if (!navigation.isFocused()) {
+          return false;
+        }
         handleBack();
         return true;
       },
     );
     return () => subscription.remove();
-  }, [isEnabled]);
+  }, [isEnabled, navigation]);
 }

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 import { useHardwareBack } from './useHardwareBack';
@@ -10,9 +10,8 @@ import { useHardwareBack } from './useHardwareBack';
  */
 export function usePaneBack(closePane: (() => void) | undefined): void {
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const isOpen = closePane !== undefined;
-  useHardwareBack(isFocused ? closePane : undefined);
+  useHardwareBack(closePane);
 
   useEffect(() => {
     if (isOpen) {
