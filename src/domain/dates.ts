@@ -19,7 +19,7 @@ export function countDaysBetween(startDate: string, endDate: string): number {
 }
 
 export function getLocalDate(instant: string): string {
-  return moment.parseZone(instant).format(DATE_FORMAT);
+  return instant.slice(0, DATE_FORMAT.length);
 }
 
 export function createInstant(

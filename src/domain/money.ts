@@ -31,7 +31,7 @@ export function formatUnitPrice(product: {
 
 /** Returns pounds as a field shows them: "1234.50". */
 export function formatMoneyInput(amountMinor: number): string {
-  return Big(amountMinor).div(100).toFixed(2);
+  return Big(amountMinor).times('0.01').toFixed(2);
 }
 
 /** Returns pence for "12.50", "12,50" or "£1,234.50", and null for any other text. */

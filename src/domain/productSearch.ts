@@ -8,5 +8,5 @@ export function createProductSearch<
   return createTextSearch(products, ({ name, sku }) => `${name} ${sku}`);
 }
 
-/** Builds the index of a list on its first search, so that opening the list does not wait for it. */
+/** Builds the index of a list on first use, so that opening the list does not wait for it. */
 export const getProductSearch = weakMapMemoize(createProductSearch);

@@ -31,14 +31,16 @@ export function normalizeText(text: string): string {
     );
 }
 
-/** Returns the indexes of the texts that contain `term` or, when none does, `term` with one typo. */
-function findMatchingIndexes(texts: string[], term: string): Set<number> {
-  const exactIndexes = [...texts.keys()].filter(index =>
-    texts[index].includes(term),
-  );
-  return new Set(
-    exactIndexes.length > 0 ? exactIndexes : typoMatcher.filter(texts, term),
-  );
+/** Matches the indexes of the texts that contain `term` or, when none does, `term` with one typo. */
+function createMatcher(
+  texts: string[],
+  term: string,
+): (index: number) => boolean {
+  if (texts.some(text => text.includes(term))) {
+    return index => texts[index].includes(term);
+  }
+  const typoIndexes = new Set(typoMatcher.filter(texts, term));
+  return index => typoIndexes.has(index);
 }
 
 /** A whole word scores 2 and the start of a word 1, so "ham" ranks Ham above Champagne. */
@@ -62,15 +64,17 @@ export function createTextSearch<Item>(
     const terms = normalizeText(searchText)
       .split(/[\s,]+/)
       .filter(Boolean);
-    const indexSets = terms.map(term => findMatchingIndexes(texts, term));
+    const matchers = terms.map(term => createMatcher(texts, term));
     const calculateScore = createScorer(terms);
-    return [...texts.keys()]
-      .filter(index => indexSets.every(indexes => indexes.has(index)))
-      .map(index => ({ index, score: calculateScore(texts[index]) }))
-      .sort(
-        (first, second) =>
-          second.score - first.score || first.index - second.index,
-      )
-      .map(({ index }) => items[index]);
+    // There are few distinct scores, so grouping by score is faster than sorting.
+    const itemsByScore: Item[][] = [];
+    texts.forEach((text, index) => {
+      if (matchers.every(isMatch => isMatch(index))) {
+        const score = calculateScore(text);
+        itemsByScore[score] ??= [];
+        itemsByScore[score].push(items[index]);
+      }
+    });
+    return itemsByScore.reverse().flat();
   };
 }
