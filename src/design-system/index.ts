@@ -56,3 +56,4 @@ export * from './overlays/Sheet';
 export * from './overlays/useToast';
 export * from './illustrations/Logo';
 export * from './illustrations/RisingSun';
+export * from './useStableCallback';

@@ -41,9 +41,11 @@ export function ProductRowLayout({
       {!isCompact && (
         <Column>
           <ProductThumbnail product={product} />
-          <Column align="center" style={styles.badge}>
-            {badge}
-          </Column>
+          {badge ? (
+            <Column align="center" style={styles.badge}>
+              {badge}
+            </Column>
+          ) : null}
         </Column>
       )}
       <Column fill style={styles.text}>

@@ -8,12 +8,12 @@ import {
   Button,
   Card,
   Row,
+  useStableCallback,
   useToast,
   ValueRow,
 } from '../../design-system';
 import { sumLineAmounts } from '../../domain/lineAmounts';
 import { formatAmount } from '../../domain/money';
-import { useStableCallback } from '../../hooks/useStableCallback';
 import { QueryList } from '../QueryList';
 import { AddProductDialog } from './AddProductDialog';
 import { LineOptionsSheet } from './LineOptionsSheet';

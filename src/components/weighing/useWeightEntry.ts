@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { useStableCallback } from '../../design-system';
 import { useDraftValues } from '../../hooks/useDraftValues';
 import { type RowFocus, useRowFocus } from '../../hooks/useRowFocus';
-import { useStableCallback } from '../../hooks/useStableCallback';
 import {
   createWeightField,
   findNextField,

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useIsWide } from '../layout/useIsWide';
 import { createStylesHook } from '../theme';
 import type { ColorName } from '../tokens/colors';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../tokens/layout';
+import { useStableCallback } from '../useStableCallback';
 import { EdgeFade } from './EdgeFade';
 import { Row } from './Flex';
 import { Icon, type IconComponent } from './Icon';
@@ -19,7 +20,7 @@ interface ChipProps {
   role?: 'radio' | 'checkbox';
 }
 
-export function Chip({
+function ChipContent({
   label,
   isSelected,
   onPress,
@@ -50,6 +51,14 @@ export function Chip({
       </Row>
     </Touchable>
   );
+}
+
+const MemoizedChip = memo(ChipContent);
+
+/** Does not render for a new `onPress`, so a screen can pass each chip an inline function. */
+export function Chip({ onPress, ...props }: ChipProps): ReactNode {
+  const handlePress = useStableCallback(onPress);
+  return <MemoizedChip onPress={handlePress} {...props} />;
 }
 
 /** One line of chips that scrolls to the edges of the screen, or fades at the edges of a pane. */

@@ -19,12 +19,14 @@ interface SearchFieldProps {
   placeholder: string;
   value: string;
   onChangeText: (text: string) => void;
+  onFocus?: () => void;
   autoFocus?: boolean;
 }
 
 export function SearchField({
   value,
   onChangeText,
+  onFocus,
   ...props
 }: SearchFieldProps): ReactNode {
   const colors = useColors();
@@ -57,7 +59,10 @@ export function SearchField({
         maxFontSizeMultiplier={1.6}
         value={typedText}
         onChangeText={changeText}
-        onFocus={() => setIsFocused(true)}
+        onFocus={() => {
+          setIsFocused(true);
+          onFocus?.();
+        }}
         onBlur={() => setIsFocused(false)}
         style={[fieldStyles.input, styles.input]}
         {...props}

@@ -2,8 +2,9 @@ import {
   FlashList,
   type FlashListProps,
   type FlashListRef,
+  type ListRenderItem,
 } from '@shopify/flash-list';
-import { type ReactNode, type Ref, useContext } from 'react';
+import { type ReactNode, type Ref, useCallback, useContext } from 'react';
 import { ActivityIndicator, type ScrollViewProps, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -16,6 +17,8 @@ import { ScreenContentContext } from './layoutContexts';
 import { useRefreshControl } from './useRefreshControl';
 
 const HALF_GAP = spacing.md / 2;
+/** Points rendered beyond each edge of the viewport. */
+const DRAW_DISTANCE = 250;
 
 export interface ScreenListProps<Item> extends Pick<
   FlashListProps<Item>,
@@ -76,25 +79,31 @@ export function ScreenList<Item>({
   const styles = useStyles();
   const { scrollingHeader, bottomPadding } = useContext(ScreenContentContext);
   const refreshControl = useRefreshControl(onRefresh);
+  const lastIndex = items.length - 1;
+  const renderCell = useCallback<ListRenderItem<Item>>(
+    ({ item, index }) => (
+      <View
+        style={
+          variant === 'cards'
+            ? styles.spaced
+            : [
+                styles.row,
+                index === 0 && styles.firstRow,
+                index === lastIndex && styles.lastRow,
+              ]
+        }
+      >
+        {renderItem(item, index)}
+      </View>
+    ),
+    [lastIndex, renderItem, styles, variant],
+  );
   return (
     <FlashList
       data={items}
       keyExtractor={getKey}
-      renderItem={({ item, index }) => (
-        <View
-          style={
-            variant === 'cards'
-              ? styles.spaced
-              : [
-                  styles.row,
-                  index === 0 && styles.firstRow,
-                  index === items.length - 1 && styles.lastRow,
-                ]
-          }
-        >
-          {renderItem(item, index)}
-        </View>
-      )}
+      renderItem={renderCell}
+      drawDistance={DRAW_DISTANCE}
       ListHeaderComponent={
         <View style={styles.inset}>
           {scrollingHeader}

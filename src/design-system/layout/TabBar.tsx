@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { Touchable } from '../components/Touchable';
 import { createStylesHook } from '../theme';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../tokens/layout';
 import { motion } from '../tokens/motion';
+import { useStableCallback } from '../useStableCallback';
 import { FloatingBar } from './FloatingBar';
 import { useIsWide } from './useIsWide';
 import { useWindowHeightClass } from './useWindowHeightClass';
@@ -36,6 +37,61 @@ export function useTabBarHeight(): number {
   return isWide && isShort ? COMPACT_HEIGHT : REGULAR_HEIGHT;
 }
 
+interface TabProps extends Omit<TabBarItem, 'key'> {
+  tabKey: string;
+  isSelected: boolean;
+  isCompact: boolean;
+  hasEqualWidth: boolean;
+  onSelect: (key: string) => void;
+}
+
+function TabContent({
+  tabKey,
+  label,
+  icon,
+  badgeCount,
+  isSelected,
+  isCompact,
+  hasEqualWidth,
+  onSelect,
+}: TabProps): ReactNode {
+  const styles = useStyles();
+  const color = isSelected ? 'brand' : 'textSecondary';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      label={badgeCount ? `${label}, ${badgeCount}` : label}
+      onPress={() => onSelect(tabKey)}
+      style={[
+        styles.tab,
+        isCompact && styles.compactTab,
+        hasEqualWidth ? styles.equalTab : isSelected && styles.highlight,
+      ]}
+    >
+      <Icon icon={icon} color={color} size={22} />
+      <Text
+        variant={isSelected ? 'badge' : 'small'}
+        color={color}
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+      {badgeCount ? (
+        <View style={[styles.badge, !isCompact && styles.iconBadge]}>
+          <Text variant="badge" color="night" allowFontScaling={false}>
+            {Math.min(badgeCount, 99)}
+          </Text>
+        </View>
+      ) : null}
+    </Touchable>
+  );
+}
+
+const Tab = memo(TabContent);
+
 export function TabBar({
   items,
   selectedKey,
@@ -47,6 +103,7 @@ export function TabBar({
   const height = useTabBarHeight();
   const isCompact = height === COMPACT_HEIGHT;
   const isMotionReduced = useReducedMotion();
+  const selectTab = useStableCallback(onSelect);
   const [width, setWidth] = useState<number>();
   // Equal widths would cut the labels short on a narrow phone, so there each tab fits its label.
   const hasEqualTabs =
@@ -79,48 +136,17 @@ export function TabBar({
               style={[styles.indicator, styles.highlight, indicatorStyle]}
             />
           )}
-          {items.map(({ key, label, icon, badgeCount }) => {
-            const isSelected = key === selectedKey;
-            const color = isSelected ? 'brand' : 'textSecondary';
-            return (
-              <Touchable
-                key={key}
-                role="tab"
-                aria-selected={isSelected}
-                label={badgeCount ? `${label}, ${badgeCount}` : label}
-                onPress={() => onSelect(key)}
-                style={[
-                  styles.tab,
-                  isCompact && styles.compactTab,
-                  hasEqualTabs
-                    ? styles.equalTab
-                    : isSelected && styles.highlight,
-                ]}
-              >
-                <Icon icon={icon} color={color} size={22} />
-                <Text
-                  variant={isSelected ? 'badge' : 'small'}
-                  color={color}
-                  numberOfLines={1}
-                  allowFontScaling={false}
-                  style={styles.label}
-                >
-                  {label}
-                </Text>
-                {badgeCount ? (
-                  <View style={[styles.badge, !isCompact && styles.iconBadge]}>
-                    <Text
-                      variant="badge"
-                      color="night"
-                      allowFontScaling={false}
-                    >
-                      {Math.min(badgeCount, 99)}
-                    </Text>
-                  </View>
-                ) : null}
-              </Touchable>
-            );
-          })}
+          {items.map(({ key, ...item }) => (
+            <Tab
+              key={key}
+              tabKey={key}
+              isSelected={key === selectedKey}
+              isCompact={isCompact}
+              hasEqualWidth={hasEqualTabs}
+              onSelect={selectTab}
+              {...item}
+            />
+          ))}
         </View>
       </FloatingBar>
     </View>

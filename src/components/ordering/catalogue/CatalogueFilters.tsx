@@ -24,6 +24,7 @@ export function CatalogueFilters({
       <SearchField
         placeholder={`Search ${formatCount(productCount, 'product')}`}
         value={list.searchText}
+        onFocus={list.prepareSearch}
         onChangeText={text => {
           list.setSearchText(text);
           onChange();

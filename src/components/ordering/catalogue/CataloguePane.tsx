@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Store from 'lucide-react-native/icons/store';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useRef, useState } from 'react';
 import type { CatalogueProduct } from '../../../api/api.generated';
 import {
   type ButtonProps,
@@ -58,23 +58,28 @@ export function CataloguePane({
   const listRef = useRef<FlashListRef<CatalogueProduct>>(null);
   const columnCount = useListColumnCount(listRef, layout.columnCount);
   const [openProductId, setOpenProductId] = useState<string>();
-  const allProducts = list.query.currentData?.products ?? [];
-  const openProduct = allProducts.find(({ id }) => id === openProductId);
+  const openProduct = openProductId
+    ? list.query.currentData?.products.find(({ id }) => id === openProductId)
+    : undefined;
   const isGrid = columnCount > 1;
   const hasDeliveryCard =
     Boolean(deliveryCard) && !layout.isDeliveryCardInPanel;
 
-  function renderProduct(product: CatalogueProduct): ReactNode {
-    const row = (
-      <ProductRow
-        product={product}
-        lastQuantity={list.selectedGroup?.lastQuantityById?.get(product.id)}
-        isCompact={layout.isCompact}
-        onOpen={setOpenProductId}
-      />
-    );
-    return isGrid ? <Card padding="none">{row}</Card> : row;
-  }
+  const lastQuantityById = list.selectedGroup?.lastQuantityById;
+  const renderProduct = useCallback(
+    (product: CatalogueProduct) => {
+      const row = (
+        <ProductRow
+          product={product}
+          lastQuantity={lastQuantityById?.get(product.id)}
+          isCompact={layout.isCompact}
+          onOpen={setOpenProductId}
+        />
+      );
+      return isGrid ? <Card padding="none">{row}</Card> : row;
+    },
+    [isGrid, lastQuantityById, layout.isCompact],
+  );
 
   return (
     <Screen

@@ -22,12 +22,8 @@ export function describePrice(product: CatalogueProduct): string {
     .join(', ');
 }
 
-export function OfferBadge({
-  product,
-}: {
-  product: CatalogueProduct;
-}): ReactNode {
-  return product.isOffer && <Badge label="Offer" tone="warning" />;
+export function OfferBadge(): ReactNode {
+  return <Badge label="Offer" tone="warning" />;
 }
 
 interface ProductPriceProps {

@@ -24,7 +24,7 @@ function ProductRowContent({
     <ProductRowLayout
       product={product}
       isCompact={isCompact}
-      badge={<OfferBadge product={product} />}
+      badge={product.isOffer && <OfferBadge />}
       label={`${product.isOffer ? 'Offer, ' : ''}${product.name}, ${pack}, ${describePrice(product)}`}
       accessibilityHint="Shows details and allergens"
       onPress={() => onOpen(product.id)}

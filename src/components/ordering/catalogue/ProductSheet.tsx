@@ -95,7 +95,7 @@ export function ProductSheet({
         <ProductThumbnail product={product} size={PHOTO_SIZE} />
         <Column fill gap="sm">
           <Column>
-            <OfferBadge product={product} />
+            {product.isOffer && <OfferBadge />}
             <ProductPrice product={product} variant="title" />
             <Text variant="bodyMedium">{describePack(product)}</Text>
             <Text variant="caption">

@@ -22,6 +22,8 @@ export interface ProductList {
   selectGroup: (groupId: string) => void;
   searchText: string;
   setSearchText: (text: string) => void;
+  /** Builds the search index ahead of the first keystroke. */
+  prepareSearch: () => void;
   /** Undefined while loading. */
   products: CatalogueProduct[] | undefined;
 }
@@ -70,6 +72,7 @@ export function useProductList(): ProductList {
     selectGroup,
     searchText,
     setSearchText,
+    prepareSearch: () => catalogue && getProductSearch(catalogue.products),
     products,
   };
 }

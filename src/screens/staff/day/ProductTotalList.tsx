@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import type { ProductTotal } from '../../../api/api.generated';
 import type { QueryState } from '../../../api/QueryState';
 import { ProductThumbnail } from '../../../components/ProductThumbnail';
@@ -35,13 +35,17 @@ function describeTotal(product: ProductTotal): [string, string] {
   ];
 }
 
-function ProductTotalRow({
-  product,
-  selection,
-}: {
+interface ProductTotalRowProps {
   product: ProductTotal;
-  selection: Selection;
-}): ReactNode {
+  isSelected: boolean;
+  onSelect: (productId: string) => void;
+}
+
+function ProductTotalRowContent({
+  product,
+  isSelected,
+  onSelect,
+}: ProductTotalRowProps): ReactNode {
   const isNarrow = useIsNarrow();
   const [total, detail] = describeTotal(product);
   const customers = formatCount(product.customerCount, 'customer');
@@ -63,8 +67,8 @@ function ProductTotalRow({
           </Text>
         </Column>
       }
-      isSelected={product.productId === selection.selectedId}
-      onPress={() => selection.selectId(product.productId)}
+      isSelected={isSelected}
+      onPress={() => onSelect(product.productId)}
     >
       <Text variant="caption">
         {customers}
@@ -75,6 +79,8 @@ function ProductTotalRow({
     </ListRow>
   );
 }
+
+const ProductTotalRow = memo(ProductTotalRowContent);
 
 interface ProductTotalListProps {
   query: QueryState<unknown>;
@@ -100,7 +106,11 @@ export function ProductTotalList({
       }
       getKey={({ productId, unit }) => `${productId} ${unit}`}
       renderItem={product => (
-        <ProductTotalRow product={product} selection={selection} />
+        <ProductTotalRow
+          product={product}
+          isSelected={product.productId === selection.selectedId}
+          onSelect={selection.selectId}
+        />
       )}
       {...listProps}
     />
