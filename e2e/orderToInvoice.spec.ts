@@ -56,7 +56,6 @@ async function planRun(page: Page, orderNumber: string) {
   await pressButton(page, /^Driver:/);
   await page.getByRole('radio', { name: 'Marta Kowalska' }).click();
   await pressButton(page, 'Create run');
-  await pressButton(page, 'Add stops');
   await page.getByRole('checkbox', { name: `Order ${orderNumber}` }).click();
   await pressButton(page, 'Add 1 stop');
   await expectText(page, '1 stop added');

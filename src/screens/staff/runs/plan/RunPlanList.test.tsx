@@ -33,6 +33,21 @@ it('creates a named run with a driver', async () => {
   ]);
 });
 
+it('offers the unassigned orders as soon as a run is created', async () => {
+  const { api } = await openRunPlan({
+    unassignedOrders: [createTestRunOrder(3)],
+  });
+  api.setHandler('POST /runs', () => createTestRun());
+  await pressControl('New run');
+  await enterText('Name', 'Clifton');
+
+  await pressControl('Create run');
+
+  expect(
+    await screen.findByRole('checkbox', { name: /^Site 3,/ }),
+  ).toBeOnTheScreen();
+});
+
 it('shows a taken name beside its field', async () => {
   const { api } = await openRunPlan();
   api.setHandler('POST /runs', () => {

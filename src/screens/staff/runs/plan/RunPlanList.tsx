@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Route from 'lucide-react-native/icons/route';
 import { type ReactNode, useState } from 'react';
 import {
@@ -47,6 +48,7 @@ export function RunPlanList({
   onChangeDate,
   selection,
 }: RunPlanListProps): ReactNode {
+  const navigation = useNavigation();
   const today = useToday();
   const { error, trackChange, reloadPlan } = usePlanChange();
   const [sendCreation] = useCreateRunMutation();
@@ -62,6 +64,9 @@ export function RunPlanList({
       createRunRequest: { ...values, date },
     }).unwrap();
     await selection.selectId(run.id);
+    if (plan?.unassignedOrders.length) {
+      navigation.navigate('AddStops', { date, runId: run.id });
+    }
   }
 
   const listHeader = plan && (
