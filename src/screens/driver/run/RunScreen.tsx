@@ -32,14 +32,10 @@ export function RunScreen(): ReactNode {
     }
   }
 
-  const list = <StopList driverRuns={driverRuns} selection={selection} />;
-  if (!run && selectedId === null) {
-    return list;
-  }
   return (
     <ListDetailLayout
       selection={selection}
-      list={list}
+      list={<StopList driverRuns={driverRuns} selection={selection} />}
       renderDetail={stopId => (
         <StopDetail
           runs={runs}

@@ -12,6 +12,7 @@ import {
   type Selection,
   spacing,
   Text,
+  useListStatusReport,
 } from '../../../design-system';
 import { useAge } from '../../../hooks/useSupplierTime';
 import { CurrentStopCard } from './CurrentStopCard';
@@ -36,6 +37,7 @@ interface StopListProps {
 export function StopList({ driverRuns, selection }: StopListProps): ReactNode {
   const { query, runs, run, selectRun } = driverRuns;
   const [isScrolled, setIsScrolled] = useState(false);
+  useListStatusReport(runs || query.error ? Boolean(run) : undefined);
 
   function switchRun(runId: string): void {
     selectRun(runId);
