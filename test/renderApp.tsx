@@ -15,10 +15,8 @@ export const TABLET_SIZE = { width: 1180, height: 820 };
 
 const config = { apiUrl: 'https://api.test.example', appVersion: '1.2.3' };
 
-export async function resizeWindow(size: typeof PHONE_SIZE) {
-  await act(() =>
-    Dimensions.set({ window: { ...size, scale: 2, fontScale: 1 } }),
-  );
+export async function resizeWindow(size: typeof PHONE_SIZE, fontScale = 1) {
+  await act(() => Dimensions.set({ window: { ...size, scale: 2, fontScale } }));
 }
 
 /** Runs the timers that are due within `durationMs`, and settles pending requests. */

@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import type { ProblemReportSummary } from '../../api/api.generated';
 import {
   Badge,
-  Column,
-  ListRow,
   type ListRowProps,
+  StackableRow,
   Text,
 } from '../../design-system';
 import { formatMoney } from '../../domain/money';
@@ -31,21 +30,21 @@ export function ProblemReportRow({
   const creditText =
     report.creditNote && formatMoney(Math.abs(report.creditNote.totalMinor));
   return (
-    <ListRow
+    <StackableRow
       accessibilityDetails={[detail, status.label, creditText]}
       trailing={
-        <Column align="flex-end" gap="xs">
+        <>
           <Badge {...status} />
           {creditText ? (
             <Text variant="label" color="brand">
               {creditText}
             </Text>
           ) : null}
-        </Column>
+        </>
       }
       {...rowProps}
     >
       {detail ? <Text variant="caption">{detail}</Text> : null}
-    </ListRow>
+    </StackableRow>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { OrderSummary } from '../../api/api.generated';
-import { Column, ListRow, type ListRowProps, Text } from '../../design-system';
+import { type ListRowProps, StackableRow, Text } from '../../design-system';
 import { formatAmount } from '../../domain/money';
 import { formatCount } from '../../domain/quantities';
 import { OrderStatusChip } from './OrderStatusChip';
@@ -47,7 +47,7 @@ export function OrderSummaryRow({
   ...rowProps
 }: ListRowProps & { order: OrderFacts; detail?: string }): ReactNode {
   return (
-    <ListRow
+    <StackableRow
       subtitle={describeOrder(order)}
       accessibilityDetails={[
         detail,
@@ -55,12 +55,12 @@ export function OrderSummaryRow({
         formatOrderTotal(order),
       ]}
       trailing={
-        <Column align="flex-end" gap="xs">
+        <>
           <OrderStatusChip status={order.status} />
           <Text variant="label" color="brand">
             {formatOrderTotal(order)}
           </Text>
-        </Column>
+        </>
       }
       {...rowProps}
     >
@@ -69,6 +69,6 @@ export function OrderSummaryRow({
           {detail}
         </Text>
       ) : null}
-    </ListRow>
+    </StackableRow>
   );
 }

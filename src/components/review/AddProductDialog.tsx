@@ -3,7 +3,7 @@ import {
   type CatalogueProduct,
   useGetCatalogueQuery,
 } from '../../api/api.generated';
-import { type Option, OptionDialog } from '../../design-system';
+import { type Option, OptionDialog, useIsLargeText } from '../../design-system';
 import { formatUnitPrice } from '../../domain/money';
 import { describeProduct } from '../products/describeProduct';
 import { ProductThumbnail } from '../ProductThumbnail';
@@ -14,6 +14,7 @@ import type { ReviewLine } from './reviewLines';
 function createOptions(
   products: CatalogueProduct[],
   replacedProductId: string | undefined,
+  hasThumbnails: boolean,
 ): Option<CatalogueProduct>[] {
   const categoryId = products.find(
     ({ id }) => id === replacedProductId,
@@ -28,7 +29,7 @@ function createOptions(
     value: product,
     label: product.name,
     description: `${describeProduct(product)} · ${formatUnitPrice(product)}`,
-    leading: <ProductThumbnail product={product} />,
+    leading: hasThumbnails && <ProductThumbnail product={product} />,
   }));
 }
 
@@ -47,9 +48,10 @@ export function AddProductDialog({
 }: AddProductDialogProps): ReactNode {
   const query = useGetCatalogueQuery({ customerId });
   const products = query.currentData?.products;
+  const isLargeText = useIsLargeText();
   const options = useMemo(
-    () => createOptions(products ?? [], replacedLine?.productId),
-    [products, replacedLine],
+    () => createOptions(products ?? [], replacedLine?.productId, !isLargeText),
+    [isLargeText, products, replacedLine],
   );
   return (
     <OptionDialog

@@ -12,6 +12,8 @@ import {
   spacing,
   Text,
   Touchable,
+  useIsLargeText,
+  useIsNarrow,
 } from '../../design-system';
 import { getBilledQty } from '../../domain/lineAmounts';
 import { formatAmount, formatMoney, formatUnitPrice } from '../../domain/money';
@@ -62,25 +64,35 @@ function LineHeading({
   line: ReviewLine;
   onPress: () => void;
 }): ReactNode {
-  const total = formatMoney(line.lineTotalMinor);
+  const isNarrow = useIsNarrow();
+  const isLargeText = useIsLargeText();
+  const isTotalBelow = isNarrow || isLargeText;
+  const total = (
+    <Text variant="bodyStrong" maxFontSizeMultiplier={1.3}>
+      {line.isEstimate && (
+        <Text variant="caption" maxFontSizeMultiplier={1.3}>
+          {'est. '}
+        </Text>
+      )}
+      {formatMoney(line.lineTotalMinor)}
+    </Text>
+  );
   return (
     <Touchable
       label={`Options for ${line.name}, ${formatAmount(line.lineTotalMinor, line.isEstimate)}, ${describeLine(line)}`}
       onPress={onPress}
       style={styles.heading}
     >
-      <ProductThumbnail product={line} />
+      {!isLargeText && <ProductThumbnail product={line} />}
       <Column fill style={styles.text}>
         <Row gap="xs" align="flex-start">
           <Text variant="bodyStrong" fill>
             {line.name}
           </Text>
-          <Text variant="bodyStrong" maxFontSizeMultiplier={1.3}>
-            {line.isEstimate && <Text variant="caption">est. </Text>}
-            {total}
-          </Text>
+          {!isTotalBelow && total}
           <Icon icon={EllipsisVertical} color="textSecondary" />
         </Row>
+        {isTotalBelow && total}
         <Text variant="caption">{describeLine(line)}</Text>
       </Column>
     </Touchable>
@@ -157,7 +169,11 @@ export const ReviewLineCard = memo(function LineCard({
           </Row>
         )}
       </Row>
-      {field && isShort && <Row justify="space-between">{shortage}</Row>}
+      {field && isShort && (
+        <Row wrap justify="space-between">
+          {shortage}
+        </Row>
+      )}
     </Card>
   );
 });

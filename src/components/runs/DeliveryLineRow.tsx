@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { DriverLine } from '../../api/api.generated';
-import { Badge, ListRow } from '../../design-system';
+import { Badge, StackableRow } from '../../design-system';
 import { formatCount } from '../../domain/quantities';
 import { QuantityStepper } from '../QuantityStepper';
 import { describeShortage } from './describeStops';
@@ -19,7 +19,7 @@ export function DeliveryLineRow({
   const { name, unit, approvedQty } = line;
   const isShort = deliveredQty < approvedQty;
   return (
-    <ListRow
+    <StackableRow
       title={name}
       subtitle={
         isShort ? undefined : `${formatCount(approvedQty, unit)} on the note`
@@ -39,6 +39,6 @@ export function DeliveryLineRow({
           label={describeShortage({ approvedQty, deliveredQty })}
         />
       )}
-    </ListRow>
+    </StackableRow>
   );
 }

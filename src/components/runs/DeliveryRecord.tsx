@@ -1,5 +1,12 @@
 import type { ReactNode } from 'react';
-import { Badge, Column, Row, Text, ValueRow } from '../../design-system';
+import {
+  Badge,
+  Column,
+  Row,
+  Text,
+  useIsLargeText,
+  ValueRow,
+} from '../../design-system';
 import { formatCount } from '../../domain/quantities';
 import type {
   Completion,
@@ -10,10 +17,17 @@ import { SignatureView } from '../signature/SignatureView';
 import { describeShortage } from './describeStops';
 
 function RecordedLineRow({ line }: { line: RecordedLine }): ReactNode {
+  const isStacked = useIsLargeText();
+  const quantity = (
+    <Text variant="bodyStrong">
+      {formatCount(line.deliveredQty, line.unit)}
+    </Text>
+  );
   return (
     <Row accessible align="flex-start" gap="md">
       <Column fill gap="xs">
         <Text>{line.name}</Text>
+        {isStacked && quantity}
         {line.deliveredQty < line.approvedQty && (
           <Badge tone="warning" label={describeShortage(line)} />
         )}
@@ -24,9 +38,7 @@ function RecordedLineRow({ line }: { line: RecordedLine }): ReactNode {
           />
         )}
       </Column>
-      <Text variant="bodyStrong">
-        {formatCount(line.deliveredQty, line.unit)}
-      </Text>
+      {!isStacked && quantity}
     </Row>
   );
 }

@@ -8,7 +8,11 @@ function Total({ label, count }: { label: string; count: number }): ReactNode {
       <Text variant="display" color="onGradient">
         {count}
       </Text>
-      <Text variant="caption" color="onGradientSecondary">
+      <Text
+        variant="caption"
+        color="onGradientSecondary"
+        maxFontSizeMultiplier={1.3}
+      >
         {label}
       </Text>
     </Column>

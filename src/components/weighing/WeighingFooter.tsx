@@ -6,6 +6,7 @@ import {
   Banner,
   Button,
   type ButtonProps,
+  useIsLargeText,
   useIsWide,
 } from '../../design-system';
 import { formatWeight } from '../../domain/quantities';
@@ -62,6 +63,7 @@ export function WeighingFooter({
   action,
 }: WeighingFooterProps): ReactNode {
   const isWide = useIsWide();
+  const isLargeText = useIsLargeText();
   return (
     <>
       {entry.rejectedField && (
@@ -71,14 +73,14 @@ export function WeighingFooter({
       <ActionBar summary={summary}>
         {entry.hasNextField ? (
           <Button
-            fill={isWide}
+            fill={isWide || isLargeText}
             label="Next"
             accessibilityLabel="Next weight"
             icon={ArrowDown}
             onPress={entry.handlers.focusNextField}
           />
         ) : (
-          <Button fill={isWide} {...action} />
+          <Button fill={isWide || isLargeText} {...action} />
         )}
       </ActionBar>
     </>

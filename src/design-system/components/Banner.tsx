@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsLargeText } from '../layout/useIsLargeText';
 import { useColors } from '../theme';
 import { getToneColors, type Tone } from '../tokens/colors';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../tokens/layout';
@@ -9,6 +10,11 @@ import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useErrorAnnouncement } from './useErrorAnnouncement';
+
+/** A banner in a footer floats over the content, so it must leave some in view. */
+const MAX_FONT_SCALE = 1.4;
+/** With large text, the action moves under a message of more characters than this. */
+const MAX_INLINE_MESSAGE_LENGTH = 40;
 
 interface BannerProps {
   message: string;
@@ -24,19 +30,26 @@ export function Banner({
   action,
 }: BannerProps): ReactNode {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
+  const isStacked = isLargeText && message.length > MAX_INLINE_MESSAGE_LENGTH;
   const { foreground, background } = getToneColors(tone);
   useErrorAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <Row
       role={tone === 'danger' ? 'alert' : 'status'}
       aria-live="polite"
-      style={[styles.banner, { backgroundColor: colors[background] }]}
+      style={[
+        styles.banner,
+        isStacked && styles.stacked,
+        { backgroundColor: colors[background] },
+      ]}
     >
-      <Icon icon={icon} color={foreground} size={18} />
+      {!isLargeText && <Icon icon={icon} color={foreground} size={18} />}
       <Text
         variant="labelMedium"
         color={foreground}
-        fill
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        fill={!isStacked}
         style={styles.message}
       >
         {message}
@@ -47,9 +60,14 @@ export function Banner({
           onPress={() => {
             action.onPress();
           }}
-          style={styles.action}
+          style={[styles.action, isStacked && styles.stackedAction]}
         >
-          <Text variant="label" color={foreground} style={styles.actionLabel}>
+          <Text
+            variant="label"
+            color={foreground}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.actionLabel}
+          >
             {action.label}
           </Text>
         </Touchable>
@@ -64,6 +82,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: radius.button,
   },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
+  stackedAction: { marginTop: -spacing.md },
   message: { paddingVertical: spacing.md },
   action: {
     minHeight: MIN_TOUCH_SIZE,

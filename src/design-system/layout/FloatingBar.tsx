@@ -4,7 +4,9 @@ import { Column, type FlexProps, Row } from '../components/Flex';
 import { Text } from '../components/Text';
 import { createStylesHook } from '../theme';
 import { radius, shadows, spacing } from '../tokens/layout';
+import { useIsLargeText } from './useIsLargeText';
 import { useIsShort } from './useIsShort';
+import { useIsWide } from './useIsWide';
 
 /** The rounded, raised surface of headers, action bars and the tab bar. */
 export function FloatingBar({ style, ...props }: FlexProps): ReactNode {
@@ -21,8 +23,17 @@ interface ActionBarProps {
 export function ActionBar({ summary, children }: ActionBarProps): ReactNode {
   const styles = useStyles();
   const isShort = useIsShort();
+  const isWide = useIsWide();
+  const isLargeText = useIsLargeText();
+  // Beside the buttons, a large amount would break between its digits.
+  const isStacked = Boolean(summary) && isLargeText && !isWide;
   return (
-    <FloatingBar style={isShort ? styles.compactActionBar : styles.actionBar}>
+    <FloatingBar
+      style={[
+        isShort ? styles.compactActionBar : styles.actionBar,
+        isStacked && styles.stackedActionBar,
+      ]}
+    >
       {summary && (
         <Column
           accessible
@@ -30,12 +41,16 @@ export function ActionBar({ summary, children }: ActionBarProps): ReactNode {
             styles.summary,
             isShort && styles.compactSummary,
             Boolean(summary.detail) && styles.limitedSummary,
+            isStacked && styles.stackedSummary,
           ]}
         >
           <Text variant="caption" maxFontSizeMultiplier={1.4}>
             {summary.label}
           </Text>
-          <Text variant="title" maxFontSizeMultiplier={1.4}>
+          <Text
+            variant={isLargeText ? 'heading' : 'title'}
+            maxFontSizeMultiplier={1.4}
+          >
             {summary.value}
           </Text>
           {summary.detail ? (
@@ -50,7 +65,7 @@ export function ActionBar({ summary, children }: ActionBarProps): ReactNode {
           ) : null}
         </Column>
       )}
-      <ButtonSizeContext value={isShort ? 'small' : 'regular'}>
+      <ButtonSizeContext value={isShort || isLargeText ? 'small' : 'regular'}>
         {children}
       </ButtonSizeContext>
     </FloatingBar>
@@ -70,7 +85,17 @@ const useStyles = createStylesHook(colors => ({
     padding: spacing.xs,
     borderRadius: radius.control + spacing.xs,
   },
+  stackedActionBar: { flexWrap: 'wrap' },
   summary: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
   compactSummary: { paddingLeft: spacing.md },
   limitedSummary: { maxWidth: '48%' },
+  stackedSummary: {
+    width: '100%',
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.xs,
+  },
 }));

@@ -6,6 +6,7 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import type { EmptyStateProps } from '../components/EmptyState';
+import { MAX_LIST_PANE_WIDTH } from '../tokens/layout';
 import { DetailPlaceholder } from './DetailPlaceholder';
 import {
   BackActionContext,
@@ -116,6 +117,6 @@ export function ListDetailLayout({
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
-  listPane: { width: '45%', maxWidth: 440 },
+  listPane: { width: '45%', maxWidth: MAX_LIST_PANE_WIDTH },
   fill: { flex: 1 },
 });

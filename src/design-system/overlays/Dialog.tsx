@@ -76,7 +76,13 @@ export function Dialog({
       ]}
     >
       <Row style={[styles.header, isShort && styles.compactHeader]}>
-        <Text role="heading" variant="title" maxFontSizeMultiplier={1.3} fill>
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={3}
+          maxFontSizeMultiplier={1.3}
+          fill
+        >
           {title}
         </Text>
         <IconButton icon={X} label="Close" onPress={onClose} />

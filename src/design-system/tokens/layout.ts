@@ -28,6 +28,8 @@ export const shadows = {
 
 export const MIN_TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 800;
+export const MAX_LIST_PANE_WIDTH = 440;
+export const INLINE_ROW_MIN_WIDTH = 300;
 export const REGULAR_WINDOW_MIN_WIDTH = 350;
 export const TWO_PANE_MIN_WIDTH = 720;
 /** A phone in landscape is below the first height, and a small phone below the second. */

@@ -2,7 +2,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
 import type { OrderLine } from '../../../api/api.generated';
-import { Badge, Column, ListRow, Text } from '../../../design-system';
+import { Badge, StackableRow, Text } from '../../../design-system';
 import { formatMoney } from '../../../domain/money';
 import { ProductThumbnail } from '../../ProductThumbnail';
 import { BatchBadge } from '../../review/BatchBadge';
@@ -15,15 +15,15 @@ interface OrderLineRowProps {
 
 export function OrderLineRow({ line, allLines }: OrderLineRowProps): ReactNode {
   return (
-    <ListRow
+    <StackableRow
       leading={<ProductThumbnail product={line} />}
       title={line.name}
       subtitle={describeCharge(line)}
       trailing={
-        <Column align="flex-end">
+        <>
           {line.isEstimate && <Text variant="caption">est.</Text>}
           <Text variant="label">{formatMoney(line.lineTotalMinor)}</Text>
-        </Column>
+        </>
       }
     >
       {line.note ? <Text variant="caption">{`“${line.note}”`}</Text> : null}
@@ -39,7 +39,7 @@ export function OrderLineRow({ line, allLines }: OrderLineRowProps): ReactNode {
       )}
       <OriginBadge line={line} allLines={allLines} />
       <BatchBadge batchReference={line.batchReference} />
-    </ListRow>
+    </StackableRow>
   );
 }
 

@@ -8,6 +8,7 @@ import {
   createStylesHook,
   ListRow,
   RowGroup,
+  StackableRow,
   Text,
 } from '../../../design-system';
 import {
@@ -23,15 +24,15 @@ function LoadLineRow({ line }: { line: DriverLine }): ReactNode {
   const weight =
     actualWeightKg && !isLooseGoods(line) && formatWeight(actualWeightKg);
   return (
-    <ListRow
+    <StackableRow
       leading={<ProductThumbnail product={line} size={36} />}
       title={name}
       subtitle={[packSize, weight].filter(Boolean).join(' · ')}
       trailing={
-        <Column accessible align="flex-end">
+        <>
           <Text variant="heading">{formatQuantity(approvedQty)}</Text>
           <Text variant="caption">{inflectNoun(unit, approvedQty)}</Text>
-        </Column>
+        </>
       }
     />
   );

@@ -16,6 +16,7 @@ import {
   Row,
   Text,
   useDialogs,
+  useIsLargeText,
   useToast,
 } from '../../../design-system';
 import { formatInstant } from '../../../domain/dates';
@@ -85,18 +86,21 @@ export function OutboxCard({ item }: { item: PendingDelivery }): ReactNode {
   const dispatch = useAppDispatch();
   const today = useToday();
   const { label, marker } = APPEARANCE_BY_KIND[item.kind];
+  const isStacked = useIsLargeText();
+  const badge = item.status === 'pending' && (
+    <Badge label="To send" tone="warning" icon={CloudUpload} />
+  );
   return (
     <Card>
       <Row gap="md">
-        {marker}
+        {!isStacked && marker}
         <Column fill>
           <Text variant="heading">{item.title}</Text>
           <Text variant="caption">{`${label} ${formatInstant(item.createdAt, today)}`}</Text>
         </Column>
-        {item.status === 'pending' && (
-          <Badge label="To send" tone="warning" icon={CloudUpload} />
-        )}
+        {!isStacked && badge}
       </Row>
+      {isStacked && badge}
       {item.kind === 'complete' && <DeliveryRecord record={item.payload} />}
       {item.kind === 'skip' && (
         <DeliveryRecord record={{ comment: item.payload.reason }} />

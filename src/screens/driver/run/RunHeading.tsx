@@ -14,7 +14,12 @@ export function RunHeading({ run }: { run: TrackedRun }): ReactNode {
         <Text role="heading" variant="display" color="onGradient">
           {describePosition(doneCount, stops.length)}
         </Text>
-        <Text variant="caption" color="onGradientSecondary" style={styles.name}>
+        <Text
+          variant="caption"
+          color="onGradientSecondary"
+          maxFontSizeMultiplier={1.3}
+          style={styles.name}
+        >
           {`${name} · ${formatDate(date)}`}
         </Text>
       </Row>

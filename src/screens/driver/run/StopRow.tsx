@@ -2,7 +2,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ComponentProps, ReactNode } from 'react';
 import { describeOutcome } from '../../../components/runs/describeStops';
 import { StopMarker } from '../../../components/runs/StopMarker';
-import { Badge, ListRow } from '../../../design-system';
+import { Badge, StackableRow } from '../../../design-system';
 import { formatCount } from '../../../domain/quantities';
 import type {
   SyncStatus,
@@ -43,14 +43,14 @@ export function StopRow({
     ? CURRENT_BADGE
     : syncStatus && BADGE_BY_SYNC_STATUS[syncStatus];
   return (
-    <ListRow
+    <StackableRow
       leading={<StopMarker status={status} number={number} />}
       title={title}
       subtitle={subtitle}
       accessibilityLabel={[`Stop ${number}`, title, subtitle, badge?.label]
         .filter(Boolean)
         .join(', ')}
-      trailing={badge ? <Badge {...badge} /> : false}
+      trailing={badge && <Badge {...badge} />}
       {...rowProps}
     />
   );

@@ -5,7 +5,7 @@ import {
   toBillableLine,
 } from '../../../components/ordering/usePricedBasket';
 import { ProductThumbnail } from '../../../components/ProductThumbnail';
-import { Badge, ListRow, Text } from '../../../design-system';
+import { Badge, StackableRow, Text } from '../../../design-system';
 import { calculateLineAmounts } from '../../../domain/lineAmounts';
 import { formatAmount } from '../../../domain/money';
 import { formatCount } from '../../../domain/quantities';
@@ -22,7 +22,7 @@ export function StandingLineRow({
 }: StandingLineRowProps): ReactNode {
   if (!product) {
     return (
-      <ListRow
+      <StackableRow
         leading={
           <ProductThumbnail
             product={{ categoryIcon: 'other', photoStoragePath: null }}
@@ -37,7 +37,7 @@ export function StandingLineRow({
     toBillableLine(product, line),
   );
   return (
-    <ListRow
+    <StackableRow
       leading={<ProductThumbnail product={product} />}
       title={line.name}
       subtitle={formatCount(line.orderedQty, product.unit)}
@@ -48,6 +48,6 @@ export function StandingLineRow({
       }
     >
       {line.note ? <Text variant="caption">“{line.note}”</Text> : null}
-    </ListRow>
+    </StackableRow>
   );
 }

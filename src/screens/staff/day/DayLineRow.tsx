@@ -8,7 +8,12 @@ import { BatchBadge } from '../../../components/review/BatchBadge';
 import { LineNote } from '../../../components/review/LineNote';
 import type { WeightEntry } from '../../../components/weighing/useWeightEntry';
 import { WeightInput } from '../../../components/weighing/WeightInput';
-import { Column, ListRow, Row, Text } from '../../../design-system';
+import {
+  Row,
+  StackableRow,
+  Text,
+  useIsLargeText,
+} from '../../../design-system';
 import { formatDestination } from '../../../domain/orderNames';
 import {
   formatCount,
@@ -24,6 +29,7 @@ interface DayLineRowProps {
 /** A weight field while the line can be weighed, and otherwise a link to its order. */
 export function DayLineRow({ line, weights }: DayLineRowProps): ReactNode {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const field = weights.fieldById.get(line.orderId);
   const title = formatDestination(line);
   const quantity = formatCount(line.quantity, line.unit);
@@ -35,11 +41,11 @@ export function DayLineRow({ line, weights }: DayLineRowProps): ReactNode {
   );
   if (field) {
     return (
-      <ListRow
+      <StackableRow
         title={title}
         subtitle={`${quantity} · Order\u00a0${line.orderNumber}`}
         trailing={
-          <Row style={styles.weight}>
+          <Row style={isLargeText ? styles.stackedWeight : styles.weight}>
             <WeightInput
               field={field}
               state={weights.getInputState(field.id)}
@@ -49,7 +55,7 @@ export function DayLineRow({ line, weights }: DayLineRowProps): ReactNode {
         }
       >
         {annotations}
-      </ListRow>
+      </StackableRow>
     );
   }
   const amount =
@@ -57,7 +63,7 @@ export function DayLineRow({ line, weights }: DayLineRowProps): ReactNode {
       ? `${quantity} · ${formatWeight(line.actualWeightKg)}`
       : quantity;
   return (
-    <ListRow
+    <StackableRow
       title={title}
       subtitle={`Order ${line.orderNumber}`}
       accessibilityDetails={[
@@ -67,20 +73,23 @@ export function DayLineRow({ line, weights }: DayLineRowProps): ReactNode {
         ORDER_STATUSES[line.orderStatus].label,
       ]}
       trailing={
-        <Column align="flex-end" gap="xs">
+        <>
           <Text variant="bodyStrong" maxFontSizeMultiplier={1.3}>
             {amount}
           </Text>
           <OrderStatusChip status={line.orderStatus} />
-        </Column>
+        </>
       }
       onPress={() =>
         navigation.navigate('OrderReview', { orderId: line.orderId })
       }
     >
       {annotations}
-    </ListRow>
+    </StackableRow>
   );
 }
 
-const styles = StyleSheet.create({ weight: { width: 144 } });
+const styles = StyleSheet.create({
+  weight: { width: 144 },
+  stackedWeight: { width: '100%' },
+});

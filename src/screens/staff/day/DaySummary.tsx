@@ -16,6 +16,7 @@ import {
   type SummaryAction,
   Text,
   Touchable,
+  useIsLargeText,
 } from '../../../design-system';
 import { formatDate } from '../../../domain/dates';
 import { formatWholePounds } from '../../../domain/money';
@@ -23,6 +24,58 @@ import { formatCount, formatQuantity } from '../../../domain/quantities';
 import { useSupplierTime } from '../../../hooks/useSupplierTime';
 import { describeCutoff, summarizeDay } from './dayTotals';
 import type { Grouping } from './useDay';
+
+interface DayHeadlineProps {
+  cutoffText: string;
+  title: string;
+  valueLabel: string;
+  valueText: string;
+}
+
+function DayHeadline({
+  cutoffText,
+  title,
+  valueLabel,
+  valueText,
+}: DayHeadlineProps): ReactNode {
+  const isStacked = useIsLargeText();
+  const valueCaption = (
+    <Text
+      variant="caption"
+      color="onGradientSecondary"
+      maxFontSizeMultiplier={1.3}
+    >
+      {valueLabel}
+    </Text>
+  );
+  const value = (
+    <Text variant="title" color="onGradient">
+      {valueText}
+    </Text>
+  );
+  return (
+    <Column>
+      <Row align="flex-start">
+        <Text variant="caption" color="onGradientSecondary" fill>
+          {cutoffText}
+        </Text>
+        {!isStacked && valueCaption}
+      </Row>
+      <Row wrap justify="space-between" align="baseline">
+        <Text variant="display" color="onGradient">
+          {title}
+        </Text>
+        {!isStacked && value}
+      </Row>
+      {isStacked && (
+        <Row wrap justify="space-between" align="baseline">
+          {valueCaption}
+          {value}
+        </Row>
+      )}
+    </Column>
+  );
+}
 
 interface DaySummaryProps {
   date: string;
@@ -68,28 +121,12 @@ export function DaySummary({
       }}
       actions={actions}
     >
-      <Column>
-        <Row align="flex-start">
-          <Text variant="caption" color="onGradientSecondary" fill>
-            {cutoffText}
-          </Text>
-          <Text
-            variant="caption"
-            color="onGradientSecondary"
-            maxFontSizeMultiplier={1.3}
-          >
-            {totals.isEstimate ? 'Estimated value' : 'Value'}
-          </Text>
-        </Row>
-        <Row wrap justify="space-between" align="baseline">
-          <Text variant="display" color="onGradient">
-            {title}
-          </Text>
-          <Text variant="title" color="onGradient">
-            {valueText}
-          </Text>
-        </Row>
-      </Column>
+      <DayHeadline
+        cutoffText={cutoffText}
+        title={title}
+        valueLabel={totals.isEstimate ? 'Estimated value' : 'Value'}
+        valueText={valueText}
+      />
       <ProgressBar
         label="Orders approved"
         value={totals.approvedCount}

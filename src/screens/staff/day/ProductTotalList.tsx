@@ -4,9 +4,8 @@ import type { QueryState } from '../../../api/QueryState';
 import { ProductThumbnail } from '../../../components/ProductThumbnail';
 import { QueryList } from '../../../components/QueryList';
 import {
-  Column,
-  ListRow,
   type Selection,
+  StackableRow,
   Text,
   useIsNarrow,
 } from '../../../design-system';
@@ -53,19 +52,19 @@ function ProductTotalRowContent({
     product.missingWeightCount > 0 &&
     `${product.missingWeightCount}\u00a0to\u00a0weigh`;
   return (
-    <ListRow
+    <StackableRow
       leading={!isNarrow && <ProductThumbnail product={product} />}
       title={product.name}
       accessibilityDetails={[customers, weighing, `${total} ${detail}`]}
       trailing={
-        <Column align="flex-end">
+        <>
           <Text variant="heading" maxFontSizeMultiplier={1.3}>
             {total}
           </Text>
           <Text variant="caption" maxFontSizeMultiplier={1.3}>
             {detail}
           </Text>
-        </Column>
+        </>
       }
       isSelected={isSelected}
       onPress={() => onSelect(product.productId)}
@@ -76,7 +75,7 @@ function ProductTotalRowContent({
           <Text variant="caption" color="warning">{` · ${weighing}`}</Text>
         )}
       </Text>
-    </ListRow>
+    </StackableRow>
   );
 }
 

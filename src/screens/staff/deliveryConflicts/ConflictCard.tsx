@@ -17,6 +17,7 @@ import {
   Row,
   RowGroup,
   Text,
+  useIsLargeText,
 } from '../../../design-system';
 import { formatInstant } from '../../../domain/dates';
 import { formatDestination } from '../../../domain/orderNames';
@@ -57,6 +58,7 @@ export function ConflictCard({
   onSettle,
 }: ConflictCardProps): ReactNode {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const today = useToday();
   const { order, reporterName, runName, status, completedAt } = conflict;
   const lines = conflict.lines.map(line => ({
@@ -79,7 +81,7 @@ export function ConflictCard({
       </ListRow>
       <Column padding="lg" gap="md">
         <Row gap="md">
-          <Avatar name={reporterName} />
+          {!isLargeText && <Avatar name={reporterName} />}
           <Column fill>
             <Text variant="bodyStrong">
               {`${reporterName} ${status === 'skipped' ? 'couldn’t deliver' : 'delivered'}`}

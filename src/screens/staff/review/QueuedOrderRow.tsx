@@ -8,14 +8,7 @@ import {
   formatOrderTotal,
 } from '../../../components/orders/OrderSummaryRow';
 import { formatDestination } from '../../../domain/orderNames';
-import {
-  Badge,
-  Column,
-  Icon,
-  ListRow,
-  Row,
-  Text,
-} from '../../../design-system';
+import { Badge, Icon, Row, StackableRow, Text } from '../../../design-system';
 
 interface QueuedOrderRowProps {
   order: QueuedOrder;
@@ -31,7 +24,7 @@ export function QueuedOrderRow({
   const readiness = isReady ? 'Ready' : `${order.missingWeightCount} to weigh`;
   const title = formatDestination(order);
   return (
-    <ListRow
+    <StackableRow
       title={title}
       subtitle={describeOrder(order)}
       accessibilityDetails={[
@@ -40,7 +33,7 @@ export function QueuedOrderRow({
         order.hasNote && 'Has a note',
       ]}
       trailing={
-        <Column align="flex-end" gap="xs">
+        <>
           <Badge
             label={readiness}
             tone={isReady ? 'success' : 'warning'}
@@ -54,7 +47,7 @@ export function QueuedOrderRow({
               {formatOrderTotal(order)}
             </Text>
           </Row>
-        </Column>
+        </>
       }
       {...rowProps}
     />

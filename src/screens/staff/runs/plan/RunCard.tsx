@@ -13,6 +13,7 @@ import {
   Text,
   type Tone,
   Touchable,
+  useIsLargeText,
 } from '../../../../design-system';
 import { formatCount } from '../../../../domain/quantities';
 import { calculateProgress, RUN_STATUSES } from '../runProgress';
@@ -37,6 +38,8 @@ function listCountBadges(run: Run): { label: string; tone: Tone }[] {
 
 export function RunCard({ run, isSelected, onPress }: RunCardProps): ReactNode {
   const { name, driverName, status, stops } = run;
+  const isStacked = useIsLargeText();
+  const statusBadge = <Badge {...RUN_STATUSES[status]} />;
   const { doneCount } = calculateProgress(run);
   const countBadges = listCountBadges(run);
   const driverLabel = driverName ?? 'No driver yet';
@@ -44,6 +47,11 @@ export function RunCard({ run, isSelected, onPress }: RunCardProps): ReactNode {
     status === 'in_progress'
       ? describePosition(doneCount, stops.length)
       : formatCount(stops.length, 'stop');
+  const avatar = driverName ? (
+    <Avatar name={driverName} />
+  ) : (
+    <IconTile icon={Truck} tone="warning" size={40} />
+  );
   return (
     <Touchable
       label={[
@@ -57,11 +65,7 @@ export function RunCard({ run, isSelected, onPress }: RunCardProps): ReactNode {
     >
       <Card isHighlighted={isSelected}>
         <Row gap="md">
-          {driverName ? (
-            <Avatar name={driverName} />
-          ) : (
-            <IconTile icon={Truck} tone="warning" size={40} />
-          )}
+          {!isStacked && avatar}
           <Column fill>
             <Text variant="heading">{name}</Text>
             <Text
@@ -71,7 +75,7 @@ export function RunCard({ run, isSelected, onPress }: RunCardProps): ReactNode {
               {driverLabel}
             </Text>
           </Column>
-          <Badge {...RUN_STATUSES[status]} />
+          {!isStacked && statusBadge}
         </Row>
         <ProgressBar
           label="Stops done"
@@ -81,6 +85,7 @@ export function RunCard({ run, isSelected, onPress }: RunCardProps): ReactNode {
         />
         <Row wrap>
           <Text variant="label">{position}</Text>
+          {isStacked && statusBadge}
           {countBadges.map(badge => (
             <Badge key={badge.label} {...badge} />
           ))}
