@@ -68,15 +68,18 @@ export class PriceListRepository {
     supplierId: string,
     priceListId: string,
   ): Promise<Record<string, number>> {
-    const items = await this.database.query
+    // As text, because CamelCasePlugin would visit and memoise each key of a JSON object.
+    const { json } = await this.database.query
       .selectFrom('priceListItems')
-      .select(['productId', 'unitPriceMinor'])
+      .select(
+        sql<string>`coalesce(json_object_agg(product_id, unit_price_minor), '{}')::text`.as(
+          'json',
+        ),
+      )
       .where('supplierId', '=', supplierId)
       .where('priceListId', '=', priceListId)
-      .execute();
-    return Object.fromEntries(
-      items.map(item => [item.productId, item.unitPriceMinor]),
-    );
+      .executeTakeFirstOrThrow();
+    return JSON.parse(json);
   }
 
   async insertPriceList(supplierId: string, name: string): Promise<string> {
