@@ -5,7 +5,7 @@ const getEtag = async () => 'W/"1"';
 
 it('builds a body once for concurrent requests', async () => {
   const cache = new ResponseCache(1_000);
-  const resource = { getEtag, buildJson: vi.fn(async () => '{}') };
+  const resource = { getEtag, buildJson: vi.fn(async () => ['{}']) };
 
   await Promise.all([cache.getResponse(resource), cache.getResponse(resource)]);
 
@@ -23,7 +23,7 @@ it('builds its own body when the build that it waited for fails', async () => {
 
   const response = await cache.getResponse({
     getEtag,
-    buildJson: async () => '{}',
+    buildJson: async () => ['{}'],
   });
 
   await failure;

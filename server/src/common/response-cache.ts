@@ -1,9 +1,9 @@
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+import { pipeline } from 'node:stream/promises';
+import { createGzip } from 'node:zlib';
 import { LRUCache } from 'lru-cache';
 import type { ConditionalResponse } from './conditional-response.js';
-
-const compress = promisify(gzip);
 
 /** Takes half the CPU time of the default level, for a body about 15% larger. */
 const GZIP_LEVEL = 2;
@@ -11,7 +11,8 @@ const GZIP_LEVEL = 2;
 interface CacheableResource {
   /** Must read the database as the caller, and change whenever the body can. */
   getEtag: () => Promise<string>;
-  buildJson: (etag: string) => Promise<string>;
+  /** Returns the body in chunks, because one string would be copied whole several times. */
+  buildJson: (etag: string) => Promise<Iterable<string>>;
 }
 
 /** Compressed JSON bodies by ETag. An entry is never stale, so instances need no coordination. */
@@ -58,9 +59,11 @@ export class ResponseCache {
     resource: CacheableResource,
     etag: string,
   ): Promise<Buffer> {
-    const gzippedBody = await compress(await resource.buildJson(etag), {
-      level: GZIP_LEVEL,
-    });
+    const gzippedBody = await pipeline(
+      Readable.from(await resource.buildJson(etag)),
+      createGzip({ level: GZIP_LEVEL }),
+      buffer,
+    );
     // After a concurrent change the body may not match `etag`, so it must not be shared.
     if (etag === (await resource.getEtag())) {
       this.gzippedBodyByEtag.set(etag, gzippedBody);

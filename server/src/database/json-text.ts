@@ -1,28 +1,37 @@
 // Long lists pass through as JSON text that PostgreSQL builds. Decoding thousands of rows and
 // encoding them again would occupy the event loop, which every other request shares.
-import { type RawBuilder, sql } from 'kysely';
+import { type Expression, type Kysely, sql } from 'kysely';
+import type { DB } from './tables.generated.js';
 
-/**
- * Aggregates rows into the text of a JSON array whose objects have exactly the properties `keys`.
- * Without `orderBy`, the rows keep the order of the subquery that they come from.
- */
-export function aggregateAsJsonText<Row>(
+/** Keeps a chunk below the 128 KiB from which V8 and malloc map memory for each allocation. */
+const CHUNK_ROW_COUNT = 150;
+
+/** Returns the JSON text of each row of `rowQuery`, in order, with exactly the properties `keys`. */
+export async function findJsonRows<Row>(
+  executor: Kysely<DB>,
+  rowQuery: Expression<Row>,
   keys: readonly (keyof Row & string)[],
-  orderBy?: RawBuilder<unknown>,
-): RawBuilder<string> {
+): Promise<string[]> {
   // A raw alias escapes CamelCasePlugin, which would convert an identifier to snake case.
   const columns = keys.map(key => sql`${sql.ref(key)} as "${sql.raw(key)}"`);
-  const orderClause = orderBy ? sql`order by ${orderBy}` : sql``;
-  return sql`coalesce(
-    json_agg((select element from (select ${sql.join(columns)}) as element) ${orderClause}),
-    '[]')::text`;
+  const { rows } = await sql<{ json: string }>`
+    select row_to_json(element)::text as json
+    from (select ${sql.join(columns)} from ${rowQuery} as source) as element`.execute(
+    executor,
+  );
+  return rows.map(row => row.json);
 }
 
-/** Returns the JSON of `values`, which must not be empty, with the encoded `json` added as `key`. */
-export function serializeObject<Body, Key extends keyof Body & string>(
+/** Yields the JSON of `values`, which must not be empty, with `jsonRows` added as the array `key`. */
+export function* serializeInChunks<Body, Key extends keyof Body & string>(
   values: Omit<Body, Key>,
   key: Key,
-  json: string,
-): string {
-  return `${JSON.stringify(values).slice(0, -1)},"${key}":${json}}`;
+  jsonRows: string[],
+): Generator<string> {
+  yield `${JSON.stringify(values).slice(0, -1)},"${key}":[`;
+  for (let start = 0; start < jsonRows.length; start += CHUNK_ROW_COUNT) {
+    const separator = start > 0 ? ',' : '';
+    yield separator + jsonRows.slice(start, start + CHUNK_ROW_COUNT).join(',');
+  }
+  yield ']}';
 }

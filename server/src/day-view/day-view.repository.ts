@@ -3,15 +3,15 @@ import { Injectable } from '@nestjs/common';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { categoryIconColumn } from '../categories/category-icon.js';
+import { selectCatalogueRevision } from '../database/catalogue-revision.js';
 import { Database } from '../database/database.js';
-import { aggregateAsJsonText } from '../database/json-text.js';
+import { findJsonRows } from '../database/json-text.js';
 import type { DB } from '../database/tables.generated.js';
 import { OrderQueryRepository } from '../orders/order-query.repository.js';
 import {
   type DayLine,
   type DayOrder,
   type DayView,
-  type ProductTotal,
   productTotalSchema,
 } from './day-view.dto.js';
 
@@ -26,7 +26,6 @@ interface DayLineRow extends DayLine {
 }
 
 const PICK_LIST_LINE_KEYS = [
-  'orderId',
   'orderNumber',
   'orderStatus',
   'orderNote',
@@ -66,8 +65,7 @@ export class DayViewRepository {
    * order lines: each write to a line also increments its order's version.
    */
   async findDayHash(supplierId: string, date: string): Promise<string> {
-    const { query } = this.database;
-    const orderVersions = query
+    const orderVersions = this.database.query
       .selectFrom('orders')
       .select(
         sql`string_agg(number || ':' || version, ',' order by number)`.as(
@@ -75,36 +73,24 @@ export class DayViewRepository {
         ),
       )
       .where(eb => eb.and({ supplierId, deliveryDate: date }));
-    const catalogueRevisions = query
-      .selectFrom('catalogueRevisions')
-      .select(sql`array_agg(id order by id)`.as('ids'))
-      .where('supplierId', '=', supplierId);
     const inputs = await this.selectSummary(supplierId, date)
       .select([
         orderVersions.as('orderVersions'),
-        catalogueRevisions.as('catalogueRevisions'),
+        selectCatalogueRevision(supplierId).as('catalogueRevision'),
       ])
       .executeTakeFirstOrThrow();
     return hash('sha256', JSON.stringify([supplierId, inputs]), 'base64url');
   }
 
-  findProductTotals(supplierId: string, date: string): Promise<ProductTotal[]> {
-    return this.selectProductTotals(supplierId, date).execute();
-  }
-
-  async findProductTotalsJson(
+  findProductTotalJsonRows(
     supplierId: string,
     date: string,
-  ): Promise<string> {
-    const { json } = await this.database.query
-      .selectFrom(this.selectProductTotals(supplierId, date).as('total'))
-      .select(
-        aggregateAsJsonText<ProductTotal>(
-          productTotalSchema.keyof().options,
-        ).as('json'),
-      )
-      .executeTakeFirstOrThrow();
-    return json;
+  ): Promise<string[]> {
+    return findJsonRows(
+      this.database.query,
+      this.selectProductTotals(supplierId, date),
+      productTotalSchema.keyof().options,
+    );
   }
 
   /** Sorted by customer, with cancelled orders last. */
@@ -129,15 +115,15 @@ export class DayViewRepository {
       .execute();
   }
 
-  async findPickListLinesJson(
+  findPickListLineJsonRows(
     supplierId: string,
     date: string,
-  ): Promise<string> {
-    const { json } = await this.database.query
-      .selectFrom(this.selectSortedLines(supplierId, date).as('line'))
-      .select(aggregateAsJsonText<DayLineRow>(PICK_LIST_LINE_KEYS).as('json'))
-      .executeTakeFirstOrThrow();
-    return json;
+  ): Promise<string[]> {
+    return findJsonRows(
+      this.database.query,
+      this.selectSortedLines(supplierId, date),
+      PICK_LIST_LINE_KEYS,
+    );
   }
 
   findProduct(

@@ -6,7 +6,7 @@ import type { ConditionalResponse } from '../common/conditional-response.js';
 import { toZonedInstant } from '../common/dates.js';
 import { ResponseCache } from '../common/response-cache.js';
 import { createWorkerPool } from '../common/worker-pool.js';
-import { serializeObject } from '../database/json-text.js';
+import { serializeInChunks } from '../database/json-text.js';
 import type { PdfFile } from '../pdf/pdf-file.js';
 import {
   type DayOrderList,
@@ -48,13 +48,13 @@ export class DayViewService implements OnApplicationShutdown {
         getEtag: async () =>
           `W/"${FORMAT_VERSION}-${await this.days.findDayHash(supplierId, date)}"`,
         buildJson: async etag =>
-          serializeObject<DayView, 'products'>(
+          serializeInChunks<DayView, 'products'>(
             summarySchema.parse({
               etag,
               ...(await this.days.findSummary(supplierId, date)),
             }),
             'products',
-            await this.days.findProductTotalsJson(supplierId, date),
+            await this.days.findProductTotalJsonRows(supplierId, date),
           ),
       },
       ifNoneMatch,
@@ -91,11 +91,11 @@ export class DayViewService implements OnApplicationShutdown {
       date,
       groupBy,
       printedAt: toZonedInstant(this.clock.getNow(), timezone),
-      productTotalsJson: await this.days.findProductTotalsJson(
+      productTotalJsonRows: await this.days.findProductTotalJsonRows(
         supplierId,
         date,
       ),
-      linesJson: await this.days.findPickListLinesJson(supplierId, date),
+      lineJsonRows: await this.days.findPickListLineJsonRows(supplierId, date),
     });
     return {
       fileName: `pick-list-${date}-by-${groupBy}.pdf`,

@@ -9,19 +9,22 @@ import {
 } from './pick-list.js';
 
 export interface PickListTask extends Omit<PickList, 'lines' | 'table'> {
-  linesJson: string;
-  productTotalsJson: string;
+  lineJsonRows: string[];
+  productTotalJsonRows: string[];
 }
 
 export default function renderPickList({
-  linesJson,
-  productTotalsJson,
+  lineJsonRows,
+  productTotalJsonRows,
   ...pickList
 }: PickListTask): Promise<Buffer> {
-  const lines: PickListLine[] = JSON.parse(linesJson);
+  const lines: PickListLine[] = lineJsonRows.map(json => JSON.parse(json));
   const table =
     pickList.groupBy === 'product'
-      ? createProductTable(JSON.parse(productTotalsJson), lines)
+      ? createProductTable(
+          productTotalJsonRows.map(json => JSON.parse(json)),
+          lines,
+        )
       : createCustomerTable(lines);
   return drawPdf(describePickList({ ...pickList, lines, table }));
 }

@@ -119,8 +119,8 @@ export function createProductTable(
 }
 
 export function createCustomerTable(lines: PickListLine[]): PdfTableBlock {
-  const linesByOrderId = Map.groupBy(lines, line => line.orderId);
-  const rows = [...linesByOrderId.values()].flatMap(orderLines => {
+  const linesByOrderNumber = Map.groupBy(lines, line => line.orderNumber);
+  const rows = [...linesByOrderNumber.values()].flatMap(orderLines => {
     const [firstLine] = orderLines;
     const heading: PdfRow = {
       isHeading: true,
@@ -158,7 +158,7 @@ export function describePickList({
   lines,
   table,
 }: PickList): PdfDescription {
-  const orderCount = new Set(lines.map(line => line.orderId)).size;
+  const orderCount = new Set(lines.map(line => line.orderNumber)).size;
   const hasOpenOrders = lines.some(line => line.orderStatus === 'open');
   const printedTime = DateTime.fromISO(printedAt, {
     setZone: true,

@@ -55,24 +55,25 @@ export type ImportRecord<Table extends ImportTable> = Pick<
   (typeof COLUMNS_BY_TABLE)[Table][number] & keyof Selectable<DB[Table]>
 >;
 
+/** `priceListItems` holds only the items of the price list that is imported or exported. */
 export type ImportRecords<Kind extends keyof typeof TABLES_BY_KIND> = {
   [Table in (typeof TABLES_BY_KIND)[Kind][number]]: ImportRecord<Table>[];
 };
 
-/** Records as JSON text, which the event loop passes between PostgreSQL and a worker unparsed. */
-export interface SerializedTable {
+/** The JSON text of each record, which the event loop passes to a worker unparsed. */
+export interface StoredTable {
+  table: ImportTable;
+  jsonRows: string[];
+}
+
+/** The JSON text of an array with a tuple of COLUMNS_BY_TABLE for each record. */
+export interface ChangedTable {
   table: ImportTable;
   json: string;
 }
 
-/** Returns the prices of one list by product id. */
 export function indexPrices(
   items: ImportRecord<'priceListItems'>[],
-  priceListId: string | undefined,
 ): Map<string, number> {
-  return new Map(
-    items
-      .filter(item => item.priceListId === priceListId)
-      .map(item => [item.productId, item.unitPriceMinor]),
-  );
+  return new Map(items.map(item => [item.productId, item.unitPriceMinor]));
 }

@@ -2,10 +2,11 @@
 import 'zod/compile';
 import { ApiError, type ErrorResponse } from '../common/api-error.js';
 import {
+  type ChangedTable,
   COLUMNS_BY_TABLE,
   type ImportRecords,
   type ImportTable,
-  type SerializedTable,
+  type StoredTable,
 } from './import-records.js';
 import type {
   ImportFile,
@@ -41,22 +42,20 @@ export interface PlanRequest {
   kind: ImportKind;
   tableJson: string;
   mapping: ImportMapping;
-  storedTables: SerializedTable[];
+  storedTables: StoredTable[];
 }
 
 export interface ImportPlan {
   report: ImportReport;
-  /** Rows as tuples of COLUMNS_BY_TABLE; tables in the order that foreign keys allow. */
-  changedTables: SerializedTable[];
+  /** In the order that foreign keys allow. */
+  changedTables: ChangedTable[];
 }
 
-export interface ExportRequest {
-  priceListId: string;
-  storedTables: SerializedTable[];
-}
-
-function parseTables(tables: SerializedTable[]): ImportRecords<ImportKind> {
-  const entries = tables.map(({ table, json }) => [table, JSON.parse(json)]);
+function parseTables(tables: StoredTable[]): ImportRecords<ImportKind> {
+  const entries = tables.map(({ table, jsonRows }) => [
+    table,
+    jsonRows.map(json => JSON.parse(json)),
+  ]);
   return Object.fromEntries(entries);
 }
 
@@ -114,9 +113,6 @@ export function planImport(request: PlanRequest): ImportPlan {
   return { report, changedTables };
 }
 
-export function exportPriceList({
-  priceListId,
-  storedTables,
-}: ExportRequest): string {
-  return formatPriceListCsv(parseTables(storedTables), priceListId);
+export function exportPriceList(storedTables: StoredTable[]): string {
+  return formatPriceListCsv(parseTables(storedTables));
 }

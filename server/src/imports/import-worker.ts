@@ -1,8 +1,8 @@
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import { ApiError } from '../common/api-error.js';
 import { createWorkerPool } from '../common/worker-pool.js';
+import type { StoredTable } from './import-records.js';
 import type {
-  ExportRequest,
   ImportPlan,
   ParsedFile,
   ParseResult,
@@ -53,8 +53,8 @@ export class ImportWorker implements OnApplicationShutdown {
     return this.runTask('planImport', request);
   }
 
-  exportPriceList(request: ExportRequest): Promise<string> {
-    return this.runTask('exportPriceList', request);
+  exportPriceList(storedTables: StoredTable[]): Promise<string> {
+    return this.runTask('exportPriceList', storedTables);
   }
 
   onApplicationShutdown(): Promise<void> {

@@ -2,12 +2,14 @@ import { Injectable } from '@nestjs/common';
 import { type Insertable, type RawBuilder, sql } from 'kysely';
 import { acquireExclusiveLock } from '../database/advisory-locks.js';
 import { Database } from '../database/database.js';
-import { aggregateAsJsonText } from '../database/json-text.js';
+import { findJsonRows } from '../database/json-text.js';
 import type { ImportFiles } from '../database/tables.generated.js';
 import {
+  type ChangedTable,
   COLUMNS_BY_TABLE,
+  type ImportRecord,
   type ImportTable,
-  type SerializedTable,
+  type StoredTable,
   TABLES_BY_KIND,
 } from './import-records.js';
 import type { ImportKind } from './imports.dto.js';
@@ -19,18 +21,6 @@ const REWRITTEN_TABLES_BY_KIND: Record<ImportKind, ImportTable[]> = {
 
 function joinColumns(columns: readonly string[]): RawBuilder<unknown> {
   return sql.join(columns.map(column => sql.ref(column)));
-}
-
-function selectAsJson(
-  supplierId: string,
-  table: ImportTable,
-): RawBuilder<SerializedTable> {
-  const json = aggregateAsJsonText<Record<string, unknown>>(
-    COLUMNS_BY_TABLE[table],
-  );
-  return sql`
-    select ${sql.lit(table)} as "table", ${json} as json
-    from ${sql.table(table)} where supplier_id = ${supplierId}`;
 }
 
 @Injectable()
@@ -82,23 +72,39 @@ export class ImportRepository {
     }
   }
 
+  findPriceLists(supplierId: string): Promise<ImportRecord<'priceLists'>[]> {
+    return this.database.query
+      .selectFrom('priceLists')
+      .select(COLUMNS_BY_TABLE.priceLists)
+      .where('supplierId', '=', supplierId)
+      .execute();
+  }
+
+  /** Reads only the prices of `priceListId`, because a supplier can have a list per customer. */
   async readTables(
     supplierId: string,
     kind: ImportKind,
-  ): Promise<SerializedTable[]> {
-    const selects = TABLES_BY_KIND[kind].map(table =>
-      selectAsJson(supplierId, table),
-    );
-    const { rows } =
-      await sql<SerializedTable>`${sql.join(selects, sql` union all `)}`.execute(
+    priceListId: string | null,
+  ): Promise<StoredTable[]> {
+    const tables: StoredTable[] = [];
+    for (const table of TABLES_BY_KIND[kind]) {
+      const priceListFilter =
+        table === 'priceListItems'
+          ? sql`and price_list_id = ${priceListId}`
+          : sql``;
+      const jsonRows = await findJsonRows<Record<string, unknown>>(
         this.database.query,
+        sql`(select * from ${sql.table(table)} where supplier_id = ${supplierId} ${priceListFilter})`,
+        COLUMNS_BY_TABLE[table],
       );
-    return rows;
+      tables.push({ table, jsonRows });
+    }
+    return tables;
   }
 
   async upsertRecords(
     supplierId: string,
-    { table, json }: SerializedTable,
+    { table, json }: ChangedTable,
   ): Promise<void> {
     const columns = COLUMNS_BY_TABLE[table];
     const primaryKey =

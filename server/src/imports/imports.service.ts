@@ -11,15 +11,18 @@ import { assertRowsExist } from '../database/supplier-rows.js';
 import { JobQueue } from '../jobs/job-queue.js';
 import { SupplierJobRunner } from '../jobs/supplier-job-runner.js';
 import { MAX_FILE_BYTES } from './import-limits.js';
+import type { StoredTable } from './import-records.js';
 import type { PlanRequest } from './import-tasks.js';
 import { ImportWorker } from './import-worker.js';
 import { ImportRepository } from './import.repository.js';
 import type {
   ImportFile,
+  ImportKind,
   ImportMapping,
   ImportReport,
   ImportUpload,
 } from './imports.dto.js';
+import { NameIndex } from './planning/name-index.js';
 
 const FILE_RETENTION_HOURS = 24;
 
@@ -74,7 +77,7 @@ export class ImportsService implements OnModuleInit {
     mapping: ImportMapping,
   ): Promise<ImportReport> {
     const file = await this.getFile(supplierId, id);
-    const storedTables = await this.imports.readTables(supplierId, file.kind);
+    const storedTables = await this.readTables(supplierId, file.kind, mapping);
     return this.worker.previewImport({ ...file, mapping, storedTables });
   }
 
@@ -104,11 +107,9 @@ export class ImportsService implements OnModuleInit {
       supplierId,
       ids: [priceListId],
     });
-    const storedTables = await this.imports.readTables(supplierId, 'products');
-    const csv = await this.worker.exportPriceList({
-      priceListId,
-      storedTables,
-    });
+    const csv = await this.worker.exportPriceList(
+      await this.imports.readTables(supplierId, 'products', priceListId),
+    );
     return new StreamableFile(Buffer.from(csv), {
       type: 'text/csv; charset=utf-8',
       disposition: 'attachment; filename="price-list.csv"',
@@ -122,8 +123,18 @@ export class ImportsService implements OnModuleInit {
   ): ReturnType<ImportWorker['planImport']> {
     const file = await this.getFile(supplierId, id);
     await this.imports.lockRecords(supplierId, file.kind);
-    const storedTables = await this.imports.readTables(supplierId, file.kind);
+    const storedTables = await this.readTables(supplierId, file.kind, mapping);
     return this.worker.planImport({ ...file, mapping, storedTables });
+  }
+
+  private async readTables(
+    supplierId: string,
+    kind: ImportKind,
+    { priceListName }: ImportMapping,
+  ): Promise<StoredTable[]> {
+    const priceLists = await this.imports.findPriceLists(supplierId);
+    const priceList = new NameIndex(priceLists).findByName(priceListName);
+    return this.imports.readTables(supplierId, kind, priceList?.id ?? null);
   }
 
   private async getFile(

@@ -23,12 +23,9 @@ function formatPrice(priceMinor: number | undefined): string {
 }
 
 /** Lists every active product, also those without a price, so that staff can fill it in. */
-export function formatPriceListCsv(
-  stored: ImportRecords<'products'>,
-  priceListId: string,
-): string {
+export function formatPriceListCsv(stored: ImportRecords<'products'>): string {
   const categories = new NameIndex(stored.categories);
-  const priceByProductId = indexPrices(stored.priceListItems, priceListId);
+  const priceByProductId = indexPrices(stored.priceListItems);
   const rows = stored.products
     .filter(product => product.active)
     .map(product => ({

@@ -4,6 +4,7 @@ import { type SelectQueryBuilder, sql } from 'kysely';
 import { categoryIconColumn } from '../categories/category-icon.js';
 import type { SupplierContext } from '../common/actor.js';
 import { Clock } from '../common/clock.js';
+import { selectCatalogueRevision } from '../database/catalogue-revision.js';
 import { Database } from '../database/database.js';
 import { matchAnyId } from '../database/expressions.js';
 import { ReusableQuery } from '../database/reusable-query.js';
@@ -148,10 +149,7 @@ export class PriceRepository {
       .select(({ selectFrom }) => [
         'priceListId',
         'vatNumber',
-        selectFrom('catalogueRevisions')
-          .select(sql`string_agg(id::text, ',' order by id)`.as('ids'))
-          .where('supplierId', '=', context.supplierId)
-          .as('revisions'),
+        selectCatalogueRevision(context.supplierId).as('catalogueRevision'),
         selectFrom(activeOffers.as('offer'))
           .select(
             sql`string_agg(offer::text, ',' order by product_id)`.as('prices'),

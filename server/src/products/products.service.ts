@@ -5,7 +5,7 @@ import type { ConditionalResponse } from '../common/conditional-response.js';
 import { ResponseCache } from '../common/response-cache.js';
 import { mapConstraintViolation } from '../database/constraint-errors.js';
 import { Database } from '../database/database.js';
-import { serializeObject } from '../database/json-text.js';
+import { serializeInChunks } from '../database/json-text.js';
 import { assertRowsExist } from '../database/supplier-rows.js';
 import { PriceListsService } from '../price-lists/price-lists.service.js';
 import { createPhotoFile } from './photo-processing.js';
@@ -53,10 +53,10 @@ export class ProductsService {
         getEtag: async () =>
           `W/"${supplierId}-${await this.products.findSummariesHash(supplierId)}"`,
         buildJson: async etag =>
-          serializeObject<ProductCollection, 'items'>(
+          serializeInChunks<ProductCollection, 'items'>(
             { etag },
             'items',
-            await this.products.findSummariesJson(supplierId),
+            await this.products.findSummaryJsonRows(supplierId),
           ),
       },
       ifNoneMatch,

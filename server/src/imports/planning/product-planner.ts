@@ -107,8 +107,7 @@ export class ProductPlanner implements Planner {
         .filter(({ sku }) => /^0\d+$/.test(sku))
         .map(({ sku }) => [sku.replace(/^0+/, ''), sku]),
     );
-    const priceList = this.priceLists.findByName(mapping.priceListName);
-    this.priceByProductId = indexPrices(stored.priceListItems, priceList?.id);
+    this.priceByProductId = indexPrices(stored.priceListItems);
   }
 
   describeRow({ texts }: MappedRow): { name: string; reference: string } {
