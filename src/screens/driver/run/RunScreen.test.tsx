@@ -77,6 +77,19 @@ describe('the run', () => {
     expect(screen.getAllByText('Stop 2 of 2')).toHaveLength(2);
   });
 
+  it('keeps the list mounted when a run arrives in a wide window', async () => {
+    const api = createFakeApi('driver');
+    await launchSignedIn(api);
+    await resizeWindow(TABLET_SIZE);
+    const headerText = screen.getByText('Driver');
+
+    api.data.runs.push(createTestDriverRun(2));
+    await advanceTime(POLLING_INTERVAL_MS);
+
+    expect(await screen.findByLabelText('Complete')).toBeOnTheScreen();
+    expect(headerText).toBeOnTheScreen();
+  });
+
   it('stays on a completed stop in a wide window', async () => {
     await launchDriver(2);
     await resizeWindow(TABLET_SIZE);
