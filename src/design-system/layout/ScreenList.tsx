@@ -144,7 +144,12 @@ export function ScreenList<Item>({
 const useStyles = createStylesHook(colors => ({
   inset: { marginHorizontal: HALF_GAP },
   grow: { flexGrow: 1 },
-  spaced: { paddingHorizontal: HALF_GAP, paddingBottom: spacing.md },
+  // A grid's cell has the minimum height of its row's tallest item, which a card can then fill.
+  spaced: {
+    flexGrow: 1,
+    paddingHorizontal: HALF_GAP,
+    paddingBottom: spacing.md,
+  },
   header: { marginBottom: spacing.md },
   footer: { marginTop: spacing.md },
   // FlashList ignores a 1-pixel change in height, so a recycled first row must be no taller.

@@ -2,6 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Store from 'lucide-react-native/icons/store';
 import { type ReactNode, useCallback, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import type { CatalogueProduct } from '../../../api/api.generated';
 import {
   type ButtonProps,
@@ -61,6 +62,8 @@ export function CataloguePane({
   const openProduct = openProductId
     ? list.query.currentData?.products.find(({ id }) => id === openProductId)
     : undefined;
+  // Notices and the basket bar would hide the empty state on a small phone.
+  const hasNoMatches = list.searchText !== '' && list.products?.length === 0;
   const isGrid = columnCount > 1;
   const hasDeliveryCard =
     Boolean(deliveryCard) && !layout.isDeliveryCardInPanel;
@@ -76,7 +79,13 @@ export function CataloguePane({
           onOpen={setOpenProductId}
         />
       );
-      return isGrid ? <Card padding="none">{row}</Card> : row;
+      return isGrid ? (
+        <Card padding="none" justify="center" style={styles.gridCard}>
+          {row}
+        </Card>
+      ) : (
+        row
+      );
     },
     [isGrid, lastQuantityById, layout.isCompact],
   );
@@ -103,7 +112,10 @@ export function CataloguePane({
           />
         </>
       }
-      footer={!layout.hasBasketPanel && <BasketBar action={basketAction} />}
+      footer={
+        !layout.hasBasketPanel &&
+        !hasNoMatches && <BasketBar action={basketAction} />
+      }
     >
       <QueryList
         ref={listRef}
@@ -114,7 +126,9 @@ export function CataloguePane({
         getKey={product => product.id}
         renderItem={renderProduct}
         header={
-          list.products && notices.length > 0 && <Notices notices={notices} />
+          list.products &&
+          !hasNoMatches &&
+          notices.length > 0 && <Notices notices={notices} />
         }
         empty={<EmptyCatalogue searchText={list.searchText} />}
         onRefresh={refreshAll}
@@ -128,3 +142,5 @@ export function CataloguePane({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ gridCard: { flexGrow: 1 } });

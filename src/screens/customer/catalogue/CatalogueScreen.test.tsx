@@ -63,6 +63,16 @@ it('searches every product, whichever chip was chosen', async () => {
   expect(screen.queryByText('Whole milk')).not.toBeOnTheScreen();
 });
 
+it('hides the basket bar while a search matches nothing', async () => {
+  await launchSignedIn(createOrderingApi());
+  await pressControl('Add Whole milk');
+
+  await enterText('Search 3 products', 'zzz');
+
+  expect(screen.getByText('No matching products')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('View basket')).toBeNull();
+});
+
 it('filters by category', async () => {
   await launchSignedIn(createOrderingApi());
 
