@@ -4,11 +4,14 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { RootSiblingParent } from 'react-native-root-siblings';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { CrashScreen } from './components/CrashScreen';
-import { ColorSchemeContext, UnsavedChangesProvider } from './design-system';
+import {
+  ColorSchemeContext,
+  ToastProvider,
+  UnsavedChangesProvider,
+} from './design-system';
 import {
   DeviceContext,
   type DeviceServices,
@@ -40,13 +43,13 @@ function ThemedApp(): ReactNode {
   return (
     <ColorSchemeContext value={isDark ? 'dark' : 'light'}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      <RootSiblingParent>
+      <ToastProvider>
         <ErrorBoundary FallbackComponent={CrashScreen}>
           <UnsavedChangesProvider>
             <RootNavigator />
           </UnsavedChangesProvider>
         </ErrorBoundary>
-      </RootSiblingParent>
+      </ToastProvider>
     </ColorSchemeContext>
   );
 }

@@ -55,7 +55,7 @@ export * from './overlays/DialogProvider';
 export * from './overlays/OptionDialog';
 export * from './overlays/PromptDialog';
 export * from './overlays/Sheet';
-export * from './overlays/useToast';
+export * from './overlays/ToastProvider';
 export * from './illustrations/Logo';
 export * from './illustrations/RisingSun';
 export * from './useStableCallback';
