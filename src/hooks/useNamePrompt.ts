@@ -1,6 +1,6 @@
-import { getErrorMessage } from '../api/errorMessages';
 import { type PromptDialogProps, useDialogs } from '../design-system';
 import { MAX_NAME_LENGTH } from '../domain/limits';
+import { toPromptError } from './toPromptError';
 
 interface NamePrompt extends Pick<
   PromptDialogProps,
@@ -21,6 +21,9 @@ export function useNamePrompt(): (prompt: NamePrompt) => void {
       onSubmit: name =>
         name === ''
           ? 'Enter a name.'
-          : saveName(name).then(() => undefined, getErrorMessage),
+          : saveName(name).then(
+              () => undefined,
+              error => toPromptError(error, 'NAME_TAKEN'),
+            ),
     });
 }

@@ -1,9 +1,9 @@
 import { useRef } from 'react';
-import { getErrorMessage } from '../api/errorMessages';
-import { useDialogs } from '../design-system';
+import { type PromptError, useDialogs } from '../design-system';
 import { MAX_NOTE_LENGTH } from '../domain/limits';
 import { dataInvalidated } from '../store/connectionSlice';
 import { useAppDispatch } from '../store/storeHooks';
+import { toPromptError } from './toPromptError';
 
 export interface NotePromptText {
   title: string;
@@ -33,7 +33,7 @@ export function useNotePrompt(): <Result>(
   const unsentNoteByLabel = useRef(new Map<string, string>()).current;
   return ({ fieldLabel, requiredMessage, sendRequest, ...dialogProps }) =>
     new Promise(resolve => {
-      async function submitNote(note: string): Promise<string | void> {
+      async function submitNote(note: string): Promise<PromptError | void> {
         if (requiredMessage && note === '') {
           return requiredMessage;
         }
@@ -44,7 +44,7 @@ export function useNotePrompt(): <Result>(
           unsentNoteByLabel.set(fieldLabel, note);
           // The screen behind the dialog may be out of date.
           dispatch(dataInvalidated());
-          return getErrorMessage(error);
+          return toPromptError(error);
         }
       }
 

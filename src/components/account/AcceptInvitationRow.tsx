@@ -1,9 +1,15 @@
 import MailPlus from 'lucide-react-native/icons/mail-plus';
 import type { ReactNode } from 'react';
 import { useAddMembershipMutation } from '../../api/api.generated';
-import { getErrorMessage } from '../../api/errorMessages';
-import { IconTile, ListRow, useDialogs, useToast } from '../../design-system';
+import {
+  IconTile,
+  ListRow,
+  type PromptError,
+  useDialogs,
+  useToast,
+} from '../../design-system';
 import { codeSchema } from '../../domain/credentialSchemas';
+import { toPromptError } from '../../hooks/toPromptError';
 import { useAppSelector } from '../../store/storeHooks';
 import { CODE_FIELD_PROPS } from './fieldProps';
 
@@ -14,14 +20,14 @@ export function AcceptInvitationRow(): ReactNode {
   const email = useAppSelector(state => state.session.user?.email);
   const [addMembership] = useAddMembershipMutation();
 
-  async function submitCode(code: string): Promise<string | void> {
+  async function submitCode(code: string): Promise<PromptError | void> {
     const validation = codeSchema.safeParse(code);
     if (validation.error) {
       return validation.error.issues[0].message;
     }
     const { error } = await addMembership({ addMembershipRequest: { code } });
     if (error) {
-      return getErrorMessage(error);
+      return toPromptError(error, 'CODE_INVALID');
     }
     showToast('Invitation accepted');
   }

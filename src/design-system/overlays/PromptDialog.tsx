@@ -1,8 +1,12 @@
 import { type ReactNode, useState } from 'react';
+import { Banner } from '../components/Banner';
 import { Button } from '../components/Button';
 import { Text } from '../components/Text';
 import { TextField, type TextFieldProps } from '../fields/TextField';
 import { Dialog } from './Dialog';
+
+/** A string is shown under the field. A failure that the text did not cause gets a banner. */
+export type PromptError = string | { failureMessage: string };
 
 export interface PromptDialogProps {
   title: string;
@@ -11,8 +15,8 @@ export interface PromptDialogProps {
   initialText?: string;
   submitLabel: string;
   isDestructive?: boolean;
-  /** Returns an error message to keep the dialog open with the text, or nothing to close it. */
-  onSubmit: (text: string) => string | void | Promise<string | void>;
+  /** Returns an error to keep the dialog open with the text, or nothing to close it. */
+  onSubmit: (text: string) => PromptError | void | Promise<PromptError | void>;
   onClose: () => void;
 }
 
@@ -28,15 +32,16 @@ export function PromptDialog({
   onClose,
 }: PromptDialogProps): ReactNode {
   const [text, setText] = useState(initialText);
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const [error, setError] = useState<PromptError>();
   const [isSubmitting, setIsSubmitting] = useState(false);
 
   async function submitText(): Promise<void> {
+    setError(undefined);
     setIsSubmitting(true);
     const result = await onSubmit(text.trim());
     setIsSubmitting(false);
     if (result) {
-      setErrorMessage(result);
+      setError(result);
     } else {
       onClose();
     }
@@ -47,12 +52,17 @@ export function PromptDialog({
       title={title}
       onClose={onClose}
       actions={
-        <Button
-          label={submitLabel}
-          variant={isDestructive ? 'danger' : 'primary'}
-          isLoading={isSubmitting}
-          onPress={submitText}
-        />
+        <>
+          {typeof error === 'object' && (
+            <Banner tone="danger" message={error.failureMessage} />
+          )}
+          <Button
+            label={submitLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            isLoading={isSubmitting}
+            onPress={submitText}
+          />
+        </>
       }
     >
       {message ? <Text color="textSecondary">{message}</Text> : null}
@@ -60,7 +70,7 @@ export function PromptDialog({
         autoFocus
         value={text}
         onChangeText={setText}
-        errorMessage={errorMessage}
+        errorMessage={typeof error === 'string' ? error : undefined}
         {...(!field.multiline &&
           !isSubmitting && {
             returnKeyType: 'done',

@@ -30,6 +30,7 @@ export function CategoryEditor(props: EditorProps): ReactNode {
           saveValues={editor.saveCategory}
           onSaved={editor.handleSaved}
           submitLabel="Save category"
+          fieldError={{ code: 'NAME_TAKEN', name: 'name' }}
         >
           <Card>
             <FormTextField

@@ -10,7 +10,7 @@ import {
 import { getErrorMessage } from '../../../api/errorMessages';
 import type { QueryState } from '../../../api/QueryState';
 import { toRequestError } from '../../../api/requestError';
-import { useToast } from '../../../design-system';
+import { type PromptError, useToast } from '../../../design-system';
 import { toggleItem } from '../../../domain/arrays';
 import { formatDate } from '../../../domain/dates';
 import { formatCount } from '../../../domain/quantities';
@@ -24,8 +24,8 @@ export interface DateClosure {
   toggleOrder: (orderId: string) => void;
   toggleAll: () => void;
   moveOrders: (newDate: string) => Promise<void>;
-  /** Resolves with an error message for the reason dialog, or undefined on success. */
-  cancelOrders: (reason: string) => Promise<string | undefined>;
+  /** Resolves with an error for the reason dialog, or undefined on success. */
+  cancelOrders: (reason: string) => Promise<PromptError | undefined>;
   closeDate: () => Promise<void>;
   isSaving: boolean;
   errorMessage: string | undefined;
@@ -107,7 +107,7 @@ export function useDateClosure(date: string): DateClosure {
         cancelOrdersInput: { orderIds, reason },
       });
       if (error) {
-        return handleRejection(error);
+        return { failureMessage: handleRejection(error) };
       }
       handleSuccess('cancelled');
     },
