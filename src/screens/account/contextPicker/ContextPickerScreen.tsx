@@ -25,7 +25,12 @@ export function ContextPickerScreen(): ReactNode {
   ];
   return (
     <Screen
-      header={<Header title="Choose an account" subtitle={user?.email} />}
+      header={
+        <Header
+          title={memberships.length > 0 ? 'Choose an account' : 'Your account'}
+          subtitle={user?.email}
+        />
+      }
     >
       <ScreenScroll onRefresh={refetch}>
         <UnsentRecordsBanner />

@@ -150,6 +150,15 @@ describe('when a customer’s own price is lower', () => {
     expect(getCreatedOffers(api)).toMatchObject([{ customerIds: null }]);
   });
 
+  it('saves nothing on Go back', async () => {
+    const api = await enterMilkOffer('1.50');
+    await pressControl('Save offer');
+
+    await pressControl('Go back');
+
+    expect(getCreatedOffers(api)).toEqual([]);
+  });
+
   it('ignores a customer who is not among those chosen', async () => {
     const api = await enterMilkOffer('1.50');
     await pressControl('Only some');

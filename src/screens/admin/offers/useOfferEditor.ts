@@ -94,15 +94,20 @@ export function useOfferEditor({
     const keepChoice = {
       label: 'Save anyway',
       value: submitted,
+      variant: 'secondary' as const,
+    };
+    const cancelChoice = {
+      label: 'Go back',
+      value: undefined,
       variant: 'neutral' as const,
     };
-    return dialogs.requestChoice({
+    return dialogs.requestChoice<OfferFormValues | undefined>({
       title,
       message,
       choices:
         comparison.otherIds.length > 0
-          ? [limitChoice, keepChoice]
-          : [keepChoice],
+          ? [limitChoice, keepChoice, cancelChoice]
+          : [keepChoice, cancelChoice],
     });
   }
 

@@ -61,8 +61,14 @@ export function UserList({ query, selection }: UserListProps): ReactNode {
     <EmptyState
       icon={UsersRound}
       title={filter.emptyTitle}
-      message="Invite customers, staff and drivers by email."
-      action={{ label: 'Invite someone', onPress: openInvitationForm }}
+      message={
+        filter.emptyMessage ?? 'Invite customers, staff and drivers by email.'
+      }
+      action={
+        filter.emptyMessage
+          ? undefined
+          : { label: 'Invite someone', onPress: openInvitationForm }
+      }
     />
   );
 

@@ -70,6 +70,15 @@ describe('list', () => {
     expect(screen.getByText('No drivers yet')).toBeOnTheScreen();
   });
 
+  it('offers no invitation when no account is disabled', async () => {
+    await openUsers([INVITATION]);
+
+    await pressControl('Disabled');
+
+    expect(screen.getByText('No disabled accounts')).toBeOnTheScreen();
+    expect(screen.queryByText('Invite someone')).toBeNull();
+  });
+
   it('polls until an invitation is sent', async () => {
     const api = await openUsers([{ ...INVITATION, status: 'sending' }]);
     api.setHandler('GET /users', () => ({ items: [INVITATION] }));

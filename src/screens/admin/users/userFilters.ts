@@ -4,6 +4,8 @@ import { isInvitation } from './userStatuses';
 export interface UserFilter {
   label: string;
   emptyTitle: string;
+  /** Replaces the prompt to invite someone. */
+  emptyMessage?: string;
   includesUser: (user: SupplierUser) => boolean;
 }
 
@@ -31,7 +33,8 @@ export const USER_FILTERS: UserFilter[] = [
   },
   {
     label: 'Disabled',
-    emptyTitle: 'Nobody is disabled',
+    emptyTitle: 'No disabled accounts',
+    emptyMessage: 'Users appear here when you disable their access.',
     includesUser: ({ status }) => status === 'disabled',
   },
 ];
