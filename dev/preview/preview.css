@@ -36,6 +36,11 @@ body,
   pointer-events: none !important;
 }
 
+/* A phone detaches an inactive tab. In a browser it lies behind the active one, and takes focus. */
+#root div[style*='z-index: -1'] {
+  content-visibility: hidden;
+}
+
 /* simulateFontScale.ts sets the attribute and the variables. */
 [data-font-scaled] {
   font-size: calc(var(--font-size) * var(--font-scale)) !important;

@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import {
   expectText,
   fillField,
@@ -6,34 +5,13 @@ import {
   pressButton,
   pressFirstButton,
   selectRadio,
-  waitForToastToClose,
 } from './support/actions';
 import { test } from './support/fixtures';
-
-const PRODUCTS_CSV = `Code,Description,Category,Unit,VAT,Price
-DA-001,Whole milk,Dairy,bottle,0%,1.75
-DA-920,Kefir,Dairy,bottle,0%,2.20
-DA-921,Labneh,Dairy,tub,0%,4.00
-DA-922,Ricotta,Dairy,tub,17.5%,3.10`;
-
-async function chooseCsvFile(page: Page, content: string) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose a file');
-  await (
-    await fileChooser
-  ).setFiles({
-    name: 'Spring prices.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(content),
-  });
-}
 
 test('admin home and business details', async ({ page, recorder }) => {
   await openAdmin(page);
   await recorder.captureState('admin');
-  await recorder.captureQueryStates('business-details', () =>
-    pressButton(page, /^Business details/),
-  );
+  await recorder.captureQueryStates('business-details', /^Business details/);
   await recorder.captureState(
     'business-details-end',
     page.getByText('Getting paid'),
@@ -41,81 +19,66 @@ test('admin home and business details', async ({ page, recorder }) => {
   await fillField(page, 'Postcode', 'none');
   await pressButton(page, 'Save details');
   await recorder.captureState('business-details-field-errors');
+  await fillField(page, 'Postcode', 'BS1 6XN');
+  await recorder.captureSavingStates(
+    'business-details',
+    'Save details',
+    'INVOICE_NUMBER_LOCKED',
+  );
+  await recorder.captureToast(
+    'business-details-saved',
+    'Save details',
+    'Business details saved',
+  );
 });
 
-test('delivery days', async ({ page, recorder }) => {
+test('inviting a user', async ({ page, recorder }) => {
   await openAdmin(page);
-  await recorder.captureQueryStates('delivery-days', () =>
-    pressButton(page, /^Delivery days/),
-  );
-  await pressButton(page, 'Change days and cut-offs');
-  await recorder.captureState('delivery-pattern');
-  await recorder.captureDialog(
-    'delivery-pattern-cutoff-dialog',
-    /^Orders close:/,
-  );
-  await pressButton(page, 'Back');
-  await page
-    .getByRole('radio', { name: /Delivery day/, disabled: false })
-    .first()
-    .click();
-  await recorder.captureState('delivery-date');
-  await recorder.captureQueryStates('close-date', () =>
-    pressButton(page, 'Close date'),
-  );
-  await recorder.captureDialog('close-date-move-dialog', /^Move \d/);
-  await recorder.captureDialog('close-date-cancel-dialog', /^Cancel \d/);
-});
-
-test('users', async ({ page, recorder }) => {
-  await openAdmin(page);
-  await recorder.captureQueryStates('users', () => pressButton(page, /^Users/));
+  await pressButton(page, /^Users/);
   await pressButton(page, 'Invite');
   await recorder.captureState('invite-user');
+  await recorder.captureDialog('invite-user-customer-dialog', /^Orders for:/);
   await pressButton(page, 'Send invitation');
   await recorder.captureState('invite-user-field-errors');
   await fillField(page, 'Email', 'maya@harbour.example');
   await selectRadio(page, /^Driver,/);
-  await pressButton(page, 'Send invitation');
-  await waitForToastToClose(page, 'Invitation on its way');
+  await recorder.captureSavingStates(
+    'invite-user',
+    'Send invitation',
+    'ALREADY_MEMBER',
+  );
+  await recorder.captureToast(
+    'invite-user-saved',
+    'Send invitation',
+    'Invitation on its way',
+  );
   await pressFirstButton(page, /Invited$/);
   await recorder.captureState('user-invited');
-  await pressButton(page, 'Back');
+  await recorder.captureDialog('user-revoke-dialog', 'Revoke');
+  await recorder.captureSavingStates('user-invited', 'Resend');
+});
+
+test('users', async ({ page, recorder }) => {
+  await openAdmin(page);
+  await recorder.captureQueryStates('users', /^Users/);
+  await selectRadio(page, 'Disabled');
+  await recorder.captureState('users-empty');
+  await selectRadio(page, 'All');
   await pressFirstButton(page, /Driver, Active$/);
   await recorder.captureState('user');
-  await recorder.captureDialog('user-disable-dialog', 'Disable access');
+  await pressButton(page, 'Disable access');
+  await recorder.captureState('user-disable-dialog');
+  await recorder.captureToast('user-disabled', 'Disable', 'Access disabled');
+  await recorder.captureSavingStates('user', 'Enable access');
   await pressButton(page, 'Back');
   await fillField(page, 'Search users', 'zzz');
   await expectText(page, 'No matching users');
   await recorder.captureState('users-no-results');
 });
 
-test('spreadsheet import', async ({ page, recorder }) => {
-  await openAdmin(page);
-  await pressButton(page, /^Import products/);
-  await recorder.captureState('import-file');
-  await chooseCsvFile(page, '');
-  await expectText(page, 'can’t be read');
-  await recorder.captureState('import-file-rejected');
-  await chooseCsvFile(page, PRODUCTS_CSV);
-  await expectText(page, 'Match the columns');
-  await recorder.captureState('import-columns');
-  await recorder.captureDialog('import-columns-dialog', /^Category/);
-  await pressButton(page, 'Preview');
-  await recorder.captureState('import-preview');
-  await selectRadio(page, /^Skipped/);
-  await recorder.captureSavingStates('import-preview', () =>
-    pressButton(page, /^Import \d/),
-  );
-  await pressButton(page, /^Import \d/);
-  await recorder.captureState('import-result');
-});
-
 test('sales', async ({ page, recorder }) => {
   await openAdmin(page);
-  await recorder.captureQueryStates('sales', () =>
-    pressButton(page, /^Accounts/),
-  );
+  await recorder.captureQueryStates('sales', /^Accounts/);
   await recorder.captureState(
     'sales-rankings',
     page.getByText('Top customers'),
@@ -130,4 +93,10 @@ test('sales', async ({ page, recorder }) => {
   await recorder.captureDialog('sales-date-dialog', /^From:/);
   await pressButton(page, 'Export for Xero');
   await recorder.captureState('xero-export');
+  await recorder.captureVariant('xero-export-several-files', '/reports/sales', {
+    xeroFileCount: 3,
+  });
+  await page.route(/reports\/xero/, route => route.abort());
+  await pressButton(page, 'Share CSV file');
+  await recorder.captureState('xero-export-failed');
 });

@@ -1,5 +1,6 @@
-import type { Page } from '@playwright/test';
 import {
+  addUsualProducts,
+  chooseDateWithoutOrder,
   CUSTOMER_EMAIL,
   expectText,
   fillField,
@@ -8,31 +9,20 @@ import {
   pressFirstButton,
   selectRadio,
   signIn,
-  STAFF_EMAIL,
 } from './support/actions';
 import { test } from './support/fixtures';
-
-async function addUsualProducts(page: Page, productCount: number) {
-  for (let index = 0; index < productCount; index += 1) {
-    await pressFirstButton(page, /as last time$/);
-  }
-}
-
-/** The label of a date with an open order continues after a comma. */
-async function chooseDateWithoutOrder(page: Page) {
-  await pressButton(page, /Change date$/);
-  await page
-    .getByRole('dialog')
-    .getByRole('radio', { name: /^[^,]+$/, disabled: false })
-    .last()
-    .click();
-}
 
 test('catalogue', async ({ page, recorder }) => {
   await recorder.captureQueryStates('catalogue', () =>
     signIn(page, CUSTOMER_EMAIL),
   );
   await recorder.captureEmptyState('catalogue', '/catalogue', { products: [] });
+  await recorder.captureVariant('catalogue-on-hold', '/ordering-terms', {
+    onHold: true,
+  });
+  await recorder.captureVariant('catalogue-no-dates', '/ordering-terms', {
+    deliveryDates: [],
+  });
   await addUsualProducts(page, 3);
   await recorder.captureState('catalogue-with-basket');
   await pressFirstButton(page, /^Quantity of/);
@@ -67,6 +57,10 @@ test('basket and order edit', async ({ page, recorder }) => {
   await openTab(page, 'Basket');
   await recorder.captureDialog('basket-note-dialog', 'Add a note or PO number');
   await openTab(page, 'Basket');
+  await recorder.captureDialog('basket-line-note-dialog', () =>
+    pressFirstButton(page, /charged on actual weight/),
+  );
+  await openTab(page, 'Basket');
   await recorder.captureDialog('basket-clear-dialog', 'Clear');
   await openTab(page, 'Basket');
   await pressButton(page, 'Place order');
@@ -75,53 +69,23 @@ test('basket and order edit', async ({ page, recorder }) => {
 
   await pressButton(page, 'View order');
   await recorder.captureState('order-open');
+  await pressButton(page, 'Cancel order');
+  await recorder.captureState('order-cancel-dialog');
+  await recorder.captureSavingStates(
+    'order-cancel-dialog',
+    'Cancel this order',
+    'CUTOFF_PASSED',
+  );
+  await pressButton(page, 'Close');
   await pressButton(page, 'Change order');
   await recorder.captureState('order-edit');
   await pressFirstButton(page, /^Increase/);
-  await recorder.captureSavingStates(
-    'order-edit',
-    () => pressButton(page, 'Save'),
-    'VERSION_CONFLICT',
-  );
+  await recorder.captureSavingStates('order-edit', 'Save', 'VERSION_CONFLICT');
   await recorder.captureDialog('order-edit-discard-dialog', 'Back');
+  await recorder.captureVariant('order-edit-locked', /^\/orders\/[^/]+$/, {
+    status: 'closed',
+    allowedActions: [],
+  });
   await pressButton(page, 'Add products');
   await recorder.captureState('order-edit-catalogue');
-});
-
-test('phone order', async ({ page, recorder }) => {
-  await signIn(page, STAFF_EMAIL);
-  await openTab(page, 'Customers');
-  await pressButton(page, /^The Anchor/);
-  await recorder.captureQueryStates('phone-order', () =>
-    pressButton(page, /^Place an order/),
-  );
-  await addUsualProducts(page, 4);
-  await chooseDateWithoutOrder(page);
-  await pressButton(page, 'View basket');
-  await recorder.captureSavingStates('phone-order-basket', () =>
-    pressButton(page, 'Place order'),
-  );
-});
-
-test('standing orders', async ({ page, recorder }) => {
-  await signIn(page, STAFF_EMAIL);
-  await openTab(page, 'Customers');
-  await pressButton(page, /^Park Row/);
-  await recorder.captureQueryStates('standing-orders', () =>
-    pressFirstButton(page, /^Standing orders for/),
-  );
-  await recorder.captureEmptyState('standing-orders', '/standing-orders');
-  await pressFirstButton(page, /^Every/);
-  await recorder.captureState('standing-order');
-  await recorder.captureDialog('standing-order-pause-dialog', 'Pause');
-  await recorder.captureDialog(
-    'standing-order-end-dialog',
-    'End standing order',
-  );
-  await pressButton(page, 'Edit');
-  await recorder.captureState('standing-order-edit');
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Back');
-  await pressButton(page, 'New standing order');
-  await recorder.captureState('standing-order-new');
 });

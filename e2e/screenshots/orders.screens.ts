@@ -1,19 +1,19 @@
 import {
+  addUsualProducts,
   CUSTOMER_EMAIL,
   expectText,
   fillField,
-  openAdmin,
+  openCustomer,
   openTab,
   pressButton,
   pressFirstButton,
   selectRadio,
   signIn,
-  waitForToastToClose,
 } from './support/actions';
 import { startRun } from './support/deliveries';
 import { test } from './support/fixtures';
 
-test('orders', async ({ page, recorder, request }) => {
+test('orders', async ({ api, page, recorder, request }) => {
   await startRun(request);
   await signIn(page, CUSTOMER_EMAIL);
   await recorder.captureQueryStates('orders', () => openTab(page, 'Orders'));
@@ -28,7 +28,7 @@ test('orders', async ({ page, recorder, request }) => {
   await pressButton(page, 'Back');
 
   await selectRadio(page, 'Delivered');
-  await recorder.waitUntilIdle();
+  await api.waitUntilIdle();
   await pressFirstButton(page, /^Details of order/);
   await recorder.captureState('order-delivered');
   await recorder.captureState(
@@ -43,6 +43,7 @@ test('orders', async ({ page, recorder, request }) => {
 });
 
 test('documents and reporting a problem', async ({
+  api,
   context,
   page,
   recorder,
@@ -60,7 +61,7 @@ test('documents and reporting a problem', async ({
 
   await selectRadio(page, 'Invoices');
 
-  await recorder.waitUntilIdle();
+  await api.waitUntilIdle();
   await context.setOffline(true);
   await pressFirstButton(page, /^Invoice, /);
   await recorder.captureState('pdf-viewer-no-connection');
@@ -75,31 +76,44 @@ test('documents and reporting a problem', async ({
   await pressButton(page, 'Back');
 
   await pressFirstButton(page, /^Open order/);
-  await recorder.captureQueryStates('report-problem', () =>
-    pressButton(page, /^Report a problem/),
-  );
+  await recorder.captureQueryStates('report-problem', /^Report a problem/);
   await page.getByRole('checkbox').first().click();
   await recorder.captureState('report-problem-selection');
   await pressButton(page, 'Continue');
   await recorder.captureState('report-problem-note-dialog');
-  await pressButton(page, 'Send report');
-  await waitForToastToClose(page, /^Report sent/);
-  await recorder.captureState('report-problem-sent');
+  await recorder.captureSavingStates(
+    'report-problem-note-dialog',
+    'Send report',
+  );
+  await recorder.captureToast(
+    'report-problem-sent',
+    'Send report',
+    'Report sent',
+  );
 });
 
-test('problems and credits', async ({ page, recorder }) => {
-  await openAdmin(page);
-  await recorder.captureQueryStates('problem-reports', () =>
-    pressButton(page, /^Problems and credits/),
+test('repeating an order', async ({ api, page, recorder }) => {
+  const repeatOrder = () => pressFirstButton(page, /^Repeat/);
+  await signIn(page, CUSTOMER_EMAIL);
+  await addUsualProducts(page, 2);
+  await openTab(page, 'Orders');
+  await recorder.captureDialog('repeat-basket-dialog', repeatOrder);
+  await api.overrideResponse('/catalogue', { products: [] });
+  await recorder.captureDialog('repeat-unavailable-dialog', repeatOrder);
+});
+
+test('reopening an order', async ({ page, recorder }) => {
+  await openCustomer(page, /^The Anchor/);
+  await selectRadio(page, 'Orders');
+  await pressFirstButton(page, /Approved/);
+  await recorder.captureState('staff-order-approved');
+  await pressButton(page, 'Reopen');
+  await recorder.captureState('staff-order-reopen-dialog');
+  await recorder.captureToast(
+    'staff-order-reopened',
+    'Reopen order',
+    'reopened',
   );
-  await recorder.captureEmptyState('problem-reports', '/problem-reports');
-  await recorder.captureQueryStates('problem-report', () =>
-    pressFirstButton(page, /Waiting$/),
-  );
-  await recorder.captureDialog('problem-report-credit-dialog', /^Credit £/);
-  await recorder.captureDialog('problem-report-decline-dialog', 'Decline');
-  await pressButton(page, 'Back');
-  await selectRadio(page, 'Answered');
-  await pressFirstButton(page, /Credited/);
-  await recorder.captureState('problem-report-credited');
+  await pressButton(page, 'Review this order');
+  await recorder.captureState('staff-order-review');
 });

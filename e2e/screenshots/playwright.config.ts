@@ -4,7 +4,15 @@ import e2eConfig from '../playwright.config';
 export default defineConfig(e2eConfig, {
   globalSetup: '../support/globalSetup.ts',
   outputDir: '../../test-results',
-  testMatch: '*.screens.ts',
+  projects: [
+    { name: 'scenarios', testMatch: '*.screens.ts' },
+    // A filter by scenario title or file also leaves this project out.
+    {
+      name: 'full run',
+      testMatch: 'fullRun.check.ts',
+      dependencies: ['scenarios'],
+    },
+  ],
   fullyParallel: true,
   workers: '100%',
   timeout: 600_000,

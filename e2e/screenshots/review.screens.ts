@@ -1,9 +1,10 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import {
   expectText,
   fillField,
   openTab,
   pressButton,
+  pressDialogButton,
   pressFirstButton,
   selectRadio,
   signIn,
@@ -11,21 +12,36 @@ import {
   waitForToastToClose,
 } from './support/actions';
 import { test } from './support/fixtures';
+import { VIEWPORTS } from './support/settings';
 
-/** Makes one order of the queue ready to approve. */
-async function saveEstimatedWeights(page: Page) {
-  await pressFirstButton(page, /, 1\sto\sweigh/);
-  const weightField = page.getByLabel(/^Weight for /);
+async function enterEstimatedWeight(weightField: Locator) {
   const estimate = await weightField.getAttribute('placeholder');
   await weightField.fill(estimate.replace('est. ', ''));
-  await pressButton(page, 'Save');
-  await waitForToastToClose(page, 'Saved');
-  await pressButton(page, 'Back');
+}
+
+async function approveReadyOrders(page: Page) {
+  await pressButton(page, 'Approve all ready');
+  await pressDialogButton(page, /^Approve/);
 }
 
 test('day view', async ({ page, recorder }) => {
   await recorder.captureQueryStates('day', () => signIn(page, STAFF_EMAIL));
   await recorder.captureDialog('day-date-dialog', 'Choose a date');
+  await recorder.captureVariant('day-no-orders', '/day-view', {
+    products: [],
+    statusTotals: [],
+  });
+  await selectRadio(page, 'By customer');
+  await recorder.captureState('day-by-customer');
+  await pressButton(page, 'Search this day');
+  await fillField(page, 'Customer or order number', 'zzz');
+  await expectText(page, 'Nothing matches');
+  await recorder.captureState('day-no-results');
+});
+
+test('weighing a product', async ({ page, recorder }) => {
+  await signIn(page, STAFF_EMAIL);
+  await expectText(page, /to\sweigh/);
   await recorder.captureQueryStates('day-product', () =>
     pressFirstButton(page, /to\sweigh/),
   );
@@ -33,13 +49,15 @@ test('day view', async ({ page, recorder }) => {
     'day-product-batch-dialog',
     'Add batch reference',
   );
-  await pressButton(page, 'Back');
-  await selectRadio(page, 'By customer');
-  await recorder.captureState('day-by-customer');
-  await pressButton(page, 'Search this day');
-  await fillField(page, 'Customer or order number', 'zzz');
-  await expectText(page, 'Nothing matches');
-  await recorder.captureState('day-no-results');
+  await recorder.captureEmptyState('day-product', /^\/day-view\/products\//, {
+    lines: [],
+  });
+  await enterEstimatedWeight(page.getByLabel(/^Weight for /).first());
+  await recorder.captureSavingStates(
+    'day-product',
+    () => pressFirstButton(page, /^Save/),
+    'VERSION_CONFLICT',
+  );
 });
 
 test('review queue', async ({ page, recorder }) => {
@@ -57,13 +75,17 @@ test('review queue', async ({ page, recorder }) => {
   });
   await pressButton(page, 'Back');
 
-  await saveEstimatedWeights(page);
-  await pressButton(page, 'Approve all ready');
-  await recorder.captureState('review-bulk-approval-dialog');
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: /^Approve/ })
-    .click();
+  await pressFirstButton(page, /, 1\sto\sweigh/);
+  await enterEstimatedWeight(page.getByLabel(/^Weight for /));
+  await pressButton(page, 'Save');
+  await waitForToastToClose(page, 'Saved');
+  await pressButton(page, 'Back');
+  await recorder.captureDialog(
+    'review-bulk-approval-dialog',
+    'Approve all ready',
+  );
+  await recorder.captureSavingStates('review', () => approveReadyOrders(page));
+  await approveReadyOrders(page);
   await expectText(page, 'left to review');
   await recorder.captureState('review-bulk-result-dialog');
 });
@@ -87,10 +109,33 @@ test('order review', async ({ page, recorder }) => {
   await pressButton(page, /^Substitute, /);
   await recorder.captureState('order-review-substitute-dialog');
   await pressButton(page, 'Close');
+  await pressFirstButton(page, /^Options for /);
+  await pressButton(page, /^Batch reference/);
+  await recorder.captureState('order-review-batch-dialog');
+  await pressButton(page, 'Close');
+  await recorder.captureDialog('order-review-add-dialog', 'Add product');
   await recorder.captureDialog('order-review-cancel-dialog', 'Cancel order');
   await recorder.captureSavingStates(
     'order-review',
-    () => pressButton(page, 'Save'),
+    'Save',
     'VERSION_CONFLICT',
   );
+});
+
+test('approving an order', async ({ page, recorder }) => {
+  await signIn(page, STAFF_EMAIL);
+  await openTab(page, 'Review');
+  await pressFirstButton(page, /, 1\sto\sweigh/);
+  await enterEstimatedWeight(page.getByLabel(/^Weight for /));
+  await recorder.captureToast('order-review-saved', 'Save', 'Saved');
+  await page
+    .getByRole('button', { name: /^Decrease/ })
+    .last()
+    .click();
+  // Only a wide window shows the queue beside an order with unsaved changes.
+  await page.setViewportSize(VIEWPORTS.tablet);
+  await recorder.captureDialog('review-unsaved-dialog', 'Approve all ready');
+  await pressButton(page, 'Approve');
+  await expectText(page, /^Order\s\d+\sapproved/);
+  await recorder.captureState('order-review-approved');
 });

@@ -1,29 +1,21 @@
-import type { Page } from '@playwright/test';
 import {
-  DRIVER_EMAIL,
   expectText,
-  openTab,
+  fillField,
   pressButton,
   pressFirstButton,
   selectRadio,
   signIn,
   STAFF_EMAIL,
 } from './support/actions';
-import { completeRun, recordDeliveries } from './support/deliveries';
+import { recordDeliveries } from './support/deliveries';
 import { test } from './support/fixtures';
-import { createErrorResponder } from './support/responders';
-
-/** A wide window selects the current stop, which then covers the list in a narrow one. */
-async function closeSelectedStop(page: Page) {
-  if (await page.getByRole('button', { name: 'Back' }).isVisible()) {
-    await pressButton(page, 'Back');
-  }
-}
 
 test('run planning', async ({ page, recorder, request }) => {
   await recordDeliveries(request);
   await signIn(page, STAFF_EMAIL);
-  await recorder.captureQueryStates('runs', () => pressButton(page, 'Runs'));
+  await expectText(page, 'not delivered.');
+  await recorder.captureState('day-with-alerts');
+  await recorder.captureQueryStates('runs', 'Runs');
   await recorder.captureEmptyState('runs', '/runs', {
     runs: [],
     unassignedOrders: [],
@@ -31,11 +23,43 @@ test('run planning', async ({ page, recorder, request }) => {
   await pressFirstButton(page, /Order\s\d+/);
   await recorder.captureState('runs-order-sheet');
   await pressButton(page, 'Close');
+  await selectRadio(page, /^Tomorrow/);
+  await recorder.captureState('runs-unplanned');
+  await recorder.captureSavingStates(
+    'runs',
+    'Plan like last time',
+    'RUN_CHANGED',
+  );
+});
+
+test('new run', async ({ page, recorder }) => {
+  await signIn(page, STAFF_EMAIL);
+  await pressButton(page, 'Runs');
   await pressButton(page, 'New run');
   await pressButton(page, 'Create run');
   await recorder.captureState('runs-new-dialog-field-errors');
-  await pressButton(page, 'Close');
+  await fillField(page, 'Name', 'City centre');
+  await pressButton(page, /^Driver:/);
+  await recorder.captureState('runs-driver-dialog');
+  await selectRadio(page, 'No driver yet');
+  await recorder.captureSavingStates(
+    'runs-new-dialog',
+    'Create run',
+    'NAME_TAKEN',
+  );
+  await pressButton(page, 'Create run');
+  await expectText(page, 'Select all');
+  await pressButton(page, 'Back');
+  await expectText(page, 'No stops yet');
+  await recorder.captureState('run-detail-empty');
+  await recorder.captureDialog('run-edit-dialog', 'Change name or driver');
+  await recorder.captureDialog('run-delete-dialog', 'Delete run');
+  await recorder.captureVariant('run-detail-deleted', '/runs', { runs: [] });
+});
 
+test('delivery conflicts', async ({ page, recorder, request }) => {
+  await recordDeliveries(request);
+  await signIn(page, STAFF_EMAIL);
   await pressButton(page, 'Settle');
   await recorder.captureState('delivery-conflicts');
   await recorder.captureEmptyState('delivery-conflicts', '/delivery-conflicts');
@@ -43,9 +67,18 @@ test('run planning', async ({ page, recorder, request }) => {
     'delivery-conflicts-dismiss-dialog',
     /^Dismiss the record/,
   );
-  await pressButton(page, 'Back');
-  await selectRadio(page, /^Tomorrow/);
-  await recorder.captureState('runs-unplanned');
+  await recorder.captureDialog(
+    'delivery-conflicts-accept-dialog',
+    /^Accept the record/,
+  );
+  await recorder.captureSavingStates(
+    'delivery-conflicts',
+    async () => {
+      await pressButton(page, /^Accept the record/);
+      await pressButton(page, 'Accept and invoice');
+    },
+    'ALREADY_RESOLVED',
+  );
 });
 
 test('run detail', async ({ page, recorder, request }) => {
@@ -58,69 +91,22 @@ test('run detail', async ({ page, recorder, request }) => {
   await pressButton(page, 'Add stops');
   await pressButton(page, 'Select all');
   await recorder.captureState('add-stops');
-  await recorder.captureSavingStates(
-    'add-stops',
-    () => pressButton(page, /^Add \d/),
-    'RUN_CHANGED',
-  );
+  await recorder.captureSavingStates('add-stops', /^Add \d/, 'RUN_CHANGED');
   await recorder.captureEmptyState('add-stops', '/runs', {
     unassignedOrders: [],
   });
   await pressButton(page, 'Back');
   await pressButton(page, /^Stop 3,/);
   await recorder.captureState('run-detail-pending-stop-sheet');
+  await pressButton(page, 'Take off this run');
+  await recorder.captureState('run-detail-remove-stop-dialog');
+  await pressButton(page, 'Go back');
+  await pressButton(page, /^Stop 3,/);
   await pressButton(page, /^Record the delivery/);
   await recorder.captureState('record-delivery');
-});
-
-test('driver run before the start', async ({ page, recorder }) => {
-  await recorder.captureQueryStates('driver-run', () =>
-    signIn(page, DRIVER_EMAIL),
+  await recorder.captureSavingStates(
+    'record-delivery',
+    'Complete',
+    'RUN_CHANGED',
   );
-  await closeSelectedStop(page);
-  // The offline state above shows the selected stop, so this replaces it with the list's.
-  await recorder.captureOfflineState('driver-run-offline');
-  await closeSelectedStop(page);
-  await openTab(page, 'Load');
-  await recorder.captureState('driver-load');
-  await recorder.captureEmptyState('driver-load', '/runs/today');
-});
-
-test('driver stops', async ({ context, page, recorder }) => {
-  await signIn(page, DRIVER_EMAIL);
-  await pressButton(page, 'Start run');
-  await pressButton(page, 'Open stop');
-  await pressFirstButton(page, /^Decrease/);
-  await recorder.captureState('driver-stop');
-  await recorder.captureDialog('driver-stop-maps-dialog', 'Navigate');
-  await recorder.captureDialog('driver-stop-skip-dialog', 'Can’t deliver');
-  await recorder.captureDialog(
-    'driver-stop-proof-dialog',
-    'Add a name or signature',
-  );
-
-  await context.setOffline(true);
-  await pressButton(page, 'Complete');
-  await recorder.captureState('driver-run-unsent');
-  await closeSelectedStop(page);
-  await pressButton(page, '1 to send');
-  await recorder.captureState('driver-outbox');
-  await page.route('**/complete', createErrorResponder(403, 'FORBIDDEN'));
-  await context.setOffline(false);
-  await expectText(page, /^Not sent\./);
-  await recorder.captureState('driver-outbox-rejected');
-  await page.unroute('**/complete');
-  await pressButton(page, /^Retry /);
-  await expectText(page, 'Nothing left to send');
-  await recorder.captureState('driver-outbox-empty');
-});
-
-test('driver run after the last stop', async ({ page, recorder, request }) => {
-  await completeRun(request);
-  await signIn(page, DRIVER_EMAIL);
-  await expectText(page, 'The office has everything.');
-  await recorder.captureState('driver-run-finished');
-  await recorder.captureEmptyState('driver-run', '/runs/today');
-  await pressButton(page, /^Stop 1,/);
-  await recorder.captureState('driver-stop-recorded');
 });

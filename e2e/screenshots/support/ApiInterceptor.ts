@@ -1,9 +1,24 @@
 import { expect, type Page, type Request, type Route } from '@playwright/test';
+import {
+  createOverrideResponder,
+  type Overrides,
+  type Responder,
+} from './responders';
+import { waitForStableLayout } from './waitForStableLayout';
 
-/** Every API route except those of the session and of photos. */
-const SCREEN_REQUEST_PATTERN = /\/api\/(?!auth\/login|me$|product-photos)/;
+/** As in src/api/sendRequest.ts. */
+const REQUEST_TIMEOUT_MS = 15_000;
 
-export type Responder = (route: Route) => Promise<void>;
+type RequestFilter = (request: Request) => boolean;
+
+export function isMutation(request: Request) {
+  return request.method() !== 'GET';
+}
+
+/** Excludes the profile, whose failure would end the session. */
+export function isScreenQuery(request: Request) {
+  return !isMutation(request) && !request.url().endsWith('/api/me');
+}
 
 /** Delays or replaces the API's responses to one page. */
 export class ApiInterceptor {
@@ -18,42 +33,68 @@ export class ApiInterceptor {
     page.on('request', request => pendingRequests.add(request));
     page.on('requestfinished', request => pendingRequests.delete(request));
     page.on('requestfailed', request => pendingRequests.delete(request));
-    await page.route(SCREEN_REQUEST_PATTERN, route => this.responder(route));
+    await page.route(/\/api\/(?!product-photos)/, route =>
+      this.responder(route),
+    );
     // A suspended request must not time out while its loading state is captured.
-    await page.addInitScript(() => {
-      Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set() {} });
-    });
+    await page.addInitScript(timeoutMs => {
+      const { setTimeout } = window;
+      window.setTimeout = (callback, delayMs, ...callbackArguments) =>
+        delayMs === timeoutMs
+          ? 0
+          : setTimeout(callback, delayMs, ...callbackArguments);
+    }, REQUEST_TIMEOUT_MS);
   }
 
-  /** Leaves each new request unanswered until the next call of setResponder. */
-  suspendRequests() {
-    this.responder = async route => {
+  /** Leaves each request that matches `filter` unanswered until the responder changes. */
+  suspendRequests(filter: RequestFilter) {
+    return this.setResponder(async route => {
       this.pendingRequests.delete(route.request());
       this.suspendedRoutes.push(route);
-    };
+    }, filter);
   }
 
-  async setResponder(responder: Responder) {
-    this.responder = responder;
-    await Promise.all(this.suspendedRoutes.splice(0).map(responder));
+  /** Requests that do not match `filter` go to the API. */
+  async setResponder(responder: Responder, filter: RequestFilter = () => true) {
+    this.responder = route =>
+      filter(route.request()) ? responder(route) : route.fallback();
+    await Promise.all(this.suspendedRoutes.splice(0).map(this.responder));
   }
 
   resetResponder() {
     return this.setResponder(route => route.fallback());
   }
 
+  /** Refetches the visible screen with `overrides` in each response to `path`. */
+  async overrideResponse(path: string | RegExp, overrides: Overrides) {
+    await this.setResponder(createOverrideResponder(path, overrides));
+    await this.refetchQueries();
+  }
+
+  /** Refetches the visible screen from the API. */
+  async restoreResponses() {
+    await this.resetResponder();
+    await this.refetchQueries();
+  }
+
   /** Simulates a return to the foreground, on which the visible screen refetches its queries. */
-  refetchQueries() {
-    return this.page.evaluate(() => {
+  async refetchQueries() {
+    await this.waitUntilIdle();
+    await this.page.evaluate(() => {
       document.dispatchEvent(new Event('visibilitychange'));
     });
+    await this.waitUntilIdle();
   }
 
-  get pendingRequestCount() {
-    return this.pendingRequests.size;
+  /** A response can cause a render, and a render can start a request. */
+  async waitUntilIdle() {
+    do {
+      await this.waitForResponses();
+      await waitForStableLayout(this.page);
+    } while (this.pendingRequests.size > 0);
   }
 
-  waitForResponses() {
+  private waitForResponses() {
     return expect
       .poll(() => [...this.pendingRequests].map(request => request.url()), {
         intervals: [25],

@@ -1,4 +1,3 @@
-import { mkdir, writeFile } from 'node:fs/promises';
 import {
   type CDPSession,
   expect,
@@ -7,17 +6,28 @@ import {
 } from '@playwright/test';
 import { expectText, pressButton } from '../../support/appActions';
 import { findAccessibilityViolations } from './accessibility';
-import type { ApiInterceptor, Responder } from './ApiInterceptor';
-import { createErrorResponder, createOverrideResponder } from './responders';
+import {
+  type ApiInterceptor,
+  isMutation,
+  isScreenQuery,
+} from './ApiInterceptor';
+import { addManifestEntry, saveScreenshot } from './output';
+import { createErrorResponder, type Overrides } from './responders';
 import { settings, type ThemeName, VIEWPORTS } from './settings';
-import { waitForStableLayout } from './waitForStableLayout';
+import { suspendTimers } from './suspendTimers';
 
-const OUTPUT_DIRECTORY = new URL('../../../screenshots/', import.meta.url);
+const MIN_TOAST_DURATION_MS = 2000;
 
 type Action = () => Promise<unknown>;
 
+/** An action, or the name of the button to press. */
+type Trigger = Action | string | RegExp;
+
 /** Writes each state of a page to screenshots/<size>-<theme>/<name>.png, and scans it with axe. */
 export class ScreenRecorder {
+  /** The current theme comes first, which saves a render at each size. */
+  private readonly themes = [...settings.themes];
+
   constructor(
     private readonly page: Page,
     private readonly devTools: CDPSession,
@@ -26,57 +36,64 @@ export class ScreenRecorder {
 
   /** Captures the current state. `scrollTarget` is scrolled into view at each size. */
   async captureState(name: string, scrollTarget?: Locator) {
-    await this.waitUntilIdle();
+    const { api, page } = this;
+    await api.waitUntilIdle();
+    // React Navigation sets the document's title to the name of the current route.
+    await addManifestEntry({ stateName: name, routeName: await page.title() });
     if (!settings.namePattern.test(name)) {
       return;
     }
-    const themes = [...settings.themes];
     for (const size of settings.sizes) {
-      await this.page.setViewportSize(VIEWPORTS[size]);
+      await page.setViewportSize(VIEWPORTS[size]);
       if (scrollTarget) {
         await this.scrollIntoView(scrollTarget);
       }
-      for (const theme of themes) {
-        await this.page.emulateMedia({ colorScheme: theme });
-        await this.waitUntilIdle();
-        await this.saveScreenshot(`${size}-${theme}`, name);
+      for (const theme of this.themes) {
+        await page.emulateMedia({ colorScheme: theme });
+        await api.waitUntilIdle();
+        await saveScreenshot(this.devTools, `${size}-${theme}`, name);
         if (size === settings.sizes[0]) {
           await this.checkAccessibility(name, theme);
         }
       }
-      // The next size starts in the current theme, which saves a render.
-      themes.reverse();
+      this.themes.reverse();
     }
-    await this.page.setViewportSize(VIEWPORTS.phone);
-    await this.waitUntilIdle();
+    await page.setViewportSize(VIEWPORTS.phone);
+    await api.waitUntilIdle();
   }
 
   /** Captures the states of a screen with no cached data, and ends on its content. */
-  async captureQueryStates(name: string, openScreen: Action) {
+  async captureQueryStates(name: string, openScreen: Trigger) {
     const { api, page } = this;
-    await this.waitUntilIdle();
-    api.suspendRequests();
-    await openScreen();
+    await api.waitUntilIdle();
+    await api.suspendRequests(isScreenQuery);
+    await this.runTrigger(openScreen);
     await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor();
     await this.captureState(`${name}-skeleton`);
 
-    await api.setResponder(createErrorResponder(500, 'INTERNAL_ERROR'));
+    await api.setResponder(
+      createErrorResponder(500, 'INTERNAL_ERROR'),
+      isScreenQuery,
+    );
     await expectText(page, 'That didn’t load');
     await this.captureState(`${name}-error`);
 
-    await api.setResponder(createErrorResponder(403, 'FORBIDDEN'));
+    await api.setResponder(
+      createErrorResponder(403, 'FORBIDDEN'),
+      isScreenQuery,
+    );
     await api.refetchQueries();
     await expectText(page, 'No access');
     await this.captureState(`${name}-forbidden`);
 
-    await this.restoreContent();
+    await api.restoreResponses();
     await this.captureState(name);
     await this.captureOfflineState(`${name}-offline`);
   }
 
-  /** Opens a dialog or a sheet with the button named `buttonName`, and closes it afterwards. */
-  async captureDialog(name: string, buttonName: string | RegExp) {
-    await pressButton(this.page, buttonName);
+  /** Captures a dialog or a sheet, and closes it. */
+  async captureDialog(name: string, openDialog: Trigger) {
+    await this.runTrigger(openDialog);
     const dialog = this.page.getByRole('dialog');
     await expect(dialog).toBeInViewport();
     await this.captureState(name);
@@ -85,56 +102,83 @@ export class ScreenRecorder {
   }
 
   async captureOfflineState(name: string) {
-    await this.waitUntilIdle();
+    await this.api.waitUntilIdle();
     await this.page.context().setOffline(true);
     await this.captureState(name);
     await this.page.context().setOffline(false);
-    await this.waitUntilIdle();
+    await this.api.waitUntilIdle();
   }
 
   /** Captures the current screen with `overrides` in the response to `path`. */
-  async captureEmptyState(
+  async captureVariant(
     name: string,
-    path: string,
-    overrides: Record<string, unknown> = { items: [] },
+    path: string | RegExp,
+    overrides: Overrides,
   ) {
-    await this.api.setResponder(createOverrideResponder(path, overrides));
-    await this.api.refetchQueries();
-    await this.captureState(`${name}-empty`);
-    await this.restoreContent();
+    await this.api.overrideResponse(path, overrides);
+    await this.captureState(name);
+    await this.api.restoreResponses();
   }
 
-  /** Captures a submission that is pending and then rejected. The API never receives it. */
+  captureEmptyState(
+    name: string,
+    path: string | RegExp,
+    overrides: Overrides = { items: [] },
+  ) {
+    return this.captureVariant(`${name}-empty`, path, overrides);
+  }
+
+  /**
+   * Captures a submission that is pending and then fails, and with `conflictCode` a second one
+   * that gets a 409. The API receives neither.
+   */
   async captureSavingStates(
     name: string,
-    submitForm: Action,
+    submitForm: Trigger,
     conflictCode?: string,
   ) {
-    await this.waitUntilIdle();
-    this.api.suspendRequests();
-    await submitForm();
+    const { api } = this;
+    await api.waitUntilIdle();
+    await api.suspendRequests(isMutation);
+    await this.sendMutation(submitForm);
     await this.captureState(`${name}-saving`);
 
-    const rejectRequest: Responder = conflictCode
-      ? createErrorResponder(409, conflictCode)
-      : route => route.abort();
-    await this.api.setResponder(route =>
-      route.request().method() === 'GET'
-        ? route.fallback()
-        : rejectRequest(route),
-    );
-    await this.captureState(
-      `${name}-${conflictCode ? 'conflict' : 'save-failed'}`,
-    );
-    await this.api.resetResponder();
+    await api.setResponder(route => route.abort(), isMutation);
+    await this.captureState(`${name}-save-failed`);
+
+    if (conflictCode) {
+      await api.setResponder(
+        createErrorResponder(409, conflictCode),
+        isMutation,
+      );
+      await this.sendMutation(submitForm);
+      await this.captureState(`${name}-conflict`);
+    }
+    await api.resetResponder();
   }
 
-  /** A response can cause a render, and a render can start a request. */
-  async waitUntilIdle() {
-    do {
-      await this.api.waitForResponses();
-      await waitForStableLayout(this.page);
-    } while (this.api.pendingRequestCount > 0);
+  /** Keeps the toast with `text` open for all of the screenshots, and ends after it closes. */
+  async captureToast(name: string, showToast: Trigger, text: string | RegExp) {
+    const resumeTimers = await suspendTimers(this.page, MIN_TOAST_DURATION_MS);
+    await this.runTrigger(showToast);
+    const toast = this.page.getByRole('alert').getByText(text);
+    await toast.waitFor();
+    await this.captureState(name);
+    await resumeTimers();
+    await toast.waitFor({ state: 'detached' });
+  }
+
+  private runTrigger(trigger: Trigger) {
+    return typeof trigger === 'function'
+      ? trigger()
+      : pressButton(this.page, trigger);
+  }
+
+  private sendMutation(submitForm: Trigger) {
+    return Promise.all([
+      this.page.waitForRequest(isMutation),
+      this.runTrigger(submitForm),
+    ]);
   }
 
   /** Themes differ only in colour, so the second theme needs only the contrast rule. */
@@ -144,27 +188,11 @@ export class ScreenRecorder {
     expect.soft(violations, `axe: ${name}, ${theme}`).toEqual([]);
   }
 
-  private async restoreContent() {
-    await this.api.resetResponder();
-    await this.api.refetchQueries();
-    await this.waitUntilIdle();
-  }
-
   private async scrollIntoView(target: Locator) {
-    await this.waitUntilIdle();
+    await this.api.waitUntilIdle();
     await target
       .filter({ visible: true })
       .last()
       .evaluate(element => element.scrollIntoView({ block: 'center' }));
-  }
-
-  /** Unlike page.screenshot, the protocol offers the fast PNG encoder. */
-  private async saveScreenshot(directoryName: string, name: string) {
-    const { data } = await this.devTools.send('Page.captureScreenshot', {
-      optimizeForSpeed: true,
-    });
-    const directory = new URL(`${directoryName}/`, OUTPUT_DIRECTORY);
-    await mkdir(directory, { recursive: true });
-    await writeFile(new URL(`${name}.png`, directory), data, 'base64');
   }
 }

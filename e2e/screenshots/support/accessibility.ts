@@ -5,9 +5,6 @@ import type { Page } from '@playwright/test';
 // On a phone it is a native scroll view, which assistive technology scrolls directly.
 const PREVIEW_ONLY_RULES = ['scrollable-region-focusable'];
 
-// The preview stacks inactive tabs behind the active one. On a phone they are detached.
-const INACTIVE_TAB_SELECTOR = '[style*="z-index: -1"] [aria-hidden="true"]';
-
 // axe reads the letters of an Avatar or a WeekdayStrip as part of a control's visible label.
 // They are pictures of what the label says in words, and WCAG 2.5.3 exempts symbolic text.
 const HIDE_SYMBOLIC_TEXT_CSS =
@@ -29,8 +26,7 @@ export async function findAccessibilityViolations(page: Page, ruleId?: string) {
     // Legacy mode opens no second page, which only cross-origin frames need.
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
-    .disableRules(PREVIEW_ONLY_RULES)
-    .exclude(INACTIVE_TAB_SELECTOR);
+    .disableRules(PREVIEW_ONLY_RULES);
   if (ruleId) {
     builder.withRules(ruleId);
   }

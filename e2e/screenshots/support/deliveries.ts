@@ -75,3 +75,9 @@ export async function completeRun(request: APIRequestContext) {
     await sendAsDriver('POST', `/stops/${stop.id}/complete`, delivery);
   }
 }
+
+export async function removeFirstStop(request: APIRequestContext) {
+  const { stops } = await startRun(request);
+  const sendAsStaff = await createApiClient(request, STAFF_EMAIL);
+  await sendAsStaff('DELETE', `/stops/${stops[0].id}`);
+}

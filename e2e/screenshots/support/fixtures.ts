@@ -4,21 +4,31 @@ import { respondWithLongNames } from './responders';
 import { ScreenRecorder } from './ScreenRecorder';
 import { settings } from './settings';
 
-export const test = e2eTest.extend<{ recorder: ScreenRecorder }>({
-  async recorder({ context, page }, provide) {
+interface ScreenshotFixtures {
+  api: ApiInterceptor;
+  recorder: ScreenRecorder;
+}
+
+export const test = e2eTest.extend<ScreenshotFixtures>({
+  async api({ context, page }, provide) {
     if (settings.hasLongNames) {
       await context.route(/\/api\/(?!imports)/, respondWithLongNames);
     }
+    const api = new ApiInterceptor(page);
+    await api.install();
+    await provide(api);
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+    await context.unrouteAll({ behavior: 'ignoreErrors' });
+  },
+
+  async recorder({ api, context, page }, provide) {
     if (settings.fontScale) {
       await context.addInitScript(
         fontScale => localStorage.setItem('fontScale', fontScale),
         settings.fontScale,
       );
     }
-    const api = new ApiInterceptor(page);
-    await api.install();
     const devTools = await context.newCDPSession(page);
     await provide(new ScreenRecorder(page, devTools, api));
-    await context.unrouteAll({ behavior: 'ignoreErrors' });
   },
 });

@@ -1,5 +1,4 @@
 import type { Route } from '@playwright/test';
-import type { Responder } from './ApiInterceptor';
 
 const LONG_NAME_LENGTH = 60;
 const LONG_NAME_FILLER =
@@ -7,8 +6,17 @@ const LONG_NAME_FILLER =
 
 type JsonObject = Record<string, unknown>;
 
-export function createErrorResponder(status: number, code: string): Responder {
-  return route => route.fulfill({ status, json: { code } });
+export type Responder = (route: Route) => Promise<void>;
+
+/** Properties that replace those of a response body, or a function that derives them from it. */
+export type Overrides = JsonObject | ((body: JsonObject) => JsonObject);
+
+export function createErrorResponder(
+  status: number,
+  code: string,
+  details?: JsonObject,
+): Responder {
+  return route => route.fulfill({ status, json: { code, details } });
 }
 
 async function rewriteResponse(
@@ -25,18 +33,23 @@ async function rewriteResponse(
   });
 }
 
-/** Replaces the properties in `overrides` in each response to `path`. */
+function matchesPath(route: Route, path: string | RegExp) {
+  const { pathname } = new URL(route.request().url());
+  const apiPath = pathname.slice('/api'.length);
+  return typeof path === 'string' ? apiPath === path : path.test(apiPath);
+}
+
 export function createOverrideResponder(
-  path: string,
-  overrides: JsonObject,
+  path: string | RegExp,
+  overrides: Overrides,
 ): Responder {
   return route =>
-    new URL(route.request().url()).pathname === `/api${path}`
+    matchesPath(route, path)
       ? rewriteResponse(route, body => ({
           ...body,
           etag: undefined,
           nextCursor: undefined,
-          ...overrides,
+          ...(typeof overrides === 'function' ? overrides(body) : overrides),
         }))
       : route.fallback();
 }
@@ -47,8 +60,10 @@ function padName(key: string, value: unknown) {
     : value;
 }
 
-export function respondWithLongNames(route: Route) {
-  return rewriteResponse(route, body =>
-    JSON.parse(JSON.stringify(body, padName)),
-  );
+/** route.fetch would reach the API even while the page is offline. */
+export async function respondWithLongNames(route: Route) {
+  const frame = route.request().frame();
+  return (await frame.evaluate(() => navigator.onLine))
+    ? rewriteResponse(route, body => JSON.parse(JSON.stringify(body, padName)))
+    : route.abort('internetdisconnected');
 }
