@@ -2,8 +2,9 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import {
   type ReactNode,
-  startTransition,
-  useOptimistic,
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
   useState,
 } from 'react';
 import { TextInput, View } from 'react-native';
@@ -33,15 +34,18 @@ export function SearchField({
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
-  const [typedText, setTypedText] = useOptimistic(value);
+  const [pendingText, setPendingText] = useState<string>();
+  const shownText = useDeferredValue(pendingText);
 
-  // The text shows at once. The results render in a transition, which the next key can interrupt.
-  function changeText(text: string): void {
-    startTransition(() => {
-      setTypedText(text);
-      onChangeText(text);
-    });
-  }
+  // The text shows first, and the results follow. They cannot render in a transition: FlashList
+  // mutates its layout while it renders, so an interrupted render leaves it with missing items.
+  const reportText = useEffectEvent(onChangeText);
+  useEffect(() => {
+    if (pendingText !== undefined && pendingText === shownText) {
+      reportText(pendingText);
+      setPendingText(undefined);
+    }
+  }, [pendingText, shownText]);
 
   return (
     <View
@@ -57,8 +61,8 @@ export function SearchField({
         returnKeyType="search"
         maxLength={120}
         maxFontSizeMultiplier={1.6}
-        value={typedText}
-        onChangeText={changeText}
+        value={pendingText ?? value}
+        onChangeText={setPendingText}
         onFocus={() => {
           setIsFocused(true);
           onFocus?.();
@@ -72,7 +76,7 @@ export function SearchField({
           variant="link"
           icon={X}
           label="Clear search"
-          onPress={() => changeText('')}
+          onPress={() => setPendingText('')}
         />
       )}
     </View>
