@@ -5,6 +5,8 @@ const actualModule = jest.requireActual(
   '../src/components/ordering/ProductRowLayout',
 );
 
+export const { MIN_PRODUCT_ROW_HEIGHT } = actualModule;
+
 const renderedNames: string[] = [];
 
 /** Returns the product name of each row that renders during `performAction`, once per commit. */

@@ -10,6 +10,8 @@ import {
 } from '../../design-system';
 import { ProductThumbnail } from '../ProductThumbnail';
 
+export const MIN_PRODUCT_ROW_HEIGHT = 80;
+
 interface ProductRowLayoutProps extends Pick<
   TouchableProps,
   'label' | 'accessibilityHint'
@@ -78,7 +80,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    minHeight: 80,
+    minHeight: MIN_PRODUCT_ROW_HEIGHT,
     paddingVertical: 10,
   },
   badge: {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Button,
@@ -13,8 +13,7 @@ import { formatOrderTotal } from '../../orders/OrderSummaryRow';
 import { usePaneLayout } from '../usePaneLayout';
 import { usePricedBasket } from '../usePricedBasket';
 
-/** The running total that floats over the catalogue once the basket has a product. */
-export function BasketBar({ action }: { action: ButtonProps }): ReactNode {
+function BasketBarContent({ action }: { action: ButtonProps }): ReactNode {
   const { isCompact } = usePaneLayout();
   const { basket, totals, catalogueQuery } = usePricedBasket();
   if (basket.lines.length === 0 || !catalogueQuery.currentData) {
@@ -41,5 +40,8 @@ export function BasketBar({ action }: { action: ButtonProps }): ReactNode {
     </SummaryCard>
   );
 }
+
+/** The running total that floats over the catalogue once the basket has a product. */
+export const BasketBar = memo(BasketBarContent);
 
 const styles = StyleSheet.create({ total: { paddingLeft: spacing.sm } });

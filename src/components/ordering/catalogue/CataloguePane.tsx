@@ -21,6 +21,7 @@ import { CatalogueFilters } from './CatalogueFilters';
 import { ProductRow } from './ProductRow';
 import { ProductSheet } from './ProductSheet';
 import { useListColumnCount } from './useListColumnCount';
+import { useListReset } from './useListReset';
 import { useProductList } from './useProductList';
 
 function EmptyCatalogue({ searchText }: { searchText: string }): ReactNode {
@@ -58,6 +59,11 @@ export function CataloguePane({
   const refreshAll = useRefreshAll(list.query);
   const listRef = useRef<FlashListRef<CatalogueProduct>>(null);
   const columnCount = useListColumnCount(listRef, layout.columnCount);
+  const { listedItems, resetList } = useListReset(
+    listRef,
+    list.products,
+    columnCount,
+  );
   const [openProductId, setOpenProductId] = useState<string>();
   const openProduct = openProductId
     ? list.query.currentData?.products.find(({ id }) => id === openProductId)
@@ -106,10 +112,7 @@ export function CataloguePane({
       toolbar={
         <>
           {!isGrid && hasDeliveryCard && deliveryCard}
-          <CatalogueFilters
-            list={list}
-            onChange={() => listRef.current?.scrollToTop()}
-          />
+          <CatalogueFilters list={list} onChange={resetList} />
         </>
       }
       footer={
@@ -120,7 +123,7 @@ export function CataloguePane({
       <QueryList
         ref={listRef}
         query={list.query}
-        items={list.products}
+        items={listedItems}
         variant={isGrid ? 'cards' : 'grouped'}
         numColumns={columnCount}
         getKey={product => product.id}

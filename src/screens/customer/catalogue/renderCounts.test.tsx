@@ -3,10 +3,12 @@ import { launchWithLargeCatalogue } from '../../../../test/launchWithLargeCatalo
 import { recordRowRenders } from '../../../../test/profiledProductRowLayout';
 import {
   advanceTime,
+  enterText,
   PHONE_SIZE,
   pressControl,
   TABLET_SIZE,
 } from '../../../../test/renderApp';
+import * as textSearch from '../../../domain/textSearch';
 
 jest.mock('../../../components/ordering/ProductRowLayout', () =>
   jest.requireActual('../../../../test/profiledProductRowLayout'),
@@ -48,4 +50,31 @@ it('renders no row as the countdown runs', async () => {
 
   expect(screen.getByText(/^58m \d\ds$/)).toBeOnTheScreen();
   expect(names).toEqual([]);
+});
+
+it('renders only the results that fit the viewport on a search keystroke', async () => {
+  await launchWithLargeCatalogue();
+
+  const names = await recordRowRenders(() => enterText(/^Search/, '49'));
+
+  // FlashList's Jest setup measures a viewport of 900 points, which fits 12 rows of 80.
+  expect(names).toHaveLength(12);
+});
+
+it('lists the remaining results after the last keystroke', async () => {
+  await launchWithLargeCatalogue();
+  await enterText(/^Search/, '49');
+
+  await advanceTime(300);
+
+  expect(screen.getAllByLabelText(/^Add Product/).length).toBeGreaterThan(12);
+});
+
+it('builds the search index when the field gains focus', async () => {
+  await launchWithLargeCatalogue();
+  const createTextSearch = jest.spyOn(textSearch, 'createTextSearch');
+
+  await fireEvent(screen.getByLabelText(/^Search/), 'focus');
+
+  expect(createTextSearch).toHaveBeenCalledTimes(1);
 });
