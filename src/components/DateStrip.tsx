@@ -1,5 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import { type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { DateDialog } from './DateField';
 import {
   createStylesHook,
@@ -38,7 +38,7 @@ interface DateStripProps {
   onChange: (date: string) => void;
 }
 
-export function DateStrip({ value, onChange }: DateStripProps): ReactNode {
+function DateStripContent({ value, onChange }: DateStripProps): ReactNode {
   const styles = useStyles();
   const today = useToday();
   const dialogs = useDialogs();
@@ -90,6 +90,8 @@ export function DateStrip({ value, onChange }: DateStripProps): ReactNode {
     </Row>
   );
 }
+
+export const DateStrip = memo(DateStripContent);
 
 const useStyles = createStylesHook(colors => ({
   strip: { gap: 0, justifyContent: 'space-between' },

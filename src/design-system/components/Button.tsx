@@ -4,6 +4,7 @@ import { useColors } from '../theme';
 import type { ColorName } from '../tokens/colors';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../tokens/layout';
 import { Icon, type IconComponent } from './Icon';
+import { memoizeControl } from './memoizeControl';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -39,7 +40,7 @@ export interface ButtonProps {
   fill?: boolean;
 }
 
-export function Button({
+function ButtonContent({
   label,
   onPress,
   accessibilityLabel = label,
@@ -107,6 +108,8 @@ export function Button({
     </Touchable>
   );
 }
+
+export const Button = memoizeControl(ButtonContent);
 
 type IconButtonProps = Pick<
   ButtonProps,

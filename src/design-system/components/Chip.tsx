@@ -1,13 +1,13 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useIsWide } from '../layout/useIsWide';
 import { createStylesHook } from '../theme';
 import type { ColorName } from '../tokens/colors';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../tokens/layout';
-import { useStableCallback } from '../useStableCallback';
 import { EdgeFade } from './EdgeFade';
 import { Row } from './Flex';
 import { Icon, type IconComponent } from './Icon';
+import { memoizeControl } from './memoizeControl';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -53,13 +53,7 @@ function ChipContent({
   );
 }
 
-const MemoizedChip = memo(ChipContent);
-
-/** Does not render for a new `onPress`, so a screen can pass each chip an inline function. */
-export function Chip({ onPress, ...props }: ChipProps): ReactNode {
-  const handlePress = useStableCallback(onPress);
-  return <MemoizedChip onPress={handlePress} {...props} />;
-}
+export const Chip = memoizeControl(ChipContent);
 
 /** One line of chips that scrolls to the edges of the screen, or fades at the edges of a pane. */
 export function ChipRow({ children }: { children: ReactNode }): ReactNode {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { type DimensionValue, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useColors } from '../theme';
@@ -32,7 +32,7 @@ function SkeletonBlock({
   );
 }
 
-export function Skeleton({ rowCount = 6 }: { rowCount?: number }): ReactNode {
+function SkeletonContent({ rowCount = 6 }: { rowCount?: number }): ReactNode {
   const isMotionReduced = useReducedMotion();
   return (
     <Animated.View
@@ -58,3 +58,5 @@ export function Skeleton({ rowCount = 6 }: { rowCount?: number }): ReactNode {
     </Animated.View>
   );
 }
+
+export const Skeleton = memo(SkeletonContent);

@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
-import type { ReactNode } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   EmptyState,
@@ -61,15 +61,20 @@ export function BasketPane({
   const lines =
     isEmpty || catalogueQuery.currentData ? basket.lines : undefined;
 
-  const listProps: Omit<ScreenListProps<BasketLine>, 'items'> = {
-    getKey: line => line.productId,
-    renderItem: line => (
+  const renderLine = useCallback(
+    (line: BasketLine) => (
       <BasketLineRow
         line={line}
         product={productsById.get(line.productId)}
         isCompact={isCompact}
       />
     ),
+    [isCompact, productsById],
+  );
+
+  const listProps: Omit<ScreenListProps<BasketLine>, 'items'> = {
+    getKey: line => line.productId,
+    renderItem: renderLine,
     header: (notices.length > 0 || fields) && (
       <>
         <Notices notices={notices} />

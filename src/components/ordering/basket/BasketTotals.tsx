@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Card, Divider, Text, ValueRow } from '../../../design-system';
 import type { Totals } from '../../../domain/lineAmounts';
 import { formatAmount, formatMoney } from '../../../domain/money';
@@ -9,7 +9,7 @@ interface BasketTotalsProps {
   footnote: string | undefined;
 }
 
-export function BasketTotals({
+function BasketTotalsContent({
   totals,
   footnote,
 }: BasketTotalsProps): ReactNode {
@@ -32,3 +32,5 @@ export function BasketTotals({
     </Card>
   );
 }
+
+export const BasketTotals = memo(BasketTotalsContent);

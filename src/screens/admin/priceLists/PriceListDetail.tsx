@@ -13,6 +13,7 @@ import {
   Header,
   Screen,
   type Selection,
+  useStableCallback,
 } from '../../../design-system';
 import { formatQuantity } from '../../../domain/quantities';
 import { useRowFocus } from '../../../hooks/useRowFocus';
@@ -85,17 +86,21 @@ export function PriceListDetail({
     filter.setSearchText(sku);
   }
 
+  const setPriceText = useStableCallback(draft.setText);
+  const focusRowAfter = useStableCallback((product: ProductSummary) => {
+    const rowIndex = visibleProducts.indexOf(product) + 1;
+    focusRow({ id: visibleProducts[rowIndex].id, rowIndex });
+  });
+
   function renderRow(product: ProductSummary, index: number): ReactNode {
-    const nextProduct = visibleProducts.at(index + 1);
     return (
       <PriceRow
         product={product}
-        draft={draft}
-        inputRef={input => registerInput(product.id, input)}
-        onNext={
-          nextProduct &&
-          (() => focusRow({ id: nextProduct.id, rowIndex: index + 1 }))
-        }
+        savedPriceMinor={draft.getSavedPrice(product.id)}
+        entry={draft.getEntry(product.id)}
+        registerInput={registerInput}
+        onChangeText={setPriceText}
+        onNext={index < visibleProducts.length - 1 ? focusRowAfter : undefined}
       />
     );
   }

@@ -1,4 +1,10 @@
-import { type ComponentRef, type ReactNode, type Ref, useState } from 'react';
+import {
+  type ComponentRef,
+  memo,
+  type ReactNode,
+  type Ref,
+  useState,
+} from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import type { ProductSummary } from '../../../api/api.generated';
 import { describeProduct } from '../../../components/products/describeProduct';
@@ -16,7 +22,8 @@ import {
   useIsNarrow,
 } from '../../../design-system';
 import { formatMoney, formatMoneyInput } from '../../../domain/money';
-import type { PriceDraft } from './usePriceDraft';
+import type { RowFocus } from '../../../hooks/useRowFocus';
+import type { PriceEntry } from './usePriceDraft';
 
 interface PriceInputProps extends TextInputProps {
   ref: Ref<ComponentRef<typeof TextInput>>;
@@ -69,27 +76,29 @@ function PriceInput({
 
 interface PriceRowProps {
   product: ProductSummary;
-  draft: PriceDraft;
-  inputRef: PriceInputProps['ref'];
+  savedPriceMinor: number | null;
+  entry: PriceEntry | undefined;
+  registerInput: RowFocus<ProductSummary>['registerInput'];
+  onChangeText: (productId: string, text: string) => void;
   /** Undefined for the last row. */
-  onNext: (() => void) | undefined;
+  onNext: ((product: ProductSummary) => void) | undefined;
 }
 
-export function PriceRow({
+function PriceRowContent({
   product,
-  draft,
-  inputRef,
+  savedPriceMinor,
+  entry,
+  registerInput,
+  onChangeText,
   onNext,
 }: PriceRowProps): ReactNode {
   const styles = useStyles();
   const isNarrow = useIsNarrow();
-  const entry = draft.getEntry(product.id);
-  const savedPriceMinor = draft.getSavedPrice(product.id);
   const savedText =
     savedPriceMinor === null ? '' : formatMoneyInput(savedPriceMinor);
   const isInvalid = entry?.isValid === false;
   const isChanged =
-    !isInvalid && draft.getPrice(product.id) !== savedPriceMinor;
+    entry?.isValid === true && entry.priceMinor !== savedPriceMinor;
   const notes = [
     isChanged &&
       (savedPriceMinor === null
@@ -108,15 +117,15 @@ export function PriceRow({
           <PriceInput
             // Without a key, a recycled row would carry the focus to another product's price.
             key={product.id}
-            ref={inputRef}
+            ref={input => registerInput(product.id, input)}
             aria-label={`Price of ${product.name}`}
             value={entry?.text ?? savedText}
             isChanged={isChanged}
             isInvalid={isInvalid}
             returnKeyType={onNext ? 'next' : 'done'}
             submitBehavior={onNext ? 'submit' : 'blurAndSubmit'}
-            onChangeText={text => draft.setText(product.id, text)}
-            onSubmitEditing={onNext}
+            onChangeText={text => onChangeText(product.id, text)}
+            onSubmitEditing={() => onNext?.(product)}
           />
           {(isInvalid || notes.length > 0) && (
             <Text
@@ -134,6 +143,8 @@ export function PriceRow({
     </ListRow>
   );
 }
+
+export const PriceRow = memo(PriceRowContent);
 
 const useStyles = createStylesHook(colors => ({
   field: { width: 104 },

@@ -20,7 +20,7 @@ import { useDraftValues } from '../../../hooks/useDraftValues';
 import { useAppDispatch } from '../../../store/storeHooks';
 
 /** Parsed once on entry, so that a keystroke stays cheap beside thousands of changed prices. */
-interface PriceEntry {
+export interface PriceEntry {
   text: string;
   /** Null when `text` is blank or invalid. */
   priceMinor: number | null;

@@ -3,7 +3,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import FileUp from 'lucide-react-native/icons/file-up';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Package from 'lucide-react-native/icons/package';
-import { type ReactNode, useRef } from 'react';
+import { memo, type ReactNode, useRef } from 'react';
 import {
   type ProductSummary,
   useListCategoriesQuery,
@@ -54,6 +54,32 @@ function ProductLinks(): ReactNode {
   );
 }
 
+interface ProductRowProps {
+  product: ProductSummary;
+  isSelected: boolean;
+  onSelect: (productId: string) => void;
+}
+
+function ProductRowContent({
+  product,
+  isSelected,
+  onSelect,
+}: ProductRowProps): ReactNode {
+  return (
+    <ListRow
+      title={product.name}
+      subtitle={describeProduct(product)}
+      accessibilityLabel={`${product.name}, ${describeProduct(product)}${product.active ? '' : ', inactive'}`}
+      leading={<ProductThumbnail product={product} />}
+      trailing={product.active ? undefined : <Badge label="Inactive" />}
+      isSelected={isSelected}
+      onPress={() => onSelect(product.id)}
+    />
+  );
+}
+
+const ProductRow = memo(ProductRowContent);
+
 export function ProductList({
   selectedId,
   onSelect,
@@ -96,14 +122,10 @@ export function ProductList({
         getKey={product => product.id}
         header={filter.searchText === '' && <ProductLinks />}
         renderItem={product => (
-          <ListRow
-            title={product.name}
-            subtitle={describeProduct(product)}
-            accessibilityLabel={`${product.name}, ${describeProduct(product)}${product.active ? '' : ', inactive'}`}
-            leading={<ProductThumbnail product={product} />}
-            trailing={product.active ? undefined : <Badge label="Inactive" />}
+          <ProductRow
+            product={product}
             isSelected={product.id === selectedId}
-            onPress={() => onSelect(product.id)}
+            onSelect={onSelect}
           />
         )}
         empty={

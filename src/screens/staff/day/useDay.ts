@@ -5,6 +5,7 @@ import {
   type Selection,
   useDiscardConfirmation,
   useSelection,
+  useStableCallback,
 } from '../../../design-system';
 import { useLivePolling } from '../../../hooks/useLivePolling';
 import { useToday } from '../../../hooks/useSupplierTime';
@@ -46,13 +47,17 @@ export function useDay(): DayState {
     }
   }
 
+  const selectDate = useStableCallback((date: string) =>
+    changeList(() => setChoice({ date, chosenOn: today })),
+  );
+
   return {
     date: choice.date,
     groupBy,
     searchText,
     query,
     selection,
-    selectDate: date => changeList(() => setChoice({ date, chosenOn: today })),
+    selectDate,
     selectGrouping: value => changeList(() => setGroupBy(value)),
     setSearchText,
   };
