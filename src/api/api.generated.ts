@@ -146,6 +146,9 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/delivery-schedule/pattern`,
         method: "PUT",
         body: queryArg.weeklyPatternInput,
+        params: {
+          revision: queryArg.revision,
+        },
       }),
     }),
     openDeliveryDate: build.mutation<
@@ -229,6 +232,9 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/categories/${encodeURIComponent(String(queryArg.id))}`,
         method: "PUT",
         body: queryArg.categoryRequest,
+        params: {
+          revision: queryArg.revision,
+        },
       }),
     }),
     deleteCategory: build.mutation<
@@ -358,6 +364,9 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/customers/${encodeURIComponent(String(queryArg.id))}`,
         method: "PUT",
         body: queryArg.customerInput,
+        params: {
+          revision: queryArg.revision,
+        },
       }),
     }),
     deleteCustomer: build.mutation<
@@ -377,6 +386,9 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/customers/${encodeURIComponent(String(queryArg.id))}/trading-terms`,
         method: "PUT",
         body: queryArg.tradingTermsInput,
+        params: {
+          revision: queryArg.revision,
+        },
       }),
     }),
     setCustomerArchived: build.mutation<
@@ -401,6 +413,9 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/sites/${encodeURIComponent(String(queryArg.id))}`,
         method: "PUT",
         body: queryArg.siteInput,
+        params: {
+          revision: queryArg.revision,
+        },
       }),
     }),
     deleteSite: build.mutation<DeleteSiteApiResponse, DeleteSiteApiArg>({
@@ -590,6 +605,9 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/runs/${encodeURIComponent(String(queryArg.id))}`,
         method: "PUT",
         body: queryArg.updateRunRequest,
+        params: {
+          revision: queryArg.revision,
+        },
       }),
     }),
     deleteRun: build.mutation<DeleteRunApiResponse, DeleteRunApiArg>({
@@ -770,6 +788,9 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/offers/${encodeURIComponent(String(queryArg.id))}`,
         method: "PUT",
         body: queryArg.offerRequest,
+        params: {
+          revision: queryArg.revision,
+        },
       }),
     }),
     deleteOffer: build.mutation<DeleteOfferApiResponse, DeleteOfferApiArg>({
@@ -804,6 +825,9 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/products/${encodeURIComponent(String(queryArg.id))}`,
         method: "PUT",
         body: queryArg.productRequest,
+        params: {
+          revision: queryArg.revision,
+        },
       }),
     }),
     listCustomerPrices: build.query<
@@ -984,6 +1008,9 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/supplier`,
         method: "PUT",
         body: queryArg.businessDetailsInput,
+        params: {
+          revision: queryArg.revision,
+        },
       }),
     }),
     getSetupStatus: build.query<
@@ -1088,6 +1115,8 @@ export type GetDeliveryScheduleApiArg = void;
 export type UpdateWeeklyPatternApiResponse =
   /** status 200 Success */ PatternUpdate;
 export type UpdateWeeklyPatternApiArg = {
+  /** The revision that the edit started from. Without it, the save is unconditional. */
+  revision?: string;
   weeklyPatternInput: WeeklyPatternInput;
 };
 export type OpenDeliveryDateApiResponse = unknown;
@@ -1129,6 +1158,8 @@ export type ReorderCategoriesApiArg = {
 export type UpdateCategoryApiResponse = /** status 200 Success */ Category;
 export type UpdateCategoryApiArg = {
   id: string;
+  /** The revision that the edit started from. Without it, the save is unconditional. */
+  revision?: string;
   categoryRequest: CategoryRequest;
 };
 export type DeleteCategoryApiResponse = unknown;
@@ -1205,6 +1236,8 @@ export type GetCustomerApiArg = {
 export type UpdateCustomerApiResponse = /** status 200 Success */ Customer;
 export type UpdateCustomerApiArg = {
   id: string;
+  /** The revision that the edit started from. Without it, the save is unconditional. */
+  revision?: string;
   customerInput: CustomerInput;
 };
 export type DeleteCustomerApiResponse = unknown;
@@ -1214,6 +1247,8 @@ export type DeleteCustomerApiArg = {
 export type UpdateTradingTermsApiResponse = /** status 200 Success */ Customer;
 export type UpdateTradingTermsApiArg = {
   id: string;
+  /** The revision that the edit started from. Without it, the save is unconditional. */
+  revision?: string;
   tradingTermsInput: TradingTermsInput;
 };
 export type SetCustomerArchivedApiResponse = /** status 200 Success */ Customer;
@@ -1229,6 +1264,8 @@ export type CreateSiteApiArg = {
 export type UpdateSiteApiResponse = /** status 200 Success */ Customer;
 export type UpdateSiteApiArg = {
   id: string;
+  /** The revision that the edit started from. Without it, the save is unconditional. */
+  revision?: string;
   siteInput: SiteInput;
 };
 export type DeleteSiteApiResponse = unknown;
@@ -1333,6 +1370,8 @@ export type CopyPreviousRunsApiArg = {
 export type UpdateRunApiResponse = /** status 200 Success */ Run;
 export type UpdateRunApiArg = {
   id: string;
+  /** The revision that the edit started from. Without it, the save is unconditional. */
+  revision?: string;
   updateRunRequest: UpdateRunRequest;
 };
 export type DeleteRunApiResponse = unknown;
@@ -1434,6 +1473,8 @@ export type GetOfferApiArg = {
 export type UpdateOfferApiResponse = /** status 200 Success */ Offer;
 export type UpdateOfferApiArg = {
   id: string;
+  /** The revision that the edit started from. Without it, the save is unconditional. */
+  revision?: string;
   offerRequest: OfferRequest;
 };
 export type DeleteOfferApiResponse = unknown;
@@ -1454,6 +1495,8 @@ export type GetProductApiArg = {
 export type UpdateProductApiResponse = /** status 200 Success */ Product;
 export type UpdateProductApiArg = {
   id: string;
+  /** The revision that the edit started from. Without it, the save is unconditional. */
+  revision?: string;
   productRequest: ProductRequest;
 };
 export type ListCustomerPricesApiResponse =
@@ -1550,6 +1593,8 @@ export type GetBusinessDetailsApiArg = void;
 export type UpdateBusinessDetailsApiResponse =
   /** status 200 Success */ BusinessDetails;
 export type UpdateBusinessDetailsApiArg = {
+  /** The revision that the edit started from. Without it, the save is unconditional. */
+  revision?: string;
   businessDetailsInput: BusinessDetailsInput;
 };
 export type GetSetupStatusApiResponse = /** status 200 Success */ SetupStatus;
@@ -1600,6 +1645,7 @@ export type ErrorCode =
   | "MEMBERSHIP_INVALID"
   | "NOT_FOUND"
   | "NAME_TAKEN"
+  | "RECORD_CHANGED"
   | "RESOURCE_IN_USE"
   | "PAYLOAD_TOO_LARGE"
   | "UNSUPPORTED_MEDIA_TYPE"
@@ -1928,6 +1974,8 @@ export type ScheduledDay = {
   orderCount: number;
 };
 export type DeliverySchedule = {
+  /** Changes whenever a field that its form saves does */
+  revision: string;
   defaultCutoffTime: string;
   weekdays: WeekdayRule[];
   /** The last date that staff can change */
@@ -1984,6 +2032,8 @@ export type CancelOrdersInput = {
 };
 export type Category = {
   id: string;
+  /** Changes whenever a field that its form saves does */
+  revision: string;
   name: string;
   icon: CategoryIcon;
   productCount: number;
@@ -2151,6 +2201,8 @@ export type CustomerList = {
 };
 export type CustomerSite = {
   id: string;
+  /** Changes whenever a field that its form saves does */
+  revision: string;
   name: string;
   addressLines: string[];
   postcode: string;
@@ -2172,6 +2224,8 @@ export type Customer = {
   archived: boolean;
   /** Excludes archived sites */
   siteCount: number;
+  /** Changes whenever a field that its form saves does */
+  revision: string;
   contactPhone: string;
   notes: string;
   billingAddressLines: string[];
@@ -2538,6 +2592,8 @@ export type RunStop = {
 };
 export type Run = {
   id: string;
+  /** Changes whenever a field that its form saves does */
+  revision: string;
   name: string;
   date: string;
   status: RunStatus;
@@ -2745,6 +2801,8 @@ export type ProductSummary = {
 export type OfferStatus = "current" | "upcoming" | "ended";
 export type Offer = {
   id: string;
+  /** Changes whenever a field that its form saves does */
+  revision: string;
   product: ProductSummary;
   priceMinor: number;
   startsOn: string;
@@ -2787,6 +2845,8 @@ export type Product = {
   categoryIcon: CategoryIcon;
   photoStoragePath: string | null;
   active: boolean;
+  /** Changes whenever a field that its form saves does */
+  revision: string;
   vatRate: number;
   description: string;
   allergens: Allergen[] | null;
@@ -2956,6 +3016,8 @@ export type ProductWeightsRequest = {
   weights: OrderWeight[];
 };
 export type BusinessDetails = {
+  /** Changes whenever a field that its form saves does */
+  revision: string;
   name: string;
   addressLines: string[];
   postcode: string;

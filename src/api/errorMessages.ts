@@ -20,6 +20,7 @@ const MESSAGE_BY_CODE: Record<
   MEMBERSHIP_INVALID: 'You no longer have access to this supplier.',
   NOT_FOUND: 'This is no longer available.',
   NAME_TAKEN: 'That name is already in use.',
+  RECORD_CHANGED: 'Not saved. This changed after you opened it.',
   RESOURCE_IN_USE: 'This is still in use, so it can’t be removed.',
   PAYLOAD_TOO_LARGE: 'That is too large to send.',
   UNSUPPORTED_MEDIA_TYPE: 'That type of file can’t be used.',

@@ -10,6 +10,7 @@ import { Banner } from '../design-system';
 const CONFLICT_CODES: RequestError['code'][] = [
   'VERSION_CONFLICT',
   'INVALID_TRANSITION',
+  'RECORD_CHANGED',
   'RUN_CHANGED',
 ];
 

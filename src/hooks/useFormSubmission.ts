@@ -18,6 +18,7 @@ export interface FormSubmission<Values extends FieldValues, Output = Values> {
   error: unknown;
   isSubmitting: boolean;
   submitForm: () => Promise<void>;
+  clearError: () => void;
 }
 
 /** Submits valid values to `sendValues`, one submission at a time, and keeps what it throws. */
@@ -49,5 +50,11 @@ export function useFormSubmission<Values extends FieldValues, Output>(
     }
   }
 
-  return { form, error, isSubmitting: form.formState.isSubmitting, submitForm };
+  return {
+    form,
+    error,
+    isSubmitting: form.formState.isSubmitting,
+    submitForm,
+    clearError: () => setError(undefined),
+  };
 }

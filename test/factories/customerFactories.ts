@@ -5,6 +5,7 @@ export function createTestSite(
 ): CustomerSite {
   return {
     id: 'site-1',
+    revision: 'revision-1',
     name: 'Quayside',
     addressLines: ['3 Quay Street', 'Bristol'],
     postcode: 'BS1 4RW',
@@ -23,6 +24,7 @@ export function createTestCustomer(
 ): Customer {
   return {
     id: 'customer-1',
+    revision: 'revision-1',
     name: 'The Anchor',
     contactName: 'Sam Reed',
     contactEmail: 'chef@anchor.example',

@@ -8,12 +8,14 @@ import { createFakeApi } from '../fakeApi/createFakeApi';
 
 export const DAIRY: Category = {
   id: 'category-dairy',
+  revision: 'revision-1',
   name: 'Dairy',
   icon: 'dairy',
   productCount: 1,
 };
 export const FISH: Category = {
   id: 'category-fish',
+  revision: 'revision-1',
   name: 'Fish',
   icon: 'fish',
   productCount: 1,
@@ -21,6 +23,7 @@ export const FISH: Category = {
 
 export const MILK: Product = {
   id: 'product-milk',
+  revision: 'revision-1',
   name: 'Whole milk',
   sku: 'DA-001',
   unit: 'bottle',
@@ -62,6 +65,7 @@ export const STANDARD_LIST: PriceList = {
 
 export const MILK_OFFER: Offer = {
   id: 'offer-milk',
+  revision: 'revision-1',
   product: MILK,
   priceMinor: 150,
   startsOn: '2027-01-11',

@@ -108,6 +108,7 @@ export function createTestRunStop(
 export function createTestRun(overrides: Partial<Run> = {}): Run {
   return {
     id: 'run-1',
+    revision: 'revision-1',
     name: 'Harbour run',
     date: '2027-01-11',
     status: 'planned',

@@ -12,6 +12,7 @@ export function createTestSchedule(
 ): DeliverySchedule {
   const day = { open: true, isOverride: false, orderCount: 0 };
   return {
+    revision: 'revision-1',
     defaultCutoffTime: '22:00',
     weekdays: [2, 3].map(weekday => ({
       weekday,

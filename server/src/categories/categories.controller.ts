@@ -1,6 +1,15 @@
-import { Body, Controller, Delete, Get, Post, Put } from '@nestjs/common';
+import {
+  Body,
+  Controller,
+  Delete,
+  Get,
+  Post,
+  Put,
+  Query,
+} from '@nestjs/common';
 import type { Actor } from '../common/actor.js';
 import { CurrentActor, Endpoint, IdParam } from '../common/decorators.js';
+import { type RevisionQuery, revisionQuerySchema } from '../common/revision.js';
 import {
   type Category,
   type CategoryCollection,
@@ -48,8 +57,9 @@ export class CategoriesController {
     @CurrentActor() actor: Actor,
     @IdParam() id: string,
     @Body({ schema: categoryRequestSchema }) request: CategoryRequest,
+    @Query({ schema: revisionQuerySchema }) { revision }: RevisionQuery,
   ): Promise<Category> {
-    return this.categories.updateCategory(actor, id, request);
+    return this.categories.updateCategory(actor, id, request, revision);
   }
 
   @Delete(':id')

@@ -1,9 +1,11 @@
 import { z } from 'zod';
+import { revisionSchema } from '../common/revision.js';
 import { categoryIconSchema, idSchema, nameSchema } from '../common/schemas.js';
 
 export const categorySchema = z
   .object({
     id: z.uuid(),
+    revision: revisionSchema,
     name: z.string(),
     icon: categoryIconSchema,
     /** Includes inactive products. */

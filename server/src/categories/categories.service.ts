@@ -1,16 +1,20 @@
 import { Injectable } from '@nestjs/common';
 import type { SupplierContext } from '../common/actor.js';
 import { NotFoundError } from '../common/api-error.js';
+import { addRevision, assertRevision } from '../common/revision.js';
 import { rejectDuplicateName } from '../database/constraint-errors.js';
 import { Database } from '../database/database.js';
-import { assertRowsExist } from '../database/supplier-rows.js';
-import type {
-  Category,
-  CategoryCollection,
-  CategoryRequest,
-  ReorderCategoriesRequest,
+import { assertRowsExist, lockRow } from '../database/supplier-rows.js';
+import {
+  type Category,
+  type CategoryCollection,
+  type CategoryRequest,
+  categoryRequestSchema,
+  type ReorderCategoriesRequest,
 } from './categories.dto.js';
 import { CategoryRepository } from './category.repository.js';
+
+const EDITABLE_FIELDS = categoryRequestSchema.keyof().options;
 
 @Injectable()
 export class CategoriesService {
@@ -22,7 +26,8 @@ export class CategoriesService {
   async listCategories({
     supplierId,
   }: SupplierContext): Promise<CategoryCollection> {
-    return { items: await this.categories.findCategories(supplierId) };
+    const rows = await this.categories.findCategories(supplierId);
+    return { items: rows.map(row => addRevision(row, EDITABLE_FIELDS)) };
   }
 
   async createCategory(
@@ -39,7 +44,10 @@ export class CategoriesService {
     { supplierId }: SupplierContext,
     id: string,
     request: CategoryRequest,
+    revision?: string,
   ): Promise<Category> {
+    await lockRow(this.database.query, { table: 'categories', supplierId, id });
+    assertRevision(await this.getCategory(supplierId, id), revision);
     await this.categories
       .updateCategory(supplierId, id, request)
       .catch(rejectDuplicateName);
@@ -78,6 +86,6 @@ export class CategoriesService {
     if (!category) {
       throw new NotFoundError('Category', id);
     }
-    return category;
+    return addRevision(category, EDITABLE_FIELDS);
   }
 }

@@ -8,7 +8,10 @@ export class CategoryRepository {
   constructor(private readonly database: Database) {}
 
   /** Returns the supplier's categories in catalogue order, or only the one with `id`. */
-  findCategories(supplierId: string, id?: string): Promise<Category[]> {
+  findCategories(
+    supplierId: string,
+    id?: string,
+  ): Promise<Omit<Category, 'revision'>[]> {
     return this.database.query
       .selectFrom('categories')
       .leftJoin('products', join =>

@@ -10,6 +10,10 @@ import type {
   CustomerSummary,
 } from './customers.dto.js';
 
+interface CustomerDetail extends Omit<Customer, 'revision' | 'sites'> {
+  sites: Omit<Customer['sites'][number], 'revision'>[];
+}
+
 @Injectable()
 export class CustomerRepository {
   constructor(private readonly database: Database) {}
@@ -36,7 +40,7 @@ export class CustomerRepository {
   findDetail(
     supplierId: string,
     customerId: string,
-  ): Promise<Customer | undefined> {
+  ): Promise<CustomerDetail | undefined> {
     const { query } = this.database;
     const key = { supplierId, customerId };
     const orders = query.selectFrom('orders').where(eb => eb.and(key));

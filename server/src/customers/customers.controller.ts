@@ -9,6 +9,7 @@ import {
 } from '@nestjs/common';
 import type { Actor } from '../common/actor.js';
 import { CurrentActor, Endpoint, IdParam } from '../common/decorators.js';
+import { type RevisionQuery, revisionQuerySchema } from '../common/revision.js';
 import {
   type ArchiveInput,
   archiveInputSchema,
@@ -64,8 +65,9 @@ export class CustomersController {
     @CurrentActor() actor: Actor,
     @IdParam() id: string,
     @Body({ schema: customerInputSchema }) input: CustomerInput,
+    @Query({ schema: revisionQuerySchema }) { revision }: RevisionQuery,
   ): Promise<Customer> {
-    return this.customers.updateCustomer(actor, id, input);
+    return this.customers.updateCustomer(actor, id, input, revision);
   }
 
   @Put(':id/trading-terms')
@@ -74,8 +76,9 @@ export class CustomersController {
     @CurrentActor() actor: Actor,
     @IdParam() id: string,
     @Body({ schema: tradingTermsInputSchema }) input: TradingTermsInput,
+    @Query({ schema: revisionQuerySchema }) { revision }: RevisionQuery,
   ): Promise<Customer> {
-    return this.customers.updateCustomer(actor, id, input);
+    return this.customers.updateCustomer(actor, id, input, revision);
   }
 
   @Put(':id/archived')

@@ -5,6 +5,7 @@ import {
   optionalPostcodeSchema,
   phoneSchema,
 } from '../common/contact-schemas.js';
+import { revisionSchema } from '../common/revision.js';
 import {
   idSchema,
   moneySchema,
@@ -78,6 +79,7 @@ export const customerListSchema = z
 
 export const customerSchema = customerSummarySchema
   .extend({
+    revision: revisionSchema,
     contactPhone: z.string(),
     notes: z.string(),
     billingAddressLines: z.array(z.string()),

@@ -1,28 +1,40 @@
 import { Injectable } from '@nestjs/common';
 import type { Actor } from '../common/actor.js';
 import { ApiError, NotFoundError } from '../common/api-error.js';
+import { addRevision, assertRevision } from '../common/revision.js';
 import { rejectDuplicateName } from '../database/constraint-errors.js';
+import { Database } from '../database/database.js';
+import { lockRow } from '../database/supplier-rows.js';
 import { StandingOrdersService } from '../standing-orders/standing-orders.service.js';
 import {
   rejectReferencedRow,
   rejectUnknownPriceList,
 } from './customer-errors.js';
 import { CustomerRepository } from './customer.repository.js';
-import type {
-  ArchiveInput,
-  Customer,
-  CustomerInput,
-  CustomerList,
-  CustomerListQuery,
-  CustomerSummary,
-  NewCustomerInput,
-  TradingTermsInput,
+import {
+  type ArchiveInput,
+  type Customer,
+  type CustomerInput,
+  customerInputSchema,
+  type CustomerList,
+  type CustomerListQuery,
+  type CustomerSummary,
+  type NewCustomerInput,
+  type TradingTermsInput,
+  tradingTermsInputSchema,
 } from './customers.dto.js';
 import { SiteRepository } from './site.repository.js';
+import { EDITABLE_SITE_FIELDS } from './sites.dto.js';
+
+const EDITABLE_FIELDS = [
+  ...customerInputSchema.keyof().options,
+  ...tradingTermsInputSchema.keyof().options,
+];
 
 @Injectable()
 export class CustomersService {
   constructor(
+    private readonly database: Database,
     private readonly customers: CustomerRepository,
     private readonly sites: SiteRepository,
     private readonly standingOrders: StandingOrdersService,
@@ -40,7 +52,12 @@ export class CustomersService {
     if (!customer) {
       throw new NotFoundError('Customer', id);
     }
-    return customer;
+    return {
+      ...addRevision(customer, EDITABLE_FIELDS),
+      sites: customer.sites.map(site =>
+        addRevision(site, EDITABLE_SITE_FIELDS),
+      ),
+    };
   }
 
   async getSummary(
@@ -70,10 +87,13 @@ export class CustomersService {
     actor: Actor,
     id: string,
     changes: CustomerInput | TradingTermsInput,
+    revision?: string,
   ): Promise<Customer> {
-    await this.getSummary(actor, id);
+    const { supplierId } = actor;
+    await lockRow(this.database.query, { table: 'customers', supplierId, id });
+    assertRevision(await this.getCustomer(actor, id), revision);
     await this.customers
-      .updateCustomer(actor.supplierId, id, changes)
+      .updateCustomer(supplierId, id, changes)
       .catch(rejectDuplicateName)
       .catch(rejectUnknownPriceList);
     return this.getCustomer(actor, id);

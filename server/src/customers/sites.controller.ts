@@ -1,6 +1,7 @@
-import { Body, Controller, Delete, Post, Put } from '@nestjs/common';
+import { Body, Controller, Delete, Post, Put, Query } from '@nestjs/common';
 import type { Actor } from '../common/actor.js';
 import { CurrentActor, Endpoint, IdParam } from '../common/decorators.js';
+import { type RevisionQuery, revisionQuerySchema } from '../common/revision.js';
 import {
   type ArchiveInput,
   archiveInputSchema,
@@ -30,8 +31,9 @@ export class SitesController {
     @CurrentActor() actor: Actor,
     @IdParam() id: string,
     @Body({ schema: siteInputSchema }) input: SiteInput,
+    @Query({ schema: revisionQuerySchema }) { revision }: RevisionQuery,
   ): Promise<Customer> {
-    return this.sites.updateSite(actor, id, input);
+    return this.sites.updateSite(actor, id, input, revision);
   }
 
   @Put('sites/:id/archived')

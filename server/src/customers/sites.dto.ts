@@ -4,6 +4,7 @@ import {
   phoneSchema,
   postcodeSchema,
 } from '../common/contact-schemas.js';
+import { revisionSchema } from '../common/revision.js';
 import { nameSchema, noteSchema } from '../common/schemas.js';
 
 export const siteInputSchema = z
@@ -22,9 +23,12 @@ export const siteInputSchema = z
   })
   .meta({ id: 'SiteInput' });
 
+export const EDITABLE_SITE_FIELDS = siteInputSchema.keyof().options;
+
 export const siteSchema = z
   .object({
     id: z.uuid(),
+    revision: revisionSchema,
     name: z.string(),
     addressLines: z.array(z.string()),
     postcode: z.string(),

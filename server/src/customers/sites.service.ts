@@ -1,18 +1,22 @@
 import { Injectable } from '@nestjs/common';
 import type { Actor } from '../common/actor.js';
 import { NotFoundError } from '../common/api-error.js';
+import { addRevision, assertRevision } from '../common/revision.js';
 import { rejectDuplicateName } from '../database/constraint-errors.js';
+import { Database } from '../database/database.js';
+import { lockRow } from '../database/supplier-rows.js';
 import { StandingOrdersService } from '../standing-orders/standing-orders.service.js';
 import { rejectReferencedRow } from './customer-errors.js';
 import type { ArchiveInput, Customer } from './customers.dto.js';
 import { CustomersService } from './customers.service.js';
 import { SiteRepository, type SiteRow } from './site.repository.js';
-import type { SiteInput } from './sites.dto.js';
+import { EDITABLE_SITE_FIELDS, type SiteInput } from './sites.dto.js';
 
 /** Creating or updating a site returns its customer, with all of the customer's sites. */
 @Injectable()
 export class SitesService {
   constructor(
+    private readonly database: Database,
     private readonly sites: SiteRepository,
     private readonly customers: CustomersService,
     private readonly standingOrders: StandingOrdersService,
@@ -34,12 +38,16 @@ export class SitesService {
     actor: Actor,
     id: string,
     changes: SiteInput,
+    revision?: string,
   ): Promise<Customer> {
-    const { customerId } = await this.getSite(actor, id);
+    const { supplierId } = actor;
+    await lockRow(this.database.query, { table: 'sites', supplierId, id });
+    const site = await this.getSite(actor, id);
+    assertRevision(addRevision(site, EDITABLE_SITE_FIELDS), revision);
     await this.sites
-      .updateSite(actor.supplierId, id, changes)
+      .updateSite(supplierId, id, changes)
       .catch(rejectDuplicateName);
-    return this.customers.getCustomer(actor, customerId);
+    return this.customers.getCustomer(actor, site.customerId);
   }
 
   async setArchived(

@@ -4,7 +4,8 @@ import { matchAnyId } from './expressions.js';
 import type { DB } from './tables.generated.js';
 
 interface SupplierRows {
-  table: 'categories' | 'customers' | 'offers' | 'priceLists' | 'products';
+  table:
+    'categories' | 'customers' | 'offers' | 'priceLists' | 'products' | 'sites';
   supplierId: string;
   ids: string[];
 }
@@ -28,4 +29,18 @@ export async function assertRowsExist(
       `Rows not found: table=${table} count=${missingIds.size}`,
     );
   }
+}
+
+/** Makes other writers of the row, if it exists, wait until the transaction ends. */
+export async function lockRow(
+  query: Kysely<DB>,
+  { table, supplierId, id }: Omit<SupplierRows, 'ids'> & { id: string },
+): Promise<void> {
+  await query
+    .selectFrom(table)
+    .select('id')
+    .where('supplierId', '=', supplierId)
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .execute();
 }

@@ -1,6 +1,7 @@
-import { Body, Controller, Get, Param, Post, Put } from '@nestjs/common';
+import { Body, Controller, Get, Param, Post, Put, Query } from '@nestjs/common';
 import type { Actor } from '../common/actor.js';
 import { CurrentActor, Endpoint } from '../common/decorators.js';
+import { type RevisionQuery, revisionQuerySchema } from '../common/revision.js';
 import { dateSchema } from '../common/schemas.js';
 import { DateOrdersService } from './date-orders.service.js';
 import {
@@ -43,8 +44,9 @@ export class DeliveryScheduleController {
   updateWeeklyPattern(
     @CurrentActor() actor: Actor,
     @Body({ schema: weeklyPatternInputSchema }) input: WeeklyPatternInput,
+    @Query({ schema: revisionQuerySchema }) { revision }: RevisionQuery,
   ): Promise<PatternUpdate> {
-    return this.schedule.updateWeeklyPattern(actor, input);
+    return this.schedule.updateWeeklyPattern(actor, input, revision);
   }
 
   @Post('dates/:date/open')

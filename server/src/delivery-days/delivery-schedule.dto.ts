@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { zonedInstantSchema } from '../common/response-timezone.js';
+import { revisionSchema } from '../common/revision.js';
 import {
   createUniqueListSchema,
   dateSchema,
@@ -57,6 +58,7 @@ const scheduledDaySchema = z
 
 export const deliveryScheduleSchema = z
   .object({
+    revision: revisionSchema,
     defaultCutoffTime: timeSchema,
     weekdays: z.array(weekdayRuleSchema.meta({ id: 'WeekdayRule' })),
     lastDate: z.iso.date().describe('The last date that staff can change'),

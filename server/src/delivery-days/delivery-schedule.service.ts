@@ -3,6 +3,7 @@ import type { Actor, SupplierContext } from '../common/actor.js';
 import { ApiError, ValidationError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
 import { addDays, toInstant } from '../common/dates.js';
+import { addRevision, assertRevision } from '../common/revision.js';
 import { Database } from '../database/database.js';
 import { CutoffService } from '../orders/cutoff.service.js';
 import { DeliveryDayGenerator } from './delivery-day-generator.js';
@@ -40,11 +41,11 @@ export class DeliveryScheduleService {
     timezone,
   }: Actor): Promise<DeliverySchedule> {
     const today = this.clock.getToday(timezone);
-    const weekdays = await this.days.findWeeklyPattern(supplierId);
+    const pattern = await this.getWeeklyPattern(supplierId);
     const storedDays = await this.days.findDaysFrom(supplierId, today);
     const storedDates = new Set(storedDays.map(day => day.date));
     const projectedDays = expandWeeklyPattern(
-      weekdays,
+      pattern.weekdays,
       today,
       timezone,
       SCHEDULE_DAY_COUNT,
@@ -52,8 +53,7 @@ export class DeliveryScheduleService {
       .filter(day => !storedDates.has(day.date))
       .map(day => ({ ...day, open: true, isOverride: false, orderCount: 0 }));
     return {
-      defaultCutoffTime: await this.days.getDefaultCutoffTime(supplierId),
-      weekdays,
+      ...pattern,
       lastDate: addDays(today, SCHEDULE_DAY_COUNT),
       days: [...storedDays, ...projectedDays].toSorted((a, b) =>
         a.date.localeCompare(b.date),
@@ -65,9 +65,11 @@ export class DeliveryScheduleService {
   async updateWeeklyPattern(
     actor: Actor,
     pattern: WeeklyPatternInput,
+    revision?: string,
   ): Promise<PatternUpdate> {
     const { supplierId, timezone } = actor;
     await this.beginScheduleChange(actor);
+    assertRevision(await this.getWeeklyPattern(supplierId), revision);
     await this.days.replaceWeeklyPattern(supplierId, pattern);
 
     const storedDays = await this.days.findDaysFrom(
@@ -155,6 +157,16 @@ export class DeliveryScheduleService {
     await this.database.elevateToSystem(() =>
       this.cutoff.closeExpiredOrders(actor, { isAtCutoff: false }),
     );
+  }
+
+  private async getWeeklyPattern(
+    supplierId: string,
+  ): Promise<Omit<DeliverySchedule, 'days' | 'lastDate'>> {
+    const pattern = {
+      defaultCutoffTime: await this.days.getDefaultCutoffTime(supplierId),
+      weekdays: await this.days.findWeeklyPattern(supplierId),
+    };
+    return addRevision(pattern, ['defaultCutoffTime', 'weekdays']);
   }
 
   private assertDateEditable({ timezone }: Actor, date: string): void {

@@ -15,7 +15,9 @@ import type {
   OfferStatus,
 } from './offers.dto.js';
 
-export type OfferRow = Omit<Offer, 'product'> & { productId: string };
+export type OfferRow = Omit<Offer, 'product' | 'revision'> & {
+  productId: string;
+};
 
 /** Each list starts with the date nearest to today. */
 const SORT_BY_STATUS = {

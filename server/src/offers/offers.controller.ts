@@ -10,6 +10,7 @@ import {
 import type { Actor } from '../common/actor.js';
 import { CurrentActor, Endpoint, IdParam } from '../common/decorators.js';
 import type { Page } from '../common/pagination.js';
+import { type RevisionQuery, revisionQuerySchema } from '../common/revision.js';
 import {
   type CreateOfferRequest,
   createOfferRequestSchema,
@@ -60,8 +61,9 @@ export class OffersController {
     @CurrentActor() actor: Actor,
     @IdParam() id: string,
     @Body({ schema: offerRequestSchema }) request: OfferRequest,
+    @Query({ schema: revisionQuerySchema }) { revision }: RevisionQuery,
   ): Promise<Offer> {
-    return this.offers.updateOffer(actor, id, request);
+    return this.offers.updateOffer(actor, id, request, revision);
   }
 
   @Delete(':id')

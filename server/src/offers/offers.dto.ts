@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createPageSchema, pageQuerySchema } from '../common/pagination.js';
+import { revisionSchema } from '../common/revision.js';
 import {
   dateSchema,
   idSchema,
@@ -15,6 +16,7 @@ const offerStatusSchema = z
 export const offerSchema = z
   .object({
     id: z.uuid(),
+    revision: revisionSchema,
     product: productSummarySchema,
     priceMinor: z.int(),
     startsOn: z.iso.date(),

@@ -2,16 +2,20 @@ import { Injectable } from '@nestjs/common';
 import type { SupplierContext } from '../common/actor.js';
 import { NotFoundError } from '../common/api-error.js';
 import type { Page } from '../common/pagination.js';
+import { addRevision, assertRevision } from '../common/revision.js';
 import { Database } from '../database/database.js';
-import { assertRowsExist } from '../database/supplier-rows.js';
+import { assertRowsExist, lockRow } from '../database/supplier-rows.js';
 import { ProductRepository } from '../products/product.repository.js';
 import { OfferRepository, type OfferRow } from './offer.repository.js';
-import type {
-  CreateOfferRequest,
-  Offer,
-  OfferListQuery,
-  OfferRequest,
+import {
+  type CreateOfferRequest,
+  type Offer,
+  type OfferListQuery,
+  type OfferRequest,
+  offerRequestSchema,
 } from './offers.dto.js';
+
+const EDITABLE_FIELDS = offerRequestSchema.keyof().options;
 
 @Injectable()
 export class OffersService {
@@ -51,9 +55,13 @@ export class OffersService {
     context: SupplierContext,
     id: string,
     request: OfferRequest,
+    revision?: string,
   ): Promise<Offer> {
+    const { supplierId } = context;
+    await lockRow(this.database.query, { table: 'offers', supplierId, id });
+    assertRevision(await this.getOffer(context, id), revision);
     await this.assertReferencesExist(context, request);
-    await this.offers.updateOffer(context.supplierId, id, request);
+    await this.offers.updateOffer(supplierId, id, request);
     return this.getOffer(context, id);
   }
 
@@ -98,7 +106,7 @@ export class OffersService {
       products.map(product => [product.id, product]),
     );
     return rows.map(row => ({
-      ...row,
+      ...addRevision(row, EDITABLE_FIELDS),
       product: productsById.get(row.productId)!,
     }));
   }

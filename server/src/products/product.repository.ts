@@ -47,12 +47,16 @@ export class ProductRepository {
     return hash;
   }
 
-  findProduct(supplierId: string, id: string): Promise<Product | undefined> {
+  findProduct(
+    supplierId: string,
+    id: string,
+  ): Promise<Omit<Product, 'revision'> | undefined> {
     const prices = this.database.query
       .selectFrom('priceListItems')
       .select(['priceListId', 'unitPriceMinor'])
       .where('supplierId', '=', supplierId)
-      .where('productId', '=', id);
+      .where('productId', '=', id)
+      .orderBy('priceListId');
     return this.selectSummaries(supplierId)
       .select([
         'vatRate',

@@ -17,6 +17,7 @@ import {
   Endpoint,
   IdParam,
 } from '../common/decorators.js';
+import { type RevisionQuery, revisionQuerySchema } from '../common/revision.js';
 import { MAX_PHOTO_BYTES, PHOTO_CONTENT_TYPE } from './photo-processing.js';
 import {
   type CustomerPriceCollection,
@@ -86,8 +87,9 @@ export class ProductsController {
     @CurrentActor() actor: Actor,
     @IdParam() id: string,
     @Body({ schema: productRequestSchema }) request: ProductRequest,
+    @Query({ schema: revisionQuerySchema }) { revision }: RevisionQuery,
   ): Promise<Product> {
-    return this.products.updateProduct(actor, id, request);
+    return this.products.updateProduct(actor, id, request, revision);
   }
 
   @Get('product-photos')

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { revisionSchema } from '../common/revision.js';
 import {
   categoryIconSchema,
   idSchema,
@@ -31,6 +32,7 @@ export const productCollectionSchema = z
 
 export const productSchema = productSummarySchema
   .extend({
+    revision: revisionSchema,
     vatRate: z.int(),
     description: z.string(),
     allergens: z.array(allergenSchema).nullable(),

@@ -3,13 +3,15 @@ import type { SupplierContext } from '../common/actor.js';
 import { ApiError, NotFoundError } from '../common/api-error.js';
 import type { ConditionalResponse } from '../common/conditional-response.js';
 import { ResponseCache } from '../common/response-cache.js';
+import { addRevision, assertRevision } from '../common/revision.js';
 import { mapConstraintViolation } from '../database/constraint-errors.js';
 import { Database } from '../database/database.js';
 import { serializeInChunks } from '../database/json-text.js';
-import { assertRowsExist } from '../database/supplier-rows.js';
+import { assertRowsExist, lockRow } from '../database/supplier-rows.js';
 import { PriceListsService } from '../price-lists/price-lists.service.js';
 import { createPhotoFile } from './photo-processing.js';
 import { PhotoRepository } from './photo.repository.js';
+import { productInputSchema } from './product-input.js';
 import { ProductRepository } from './product.repository.js';
 import type {
   CustomerPriceCollection,
@@ -20,6 +22,12 @@ import type {
 } from './products.dto.js';
 
 const MAX_CACHE_BYTES = 4 * 1024 * 1024;
+
+const EDITABLE_FIELDS = [
+  ...productInputSchema.keyof().options,
+  'prices',
+  'photoStoragePath',
+] as const;
 
 const rejectDuplicateSku = mapConstraintViolation(
   'products_sku_key',
@@ -71,7 +79,7 @@ export class ProductsService {
     if (!product) {
       throw new NotFoundError('Product', id);
     }
-    return product;
+    return addRevision(product, EDITABLE_FIELDS);
   }
 
   async listCustomerPrices(
@@ -113,9 +121,13 @@ export class ProductsService {
     context: SupplierContext,
     id: string,
     { prices, photoBase64, ...input }: ProductRequest,
+    revision?: string,
   ): Promise<Product> {
+    const { supplierId } = context;
+    await lockRow(this.database.query, { table: 'products', supplierId, id });
+    assertRevision(await this.getProduct(context, id), revision);
     await this.products
-      .updateProduct(context.supplierId, id, input)
+      .updateProduct(supplierId, id, input)
       .catch(rejectDuplicateSku)
       .catch(rejectUnknownCategory);
     await this.savePricesAndPhoto(context, id, { prices, photoBase64 });

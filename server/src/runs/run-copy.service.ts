@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { Actor } from '../common/actor.js';
 import { ApiError } from '../common/api-error.js';
-import { RunPlanRepository } from './run-plan.repository.js';
+import { RunPlanRepository, type RunWithStops } from './run-plan.repository.js';
 import { RunQueryService } from './run-query.service.js';
 import { RunRepository } from './run.repository.js';
 import type { Run, RunOrder, RunPlan } from './runs.dto.js';
@@ -23,7 +23,7 @@ function findRunByName<Item extends NamedRun>(
 function matchOrdersToRuns(
   orders: RunOrder[],
   runs: NamedRun[],
-  previousRuns: Run[],
+  previousRuns: RunWithStops[],
 ): StopAssignment[] {
   const ordersBySiteId = Map.groupBy(orders, order => order.siteId);
   const assignments: StopAssignment[] = [];

@@ -11,6 +11,8 @@ import { Database } from '../database/database.js';
 import type { DB } from '../database/tables.generated.js';
 import type { Run, RunDriver, RunOrder, UnassignedOrder } from './runs.dto.js';
 
+export type RunWithStops = Omit<Run, 'revision'>;
+
 /** Reads runs in the shape of the staff responses. */
 @Injectable()
 export class RunPlanRepository {
@@ -40,7 +42,7 @@ export class RunPlanRepository {
   findRuns(
     supplierId: string,
     filter: { id?: string; date?: string },
-  ): Promise<Run[]> {
+  ): Promise<RunWithStops[]> {
     const { query } = this.database;
     const { ref } = expressionBuilder<DB, 'runs' | 'runStops'>();
     const order = this.selectRunOrders(supplierId).where(

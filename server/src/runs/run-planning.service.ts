@@ -6,6 +6,7 @@ import {
   ValidationError,
 } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
+import { assertRevision } from '../common/revision.js';
 import {
   type LockedStop,
   RunLifecycleService,
@@ -53,8 +54,10 @@ export class RunPlanningService {
     actor: Actor,
     runId: string,
     request: UpdateRunRequest,
+    revision?: string,
   ): Promise<Run> {
     const run = await this.lockPlanOfRun(actor.supplierId, runId);
+    assertRevision(await this.queries.getRun(actor, runId), revision);
     if (request.driverId !== run.driverId) {
       await this.assertActiveDriver(actor.supplierId, request.driverId);
     }

@@ -2,10 +2,18 @@ import { Injectable } from '@nestjs/common';
 import type { Actor } from '../common/actor.js';
 import { NotFoundError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
+import { addRevision } from '../common/revision.js';
 import { DocumentPdfService } from '../documents/document-pdf.service.js';
 import { createPdfFileName, type PdfFile } from '../pdf/pdf-file.js';
 import { RunPlanRepository } from './run-plan.repository.js';
-import type { Run, RunPlan, UnassignedOrder } from './runs.dto.js';
+import {
+  type Run,
+  type RunPlan,
+  type UnassignedOrder,
+  updateRunRequestSchema,
+} from './runs.dto.js';
+
+const EDITABLE_FIELDS = updateRunRequestSchema.keyof().options;
 
 @Injectable()
 export class RunQueryService {
@@ -20,14 +28,15 @@ export class RunQueryService {
     if (!run) {
       throw new NotFoundError('Run', id);
     }
-    return run;
+    return addRevision(run, EDITABLE_FIELDS);
   }
 
   async getPlan(actor: Actor, date: string): Promise<RunPlan> {
     const { supplierId } = actor;
+    const runs = await this.plans.findRuns(supplierId, { date });
     return {
       date,
-      runs: await this.plans.findRuns(supplierId, { date }),
+      runs: runs.map(run => addRevision(run, EDITABLE_FIELDS)),
       unassignedOrders: await this.listUnassignedOrders(actor, date),
       drivers: await this.plans.findActiveDrivers(supplierId),
       previousPlanDate: await this.plans.findPreviousPlanDate(supplierId, date),

@@ -10,6 +10,7 @@ import {
 } from '@nestjs/common';
 import type { Actor } from '../common/actor.js';
 import { CurrentActor, Endpoint, IdParam } from '../common/decorators.js';
+import { type RevisionQuery, revisionQuerySchema } from '../common/revision.js';
 import { createPdfResponse, PDF_CONTENT_TYPE } from '../pdf/pdf-file.js';
 import { RunCopyService } from './run-copy.service.js';
 import { RunLifecycleService } from './run-lifecycle.service.js';
@@ -80,8 +81,9 @@ export class RunsController {
     @CurrentActor() actor: Actor,
     @IdParam() id: string,
     @Body({ schema: updateRunRequestSchema }) request: UpdateRunRequest,
+    @Query({ schema: revisionQuerySchema }) { revision }: RevisionQuery,
   ): Promise<Run> {
-    return this.planning.updateRun(actor, id, request);
+    return this.planning.updateRun(actor, id, request, revision);
   }
 
   @Delete('runs/:id')

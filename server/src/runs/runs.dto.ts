@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { zonedInstantSchema } from '../common/response-timezone.js';
+import { revisionSchema } from '../common/revision.js';
 import { dateSchema, idSchema, nameSchema } from '../common/schemas.js';
 import { orderStatusSchema } from '../orders/orders.dto.js';
 
@@ -71,6 +72,7 @@ const runStopSchema = z
 export const runSchema = z
   .object({
     id: z.uuid(),
+    revision: revisionSchema,
     name: z.string(),
     date: z.iso.date(),
     status: runStatusSchema,

@@ -10,7 +10,7 @@ export class SupplierRepository {
 
   getDetails(
     supplierId: string,
-  ): Promise<Omit<BusinessDetails, 'availableTimezones'>> {
+  ): Promise<Omit<BusinessDetails, 'availableTimezones' | 'revision'>> {
     const { query } = this.database;
     const invoiceKey = { supplierId, kind: 'invoice' } as const;
     const nextNumber = query

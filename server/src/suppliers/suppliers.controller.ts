@@ -1,6 +1,7 @@
-import { Body, Controller, Get, Put } from '@nestjs/common';
+import { Body, Controller, Get, Put, Query } from '@nestjs/common';
 import type { Actor } from '../common/actor.js';
 import { CurrentActor, Endpoint } from '../common/decorators.js';
+import { type RevisionQuery, revisionQuerySchema } from '../common/revision.js';
 import {
   type BusinessDetails,
   type BusinessDetailsInput,
@@ -26,8 +27,9 @@ export class SuppliersController {
   updateBusinessDetails(
     @CurrentActor() actor: Actor,
     @Body({ schema: businessDetailsInputSchema }) input: BusinessDetailsInput,
+    @Query({ schema: revisionQuerySchema }) { revision }: RevisionQuery,
   ): Promise<BusinessDetails> {
-    return this.suppliers.updateBusinessDetails(actor, input);
+    return this.suppliers.updateBusinessDetails(actor, input, revision);
   }
 
   @Get('setup')

@@ -5,6 +5,7 @@ import {
   phoneSchema,
   postcodeSchema,
 } from '../common/contact-schemas.js';
+import { revisionSchema } from '../common/revision.js';
 import {
   emailSchema,
   nameSchema,
@@ -70,6 +71,7 @@ export const businessDetailsInputSchema = z
 
 export const businessDetailsSchema = z
   .object({
+    revision: revisionSchema,
     name: z.string(),
     addressLines: z.array(z.string()),
     postcode: z.string(),

@@ -2,14 +2,20 @@ import { Injectable } from '@nestjs/common';
 import type { Actor } from '../common/actor.js';
 import { ApiError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
+import { addRevision, assertRevision } from '../common/revision.js';
 import { DeliveryScheduleService } from '../delivery-days/delivery-schedule.service.js';
 import { OrderVatService } from '../orders/order-vat.service.js';
 import { SupplierRepository } from './supplier.repository.js';
-import type {
-  BusinessDetails,
-  BusinessDetailsInput,
-  SetupStatus,
+import {
+  type BusinessDetails,
+  type BusinessDetailsInput,
+  businessDetailsInputSchema,
+  type SetupStatus,
 } from './suppliers.dto.js';
+
+const EDITABLE_FIELDS = businessDetailsInputSchema
+  .omit({ firstInvoiceNumber: true })
+  .keyof().options;
 
 const TIMEZONES = Intl.supportedValuesOf('timeZone');
 
@@ -25,7 +31,12 @@ export class SuppliersService {
   async getBusinessDetails({ supplierId }: Actor): Promise<BusinessDetails> {
     const details = await this.suppliers.getDetails(supplierId);
     return {
-      ...details,
+      ...addRevision(
+        details,
+        details.hasInvoices
+          ? EDITABLE_FIELDS
+          : [...EDITABLE_FIELDS, 'nextInvoiceNumber'],
+      ),
       availableTimezones: [...new Set([details.timezone, ...TIMEZONES])],
     };
   }
@@ -33,11 +44,14 @@ export class SuppliersService {
   async updateBusinessDetails(
     actor: Actor,
     { firstInvoiceNumber, ...changes }: BusinessDetailsInput,
+    revision?: string,
   ): Promise<BusinessDetails> {
     const { supplierId } = actor;
     await this.schedule.beginScheduleChange(actor);
     // Read under the lock: actor.timezone is stale if a concurrent request changed it.
-    const { timezone, vatNumber } = await this.suppliers.getDetails(supplierId);
+    const current = await this.getBusinessDetails(actor);
+    assertRevision(current, revision);
+    const { timezone, vatNumber } = current;
     if (changes.timezone !== timezone) {
       await this.schedule.convertFutureCutoffs(
         { supplierId, timezone },

@@ -130,7 +130,7 @@ it('limits an existing offer to chosen customers', async () => {
     }),
   );
 
-  expect(body).toEqual({ ...offer, customerIds });
+  expect(body).toEqual({ ...offer, customerIds, revision: expect.any(String) });
 });
 
 it('deletes an offer', async () => {

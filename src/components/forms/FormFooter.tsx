@@ -9,6 +9,8 @@ interface FormFooterProps {
   hasFieldErrors: boolean;
   isSaving: boolean;
   onSubmit: () => Promise<void>;
+  /** Offered after a conflict. */
+  onReload?: () => unknown;
   secondaryButton?: ReactNode;
 }
 
@@ -19,6 +21,7 @@ export function FormFooter({
   hasFieldErrors,
   isSaving,
   onSubmit,
+  onReload,
   secondaryButton,
 }: FormFooterProps): ReactNode {
   // Above the keyboard of a short window, the banner would cover the invalid field.
@@ -28,7 +31,7 @@ export function FormFooter({
       {hasFieldErrors && !error && !isShort && (
         <Banner tone="danger" message="Some details need correcting." />
       )}
-      <ErrorBanner error={error} onRetry={onSubmit} />
+      <ErrorBanner error={error} onRetry={onSubmit} onReload={onReload} />
       <ActionBar>
         {secondaryButton}
         <Button

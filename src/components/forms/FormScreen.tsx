@@ -5,18 +5,18 @@ import {
   ScreenScroll,
   useUnsavedChangesGuard,
 } from '../../design-system';
-import {
-  type FieldErrorMapping,
-  useFormSubmission,
-} from '../../hooks/useFormSubmission';
+import type { FieldErrorMapping } from '../../hooks/useFormSubmission';
 import { FormFooter } from './FormFooter';
+import { useRecordSubmission } from './useRecordSubmission';
 
 interface FormScreenProps<Values extends FieldValues, Output, Result> {
   header: ReactNode;
   form: UseFormReturn<Values, unknown, Output>;
   submitLabel: string;
+  /** The fetched record's. `saveValues` receives the one to send. */
+  revision?: string;
   /** A rejection is shown above the button, and the form keeps its values. */
-  saveValues: (values: Output) => Promise<Result>;
+  saveValues: (values: Output, revision: string | undefined) => Promise<Result>;
   /** Closes the form, without the question about unsaved changes. */
   onSaved: (result: Result) => void;
   /** A rejection with this code is shown beside its field instead. */
@@ -30,6 +30,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
   header,
   form,
   submitLabel,
+  revision,
   saveValues,
   onSaved,
   fieldError,
@@ -38,14 +39,17 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
 }: FormScreenProps<Values, Output, Result>): ReactNode {
   const { isDirty, errors, submitCount } = form.formState;
   const markSaved = useUnsavedChangesGuard(isDirty);
-  const { error, isSubmitting, submitForm } = useFormSubmission(
+  const { error, isSubmitting, submitForm, reloadRecord } = useRecordSubmission(
     form,
-    async values => {
-      const result = await saveValues(values);
-      markSaved();
-      onSaved(result);
+    {
+      latestRevision: revision,
+      async sendValues(values, baseRevision) {
+        const result = await saveValues(values, baseRevision);
+        markSaved();
+        onSaved(result);
+      },
+      fieldError,
     },
-    fieldError,
   );
 
   return (
@@ -58,7 +62,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
           hasFieldErrors={Object.keys(errors).length > 0}
           isSaving={isSubmitting}
           onSubmit={submitForm}
-
+          onReload={reloadRecord}
           secondaryButton={secondaryButton}
         />
       }

@@ -1,40 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { createFakeApi } from '../../../../test/fakeApi/createFakeApi';
-import {
-  enterText,
-  launchSignedIn,
-  pressControl,
-} from '../../../../test/renderApp';
-import type { BusinessDetails } from '../../../api/api.generated';
-
-async function openBusinessDetails(overrides: Partial<BusinessDetails> = {}) {
-  const api = createFakeApi('staff');
-  const details: BusinessDetails = {
-    name: 'Harbour Foods',
-    addressLines: ['1 Dock Road', 'Bristol'],
-    postcode: 'BS1 6XN',
-    contactEmail: 'office@harbour.example',
-    contactPhone: '',
-    vatNumber: 'GB123456789',
-    paymentDetails: '',
-    defaultPaymentTermsDays: 30,
-    timezone: 'Europe/London',
-    availableTimezones: ['Europe/London', 'Europe/Isle_of_Man'],
-    invoicePrefix: 'INV-',
-    nextInvoiceNumber: 1,
-    hasInvoices: false,
-    ...overrides,
-  };
-  api.setHandler('GET /supplier', () => details);
-  api.setHandler('PUT /supplier', () => details);
-  await launchSignedIn(api);
-  await pressControl('Admin');
-  await pressControl(/^Business details/);
-  return api;
-}
+import { openBusinessDetails } from '../../../../test/openBusinessDetails';
+import { enterText, pressControl } from '../../../../test/renderApp';
 
 it('saves the first invoice number', async () => {
-  const api = await openBusinessDetails();
+  const { api } = await openBusinessDetails();
   await enterText('First invoice number', '412');
 
   await pressControl('Save details');
@@ -53,7 +22,7 @@ it('previews the first invoice reference', async () => {
 });
 
 it('omits the first invoice number once an invoice exists', async () => {
-  const api = await openBusinessDetails({
+  const { api } = await openBusinessDetails({
     hasInvoices: true,
     nextInvoiceNumber: 8,
   });
@@ -66,7 +35,7 @@ it('omits the first invoice number once an invoice exists', async () => {
 });
 
 it('saves a blank VAT number as null', async () => {
-  const api = await openBusinessDetails();
+  const { api } = await openBusinessDetails();
   await enterText('VAT number', ' ');
 
   await pressControl('Save details');
@@ -75,7 +44,7 @@ it('saves a blank VAT number as null', async () => {
 });
 
 it('saves the chosen time zone', async () => {
-  const api = await openBusinessDetails();
+  const { api } = await openBusinessDetails();
   await pressControl('Time zone: London');
   await pressControl('Isle of Man, Europe');
 
@@ -87,7 +56,7 @@ it('saves the chosen time zone', async () => {
 });
 
 it('saves the same values on Retry after a network error', async () => {
-  const api = await openBusinessDetails();
+  const { api } = await openBusinessDetails();
   await enterText('Business name', 'Harbour Fine Foods');
   api.mode = 'unreachable';
   await pressControl('Save details');

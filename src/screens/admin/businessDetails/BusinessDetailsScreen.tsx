@@ -37,9 +37,11 @@ function BusinessDetailsForm({
     <FormScreen
       header={<Header title={TITLE} subtitle={details.name} />}
       form={form}
+      revision={details.revision}
       submitLabel="Save details"
-      saveValues={values =>
+      saveValues={(values, revision) =>
         updateBusinessDetails({
+          revision,
           businessDetailsInput: toBusinessDetailsInput(
             values,
             details.hasInvoices,

@@ -27,6 +27,7 @@ export function CategoryEditor(props: EditorProps): ReactNode {
             />
           }
           form={form}
+          revision={category?.revision}
           saveValues={editor.saveCategory}
           onSaved={editor.handleSaved}
           submitLabel="Save category"

@@ -31,7 +31,10 @@ interface CategoryEditorState {
   query: QueryState<unknown>;
   form: UseFormReturn<CategoryRequest>;
   category: Category | undefined;
-  saveCategory: (values: CategoryRequest) => Promise<Category>;
+  saveCategory: (
+    values: CategoryRequest,
+    revision?: string,
+  ) => Promise<Category>;
   handleSaved: (category: Category) => void;
   deleteCategory: (categoryId: string) => Promise<void>;
 }
@@ -57,9 +60,9 @@ export function useCategoryEditor({
     query,
     form,
     category,
-    saveCategory: categoryRequest =>
+    saveCategory: (categoryRequest, revision) =>
       (id
-        ? updateCategory({ id, categoryRequest })
+        ? updateCategory({ id, revision, categoryRequest })
         : createCategory({ categoryRequest })
       ).unwrap(),
     handleSaved(saved) {

@@ -73,9 +73,11 @@ export function WeeklyPatternForm({
         <Header title="Your usual week" subtitle="Delivery days and cut-offs" />
       }
       form={form}
+      revision={schedule.revision}
       submitLabel="Save delivery days"
-      saveValues={output =>
+      saveValues={(output, revision) =>
         updateWeeklyPattern({
+          revision,
           weeklyPatternInput: toWeeklyPatternInput(output),
         }).unwrap()
       }

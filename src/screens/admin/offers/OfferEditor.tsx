@@ -37,6 +37,7 @@ export function OfferEditor(props: EditorProps): ReactNode {
             />
           }
           form={form}
+          revision={offer?.revision}
           saveValues={editor.saveOffer}
           onSaved={editor.handleSaved}
           submitLabel="Save offer"

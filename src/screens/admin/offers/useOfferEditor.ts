@@ -43,7 +43,10 @@ interface OfferEditorState {
   /** Each customer's own price for the chosen product. */
   customerPrices: CustomerPrice[];
   /** Resolves with undefined when the user declines the price warning. */
-  saveOffer: (values: OfferFormValues) => Promise<Offer | undefined>;
+  saveOffer: (
+    values: OfferFormValues,
+    revision?: string,
+  ) => Promise<Offer | undefined>;
   handleSaved: (offer: Offer | undefined) => void;
   deleteOffer: (offerId: string) => Promise<void>;
 }
@@ -113,6 +116,7 @@ export function useOfferEditor({
 
   async function saveOffer(
     submitted: OfferFormValues,
+    revision?: string,
   ): Promise<Offer | undefined> {
     const confirmed = await confirmCustomers(submitted);
     if (!confirmed) {
@@ -128,7 +132,7 @@ export function useOfferEditor({
     };
     return (
       id
-        ? updateOffer({ id, offerRequest })
+        ? updateOffer({ id, revision, offerRequest })
         : createOffer({ createOfferRequest: { ...offerRequest, clientId } })
     ).unwrap();
   }

@@ -36,6 +36,7 @@ export function ProductEditor(props: EditorProps): ReactNode {
             />
           }
           form={form}
+          revision={product?.revision}
           saveValues={editor.saveProduct}
           onSaved={editor.handleSaved}
           fieldError={{ code: 'SKU_TAKEN', name: 'sku' }}

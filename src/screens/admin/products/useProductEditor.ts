@@ -33,7 +33,10 @@ interface ProductEditorState {
   product: Product | undefined;
   categories: Category[];
   priceLists: PriceListSummary[];
-  saveProduct: (values: ProductFormValues) => Promise<Product>;
+  saveProduct: (
+    values: ProductFormValues,
+    revision?: string,
+  ) => Promise<Product>;
   handleSaved: (product: Product) => void;
 }
 
@@ -62,11 +65,11 @@ export function useProductEditor({
     product,
     priceLists,
     categories: categoriesQuery.currentData?.items ?? [],
-    saveProduct(values) {
+    saveProduct(values, revision) {
       const productRequest = toProductRequest(values, savedValues);
       return (
         id
-          ? updateProduct({ id, productRequest })
+          ? updateProduct({ id, revision, productRequest })
           : createProduct({ productRequest })
       ).unwrap();
     },

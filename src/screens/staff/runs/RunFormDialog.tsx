@@ -5,6 +5,8 @@ import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import type { RunDriver, UpdateRunRequest } from '../../../api/api.generated';
 import { ErrorBanner } from '../../../components/ErrorBanner';
+import { KEEP_EDITS } from '../../../components/forms/resetOptions';
+import { useRecordSubmission } from '../../../components/forms/useRecordSubmission';
 import {
   Avatar,
   Button,
@@ -15,7 +17,6 @@ import {
   SelectField,
 } from '../../../design-system';
 import { MAX_NAME_LENGTH } from '../../../domain/limits';
-import { useFormSubmission } from '../../../hooks/useFormSubmission';
 
 const runSchema = z.object({
   name: z.string().trim().min(1, 'Enter a name for the run.'),
@@ -26,9 +27,11 @@ interface RunFormDialogProps {
   title: string;
   submitLabel: string;
   initialValues: UpdateRunRequest;
+  /** Undefined for a new run. */
+  revision?: string;
   drivers: RunDriver[];
   /** Rejects with the request's error. */
-  onSubmit: (values: UpdateRunRequest) => Promise<void>;
+  onSubmit: (values: UpdateRunRequest, revision?: string) => Promise<void>;
   onClose: () => void;
 }
 
@@ -36,18 +39,24 @@ export function RunFormDialog({
   title,
   submitLabel,
   initialValues,
+  revision,
   drivers,
   onSubmit,
   onClose,
 }: RunFormDialogProps): ReactNode {
   const form = useForm({
     resolver: zodResolver(runSchema),
-    defaultValues: initialValues,
+    values: initialValues,
+    resetOptions: KEEP_EDITS,
   });
-  const { error, isSubmitting, submitForm } = useFormSubmission(
+  const { error, isSubmitting, submitForm, reloadRecord } = useRecordSubmission(
     form,
-    values => onSubmit(values).then(onClose),
-    { code: 'NAME_TAKEN', name: 'name' },
+    {
+      latestRevision: revision,
+      sendValues: (values, baseRevision) =>
+        onSubmit(values, baseRevision).then(onClose),
+      fieldError: { code: 'NAME_TAKEN', name: 'name' },
+    },
   );
   const driverOptions: Option<string | null>[] = [
     ...drivers.map(({ id, name }) => ({
@@ -67,7 +76,7 @@ export function RunFormDialog({
       onClose={onClose}
       actions={
         <>
-          <ErrorBanner error={error} />
+          <ErrorBanner error={error} onReload={reloadRecord} />
           <Button
             label={submitLabel}
             isLoading={isSubmitting}

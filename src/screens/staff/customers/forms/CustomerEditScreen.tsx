@@ -36,10 +36,11 @@ function CustomerForm({ customer }: { customer: Customer }): ReactNode {
     <FormScreen
       header={<Header title={TITLE} subtitle={customer.name} />}
       form={form}
+      revision={customer.revision}
       submitLabel="Save customer"
       fieldError={CUSTOMER_NAME_ERROR}
-      saveValues={customerInput =>
-        updateCustomer({ id: customer.id, customerInput }).unwrap()
+      saveValues={(customerInput, revision) =>
+        updateCustomer({ id: customer.id, revision, customerInput }).unwrap()
       }
       onSaved={() => closeWithToast('Customer saved')}
     >

@@ -64,9 +64,12 @@ function SiteForm({ title, customer, site }: SiteFormProps): ReactNode {
     resetOptions: KEEP_EDITS,
   });
 
-  function saveSite(siteInput: SiteInput): Promise<Customer> {
+  function saveSite(
+    siteInput: SiteInput,
+    revision?: string,
+  ): Promise<Customer> {
     return site
-      ? updateSite({ id: site.id, siteInput }).unwrap()
+      ? updateSite({ id: site.id, revision, siteInput }).unwrap()
       : createSite({ id: customer.id, siteInput }).unwrap();
   }
 
@@ -74,13 +77,16 @@ function SiteForm({ title, customer, site }: SiteFormProps): ReactNode {
     <FormScreen
       header={<Header title={title} subtitle={customer.name} />}
       form={form}
+      revision={site?.revision}
       submitLabel="Save site"
       fieldError={{
         code: 'NAME_TAKEN',
         name: 'site.name',
         message: 'Give each of this customer’s sites its own name.',
       }}
-      saveValues={values => saveSite(toSiteInput(values.site, customer.name))}
+      saveValues={(values, revision) =>
+        saveSite(toSiteInput(values.site, customer.name), revision)
+      }
       onSaved={() => closeWithToast('Site saved')}
     >
       <FormProvider {...form}>

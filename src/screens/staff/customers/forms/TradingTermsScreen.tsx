@@ -43,9 +43,14 @@ function TradingTermsForm({ customer }: { customer: Customer }): ReactNode {
     <FormScreen
       header={<Header title={TITLE} subtitle={customer.name} />}
       form={form}
+      revision={customer.revision}
       submitLabel="Save terms"
-      saveValues={tradingTermsInput =>
-        updateTradingTerms({ id: customer.id, tradingTermsInput }).unwrap()
+      saveValues={(tradingTermsInput, revision) =>
+        updateTradingTerms({
+          id: customer.id,
+          revision,
+          tradingTermsInput,
+        }).unwrap()
       }
       onSaved={() => closeWithToast('Trading terms saved')}
     >

@@ -127,6 +127,7 @@ function RunContent({
           title="Edit run"
           submitLabel="Save"
           initialValues={{ name: run.name, driverId: run.driverId }}
+          revision={run.revision}
           drivers={plan.drivers}
           onSubmit={editor.updateRun}
           onClose={() => setIsEditing(false)}

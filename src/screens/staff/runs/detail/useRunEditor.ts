@@ -17,7 +17,7 @@ import { type PlanChange, usePlanChange } from '../usePlanChange';
 
 export interface RunEditor extends Omit<PlanChange, 'trackChange'> {
   /** Rejects with the request's error. */
-  updateRun: (values: UpdateRunRequest) => Promise<void>;
+  updateRun: (values: UpdateRunRequest, revision?: string) => Promise<void>;
   deleteRun: () => Promise<void>;
   reorderStop: (fromIndex: number, toIndex: number) => Promise<void>;
   moveStop: (stop: RunStop, targetRun: Run) => Promise<unknown>;
@@ -36,8 +36,11 @@ export function useRunEditor(run: Run, onDeleted: () => void): RunEditor {
   const [sendMove] = useMoveStopMutation();
   const [sendRemoval] = useRemoveStopMutation();
 
-  async function updateRun(values: UpdateRunRequest): Promise<void> {
-    await sendUpdate({ id, updateRunRequest: values }).unwrap();
+  async function updateRun(
+    values: UpdateRunRequest,
+    revision?: string,
+  ): Promise<void> {
+    await sendUpdate({ id, revision, updateRunRequest: values }).unwrap();
     showToast('Run saved');
   }
 
