@@ -38,10 +38,8 @@ export function OrderDetail({
   const today = useToday();
   const query = usePolledOrder(orderId);
   const order = useCutoffLock(query.currentData);
-  const { barActions, menuActions, error, clearError } = useOrderActions(
-    order,
-    isFromReview,
-  );
+  const { barActions, shortcutActions, menuActions, error, clearError } =
+    useOrderActions(order, isFromReview);
 
   function reloadOrder(): void {
     clearError();
@@ -84,6 +82,7 @@ export function OrderDetail({
                 fetchedAtMs={query.fulfilledTimeStamp ?? 0}
               />
               {order.status === 'closed' && <SupplierContact />}
+              <OrderActionMenu actions={shortcutActions} />
               <OrderTimeline order={order} />
             </>
           )

@@ -6,6 +6,9 @@ export type ActionName =
 interface ActionLayout {
   /** From left to right; the last is the main action. */
   bar: ActionName[];
+  /** Above the lines, where a long order does not hide them. */
+  shortcuts?: ActionName[];
+  /** Below the lines. */
   menu: ActionName[];
 }
 
@@ -16,7 +19,11 @@ export const CUSTOMER_ACTION_LAYOUTS: Record<OrderStatus, ActionLayout> = {
   closed: { bar: ['edit', 'repeat'], menu: ['standingOrder'] },
   approved: { bar: ['document', 'repeat'], menu: ['standingOrder'] },
   out_for_delivery: { bar: ['document', 'repeat'], menu: ['standingOrder'] },
-  delivered: { bar: ['document', 'repeat'], menu: ['report', 'standingOrder'] },
+  delivered: {
+    bar: ['document', 'repeat'],
+    shortcuts: ['report'],
+    menu: ['standingOrder'],
+  },
   cancelled: { bar: ['repeat'], menu: ['standingOrder'] },
 };
 
@@ -34,6 +41,10 @@ export const STAFF_ACTION_LAYOUTS: Record<OrderStatus, ActionLayout> = {
     bar: ['repeat', 'document'],
     menu: ['runs', 'standingOrder'],
   },
-  delivered: { bar: ['repeat', 'document'], menu: ['report', 'standingOrder'] },
+  delivered: {
+    bar: ['repeat', 'document'],
+    shortcuts: ['report'],
+    menu: ['standingOrder'],
+  },
   cancelled: { bar: ['repeat'], menu: ['standingOrder'] },
 };

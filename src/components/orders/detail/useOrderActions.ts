@@ -30,6 +30,7 @@ export interface ActionControl extends ButtonProps {
 
 interface OrderActions {
   barActions: ActionControl[];
+  shortcutActions: ActionControl[];
   menuActions: ActionControl[];
   error: unknown;
   clearError: () => void;
@@ -48,7 +49,12 @@ export function useOrderActions(
   const cancelOrder = useCancelOrder();
   const { reopenOrder, isReopening, ...errorState } = useReopenOrder();
   if (!order) {
-    return { barActions: [], menuActions: [], ...errorState };
+    return {
+      barActions: [],
+      shortcutActions: [],
+      menuActions: [],
+      ...errorState,
+    };
   }
 
   const orderId = order.id;
@@ -126,9 +132,10 @@ export function useOrderActions(
     },
   };
   const layouts = isStaff ? STAFF_ACTION_LAYOUTS : CUSTOMER_ACTION_LAYOUTS;
-  const { bar, menu } = layouts[order.status];
+  const { bar, shortcuts = [], menu } = layouts[order.status];
   return {
     barActions: bar.map(name => controls[name]),
+    shortcutActions: shortcuts.map(name => controls[name]),
     menuActions: menu.map(name => controls[name]),
     ...errorState,
   };
