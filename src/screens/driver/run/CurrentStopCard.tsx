@@ -21,12 +21,15 @@ import { useStartRun } from './useStartRun';
 interface CurrentStopCardProps {
   run: TrackedRun;
   stop: TrackedStop;
+  /** The stop is already shown beside the list. */
+  isOpen: boolean;
   onOpenStop: (stopId: string) => void;
 }
 
 export function CurrentStopCard({
   run,
   stop,
+  isOpen,
   onOpenStop,
 }: CurrentStopCardProps): ReactNode {
   const { site } = stop;
@@ -53,12 +56,14 @@ export function CurrentStopCard({
             onPress={openDirections}
             fill
           />
-          <Button
-            label="Open stop"
-            variant="onGradient"
-            onPress={() => onOpenStop(stop.id)}
-            fill
-          />
+          {!isOpen && (
+            <Button
+              label="Open stop"
+              variant="onGradient"
+              onPress={() => onOpenStop(stop.id)}
+              fill
+            />
+          )}
         </Row>
       ) : (
         <Button

@@ -3,7 +3,14 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { DeliveryForm } from '../../../components/runs/DeliveryForm';
-import { ActionBar, Banner, Button, EmptyState } from '../../../design-system';
+import {
+  ActionBar,
+  Banner,
+  Button,
+  EmptyState,
+  motion,
+} from '../../../design-system';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { enqueueDelivery } from '../../../store/deliveryQueue/deliveryQueueThunks';
 import type { StopOutcome } from '../../../store/deliveryQueue/pendingDelivery';
 import type {
@@ -23,6 +30,7 @@ function StartRunBar({ run }: { run: TrackedRun }): ReactNode {
         <Button
           label="Start run to deliver"
           icon={Play}
+          isLoading={run.isStarted}
           onPress={startRun}
           fill
         />
@@ -48,6 +56,11 @@ export function PendingStop({
 }: PendingStopProps): ReactNode {
   const dispatch = useAppDispatch();
   const { id: stopId, title } = stop;
+  // Complete replaces the start button only after the second tap of a double tap has passed.
+  const canRecord = useDebouncedValue(
+    run.isStarted,
+    motion.doubleTapIntervalMs,
+  );
 
   function saveOutcome(outcome: StopOutcome): Promise<void> {
     return dispatch(
@@ -65,7 +78,7 @@ export function PendingStop({
       header={header}
       linesTitle="What did you deliver?"
       lines={stop.lines}
-      blockingAction={run.isStarted ? undefined : <StartRunBar run={run} />}
+      blockingAction={canRecord ? undefined : <StartRunBar run={run} />}
       saveOutcome={saveOutcome}
       describeError={() => STORAGE_ERROR_MESSAGE}
       onSaved={closeStop}

@@ -18,6 +18,7 @@ import {
   resizeWindow,
   TABLET_SIZE,
 } from '../../../../test/renderApp';
+import { motion } from '../../../design-system';
 import { POLLING_INTERVAL_MS } from '../../../hooks/useLivePolling';
 
 describe('the run', () => {
@@ -90,6 +91,14 @@ describe('the run', () => {
     expect(headerText).toBeOnTheScreen();
   });
 
+  it('omits Open stop while that stop is beside the list', async () => {
+    await launchDriver(2);
+
+    await resizeWindow(TABLET_SIZE);
+
+    expect(screen.queryByLabelText('Open stop')).toBeNull();
+  });
+
   it('stays on a completed stop in a wide window', async () => {
     await launchDriver(2);
     await resizeWindow(TABLET_SIZE);
@@ -101,6 +110,17 @@ describe('the run', () => {
 });
 
 describe('a stop', () => {
+  it('offers Complete only after a double tap on the start button has passed', async () => {
+    await launchDriver(2, NOT_STARTED);
+    await openStop(1);
+
+    await pressControl('Start run to deliver');
+    expect(screen.queryByLabelText('Complete')).toBeNull();
+
+    await advanceTime(motion.doubleTapIntervalMs);
+    expect(screen.getByLabelText('Complete')).toBeOnTheScreen();
+  });
+
   it('is submitted once after a double tap', async () => {
     const { api } = await launchDriver(2);
     await openStop(1);

@@ -79,6 +79,7 @@ export function StopList({ driverRuns, selection }: StopListProps): ReactNode {
               <CurrentStopCard
                 run={run}
                 stop={run.currentStop}
+                isOpen={run.currentStop.id === selection.selectedId}
                 onOpenStop={selection.selectId}
               />
             )}

@@ -12,11 +12,9 @@ import {
 } from '../../../api/api.generated';
 import type { QueryState } from '../../../api/QueryState';
 import { filterOrders } from '../../../domain/orderNames';
-import { type Selection, useSelection } from '../../../design-system';
+import { motion, type Selection, useSelection } from '../../../design-system';
 import { useLivePolling } from '../../../hooks/useLivePolling';
 import type { TabRoutes } from '../../../navigation/routeParams';
-
-const DOUBLE_TAP_INTERVAL_MS = 600;
 
 export interface ReviewQueueState {
   query: QueryState<unknown>;
@@ -52,7 +50,7 @@ export function useReviewQueue(): ReviewQueueState {
     if (isApprovalPaused) {
       const timer = setTimeout(
         () => setIsApprovalPaused(false),
-        DOUBLE_TAP_INTERVAL_MS,
+        motion.doubleTapIntervalMs,
       );
       return () => clearTimeout(timer);
     }
