@@ -28,7 +28,7 @@ function createOptions(
   ].map(product => ({
     value: product,
     label: product.name,
-    description: `${describeProduct(product)} · ${formatUnitPrice(product)}`,
+    description: `${describeProduct(product)}\n${formatUnitPrice(product)}`,
     leading: hasThumbnails && <ProductThumbnail product={product} />,
   }));
 }
