@@ -124,6 +124,7 @@ export const ReviewLineCard = memo(function LineCard({
   onOpenOptions,
   onSubstitute,
 }: ReviewLineCardProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const isShort = getQuantityDifference(line) < 0;
   const shortage = (
     <>
@@ -151,23 +152,29 @@ export const ReviewLineCard = memo(function LineCard({
         />
       )}
       <BatchBadge batchReference={line.batchReference} />
-      <Row>
+      <Row wrap={isLargeText}>
         <QuantityStepper
           product={line}
           value={getBilledQty(line)}
           onChange={quantity => onChangeQuantity(line, quantity)}
         />
-        {field ? (
-          <WeightInput
-            field={field}
-            state={inputState}
-            handlers={weightHandlers}
-          />
-        ) : (
-          <Row fill wrap gap="none" justify="space-between">
-            {shortage}
-          </Row>
-        )}
+        <Row
+          wrap={!field}
+          gap="none"
+          justify="space-between"
+          fill={!isLargeText}
+          style={isLargeText && styles.fullWidth}
+        >
+          {field ? (
+            <WeightInput
+              field={field}
+              state={inputState}
+              handlers={weightHandlers}
+            />
+          ) : (
+            shortage
+          )}
+        </Row>
       </Row>
       {field && isShort && (
         <Row wrap justify="space-between">
@@ -188,4 +195,5 @@ const styles = StyleSheet.create({
     marginBottom: 2,
   },
   text: { gap: 2 },
+  fullWidth: { width: '100%' },
 });

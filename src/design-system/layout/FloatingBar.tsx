@@ -44,7 +44,7 @@ export function ActionBar({ summary, children }: ActionBarProps): ReactNode {
             isStacked && styles.stackedSummary,
           ]}
         >
-          <Text variant="caption" maxFontSizeMultiplier={1.4}>
+          <Text variant="caption" maxFontSizeMultiplier={1.2}>
             {summary.label}
           </Text>
           <Text

@@ -8,6 +8,7 @@ import { radius, spacing } from '../tokens/layout';
 import { FloatingBar } from './FloatingBar';
 import { BackActionContext } from './layoutContexts';
 import { useIsShort } from './useIsShort';
+import { useWindowHeightClass } from './useWindowHeightClass';
 
 interface HeaderProps {
   title: string;
@@ -36,6 +37,8 @@ export function HeaderBar({ children }: { children: ReactNode }): ReactNode {
 }
 
 export function Header({ title, subtitle, trailing }: HeaderProps): ReactNode {
+  // Four lines of large text would take a quarter of a small phone.
+  const maxFontScale = useWindowHeightClass() === 'tall' ? 1.4 : 1.15;
   return (
     <HeaderBar>
       <Column fill style={styles.text}>
@@ -43,12 +46,16 @@ export function Header({ title, subtitle, trailing }: HeaderProps): ReactNode {
           role="heading"
           variant="heading"
           numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={maxFontScale}
         >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          <Text
+            variant="caption"
+            numberOfLines={2}
+            maxFontSizeMultiplier={maxFontScale}
+          >
             {subtitle}
           </Text>
         ) : null}

@@ -47,7 +47,7 @@ export function summarizeDay(statusTotals: StatusTotal[]): DayTotals {
       .filter(status => countOrders([status]) > 0)
       .map(
         status =>
-          `${formatQuantity(countOrders([status]))} ${ORDER_STATUSES[status].label.toLowerCase()}`,
+          `${formatQuantity(countOrders([status]))}\u00a0${ORDER_STATUSES[status].label.toLowerCase()}`,
       )
       .join(' · '),
   };

@@ -16,6 +16,7 @@ import {
   ListRow,
   spacing,
   Text,
+  useIsLargeText,
 } from '../../../../design-system';
 import { formatDestination } from '../../../../domain/orderNames';
 import { isAwaitingApproval } from '../runProgress';
@@ -36,14 +37,17 @@ export function RunStopCard({
   onPress,
 }: RunStopCardProps): ReactNode {
   const { order, status, shortages, comment } = stop;
+  const isLargeText = useIsLargeText();
   const title = formatDestination(order);
   const subtitle = `${describeOutcome(stop) ?? order.postcode} · Order ${order.number}`;
   return (
     <Card padding="none" gap="none" style={styles.card}>
       <Column fill>
         <ListRow
-          leading={<StopMarker status={status} number={number} />}
-          title={title}
+          leading={
+            !isLargeText && <StopMarker status={status} number={number} />
+          }
+          title={isLargeText ? `${number}. ${title}` : title}
           subtitle={subtitle}
           accessibilityLabel={[
             `Stop ${number}`,
