@@ -7,7 +7,7 @@ import type {
   PdfSignatureBlock,
   PdfTotalsBlock,
 } from '../pdf-description.js';
-import { drawTable, measureTable } from './draw-table.js';
+import { drawTable, layOutTable, measureTable } from './draw-table.js';
 import {
   type Column,
   createParagraphs,
@@ -31,20 +31,23 @@ const TOTALS_BOUNDS: Column = {
 };
 const BREAKDOWN_BOUNDS: Column = { x: PAGE.left, width: 240 };
 
-export function drawBlock(writer: PageWriter, block: PdfBlock): void {
+/** Returns a function that draws `block`. It runs in both passes, which share a table's layout. */
+export function prepareBlock(writer: PageWriter, block: PdfBlock): () => void {
   switch (block.type) {
     case 'addresses':
-      return drawAddresses(writer, block);
+      return () => drawAddresses(writer, block);
     case 'facts':
-      return drawFacts(writer, block);
+      return () => drawFacts(writer, block);
     case 'note':
-      return drawNote(writer, block);
+      return () => drawNote(writer, block);
     case 'signature':
-      return drawSignature(writer, block);
-    case 'table':
-      return drawTable(writer, block);
+      return () => drawSignature(writer, block);
+    case 'table': {
+      const layout = layOutTable(writer, block);
+      return () => drawTable(writer, layout);
+    }
     case 'totals':
-      return drawTotals(writer, block);
+      return () => drawTotals(writer, block);
   }
 }
 
@@ -134,14 +137,16 @@ function drawTotals(
   writer: PageWriter,
   { subtotals, total, breakdown }: PdfTotalsBlock,
 ): void {
+  const breakdownLayout =
+    breakdown && layOutTable(writer, breakdown, BREAKDOWN_BOUNDS);
   const height = Math.max(
     subtotals.length * SUBTOTAL_HEIGHT + TOTAL_HEIGHT,
-    breakdown ? measureTable(writer, breakdown, BREAKDOWN_BOUNDS) : 0,
+    breakdownLayout ? measureTable(breakdownLayout) : 0,
   );
   writer.reserveSpace(height);
   const top = writer.y;
-  if (breakdown) {
-    drawTable(writer, breakdown, BREAKDOWN_BOUNDS);
+  if (breakdownLayout) {
+    drawTable(writer, breakdownLayout);
     writer.y = top;
   }
   for (const subtotal of subtotals) {

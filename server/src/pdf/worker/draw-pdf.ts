@@ -4,7 +4,7 @@ import type {
   PdfDescription,
   PdfSection,
 } from '../pdf-description.js';
-import { drawBlock } from './draw-block.js';
+import { prepareBlock } from './draw-block.js';
 import { type Column, createParagraphs, PageWriter } from './page-writer.js';
 import { BLOCK_GAP, COLORS, PAGE, TEXT_STYLES } from './theme.js';
 
@@ -43,21 +43,22 @@ export default function drawPdf({
 }
 
 function drawSection(writer: PageWriter, section: PdfSection): void {
+  const drawFunctions = section.blocks
+    .filter(hasContent)
+    .map(block => prepareBlock(writer, block));
   writer.writePages(
-    () => drawContent(writer, section),
+    () => {
+      drawLetterhead(writer, section);
+      for (const drawBlock of drawFunctions) {
+        writer.y += BLOCK_GAP;
+        drawBlock();
+      }
+    },
     (pageNumber, pageCount) => {
       writer.runOperation(drawStripe);
       drawFooter(writer, section, `Page ${pageNumber} of ${pageCount}`);
     },
   );
-}
-
-function drawContent(writer: PageWriter, section: PdfSection): void {
-  drawLetterhead(writer, section);
-  for (const block of section.blocks.filter(hasContent)) {
-    writer.y += BLOCK_GAP;
-    drawBlock(writer, block);
-  }
 }
 
 function hasContent(block: PdfBlock): boolean {

@@ -37,52 +37,34 @@ interface TableLayout {
   rows: RowLayout[];
 }
 
-export function measureTable(
-  writer: PageWriter,
-  table: Table,
-  bounds: Column,
-): number {
-  const { header, rows } = layOutTable(writer, table, bounds);
+export function measureTable({ header, rows }: TableLayout): number {
   return rows.reduce((height, row) => height + row.height, header.height);
 }
 
-export function drawTable(
-  writer: PageWriter,
-  table: Table,
-  bounds: Column = FULL_WIDTH,
-): void {
-  const layout = layOutTable(writer, table, bounds);
-  const { header, rows } = layout;
+export function drawTable(writer: PageWriter, layout: TableLayout): void {
+  const { bounds, header, rows } = layout;
   writer.reserveSpace(header.height + measureUnbreakableRows(rows, 0));
   drawHeader(writer, layout);
+  let heading: RowLayout | undefined;
   rows.forEach((row, index) => {
     if (index > 0 && !writer.hasSpace(measureUnbreakableRows(rows, index))) {
       writer.addPage();
       drawHeader(writer, layout);
-      repeatHeading(writer, layout, index);
+      // Repeats the heading of the group that continues on this page.
+      if (
+        heading &&
+        !row.isHeading &&
+        writer.hasSpace(heading.height + row.height)
+      ) {
+        drawRow(writer, layout, heading);
+      }
+    }
+    if (row.isHeading) {
+      heading = row;
     }
     drawRow(writer, layout, row);
     writer.drawRule(bounds, COLORS.divider);
   });
-}
-
-/** Redraws the heading of the group that the row at `index` continues on a new page. */
-function repeatHeading(
-  writer: PageWriter,
-  layout: TableLayout,
-  index: number,
-): void {
-  const row = layout.rows[index];
-  const heading = layout.rows
-    .slice(0, index)
-    .findLast(({ isHeading }) => isHeading);
-  if (
-    heading &&
-    !row.isHeading &&
-    writer.hasSpace(heading.height + row.height)
-  ) {
-    drawRow(writer, layout, heading);
-  }
 }
 
 /** Returns the height of the row at `index`, plus that of the next row if it is a heading. */
@@ -93,10 +75,10 @@ function measureUnbreakableRows(rows: RowLayout[], index: number): number {
     .reduce((height, row) => height + row.height, 0);
 }
 
-function layOutTable(
+export function layOutTable(
   writer: PageWriter,
   table: Table,
-  bounds: Column,
+  bounds: Column = FULL_WIDTH,
 ): TableLayout {
   const columns = layOutColumns(
     table.columns.map((_column, index) => fitColumn(writer, table, index)),
@@ -194,22 +176,21 @@ function drawRow(
   { bounds, columns }: TableLayout,
   row: RowLayout,
 ): void {
-  if (row.isHeading) {
-    // The offset leaves the rule above the row uncovered.
-    const shadingTop = writer.y + 0.5;
-    writer.runOperation(document =>
+  writer.runOperation(document => {
+    if (row.isHeading) {
+      // The offset leaves the rule above the row uncovered.
       document
-        .rect(bounds.x, shadingTop, bounds.width, row.height - 0.5)
-        .fill(COLORS.shading),
-    );
-  }
-  const top = writer.y + VERTICAL_PADDING;
-  row.createCells().forEach((cell, index) => {
-    if (Array.isArray(cell)) {
-      writer.drawText(cell, columns[index], top);
-    } else {
-      drawBox(writer, cell, columns[index], top);
+        .rect(bounds.x, writer.y + 0.5, bounds.width, row.height - 0.5)
+        .fill(COLORS.shading);
     }
+    const top = writer.y + VERTICAL_PADDING;
+    row.createCells().forEach((cell, index) => {
+      if (Array.isArray(cell)) {
+        writer.drawText(cell, columns[index], top);
+      } else {
+        drawBox(document, cell, columns[index], top);
+      }
+    });
   });
   writer.y += row.height;
 }
@@ -219,7 +200,7 @@ function getBoxHeight({ box }: PdfBoxCell): number {
 }
 
 function drawBox(
-  writer: PageWriter,
+  document: PDFKit.PDFDocument,
   cell: PdfBoxCell,
   column: Column,
   top: number,
@@ -227,10 +208,8 @@ function drawBox(
   const width = cell.box === 'checkbox' ? CHECKBOX_SIZE : column.width;
   const x =
     column.align === 'right' ? column.x + column.width - width : column.x;
-  writer.runOperation(document =>
-    document
-      .roundedRect(x, top, width, getBoxHeight(cell), 2)
-      .lineWidth(0.75)
-      .stroke(COLORS.outline),
-  );
+  document
+    .rect(x, top, width, getBoxHeight(cell))
+    .lineWidth(0.75)
+    .stroke(COLORS.outline);
 }
