@@ -59,7 +59,12 @@ function describeColumns(
 ): ImportColumn[] {
   const headings = header?.cells ?? [];
   const fieldByColumnIndex = matcher.matchFields(headings);
-  const columns = Array.from({ length: MAX_COLUMN_COUNT }, (_, index) => ({
+  const widestRowLength = rows.reduce(
+    (max, row) => Math.max(max, row.cells.length),
+    headings.length,
+  );
+  const length = Math.min(widestRowLength, MAX_COLUMN_COUNT);
+  const columns = Array.from({ length }, (_, index) => ({
     index,
     heading: truncateCell(headings[index] ?? ''),
     samples: rows

@@ -44,18 +44,17 @@ function formatCell({ value, style }: Cell): string {
 
 /** The keys of `cellByPosition` are "rowIndex,columnIndex", in row order. */
 function collectRows(cellByPosition = new Map<string, Cell>()): SheetRow[] {
-  const entriesByRowIndex = Map.groupBy(cellByPosition, ([position]) =>
-    Number(position.split(',')[0]),
-  );
-  const rows: SheetRow[] = [];
-  for (const [rowIndex, entries] of entriesByRowIndex) {
-    const texts: string[] = [];
-    for (const [position, cell] of entries) {
-      const columnIndex = Number(position.split(',')[1]);
-      if (columnIndex < MAX_COLUMN_COUNT && cell.value !== null) {
-        texts[columnIndex] = formatCell(cell);
-      }
+  const textsByRowIndex = new Map<number, string[]>();
+  for (const [position, cell] of cellByPosition) {
+    const [rowIndex, columnIndex] = position.split(',').map(Number);
+    if (columnIndex < MAX_COLUMN_COUNT && cell.value !== null) {
+      const texts = textsByRowIndex.get(rowIndex) ?? [];
+      texts[columnIndex] = formatCell(cell);
+      textsByRowIndex.set(rowIndex, texts);
     }
+  }
+  const rows: SheetRow[] = [];
+  for (const [rowIndex, texts] of textsByRowIndex) {
     appendSheetRow(rows, rowIndex + 1, texts);
   }
   return rows;
