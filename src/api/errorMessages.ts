@@ -62,6 +62,8 @@ const MESSAGE_BY_CODE: Record<
 
   // Review
   NOTHING_TO_APPROVE: 'Every line is 0. Cancel the order instead.',
+  PICK_LIST_TOO_LONG: ({ count = 0 }) =>
+    `A pick list holds at most ${formatCount(count, 'line')}. Pick from the Day screen instead.`,
   WEIGHT_REQUIRED: details =>
     `Enter a weight for ${listProductNames(details)}.`,
 

@@ -39,6 +39,7 @@ export const STATUS_BY_ERROR_CODE = {
 
   // Review
   NOTHING_TO_APPROVE: 400,
+  PICK_LIST_TOO_LONG: 400,
   WEIGHT_REQUIRED: 400,
 
   // Runs

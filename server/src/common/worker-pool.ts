@@ -8,15 +8,14 @@ const MAX_HEAP_MB = 768;
 /** An idle thread collects no garbage, so only ending it returns its last task's memory. */
 const IDLE_TIMEOUT_MS = 1_000;
 
-/**
- * Returns threads, started on demand, for work that would block the event loop.
- * `moduleUrl` has no extension, because that is .js in dist/ and .ts elsewhere.
- */
-export function createWorkerPool<Task, Result>(
-  moduleUrl: URL,
-): Piscina<Task, Result> {
-  const pool = new Piscina<Task, Result>({
-    filename: `${moduleUrl.href}${extname(import.meta.url)}`,
+/** Adds the extension to `moduleUrl`, which is .js in dist/ and .ts elsewhere. */
+export function resolveTaskModule(moduleUrl: URL): string {
+  return `${moduleUrl.href}${extname(import.meta.url)}`;
+}
+
+/** Returns threads, started on demand, for work that would block the event loop. */
+export function createWorkerPool(): Piscina {
+  const pool = new Piscina({
     minThreads: 0,
     maxThreads: MAX_THREAD_COUNT,
     idleTimeout: IDLE_TIMEOUT_MS,

@@ -115,6 +115,16 @@ export class DayViewRepository {
       .execute();
   }
 
+  async countLines(supplierId: string, date: string): Promise<number> {
+    const { lineCount } = await this.database.query
+      .selectFrom('orders')
+      .select(sql<number>`coalesce(sum(line_count), 0)`.as('lineCount'))
+      .where(eb => eb.and({ supplierId, deliveryDate: date }))
+      .where('status', '<>', 'cancelled')
+      .executeTakeFirstOrThrow();
+    return lineCount;
+  }
+
   findPickListLineJsonRows(
     supplierId: string,
     date: string,

@@ -1,11 +1,11 @@
-import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import type { Actor } from '../common/actor.js';
-import { NotFoundError } from '../common/api-error.js';
+import { ApiError, NotFoundError } from '../common/api-error.js';
+import { BulkTaskRunner } from '../common/bulk-task-runner.js';
 import { Clock } from '../common/clock.js';
 import type { ConditionalResponse } from '../common/conditional-response.js';
 import { toZonedInstant } from '../common/dates.js';
 import { ResponseCache } from '../common/response-cache.js';
-import { createWorkerPool } from '../common/worker-pool.js';
 import { serializeInChunks } from '../database/json-text.js';
 import type { PdfFile } from '../pdf/pdf-file.js';
 import {
@@ -22,19 +22,19 @@ import type { PickListTask } from './pick-list-task.js';
 /** Part of the ETag. Increment it when `dayViewSchema` changes. */
 const FORMAT_VERSION = 1;
 const MAX_CACHE_BYTES = 8 * 1024 * 1024;
+/** Rendering more lines would exceed the app's request timeout. */
+export const MAX_PICK_LIST_LINE_COUNT = 40_000;
+const PICK_LIST_MODULE_URL = new URL('pick-list-task', import.meta.url);
 
 const summarySchema = dayViewSchema.omit({ products: true });
 
 @Injectable()
-export class DayViewService implements OnApplicationShutdown {
+export class DayViewService {
   private readonly cache = new ResponseCache(MAX_CACHE_BYTES);
-  /** Separate from PdfRenderer's threads, so that no invoice waits behind a thousand pages. */
-  private readonly pickListPool = createWorkerPool<PickListTask, Uint8Array>(
-    new URL('pick-list-task', import.meta.url),
-  );
 
   constructor(
     private readonly days: DayViewRepository,
+    private readonly tasks: BulkTaskRunner,
     private readonly clock: Clock,
   ) {}
 
@@ -85,8 +85,16 @@ export class DayViewService implements OnApplicationShutdown {
     { supplierId, timezone }: Actor,
     { date, groupBy }: PickListQuery,
   ): Promise<PdfFile> {
+    const lineCount = await this.days.countLines(supplierId, date);
+    if (lineCount > MAX_PICK_LIST_LINE_COUNT) {
+      throw new ApiError(
+        'PICK_LIST_TOO_LONG',
+        `lineCount=${lineCount} exceeds ${MAX_PICK_LIST_LINE_COUNT}`,
+        { count: MAX_PICK_LIST_LINE_COUNT },
+      );
+    }
     const supplier = await this.days.getSupplier(supplierId);
-    const content = await this.pickListPool.run({
+    const task: PickListTask = {
       supplierName: supplier.name,
       date,
       groupBy,
@@ -96,14 +104,15 @@ export class DayViewService implements OnApplicationShutdown {
         date,
       ),
       lineJsonRows: await this.days.findPickListLineJsonRows(supplierId, date),
-    });
+    };
+    const content = await this.tasks.runTask<Uint8Array>(
+      PICK_LIST_MODULE_URL,
+      'renderPickList',
+      task,
+    );
     return {
       fileName: `pick-list-${date}-by-${groupBy}.pdf`,
       content: Buffer.from(content),
     };
-  }
-
-  onApplicationShutdown(): Promise<void> {
-    return this.pickListPool.destroy();
   }
 }

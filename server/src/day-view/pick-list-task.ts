@@ -1,4 +1,4 @@
-// The entry module of the pick list's worker threads.
+// Runs in BulkTaskRunner's worker threads.
 import drawPdf from '../pdf/worker/draw-pdf.js';
 import type { PickListLine } from './day-view.repository.js';
 import {
@@ -13,7 +13,7 @@ export interface PickListTask extends Omit<PickList, 'lines' | 'table'> {
   productTotalJsonRows: string[];
 }
 
-export default function renderPickList({
+export function renderPickList({
   lineJsonRows,
   productTotalJsonRows,
   ...pickList

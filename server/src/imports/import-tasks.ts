@@ -1,4 +1,4 @@
-// The entry module of the import's worker threads.
+// Runs in BulkTaskRunner's worker threads.
 import 'zod/compile';
 import { ApiError, type ErrorResponse } from '../common/api-error.js';
 import {

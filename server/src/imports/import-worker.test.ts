@@ -1,8 +1,13 @@
-import { ImportWorker, MAX_PENDING_TASK_COUNT } from './import-worker.js';
+import {
+  BulkTaskRunner,
+  MAX_PENDING_TASK_COUNT,
+} from '../common/bulk-task-runner.js';
+import { ImportWorker } from './import-worker.js';
 
 it('rejects a task beyond MAX_PENDING_TASK_COUNT', async () => {
-  const worker = new ImportWorker();
-  onTestFinished(() => worker.onApplicationShutdown());
+  const runner = new BulkTaskRunner();
+  onTestFinished(() => runner.onApplicationShutdown());
+  const worker = new ImportWorker(runner);
   const tasks = Array.from({ length: MAX_PENDING_TASK_COUNT + 1 }, () =>
     worker.parseFile({ kind: 'products', contentBase64: btoa('SKU,Name') }),
   );

@@ -1,6 +1,6 @@
-import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import { ApiError } from '../common/api-error.js';
-import { createWorkerPool } from '../common/worker-pool.js';
+import { BulkTaskRunner } from '../common/bulk-task-runner.js';
 import type { StoredTable } from './import-records.js';
 import type {
   ImportPlan,
@@ -10,10 +10,7 @@ import type {
 } from './import-tasks.js';
 import type { ImportReport, ImportUpload } from './imports.dto.js';
 
-const TASK_TIMEOUT_MS = 30_000;
-
-/** A request holds a database connection while its task waits, so a long queue would drain the pool. */
-export const MAX_PENDING_TASK_COUNT = 4;
+const TASK_MODULE_URL = new URL('import-tasks', import.meta.url);
 
 function rejectOversizedFile(error: NodeJS.ErrnoException): never {
   const isOverLimit =
@@ -28,11 +25,8 @@ function rejectOversizedFile(error: NodeJS.ErrnoException): never {
 
 /** Runs import-tasks.ts in worker threads, so that a large file delays no other request. */
 @Injectable()
-export class ImportWorker implements OnApplicationShutdown {
-  private pendingTaskCount = 0;
-  private readonly pool = createWorkerPool(
-    new URL('import-tasks', import.meta.url),
-  );
+export class ImportWorker {
+  constructor(private readonly tasks: BulkTaskRunner) {}
 
   async parseFile(upload: ImportUpload): Promise<ParsedFile> {
     const result = await this.runTask<ParseResult>('parseFile', upload).catch(
@@ -57,26 +51,10 @@ export class ImportWorker implements OnApplicationShutdown {
     return this.runTask('exportPriceList', storedTables);
   }
 
-  onApplicationShutdown(): Promise<void> {
-    return this.pool.destroy();
-  }
-
-  private async runTask<Result>(
+  private runTask<Result>(
     name: 'parseFile' | 'previewImport' | 'planImport' | 'exportPriceList',
     input: object,
   ): Promise<Result> {
-    if (this.pendingTaskCount >= MAX_PENDING_TASK_COUNT) {
-      throw new ApiError(
-        'SERVICE_UNAVAILABLE',
-        `Import workers are busy: pendingTaskCount=${this.pendingTaskCount}`,
-      );
-    }
-    this.pendingTaskCount += 1;
-    try {
-      const signal = AbortSignal.timeout(TASK_TIMEOUT_MS);
-      return (await this.pool.run(input, { name, signal })) as Result;
-    } finally {
-      this.pendingTaskCount -= 1;
-    }
+    return this.tasks.runTask(TASK_MODULE_URL, name, input);
   }
 }

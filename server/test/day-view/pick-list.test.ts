@@ -1,3 +1,4 @@
+import { MAX_PICK_LIST_LINE_COUNT } from '../../src/day-view/day-view.service.js';
 import { createRequestedLines } from '../support/document-factories.js';
 import {
   createClosedOrder,
@@ -96,4 +97,24 @@ it('warns that open orders can still change', async () => {
   await createOpenOrder(tenant);
 
   expect(await readPickList(tenant, 'product')).toContain('until the cut-off');
+});
+
+it('rejects a date with more than MAX_PICK_LIST_LINE_COUNT lines', async () => {
+  const tenant = await createTestTenant(server);
+  const order = await createClosedOrder(tenant);
+  await server.database
+    .updateTable('orders')
+    .set({ lineCount: MAX_PICK_LIST_LINE_COUNT })
+    .where('id', '=', order.id)
+    .execute();
+  await createClosedOrder(tenant);
+
+  const { body } = await tenant.staff.get(
+    `/day-view/pick-list?date=${DELIVERY_DATE}&groupBy=product`,
+  );
+
+  expect(body).toMatchObject({
+    code: 'PICK_LIST_TOO_LONG',
+    details: { count: MAX_PICK_LIST_LINE_COUNT },
+  });
 });
