@@ -26,6 +26,18 @@ it('shows the profile, the memberships and the app version', async () => {
   expect(screen.getByText('Dawnrun 1.2.3')).toBeOnTheScreen();
 });
 
+it('switches to an account that has no choice of site in one tap', async () => {
+  const api = createFakeApi('staff');
+  api.data.profile.memberships.push(createTestMembership('driver'));
+  await launchSignedIn(api);
+  await pressControl('Harbour Foods, Staff');
+  await pressControl('About me');
+
+  await pressControl('Harbour Foods, Driver');
+
+  expect(await screen.findByRole('tab', { name: 'Run' })).toBeOnTheScreen();
+});
+
 it('changes the display name', async () => {
   const { api } = await openAboutMe();
   api.setHandler('PUT /me', ({ body }) => {

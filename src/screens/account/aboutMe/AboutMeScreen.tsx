@@ -33,12 +33,12 @@ export function AboutMeScreen(): ReactNode {
           <Column gap="md" fill={isWide}>
             <SecuritySection />
             <PrivacySection />
+            <SignOutButton />
+            <Text variant="caption" align="center">
+              Dawnrun {appVersion}
+            </Text>
           </Column>
         </Column>
-        <SignOutButton />
-        <Text variant="caption" align="center">
-          Dawnrun {appVersion}
-        </Text>
       </ScreenScroll>
     </Screen>
   );

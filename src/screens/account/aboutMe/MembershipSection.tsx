@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import type { Membership } from '../../../api/api.generated';
 import { AcceptInvitationRow } from '../../../components/account/AcceptInvitationRow';
 import { describeAccess } from '../../../components/account/describeAccess';
 import {
@@ -10,11 +11,22 @@ import {
   RowGroup,
   SectionTitle,
 } from '../../../design-system';
+import { useContextSwitch } from '../../../hooks/useContextSwitch';
 import { useAppSelector } from '../../../store/storeHooks';
 
 export function MembershipSection(): ReactNode {
   const navigation = useNavigation();
   const { memberships, membershipId } = useAppSelector(state => state.session);
+  const switchContext = useContextSwitch();
+
+  function openMembership({ id, sites }: Membership): void {
+    if (id === membershipId || sites.length > 1) {
+      navigation.navigate('ContextPicker');
+    } else {
+      switchContext({ membershipId: id, siteId: sites.at(0)?.id ?? null });
+    }
+  }
+
   return (
     <>
       <SectionTitle title="Accounts" />
@@ -33,7 +45,7 @@ export function MembershipSection(): ReactNode {
                 <Badge label="Current" tone="success" />
               ) : undefined
             }
-            onPress={() => navigation.navigate('ContextPicker')}
+            onPress={() => openMembership(membership)}
           />
         ))}
         <AcceptInvitationRow />

@@ -3,15 +3,9 @@ import type { ReactNode } from 'react';
 import type { Membership, MembershipSite } from '../../../api/api.generated';
 import { RoleTile } from '../../../components/account/RoleTile';
 import { ROLE_LABELS } from '../../../components/roleLabels';
-import {
-  ChoiceRow,
-  RowGroup,
-  SectionTitle,
-  useDiscardConfirmation,
-  useUnsavedChangesCheck,
-} from '../../../design-system';
-import { contextChosen } from '../../../store/session/sessionSlice';
-import { useAppDispatch, useAppSelector } from '../../../store/storeHooks';
+import { ChoiceRow, RowGroup, SectionTitle } from '../../../design-system';
+import { useContextSwitch } from '../../../hooks/useContextSwitch';
+import { useAppSelector } from '../../../store/storeHooks';
 
 interface ContextChoice {
   membership: Membership;
@@ -26,11 +20,7 @@ function listChoices(membership: Membership): ContextChoice[] {
 
 function ContextRow({ membership, site }: ContextChoice): ReactNode {
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
-  const hasUnsavedChanges = useUnsavedChangesCheck();
-  const confirmDiscard = useDiscardConfirmation(
-    'You have unsaved changes in this account. Switching will lose them.',
-  );
+  const switchContext = useContextSwitch();
   const context = { membershipId: membership.id, siteId: site?.id ?? null };
   const isChosen = useAppSelector(
     ({ session }) =>
@@ -48,10 +38,8 @@ function ContextRow({ membership, site }: ContextChoice): ReactNode {
   };
 
   async function chooseContext(): Promise<void> {
-    if (isChosen || (hasUnsavedChanges() && !(await confirmDiscard()))) {
+    if (isChosen || !(await switchContext(context))) {
       navigation.goBack();
-    } else {
-      dispatch(contextChosen(context));
     }
   }
 
