@@ -38,6 +38,7 @@ export * from './layout/ListDetailLayout';
 export * from './layout/Screen';
 export * from './layout/ScreenList';
 export * from './layout/ScreenScroll';
+export * from './layout/SwipeBackView';
 export * from './layout/TabBar';
 export * from './layout/layoutContexts';
 export * from './layout/unsavedChanges';

@@ -4,7 +4,12 @@ import {
   SafeAreaInsetsContext,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
-import { BackActionContext, spacing, usePaneBack } from '../../design-system';
+import {
+  BackActionContext,
+  spacing,
+  SwipeBackView,
+  usePaneBack,
+} from '../../design-system';
 import { usePaneLayout } from './usePaneLayout';
 
 type Pane = 'catalogue' | 'basket';
@@ -35,23 +40,25 @@ export function OrderingPanes({
   usePaneBack(showMainPane);
 
   function renderPane(pane: Pane, content: ReactNode): ReactNode {
-    if (hasBasketPanel) {
-      return (
-        <View style={pane === 'basket' ? { width: panelWidth } : styles.fill}>
-          {content}
-        </View>
-      );
-    }
+    const paneStyle =
+      hasBasketPanel && pane === 'basket' ? { width: panelWidth } : styles.fill;
     if (pane === mainPane) {
       return (
-        <View aria-hidden={isMainPaneCovered} style={styles.fill}>
+        <View aria-hidden={isMainPaneCovered} style={paneStyle}>
           {content}
         </View>
       );
     }
     return (
-      pane === frontPane && (
-        <View style={[StyleSheet.absoluteFill, styles.front]}>{content}</View>
+      (hasBasketPanel || isMainPaneCovered) && (
+        <SwipeBackView
+          onClose={showMainPane}
+          style={
+            hasBasketPanel ? paneStyle : [StyleSheet.absoluteFill, styles.front]
+          }
+        >
+          {content}
+        </SwipeBackView>
       )
     );
   }

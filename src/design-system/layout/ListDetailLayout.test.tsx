@@ -1,5 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
-import { createGestureController } from 'react-native-gesture-handler/jest-utils';
+import { screen } from '@testing-library/react-native';
 import { createProductAdminApi } from '../../../test/factories/productAdminFactories';
 import { FakeApiError } from '../../../test/fakeApi/FakeApiServer';
 import {
@@ -13,6 +12,7 @@ import {
   TABLET_SIZE,
 } from '../../../test/renderApp';
 import { openOrderReview } from '../../../test/staffActions';
+import { swipeFromEdge } from '../../../test/swipeFromEdge';
 
 const PROMPT = 'Choose a product';
 const MINUTE_MS = 60_000;
@@ -26,17 +26,6 @@ async function openProducts(
   await pressControl('Admin');
   await pressControl(/^Products/);
   return { api, device };
-}
-
-async function swipeFromEdge(translationX: number) {
-  const gesture = createGestureController('swipe-back');
-  await act(() => {
-    gesture.begin();
-    gesture.activate();
-    gesture.update({ translationX });
-    gesture.end({ translationX, velocityX: 0 });
-  });
-  await advanceTime(500);
 }
 
 describe('the prompt of a wide window', () => {

@@ -4,6 +4,7 @@ import {
   type StyleProp,
   StyleSheet,
   useWindowDimensions,
+  View,
   type ViewStyle,
 } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
@@ -28,7 +29,7 @@ interface SwipeBackViewProps {
   /** The swipe is disabled without it. */
   onClose: (() => void) | undefined;
   /** While true, a swipe slides the view back into position, because `onClose` asks first. */
-  isUnsavedRef: RefObject<boolean>;
+  isUnsavedRef?: RefObject<boolean>;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -53,7 +54,7 @@ export function SwipeBackView({
   function finishSwipe(isPastThreshold: boolean): void {
     if (!isPastThreshold || !onClose) {
       offset.set(withTiming(0, TIMING));
-    } else if (isUnsavedRef.current) {
+    } else if (isUnsavedRef?.current) {
       offset.set(withTiming(0, TIMING));
       onClose();
     } else {
@@ -88,13 +89,21 @@ export function SwipeBackView({
     transform: [{ translateX: offset.get() }],
   }));
 
+  // The detector is a native view, so a zIndex on its child would not order it among its siblings.
   return (
-    <GestureDetector gesture={gesture}>
-      <Animated.View style={[style, isEnabled && styles.raised, offsetStyle]}>
-        {children}
-      </Animated.View>
-    </GestureDetector>
+    <View style={style}>
+      <GestureDetector gesture={gesture}>
+        <Animated.View
+          style={[styles.fill, isEnabled && styles.raised, offsetStyle]}
+        >
+          {children}
+        </Animated.View>
+      </GestureDetector>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ raised: { boxShadow: shadows.floating } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  raised: { boxShadow: shadows.floating },
+});

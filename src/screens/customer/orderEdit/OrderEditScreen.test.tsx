@@ -14,6 +14,7 @@ import {
   launchSignedIn,
   pressControl,
 } from '../../../../test/renderApp';
+import { swipeFromEdge } from '../../../../test/swipeFromEdge';
 
 /** Opens an order of 2 bottles of milk at £6.00, a price that the catalogue no longer has. */
 async function openOrderEdit(api = createOrderingApi()) {
@@ -55,6 +56,15 @@ it('moves unsaved additions to the basket after the cut-off', async () => {
   await pressControl('Basket, 1');
 
   expect(queryQuantity('Whole milk', 1)).toBeOnTheScreen();
+});
+
+it('returns from the catalogue to the order with a swipe from the edge', async () => {
+  await openOrderEdit();
+  await pressControl('Add products');
+
+  await swipeFromEdge(250);
+
+  expect(screen.getByText('Subtotal')).toBeOnTheScreen();
 });
 
 it("keeps an existing line's price when a product is added", async () => {
