@@ -8,7 +8,7 @@ import {
   PickerField,
   useDialogs,
 } from '../design-system';
-import { formatDate } from '../domain/dates';
+import { formatDate, formatDateWithYear } from '../domain/dates';
 import { useToday } from '../hooks/useSupplierTime';
 
 type DateDialogProps = Omit<CalendarProps, 'today'> & {
@@ -69,7 +69,8 @@ export function DateField({
 }
 
 /**
- * A DateField whose calendar stays open when a resize remounts a Screen's toolbar.
+ * A DateField whose calendar stays open when a resize remounts a Screen's toolbar. It omits the
+ * weekday, so that two fit one row.
  * Inside a Dialog use DateField, because iOS cannot present two sibling Modals.
  */
 export function ToolbarDateField({
@@ -78,7 +79,6 @@ export function ToolbarDateField({
   isDateEnabled,
   ...fieldProps
 }: DateFieldProps): ReactNode {
-  const today = useToday();
   const dialogs = useDialogs();
 
   function showCalendar(): void {
@@ -96,7 +96,7 @@ export function ToolbarDateField({
   return (
     <PickerField
       icon={CalendarDays}
-      valueText={value && formatDate(value, today)}
+      valueText={value && formatDateWithYear(value)}
       onPress={showCalendar}
       {...fieldProps}
     />

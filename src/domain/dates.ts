@@ -35,6 +35,11 @@ export function formatDate(date: string, today: string = date): string {
   return moment.utc(date).format(isSameYear ? 'ddd D MMM' : 'ddd D MMM YYYY');
 }
 
+/** Returns "12 Jan 2027". */
+export function formatDateWithYear(date: string): string {
+  return moment.utc(date).format('D MMM YYYY');
+}
+
 export function getRelativeDayName(
   date: string,
   today: string,

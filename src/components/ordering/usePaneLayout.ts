@@ -1,10 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import {
-  TWO_PANE_MIN_WIDTH,
-  useIsWide,
-  useWindowHeightClass,
-} from '../../design-system';
+import { TWO_PANE_MIN_WIDTH, useIsShort, useIsWide } from '../../design-system';
 
 const MAX_PANEL_WIDTH = 392;
 const PANEL_WIDTH_RATIO = 0.48;
@@ -24,7 +20,7 @@ export function usePaneLayout(): PaneLayout {
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const hasBasketPanel = useIsWide();
-  const isShort = useWindowHeightClass() === 'short';
+  const isShort = useIsShort();
   const width = windowWidth - insets.left - insets.right;
   const panelWidth = hasBasketPanel
     ? Math.min(width * PANEL_WIDTH_RATIO, MAX_PANEL_WIDTH)

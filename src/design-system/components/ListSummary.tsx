@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsNarrow } from '../layout/useIsNarrow';
 import { useIsShort } from '../layout/useIsShort';
 import { spacing } from '../tokens/layout';
 import { Button, type ButtonProps } from './Button';
@@ -7,6 +8,7 @@ import { Column, Row } from './Flex';
 import { SummaryCard } from './SummaryCard';
 import { Text } from './Text';
 
+/** A short or narrow window shows `compactLabel`, and no icon. */
 export type SummaryAction = ButtonProps & { compactLabel?: string };
 
 interface ListSummaryProps {
@@ -23,21 +25,26 @@ export function ListSummary({
   children,
 }: ListSummaryProps): ReactNode {
   const isShort = useIsShort();
+  const isNarrow = useIsNarrow();
+  const buttons = actions.map(({ compactLabel, ...action }) => (
+    <Button
+      key={action.label}
+      variant="onGradient"
+      size="small"
+      fill={!isShort}
+      accessibilityLabel={action.label}
+      {...action}
+      {...((isShort || isNarrow) && {
+        icon: undefined,
+        label: compactLabel ?? action.label,
+      })}
+    />
+  ));
   if (!isShort) {
     return (
       <SummaryCard>
         {children}
-        <Row wrap>
-          {actions.map(action => (
-            <Button
-              key={action.label}
-              variant="onGradient"
-              size="small"
-              fill
-              {...action}
-            />
-          ))}
-        </Row>
+        <Row wrap>{buttons}</Row>
       </SummaryCard>
     );
   }
@@ -52,17 +59,7 @@ export function ListSummary({
             {compactText.caption}
           </Text>
         </Column>
-        {actions.map(action => (
-          <Button
-            key={action.label}
-            variant="onGradient"
-            size="small"
-            {...action}
-            icon={undefined}
-            label={action.compactLabel ?? action.label}
-            accessibilityLabel={action.label}
-          />
-        ))}
+        {buttons}
       </Row>
     </SummaryCard>
   );

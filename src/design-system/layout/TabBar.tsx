@@ -10,8 +10,8 @@ import { MIN_TOUCH_SIZE, radius, spacing } from '../tokens/layout';
 import { motion } from '../tokens/motion';
 import { useStableCallback } from '../useStableCallback';
 import { FloatingBar } from './FloatingBar';
+import { useIsShort } from './useIsShort';
 import { useIsWide } from './useIsWide';
-import { useWindowHeightClass } from './useWindowHeightClass';
 
 const REGULAR_HEIGHT = 64;
 const COMPACT_HEIGHT = 50;
@@ -33,7 +33,7 @@ interface TabBarProps {
 /** On a phone in landscape, each label sits beside its icon. */
 export function useTabBarHeight(): number {
   const isWide = useIsWide();
-  const isShort = useWindowHeightClass() === 'short';
+  const isShort = useIsShort();
   return isWide && isShort ? COMPACT_HEIGHT : REGULAR_HEIGHT;
 }
 

@@ -10,6 +10,7 @@ import {
 } from 'react';
 import type { View } from 'react-native';
 import { spacing } from '../tokens/layout';
+import { ScreenContentContext } from './layoutContexts';
 import { useIsShort } from './useIsShort';
 
 /** Keeps the previous field, or the title of the field's card, in view. */
@@ -59,6 +60,7 @@ export function useInvalidFieldScroll(
 } {
   const contentRef = useRef<ViewInstance>(null);
   const [invalidFields] = useState(() => new Set<ViewInstance>());
+  const { footerHeight } = useContext(ScreenContentContext);
   const topOffset = useIsShort() ? spacing.sm : FIELD_TOP_OFFSET;
 
   const scrollToFirstField = useEffectEvent(async () => {
@@ -70,11 +72,12 @@ export function useInvalidFieldScroll(
       scrollTo(Math.max(Math.min(...tops) - topOffset, 0));
     }
   });
+  // The footer grows by a banner just after a failed submission, and would cover the last field.
   useEffect(() => {
     if (submitCount > 0) {
       scrollToFirstField();
     }
-  }, [submitCount]);
+  }, [submitCount, footerHeight]);
 
   return { contentRef, invalidFields };
 }

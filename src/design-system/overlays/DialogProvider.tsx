@@ -10,10 +10,14 @@ import {
   useState,
 } from 'react';
 import { Button, type ButtonVariant } from '../components/Button';
+import { Column, Row } from '../components/Flex';
 import { Text } from '../components/Text';
+import { useIsShort } from '../layout/useIsShort';
 import { Dialog } from './Dialog';
 import { ModalStack } from './ModalStack';
 import { PromptDialog, type PromptDialogProps } from './PromptDialog';
+
+const MAX_INLINE_CHOICE_COUNT = 2;
 
 interface DialogText {
   title: string;
@@ -51,19 +55,23 @@ function ChoiceDialog<Value>({
   choices,
   onClose,
 }: ChoiceRequest<Value> & { onClose: (value?: Value) => void }): ReactNode {
-  return (
-    <Dialog
-      title={title}
-      onClose={() => onClose()}
-      actions={choices.map(({ value, label, variant }) => (
+  const isInline = useIsShort() && choices.length <= MAX_INLINE_CHOICE_COUNT;
+  const Buttons = isInline ? Row : Column;
+  const actions = (
+    <Buttons gap="sm" align="stretch">
+      {choices.map(({ value, label, variant }) => (
         <Button
           key={label}
           label={label}
           variant={variant}
+          fill={isInline}
           onPress={() => onClose(value)}
         />
       ))}
-    >
+    </Buttons>
+  );
+  return (
+    <Dialog title={title} onClose={() => onClose()} actions={actions}>
       <Text color="textSecondary">{message}</Text>
     </Dialog>
   );

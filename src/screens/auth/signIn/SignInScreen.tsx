@@ -61,7 +61,7 @@ export function SignInScreen({ route }: ScreenProps<'SignIn'>): ReactNode {
           />
         </Row>
         <Text variant="caption" align="center">
-          No account? Your supplier sets one up for you.
+          No account? Ask your supplier for one.
         </Text>
       </Column>
     </AuthLayout>

@@ -105,9 +105,7 @@ export function StandingOrdersScreen({
     </Screen>
   );
 
-  return standingOrders?.length === 0 && selection.selectedId === null ? (
-    list
-  ) : (
+  return (
     <ListDetailLayout
       selection={selection}
       list={list}
