@@ -24,17 +24,19 @@ function LoadLineRow({ line }: { line: DriverLine }): ReactNode {
   const weight =
     actualWeightKg && !isLooseGoods(line) && formatWeight(actualWeightKg);
   return (
-    <StackableRow
-      leading={<ProductThumbnail product={line} size={36} />}
-      title={name}
-      subtitle={[packSize, weight].filter(Boolean).join(' · ')}
-      trailing={
-        <>
-          <Text variant="heading">{formatQuantity(approvedQty)}</Text>
-          <Text variant="caption">{inflectNoun(unit, approvedQty)}</Text>
-        </>
-      }
-    />
+    <Column accessible>
+      <StackableRow
+        leading={<ProductThumbnail product={line} size={36} />}
+        title={name}
+        subtitle={[packSize, weight].filter(Boolean).join(' · ')}
+        trailing={
+          <>
+            <Text variant="heading">{formatQuantity(approvedQty)}</Text>
+            <Text variant="caption">{inflectNoun(unit, approvedQty)}</Text>
+          </>
+        }
+      />
+    </Column>
   );
 }
 
