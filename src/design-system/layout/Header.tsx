@@ -71,7 +71,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     paddingVertical: 7,
   },
-  compactBar: { minHeight: 50, padding: 2, borderRadius: radius.button },
+  compactBar: {
+    minHeight: 50,
+    padding: 2,
+    paddingRight: spacing.sm,
+    borderRadius: radius.button,
+  },
   leadingInset: { paddingLeft: 10 },
   text: { paddingHorizontal: spacing.xs },
 });

@@ -30,7 +30,7 @@ export function OrderActionBar({ actions }: OrderActionsProps): ReactNode {
             {...action}
             icon={isNarrow || isDestructive ? undefined : icon}
             variant={isDestructive ? 'danger' : emphasis}
-            size={isNarrow ? 'small' : 'regular'}
+            size={isNarrow ? 'small' : undefined}
             fill
           />
         );
