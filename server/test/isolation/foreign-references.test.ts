@@ -17,6 +17,18 @@ import {
 /** The client generates this id, so it references no row. */
 const IDEMPOTENCY_KEY = 'clientId';
 
+/** Each names a part of the requested row, so the case's own request is the one that succeeds. */
+const PART_ID_LABELS = [
+  'acceptProblemReport.productId',
+  'approveOrder.substitutesProductId',
+  'completeStop.lineId',
+  'createProblemReport.productId',
+  'reorderStops.stopIds',
+  'saveOrderReview.substitutesProductId',
+  'saveProductWeights.orderId',
+  'saveProductWeights.productId',
+];
+
 const server = useTestServer();
 
 /** Returns the tenant as a new customer with a price list of its own. */
@@ -64,7 +76,21 @@ describe.each(
       idName => [operationId, idName, routeCase] as const,
     ),
   ),
-)('%s %s', (_operationId, idName, { access, target, foreignReferences }) => {
+)('%s %s', (operationId, idName, routeCase) => {
+  const { access, target, createRequest, foreignReferences } = routeCase;
+
+  // Otherwise the refusals below could have a cause other than the id.
+  it("succeeds with the tenant's own id", async () => {
+    const tenant = await createTestTenant(server);
+    const request = PART_ID_LABELS.includes(`${operationId}.${idName}`)
+      ? await createRequest(tenant)
+      : await foreignReferences[idName](tenant, tenant);
+
+    const response = await tenant[access[0]].sendRequest(request);
+
+    expect(response.status, response.body.message).toBeLessThan(300);
+  });
+
   it.each(access.flatMap(listIdOwners))(
     'gives role $role no access to $name',
     async owner => {

@@ -1,5 +1,9 @@
 import type { InputField } from './operations.js';
 
+/** A function derives the value from the one in the valid request. */
+export type InputValue =
+  string | number | boolean | null | [] | ((items?: unknown[]) => unknown[]);
+
 const UUID = '5b1f6a52-7c0e-4d0b-9a53-0f4f4f0c2d11';
 const INT32_OVERFLOW = 2 ** 31;
 const MALFORMED_NUMBERS = ['NaN', '1\0', INT32_OVERFLOW, -1e15, 1e308];
@@ -39,13 +43,26 @@ export function listMalformedValues({ location, schema }: InputField) {
     : values;
 }
 
-/** Returns the extremes that the schema of `field` permits. */
+function repeatItems(items: unknown[] | null) {
+  return items ? [...items, ...items] : [];
+}
+
+const BOUNDARY_VALUES_BY_TYPE = {
+  array: [[], repeatItems],
+  boolean: [true, false],
+  string: [''],
+};
+
+/** Returns the extremes that the schema of `field` may permit. */
 export function listBoundaryValues({ schema }: InputField) {
-  const { format, minimum, maximum, maxLength } = schema;
-  return (
-    BOUNDARY_VALUES_BY_FORMAT[format] ??
-    [minimum, maximum, maxLength && '9'.repeat(maxLength)].filter(
-      value => value !== undefined,
-    )
-  );
+  const { type, format, nullable, minimum, maximum, maxLength } = schema;
+  return [
+    ...(BOUNDARY_VALUES_BY_FORMAT[format] ??
+      BOUNDARY_VALUES_BY_TYPE[type] ??
+      []),
+    minimum,
+    maximum,
+    maxLength && '9'.repeat(maxLength),
+    nullable ? null : undefined,
+  ].filter(value => value !== undefined);
 }

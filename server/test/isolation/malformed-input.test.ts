@@ -1,13 +1,20 @@
+import { inspect } from 'node:util';
 import { createTestTenant } from '../support/tenant-factories.js';
 import { NOW } from '../support/test-dates.js';
 import { useTestServer } from '../support/test-server.js';
-import { listBoundaryValues, listMalformedValues } from './input-values.js';
+import {
+  type InputValue,
+  listBoundaryValues,
+  listMalformedValues,
+} from './input-values.js';
 import { type InputField, type Operation, operations } from './operations.js';
 import { replaceBody, replaceField } from './request-mutation.js';
 import { routeCases } from './route-cases.js';
 
 const OVERSIZED_BODY = Buffer.alloc(32 * 1024 * 1024, ' ');
 const DEEPLY_NESTED_BODY = '['.repeat(20_000) + ']'.repeat(20_000);
+/** 415 is for a photo. A 401, 404 or 409 would not show that the value was checked. */
+const INVALID_INPUT_STATUSES = [400, 415];
 
 const server = useTestServer();
 
@@ -24,7 +31,7 @@ async function prepareRequest({ operationId, emptyRequest }: Operation) {
 /** Sends one request for each value of each field, with the other fields valid. */
 async function sendFieldValues(
   operation: Operation,
-  listValues: (field: InputField) => (string | number)[],
+  listValues: (field: InputField) => InputValue[],
 ) {
   const results = [];
   let prepared;
@@ -34,7 +41,7 @@ async function sendFieldValues(
       const { status } = await prepared.client.sendRequest(
         replaceField(operation, prepared.request, field, value),
       );
-      const input = `${field.keys.join('.')}=${JSON.stringify(value).slice(0, 40)}`;
+      const input = `${field.keys.join('.')}=${inspect(value).slice(0, 40)}`;
       results.push({ input, status });
       // An accepted write may have changed the rows that the request needs.
       if (status < 300 && operation.emptyRequest.method !== 'GET') {
@@ -48,11 +55,13 @@ async function sendFieldValues(
 describe.each(operations.filter(({ fields }) => fields.length > 0))(
   '$operationId',
   operation => {
-    it('returns 4xx for each malformed value', async () => {
+    it('rejects each malformed value as invalid', async () => {
       const results = await sendFieldValues(operation, listMalformedValues);
 
       expect(
-        results.filter(({ status }) => status < 400 || status >= 500),
+        results.filter(
+          ({ status }) => !INVALID_INPUT_STATUSES.includes(status),
+        ),
       ).toEqual([]);
     });
 

@@ -5,6 +5,7 @@ export interface JsonSchema {
   $ref?: string;
   type?: string;
   format?: string;
+  nullable?: boolean;
   minimum?: number;
   maximum?: number;
   maxLength?: number;

@@ -1,13 +1,14 @@
 import type { InjectOptions } from 'fastify';
+import type { InputValue } from './input-values.js';
 import { ANY_KEY, type InputField, type Operation } from './operations.js';
 
 function replaceNestedValue(
   container,
   keys: InputField['keys'],
-  value: unknown,
+  value: InputValue,
 ) {
   if (keys.length === 0) {
-    return value;
+    return typeof value === 'function' ? value(container) : value;
   }
   const [key, ...remainingKeys] = keys;
   if (typeof key === 'number') {
@@ -30,7 +31,7 @@ export function replaceField(
   operation: Operation,
   request: InjectOptions & { url: string },
   { location, keys }: InputField,
-  value: string | number,
+  value: InputValue,
 ): InjectOptions {
   if (location === 'body') {
     const body = replaceNestedValue(request.body, keys, value);
@@ -42,7 +43,7 @@ export function replaceField(
   const name = String(keys[0]);
   if (location === 'path') {
     const index = operation.path.split('/').indexOf(`{${name}}`);
-    segments[index] = encodeURIComponent(value);
+    segments[index] = encodeURIComponent(String(value));
   } else {
     query.set(name, String(value));
   }

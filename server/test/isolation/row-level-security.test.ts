@@ -4,8 +4,9 @@ import {
   createClosedOrder,
   createOpenOrder,
 } from '../support/order-factories.js';
+import { createDeliveredOrder } from '../support/run-factories.js';
 import { createTestTenant } from '../support/tenant-factories.js';
-import type { TestClient } from '../support/test-client.js';
+import { getSuccessBody, type TestClient } from '../support/test-client.js';
 import { useTestServer } from '../support/test-server.js';
 import { runAsMember } from './member-transaction.js';
 
@@ -90,6 +91,16 @@ it('prevents a customer from changing the lines of a closed order', async () => 
       sql`update order_lines set ordered_qty = 9`,
     ),
   ).toBe(0);
+});
+
+it("prevents staff from deleting a document's PDF", async () => {
+  const tenant = await createTestTenant(server);
+  const { documents } = await createDeliveredOrder(tenant);
+  await getSuccessBody(tenant.staff.get(`/documents/${documents[0].id}`));
+
+  await countRowsAsMember(tenant.staff, sql`delete from files`);
+
+  expect(await countRowsAsMember(tenant.staff, sql`select from files`)).toBe(1);
 });
 
 it.each([

@@ -10,13 +10,20 @@ async function listTablesWithColumn(server: TestServer, columnName: string) {
   return rows.map(row => row.name);
 }
 
-/** Returns, as JSON text, every row of every table in which `columnName` equals `id`. */
-async function readRows(server: TestServer, columnName: string, id: string) {
+/** Returns, as JSON text, row `id` of `ownerTable` and every row in which `columnName` equals `id`. */
+async function readRows(
+  server: TestServer,
+  ownerTable: string,
+  columnName: string,
+  id: string,
+) {
+  const selectRows = (table: string, column: string) =>
+    sql`select to_jsonb(t)::text as json from ${sql.id(table)} t where ${sql.id(column)} = ${id}`;
   const tables = await listTablesWithColumn(server, columnName);
-  const selects = tables.map(
-    table =>
-      sql`select to_jsonb(t)::text as json from ${sql.id(table)} t where ${sql.id(columnName)} = ${id}`,
-  );
+  const selects = [
+    selectRows(ownerTable, 'id'),
+    ...tables.map(table => selectRows(table, columnName)),
+  ];
   const { rows } = await sql<{
     json: string;
   }>`${sql.join(selects, sql` union all `)} order by 1`.execute(
@@ -26,11 +33,11 @@ async function readRows(server: TestServer, columnName: string, id: string) {
 }
 
 export function readSupplierRows({ server, supplierId }: TestTenant) {
-  return readRows(server, 'supplier_id', supplierId);
+  return readRows(server, 'suppliers', 'supplier_id', supplierId);
 }
 
 export function readCustomerRows({ server, customerId }: TestTenant) {
-  return readRows(server, 'customer_id', customerId);
+  return readRows(server, 'customers', 'customer_id', customerId);
 }
 
 export function findLeakedIds(rows: string[], body: unknown) {

@@ -141,7 +141,7 @@ it('denies the sample row of every table to every outsider', async () => {
 });
 
 describe('the isolation check', () => {
-  // Dropping a single permissive policy denies access, which fails the route cases instead.
+  // Dropping a single permissive policy denies access, which policy-removal.test.ts detects.
   it('fails for each table whose policies are disabled', async () => {
     const policies = await listPolicies(server);
     for (const tableName of new Set(policies.map(policy => policy.tableName))) {

@@ -133,6 +133,45 @@ it('gives every invoice a total that equals the sum of its delivered lines', asy
   await fc.assert(property, { seed: SEED, numRuns: 40 });
 });
 
+it('invoices loose goods at their delivered weight', async () => {
+  const property = fc.asyncProperty(
+    createLineArbitrary(1),
+    fc.integer({ min: 1, max: 50_000 }),
+    fc.nat(5_000),
+    async (
+      { unitPriceMinor, vatRate, orderedQty },
+      deliveredGrams,
+      shortGrams,
+    ) => {
+      const tenant = await createTestTenant(server);
+      const product = await createWeighedProduct(tenant, {
+        unit: 'kg',
+        unitPriceMinor,
+        vatRate,
+      });
+      const netMinor = divideHalfUp(unitPriceMinor * deliveredGrams, 1000);
+
+      await createDeliveredOrder(tenant, {
+        lines: [createRequestedLine(product, orderedQty)],
+        lineEdits: [
+          {
+            productId: product.id,
+            actualWeightKg: (deliveredGrams + shortGrams) / 1000,
+          },
+        ],
+        deliveredQuantities: [deliveredGrams / 1000],
+      });
+
+      const [invoice] = await listDocuments(tenant, 'invoice');
+      expect(invoice.totalMinor).toBe(
+        netMinor + divideHalfUp(netMinor * vatRate, 100),
+      );
+    },
+  );
+
+  await fc.assert(property, { seed: SEED, numRuns: 20 });
+});
+
 it('reverses exactly the invoice total when a line is credited one unit at a time', async () => {
   const property = fc.asyncProperty(createLineArbitrary(2), async line => {
     const tenant = await createTestTenant(server);

@@ -51,7 +51,9 @@ export const cases: RouteCases = {
         createPlacement(tenant, { lines: await createLines(other) }),
       repeatedFromId: async (tenant, other) =>
         createPlacement(tenant, {
-          repeatedFromId: (await createOpenOrder(other)).id,
+          repeatedFromId: (
+            await createOpenOrder(other, { deliveryDate: '2027-01-13' })
+          ).id,
         }),
     },
   },

@@ -16,11 +16,12 @@ function createReviewCase(
 ): MemberRouteCase {
   async function createRequest(tenant: TestTenant, lineOverrides = {}) {
     const { id, version, lines } = await createClosedOrder(tenant);
-    const { productId, unitPriceMinor } = lines[0];
+    const { id: productId, unitPriceMinor } = await createTestProduct(tenant);
     const edit = {
       productId,
       unitPriceMinor,
       approvedQty: 1,
+      substitutesProductId: lines[0].productId,
       ...lineOverrides,
     };
     return {
