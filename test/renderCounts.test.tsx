@@ -77,6 +77,16 @@ it('renders no other line or button on a weight keystroke', async () => {
   expect(texts).not.toContain('Cancel order');
 });
 
+it('renders the review once on its first change', async () => {
+  await openOrderReview({ lines: [createWeighedLine({ name: 'Lamb' })] });
+
+  const texts = await recordTextRenders(() =>
+    enterText('Weight for Lamb', '2'),
+  );
+
+  expect(texts.filter(text => text === '1 of 1 weighed')).toHaveLength(1);
+});
+
 it('renders each date and product once when a day opens', async () => {
   await launchAsStaff({ lines: [createWeighedLine({ name: 'Lamb' })] });
   await pressControl(/^Tomorrow/);

@@ -1,6 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { Button, Header, Screen } from '../../design-system';
+import {
+  Button,
+  Header,
+  Screen,
+  UnsavedChangesGuard,
+} from '../../design-system';
 import { formatDate } from '../../domain/dates';
 import { sumLineAmounts } from '../../domain/lineAmounts';
 import { formatDestination } from '../../domain/orderNames';
@@ -110,6 +115,10 @@ export function OrderReview({
         )
       }
     >
+      <UnsavedChangesGuard
+        ref={review.guardRef}
+        hasUnsavedChanges={draft.hasChanges}
+      />
       <ReviewLineList review={review} notice={notice} />
     </Screen>
   );

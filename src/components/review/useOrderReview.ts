@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { type RefObject, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import {
   type Order,
@@ -8,7 +8,7 @@ import {
   useSaveOrderReviewMutation,
 } from '../../api/api.generated';
 import type { QueryState } from '../../api/QueryState';
-import { useToast, useUnsavedChangesGuard } from '../../design-system';
+import { type UnsavedChangesGuardHandle, useToast } from '../../design-system';
 import { useCancelOrder } from '../orders/useCancelOrder';
 import { type ReviewDraft, useReviewDraft } from './useReviewDraft';
 
@@ -19,6 +19,7 @@ export interface OrderReviewState {
   /** The version of the order that the draft is based on. */
   order: Order | undefined;
   draft: ReviewDraft;
+  guardRef: RefObject<UnsavedChangesGuardHandle | null>;
   pendingAction: ReviewAction | undefined;
   failure: { action: ReviewAction; error: unknown } | undefined;
   /** Resolves to true once the server has the draft. */
@@ -48,7 +49,7 @@ export function useOrderReview(
   const [failure, setFailure] = useState<OrderReviewState['failure']>();
   const draft = useReviewDraft(order?.lines ?? []);
   const hasUnsavedChanges = draft.hasChanges && order?.status === 'closed';
-  const markSaved = useUnsavedChangesGuard(hasUnsavedChanges);
+  const guardRef = useRef<UnsavedChangesGuardHandle>(null);
 
   // Unsaved changes stay on the version they were made to, so the server can detect a conflict.
   const latestOrder = query.currentData;
@@ -86,7 +87,7 @@ export function useOrderReview(
     draft.clearChanges();
     if (isApproval) {
       Keyboard.dismiss();
-      markSaved();
+      guardRef.current?.markSaved();
       onApproved?.(data);
     } else {
       showToast('Saved');
@@ -112,7 +113,7 @@ export function useOrderReview(
   async function cancelOrder(): Promise<void> {
     if (order && (await confirmCancellation(order))) {
       setOrder({ ...order, status: 'cancelled' });
-      markSaved();
+      guardRef.current?.markSaved();
       onCancelled?.();
     }
   }
@@ -121,6 +122,7 @@ export function useOrderReview(
     query,
     order,
     draft,
+    guardRef,
     pendingAction,
     failure,
     submitDraft,

@@ -2,10 +2,12 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import {
   createContext,
   type ReactNode,
+  type Ref,
   type RefObject,
   useCallback,
   useContext,
   useEffect,
+  useImperativeHandle,
   useRef,
   useState,
 } from 'react';
@@ -78,4 +80,24 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): () => void {
   return function markSaved() {
     isUnsavedRef.current = false;
   };
+}
+
+export interface UnsavedChangesGuardHandle {
+  markSaved: () => void;
+}
+
+/**
+ * useUnsavedChangesGuard as a component, for a screen that is slow to render. The hook renders its
+ * caller a second time whenever `hasUnsavedChanges` changes.
+ */
+export function UnsavedChangesGuard({
+  ref,
+  hasUnsavedChanges,
+}: {
+  ref: Ref<UnsavedChangesGuardHandle>;
+  hasUnsavedChanges: boolean;
+}): ReactNode {
+  const markSaved = useUnsavedChangesGuard(hasUnsavedChanges);
+  useImperativeHandle(ref, () => ({ markSaved }));
+  return null;
 }
