@@ -18,7 +18,10 @@ export function renderPickList({
   productTotalJsonRows,
   ...pickList
 }: PickListTask): Promise<Buffer> {
-  const lines: PickListLine[] = lineJsonRows.map(json => JSON.parse(json));
+  // Emptying the array lets its text be collected while the pages render.
+  const lines: PickListLine[] = lineJsonRows
+    .splice(0)
+    .map(json => JSON.parse(json));
   const table =
     pickList.groupBy === 'product'
       ? createProductTable(

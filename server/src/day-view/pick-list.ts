@@ -79,12 +79,26 @@ function createLineRow(
   };
 }
 
+/** Creates each group's rows when they are iterated, so that a long list never holds them all. */
+function createRowsLazily<Group>(
+  groups: Group[],
+  createGroupRows: (group: Group) => PdfRow[],
+): Iterable<PdfRow> {
+  return {
+    *[Symbol.iterator]() {
+      for (const group of groups) {
+        yield* createGroupRows(group);
+      }
+    },
+  };
+}
+
 export function createProductTable(
   products: ProductTotal[],
   lines: PickListLine[],
 ): PdfTableBlock {
   const linesByProductId = Map.groupBy(lines, line => line.productId);
-  const rows = products.flatMap(product => {
+  const rows = createRowsLazily(products, product => {
     const productLines = (linesByProductId.get(product.productId) ?? []).filter(
       line => line.unit === product.unit,
     );
@@ -120,29 +134,35 @@ export function createProductTable(
 
 export function createCustomerTable(lines: PickListLine[]): PdfTableBlock {
   const linesByOrderNumber = Map.groupBy(lines, line => line.orderNumber);
-  const rows = [...linesByOrderNumber.values()].flatMap(orderLines => {
-    const [firstLine] = orderLines;
-    const heading: PdfRow = {
-      isHeading: true,
-      cells: [
-        '',
-        {
-          text: firstLine.siteName,
-          details: [formatCustomer(firstLine), formatNote(firstLine.orderNote)],
-        },
-        `Order ${firstLine.orderNumber}`,
-        '',
-        '',
-        '',
-      ],
-    };
-    return [
-      heading,
-      ...orderLines.map(line =>
-        createLineRow(line, line.name, line.packSize, line.sku),
-      ),
-    ];
-  });
+  const rows = createRowsLazily(
+    [...linesByOrderNumber.values()],
+    orderLines => {
+      const [firstLine] = orderLines;
+      const heading: PdfRow = {
+        isHeading: true,
+        cells: [
+          '',
+          {
+            text: firstLine.siteName,
+            details: [
+              formatCustomer(firstLine),
+              formatNote(firstLine.orderNote),
+            ],
+          },
+          `Order ${firstLine.orderNumber}`,
+          '',
+          '',
+          '',
+        ],
+      };
+      return [
+        heading,
+        ...orderLines.map(line =>
+          createLineRow(line, line.name, line.packSize, line.sku),
+        ),
+      ];
+    },
+  );
   return {
     type: 'table',
     columns: createColumns('Customer and product', 'Order, SKU'),

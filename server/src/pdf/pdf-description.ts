@@ -49,7 +49,8 @@ export interface PdfNoteBlock {
 export interface PdfTableBlock {
   type: 'table';
   columns: PdfColumn[];
-  rows: PdfRow[];
+  /** Iterated several times. Only an array can be sent to a worker thread. */
+  rows: Iterable<PdfRow>;
 }
 
 export interface PdfColumn {

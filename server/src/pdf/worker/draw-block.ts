@@ -7,7 +7,7 @@ import type {
   PdfSignatureBlock,
   PdfTotalsBlock,
 } from '../pdf-description.js';
-import { drawTable, layOutTable, measureTable } from './draw-table.js';
+import { drawTable } from './draw-table.js';
 import {
   type Column,
   createParagraphs,
@@ -17,6 +17,7 @@ import {
   type Paragraph,
   splitColumn,
 } from './page-writer.js';
+import { layOutTable, measureTable } from './table-layout.js';
 import { COLORS, PAGE, TEXT_STYLES, type TextStyle } from './theme.js';
 
 const COLUMN_GAP = 16;
