@@ -90,7 +90,7 @@ test('offers', async ({ page, recorder }) => {
   await recorder.captureSavingStates('offer', 'Save offer');
   await fillField(page, 'Offer price', '99');
   await recorder.captureDialog('offer-higher-price-dialog', 'Save offer');
-  await selectRadio(page, 'Chosen customers');
+  await selectRadio(page, 'Only some');
   await recorder.captureDialog('offer-customers-dialog', /^Customers:/);
   await discardChanges(page);
   await pressButton(page, 'Add offer');
