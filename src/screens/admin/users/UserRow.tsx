@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { SupplierUser } from '../../../api/api.generated';
 import { describeAccess } from '../../../components/account/describeAccess';
 import { RoleTile } from '../../../components/account/RoleTile';
-import { Badge, ListRow, Row, Text } from '../../../design-system';
+import { Badge, ListRow, Row, Text, useIsNarrow } from '../../../design-system';
 import { useActiveContext } from '../../../hooks/useActiveContext';
 import { USER_STATUSES } from './userStatuses';
 
@@ -15,11 +15,12 @@ interface UserRowProps {
 
 export function UserRow({ user, ...rowProps }: UserRowProps): ReactNode {
   const { membership } = useActiveContext();
+  const isNarrow = useIsNarrow();
   const { label, tone } = USER_STATUSES[user.status];
   const title = user.displayName ?? user.email;
   return (
     <ListRow
-      leading={<RoleTile role={user.role} />}
+      leading={!isNarrow && <RoleTile role={user.role} />}
       title={title}
       accessibilityDetails={[
         describeAccess(user),

@@ -12,7 +12,12 @@ import {
 } from '../../../api/api.generated';
 import type { QueryState } from '../../../api/QueryState';
 import { filterOrders } from '../../../domain/orderNames';
-import { motion, type Selection, useSelection } from '../../../design-system';
+import {
+  motion,
+  type Selection,
+  useIsNarrow,
+  useSelection,
+} from '../../../design-system';
 import { useLivePolling } from '../../../hooks/useLivePolling';
 import type { TabRoutes } from '../../../navigation/routeParams';
 
@@ -41,6 +46,7 @@ export function useReviewQueue(): ReviewQueueState {
   const navigation = useNavigation();
   const { params } = useRoute<RouteProp<TabRoutes, 'Review'>>();
   const query = useGetReviewQueueQuery(undefined, useLivePolling());
+  const isNarrow = useIsNarrow();
   const selection = useSelection();
   const [searchText, setSearchText] = useState<string | null>(null);
   const [approvedOrder, setApprovedOrder] = useState<Order>();
@@ -79,7 +85,7 @@ export function useReviewQueue(): ReviewQueueState {
     selection,
     selectedPosition:
       selectedIndex >= 0
-        ? `${selectedIndex + 1} of ${orders.length} to review`
+        ? `${selectedIndex + 1} of ${orders.length}${isNarrow ? '' : ' to review'}`
         : undefined,
     approvedOrder,
     isApprovalPaused,
