@@ -43,7 +43,8 @@ export function SearchField({
   useEffect(() => {
     if (pendingText !== undefined && pendingText === shownText) {
       reportText(pendingText);
-      setPendingText(undefined);
+      // A newer keystroke can be queued before this effect runs.
+      setPendingText(text => (text === pendingText ? undefined : text));
     }
   }, [pendingText, shownText]);
 
