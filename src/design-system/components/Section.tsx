@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsLargeText } from '../layout/useIsLargeText';
 import { spacing } from '../tokens/layout';
 import { Row } from './Flex';
 import { Text } from './Text';
@@ -29,8 +30,15 @@ interface ValueRowProps {
 
 /** A label with its right-aligned value, as in a list of totals. */
 export function ValueRow({ label, value, isTotal }: ValueRowProps): ReactNode {
+  // A large value that does not fit beside the label moves under it.
+  const canWrap = useIsLargeText();
   return (
-    <Row justify="space-between" align="baseline" gap="lg">
+    <Row
+      wrap={canWrap}
+      justify="space-between"
+      align="baseline"
+      gap={canWrap ? 'xs' : 'lg'}
+    >
       <Text
         variant={isTotal ? 'bodyStrong' : 'body'}
         color={isTotal ? 'text' : 'textSecondary'}
@@ -41,8 +49,9 @@ export function ValueRow({ label, value, isTotal }: ValueRowProps): ReactNode {
       <Text
         variant={isTotal ? 'title' : 'bodyMedium'}
         color={isTotal ? 'brand' : 'text'}
-        align="right"
-        fill
+        align={canWrap ? undefined : 'right'}
+        fill={!canWrap}
+        style={styles.value}
       >
         {value}
       </Text>
@@ -53,4 +62,5 @@ export function ValueRow({ label, value, isTotal }: ValueRowProps): ReactNode {
 const styles = StyleSheet.create({
   title: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs },
   label: { maxWidth: '60%' },
+  value: { flexShrink: 1 },
 });

@@ -78,8 +78,8 @@ function describeBalance({
 }: CreditableLine): string {
   return [
     `${formatCount(invoicedQty, unit)} invoiced`,
-    creditedQty > 0 && `${formatQuantity(creditedQty)} credited`,
-    pendingQty > 0 && `${formatQuantity(pendingQty)} reported`,
+    creditedQty > 0 && `${formatQuantity(creditedQty)}\u00a0credited`,
+    pendingQty > 0 && `${formatQuantity(pendingQty)}\u00a0reported`,
   ]
     .filter(Boolean)
     .join(' · ');
