@@ -17,6 +17,7 @@ import {
   Row,
   spacing,
   Text,
+  useIsShort,
   useIsWide,
 } from '../design-system';
 
@@ -58,7 +59,7 @@ function Masthead(): ReactNode {
   );
 }
 
-/** The night sky and the name, over a panel that holds a signed-out screen's form. */
+/** The night sky and the name, above a panel with a signed-out screen's form, or in landscape beside it. */
 export function AuthLayout({
   title,
   description,
@@ -67,6 +68,7 @@ export function AuthLayout({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  const isSideBySide = useIsShort() && isWide;
   const isFocused = useIsFocused();
   const goBack = useContext(BackActionContext);
   const sky = <Gradient stopColors={gradients.nightSky} direction="vertical" />;
@@ -78,11 +80,15 @@ export function AuthLayout({
         bottomOffset={KEYBOARD_CLEARANCE}
         bounces={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, isWide && styles.centred]}
+        contentContainerStyle={[
+          styles.content,
+          isWide && styles.centred,
+          isSideBySide && styles.sideBySide,
+        ]}
       >
         <Column
           align="center"
-          justify="flex-end"
+          justify={isSideBySide ? 'center' : 'flex-end'}
           style={[
             !isWide && styles.narrowMasthead,
             { paddingTop: insets.top + spacing.lg },
@@ -92,13 +98,17 @@ export function AuthLayout({
           <Masthead />
         </Column>
         <Column
-          gap="lg"
-          padding="xl"
+          gap={isSideBySide ? 'md' : 'lg'}
+          padding={isSideBySide ? 'lg' : 'xl'}
           style={[
             styles.panel,
             isWide
               ? styles.widePanel
               : { paddingBottom: insets.bottom + spacing.xxl },
+            isSideBySide && [
+              styles.sidePanel,
+              { marginTop: insets.top + spacing.md },
+            ],
           ]}
         >
           <Row gap="md">
@@ -123,6 +133,7 @@ const useStyles = createStylesHook(colors => ({
   background: { backgroundColor: colors.night },
   content: { flexGrow: 1 },
   centred: { justifyContent: 'center' },
+  sideBySide: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxl },
   // The sky continues behind the panel's rounded corners.
   narrowMasthead: {
     flexGrow: 1,
@@ -143,4 +154,5 @@ const useStyles = createStylesHook(colors => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
+  sidePanel: { width: 420, borderRadius: radius.bar },
 }));
