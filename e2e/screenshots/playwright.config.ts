@@ -14,7 +14,8 @@ export default defineConfig(e2eConfig, {
     },
   ],
   fullyParallel: true,
-  workers: '100%',
+  // A worker waits for animation frames, so one for each core would leave the cores partly idle.
+  workers: '150%',
   timeout: 600_000,
   expect: { timeout: 60_000 },
   use: {

@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { test as baseTest, expect } from '@playwright/test';
 import { preview } from 'vite';
@@ -19,7 +20,7 @@ export const VITE_OPTIONS = {
 export const test = baseTest.extend({
   hasDemoData: [true, { option: true }],
 
-  async backend({ hasDemoData }, provide) {
+  async backend({ hasDemoData }, provide, { project }) {
     const databaseUrl = await createTemporaryDatabase(
       hasDemoData
         ? process.env.DEMO_TEMPLATE_URL
@@ -30,6 +31,7 @@ export const test = baseTest.extend({
       DATABASE_URL: databaseUrl,
       SMTP_URL: inbox.url,
       LOG_LEVEL: 'error',
+      NODE_COMPILE_CACHE: join(project.outputDir, 'compile-cache'),
       MAIL_FROM: 'orders@dawnrun.example',
       OPERATOR_NAME: 'Test Operator Ltd',
       OPERATOR_EMAIL: 'privacy@dawnrun.example',

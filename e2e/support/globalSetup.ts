@@ -8,13 +8,16 @@ import { runServerScript } from './serverProcess';
 
 /** Builds the server and the preview, and prepares the two databases that tests copy. */
 export default async function prepareBuildsAndTemplates() {
-  await Promise.all([runServerScript(['build']), build(VITE_OPTIONS)]);
-
   const emptyUrl = (process.env.EMPTY_TEMPLATE_URL =
     await createTemporaryDatabase());
   const demoUrl = (process.env.DEMO_TEMPLATE_URL =
     await createTemporaryDatabase());
-  await runServerScript(['migrate'], { DATABASE_URL: emptyUrl });
-  await runServerScript(['dev:database'], { DATABASE_URL: demoUrl });
+  await Promise.all([
+    build(VITE_OPTIONS),
+    runServerScript(['dev:database'], { DATABASE_URL: demoUrl }),
+    runServerScript(['build']).then(() =>
+      runServerScript(['migrate'], { DATABASE_URL: emptyUrl }),
+    ),
+  ]);
   return () => Promise.all([dropDatabase(emptyUrl), dropDatabase(demoUrl)]);
 }

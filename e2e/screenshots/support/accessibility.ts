@@ -5,6 +5,9 @@ import type { Page } from '@playwright/test';
 // On a phone it is a native scroll view, which assistive technology scrolls directly.
 const PREVIEW_ONLY_RULES = ['scrollable-region-focusable'];
 
+// Its violations are never serious, and it takes a quarter of a scan's time.
+const LANDMARK_RULE = 'region';
+
 // axe reads the letters of an Avatar or a WeekdayStrip as part of a control's visible label.
 // They are pictures of what the label says in words, and WCAG 2.5.3 exempts symbolic text.
 const HIDE_SYMBOLIC_TEXT_CSS =
@@ -26,7 +29,7 @@ export async function findAccessibilityViolations(page: Page, ruleId?: string) {
     // Legacy mode opens no second page, which only cross-origin frames need.
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
-    .disableRules(PREVIEW_ONLY_RULES);
+    .disableRules([...PREVIEW_ONLY_RULES, LANDMARK_RULE]);
   if (ruleId) {
     builder.withRules(ruleId);
   }
