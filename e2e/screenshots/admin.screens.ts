@@ -23,7 +23,7 @@ test('admin home and business details', async ({ page, recorder }) => {
   await recorder.captureSavingStates(
     'business-details',
     'Save details',
-    'INVOICE_NUMBER_LOCKED',
+    'RECORD_CHANGED',
   );
   await recorder.captureToast(
     'business-details-saved',

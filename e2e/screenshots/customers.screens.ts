@@ -81,7 +81,11 @@ test('customer forms', async ({ page, recorder }) => {
   await toggleSwitch(page, /^Only on certain days/);
   await page.getByRole('checkbox', { name: 'Tuesday' }).click();
   await recorder.captureState('trading-terms');
-  await recorder.captureSavingStates('trading-terms', 'Save terms');
+  await recorder.captureSavingStates(
+    'trading-terms',
+    'Save terms',
+    'RECORD_CHANGED',
+  );
   await discardChanges(page);
 
   await pressButton(page, 'Edit customer');
@@ -89,7 +93,7 @@ test('customer forms', async ({ page, recorder }) => {
   await recorder.captureSavingStates(
     'customer-edit',
     'Save customer',
-    'NAME_TAKEN',
+    'RECORD_CHANGED',
   );
   await pressButton(page, 'Back');
   await pressButton(page, /^Edit The Anchor/);

@@ -22,7 +22,11 @@ test('weekly pattern', async ({ api, page, recorder }) => {
     'delivery-pattern-by-weekday',
     page.getByText('Tuesday closes'),
   );
-  await recorder.captureSavingStates('delivery-pattern', 'Save delivery days');
+  await recorder.captureSavingStates(
+    'delivery-pattern',
+    'Save delivery days',
+    'RECORD_CHANGED',
+  );
   await api.overrideResponse('/delivery-schedule/pattern', {
     keptDates: ['2030-01-06', '2030-01-13'],
   });

@@ -121,6 +121,6 @@ test('driver with unreadable storage', async ({ page, recorder }) => {
     };
   });
   await signIn(page, DRIVER_EMAIL);
-  await expectText(page, 'Can’t read this phone’s storage');
+  await expectText(page, 'Your saved deliveries didn’t load.');
   await recorder.captureState('driver-run-storage-error');
 });

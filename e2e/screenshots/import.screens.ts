@@ -18,13 +18,17 @@ The Lamplighters,Ruth Adeyemi,Shirehampton,3 Station Road,Bristol,BS11 9XA
 Gorge Coffee,Tom Reilly,Clifton,18 The Mall,Bristol,BS8 4DR
 Gorge Coffee,Tom Reilly,Bedminster,52 North Street,Bristol,none`;
 
-async function chooseCsvFile(page: Page, content: string) {
+async function chooseCsvFile(
+  page: Page,
+  content: string,
+  name = 'Spring prices.csv',
+) {
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, 'Choose a file');
   await (
     await fileChooser
   ).setFiles({
-    name: 'Spring prices.csv',
+    name,
     mimeType: 'text/csv',
     buffer: Buffer.from(content),
   });
@@ -57,7 +61,7 @@ test('customer import', async ({ page, recorder }) => {
   await openAdmin(page);
   await pressButton(page, /^Import customers/);
   await recorder.captureState('customer-import-file');
-  await chooseCsvFile(page, CUSTOMERS_CSV);
+  await chooseCsvFile(page, CUSTOMERS_CSV, 'Customers.csv');
   await expectText(page, 'Match the columns');
   await recorder.captureState('customer-import-columns');
   await pressButton(page, 'Preview');

@@ -6,6 +6,7 @@ import {
   fillField,
   openTab,
   pressButton,
+  pressDialogButton,
   pressFirstButton,
   selectRadio,
   signIn,
@@ -34,7 +35,11 @@ test('catalogue', async ({ page, recorder }) => {
 
   await selectRadio(page, 'Offers');
   await recorder.captureState('catalogue-offers');
+  await page.route('**/catalogue/products/*', route => route.abort());
   await pressFirstButton(page, /^Offer, /);
+  await recorder.captureState('catalogue-product-sheet-error');
+  await page.unroute('**/catalogue/products/*');
+  await pressDialogButton(page, 'Retry');
   await recorder.captureState('catalogue-product-sheet');
   await pressButton(page, 'Close');
   await fillField(page, /^Search \d+ products/, 'zzz');
@@ -88,4 +93,26 @@ test('basket and order edit', async ({ page, recorder }) => {
   });
   await pressButton(page, 'Add products');
   await recorder.captureState('order-edit-catalogue');
+});
+
+test('adding to an open order', async ({ page, recorder }) => {
+  await signIn(page, CUSTOMER_EMAIL);
+  await addUsualProducts(page, 4);
+  await openTab(page, 'Basket');
+  await pressButton(page, 'Place order');
+  await pressButton(page, 'Done');
+  await openTab(page, 'Catalogue');
+  await addUsualProducts(page, 1);
+  await recorder.captureState('catalogue-with-open-order');
+  await openTab(page, 'Basket');
+  await pressButton(page, 'Add to order');
+  await recorder.captureState('order-edit-basket-offer');
+
+  for (let index = 0; index < 4; index += 1) {
+    await pressFirstButton(page, /^Quantity of/);
+    await fillField(page, 'Quantity', '0');
+    await pressButton(page, 'Done');
+  }
+  await expectText(page, 'Nothing left on this order');
+  await recorder.captureState('order-edit-empty');
 });

@@ -36,6 +36,11 @@ test('orders', async ({ api, page, recorder, request }) => {
     page.getByText('Site', { exact: true }),
   );
   await pressButton(page, 'Back');
+  await selectRadio(page, 'Cancelled');
+  await api.waitUntilIdle();
+  await pressFirstButton(page, /^Details of order/);
+  await recorder.captureState('order-cancelled');
+  await pressButton(page, 'Back');
   await pressButton(page, 'Search orders');
   await fillField(page, 'Product, order or PO number', 'zzz');
   await expectText(page, 'No matching orders');

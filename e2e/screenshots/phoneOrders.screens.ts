@@ -59,6 +59,11 @@ test('order warnings', async ({ api, page, recorder }) => {
   }));
   await recorder.captureDialog('basket-second-order-dialog', 'Place order');
 
+  await api.overrideResponse('/ordering-terms', ({ deliveryDates }) => ({
+    deliveryDates: deliveryDates.slice(-1),
+  }));
+  await recorder.captureDialog('basket-missed-date-dialog', 'Place order');
+
   await api.restoreResponses();
   await api.setResponder(respondWithPriceChange, isMutation);
   await recorder.captureDialog('basket-price-change-dialog', 'Place order');

@@ -27,6 +27,12 @@ test('price lists', async ({ page, recorder }) => {
   await recorder.captureState('price-list-draft');
   await recorder.captureSavingStates('price-list', /^Save \d/);
   await recorder.captureToast('price-list-saved', /^Save \d/, 'prices saved');
+  await page
+    .getByLabel(/^Price (of|for) /)
+    .first()
+    .fill('1.234');
+  await pressButton(page, /^Save \d/);
+  await recorder.captureState('price-list-field-errors');
 });
 
 test('price list options', async ({ page, recorder }) => {
@@ -87,7 +93,7 @@ test('offers', async ({ page, recorder }) => {
   await recorder.captureQueryStates('offer', () => pressFirstButton(page, /£/));
   await recorder.captureState('offer-end', page.getByLabel('Delete offer'));
   await recorder.captureDialog('offer-delete-dialog', 'Delete offer');
-  await recorder.captureSavingStates('offer', 'Save offer');
+  await recorder.captureSavingStates('offer', 'Save offer', 'RECORD_CHANGED');
   await fillField(page, 'Offer price', '99');
   await recorder.captureDialog('offer-higher-price-dialog', 'Save offer');
   await selectRadio(page, 'Only some');

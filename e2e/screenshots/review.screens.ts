@@ -31,6 +31,13 @@ test('day view', async ({ page, recorder }) => {
     products: [],
     statusTotals: [],
   });
+  await pressButton(page, 'Pick list');
+  await page
+    .getByRole('img', { name: /Pick.list/i })
+    .first()
+    .waitFor();
+  await recorder.captureState('pick-list');
+  await pressButton(page, 'Back');
   await selectRadio(page, 'By customer');
   await recorder.captureState('day-by-customer');
   await pressButton(page, 'Search this day');

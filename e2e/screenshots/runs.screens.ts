@@ -23,13 +23,14 @@ test('run planning', async ({ page, recorder, request }) => {
   await pressFirstButton(page, /Order\s\d+/);
   await recorder.captureState('runs-order-sheet');
   await pressButton(page, 'Close');
-  await selectRadio(page, /^Tomorrow/);
-  await recorder.captureState('runs-unplanned');
   await recorder.captureSavingStates(
     'runs',
     'Plan like last time',
     'RUN_CHANGED',
   );
+  await pressButton(page, 'Reload');
+  await selectRadio(page, /^Tomorrow/);
+  await recorder.captureState('runs-unplanned');
 });
 
 test('new run', async ({ page, recorder }) => {
@@ -52,7 +53,14 @@ test('new run', async ({ page, recorder }) => {
   await pressButton(page, 'Back');
   await expectText(page, 'No stops yet');
   await recorder.captureState('run-detail-empty');
-  await recorder.captureDialog('run-edit-dialog', 'Change name or driver');
+  await pressButton(page, 'Change name or driver');
+  await recorder.captureState('run-edit-dialog');
+  await recorder.captureSavingStates(
+    'run-edit-dialog',
+    'Save',
+    'RECORD_CHANGED',
+  );
+  await pressButton(page, 'Close');
   await recorder.captureDialog('run-delete-dialog', 'Delete run');
   await recorder.captureVariant('run-detail-deleted', '/runs', { runs: [] });
 });

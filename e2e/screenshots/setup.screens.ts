@@ -37,6 +37,6 @@ test('new supplier', async ({ backend, page, recorder }) => {
   await pressButton(page, /^Price lists/);
   await pressFirstButton(page, /customers · /);
   await recorder.captureState('price-list-empty');
-  await pressButton(page, /^\d+\scustomers$/);
+  await pressButton(page, 'Add customers');
   await recorder.captureState('price-list-customers-empty');
 });

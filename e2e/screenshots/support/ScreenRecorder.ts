@@ -144,7 +144,10 @@ export class ScreenRecorder {
     await this.captureState(`${name}-saving`);
 
     await api.setResponder(route => route.abort(), isMutation);
-    await this.captureState(`${name}-save-failed`);
+    await this.captureState(
+      `${name}-save-failed`,
+      this.page.getByText('You’re offline.'),
+    );
 
     if (conflictCode) {
       await api.setResponder(
