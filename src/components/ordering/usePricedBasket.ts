@@ -18,11 +18,12 @@ import { type Basket, selectBasket } from '../../store/baskets/basketsSlice';
 import { useAppSelector } from '../../store/storeHooks';
 import { useBasketScope } from './BasketScope';
 
-/** What a catalogue product and an order line's snapshot have in common. */
+/** What a catalogue product and an order line's snapshot have in common, and the line's quantities. */
 export type BasketProduct = Pick<
   CatalogueProduct,
   keyof CatalogueProduct & keyof OrderLine
->;
+> &
+  Partial<Pick<OrderLine, 'orderedQty' | 'approvedQty' | 'actualWeightKg'>>;
 
 interface BasketPricing {
   /** The available lines, at the prices shown. */
@@ -52,10 +53,13 @@ const indexProducts = weakMapMemoize(
 );
 
 export function toBillableLine(
-  { unitPriceMinor, vatRate, soldByWeight, nominalWeightKg }: BasketProduct,
+  product: BasketProduct,
   line: BasketLine,
 ): BasketLine & BillableLine {
-  return { ...line, unitPriceMinor, vatRate, soldByWeight, nominalWeightKg };
+  // The server keeps a reviewed quantity and weight until the ordered quantity changes.
+  return line.orderedQty === product.orderedQty
+    ? { ...product, ...line }
+    : { ...product, ...line, approvedQty: null, actualWeightKg: null };
 }
 
 function priceLines(

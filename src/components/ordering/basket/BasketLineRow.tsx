@@ -4,8 +4,13 @@ import { memo, type ReactNode } from 'react';
 import { Button, Icon, Row, Text, useDialogs } from '../../../design-system';
 import type { BasketLine } from '../../../domain/basketContent';
 import { MAX_NOTE_LENGTH } from '../../../domain/limits';
-import { calculateLineAmounts } from '../../../domain/lineAmounts';
-import { formatAmount, formatMoney } from '../../../domain/money';
+import {
+  type BillableLine,
+  calculateLineAmounts,
+  getBilledQty,
+} from '../../../domain/lineAmounts';
+import { formatAmount, formatUnitPrice } from '../../../domain/money';
+import { formatQuantity, formatWeight } from '../../../domain/quantities';
 import { lineChanged } from '../../../store/baskets/basketsSlice';
 import { useAppDispatch } from '../../../store/storeHooks';
 import { QuantityStepper } from '../../QuantityStepper';
@@ -20,6 +25,17 @@ interface BasketLineRowProps {
   /** Undefined when the product can no longer be ordered. */
   product: BasketProduct | undefined;
   isCompact: boolean;
+}
+
+function describePricing(line: BillableLine): string {
+  const price = formatUnitPrice(line);
+  const billedQty = getBilledQty(line);
+  if (line.actualWeightKg && billedQty > 0) {
+    return `${formatWeight(line.actualWeightKg)} at ${price}`;
+  }
+  return billedQty === line.orderedQty
+    ? `${price} each`
+    : `${formatQuantity(billedQty)} approved at ${price}`;
 }
 
 function BasketLineRowContent({
@@ -78,13 +94,10 @@ function BasketLineRowContent({
     );
   }
 
-  const { lineTotalMinor, isEstimate } = calculateLineAmounts(
-    toBillableLine(product, line),
-  );
+  const billableLine = toBillableLine(product, line);
+  const { lineTotalMinor, isEstimate } = calculateLineAmounts(billableLine);
   const amount = formatAmount(lineTotalMinor, isEstimate);
-  const pricing = isEstimate
-    ? WEIGHT_NOTICE
-    : `${formatMoney(product.unitPriceMinor)} each`;
+  const pricing = isEstimate ? WEIGHT_NOTICE : describePricing(billableLine);
   return (
     <ProductRowLayout
       product={product}

@@ -50,6 +50,29 @@ it('approves the typed weight without a conflict after Change order', async () =
   });
 });
 
+it('prices a weighed line by its weight in Change order', async () => {
+  await openReviewWithUnsavedWeight();
+  await pressControl('Order details');
+
+  await pressControl('Change order');
+
+  expect(
+    screen.getByLabelText('Beef mince, 2.35 kg at £8.00 / kg, £18.80'),
+  ).toBeOnTheScreen();
+});
+
+it('estimates a weighed line again when its quantity changes', async () => {
+  await openReviewWithUnsavedWeight();
+  await pressControl('Order details');
+  await pressControl('Change order');
+
+  await pressControl('Increase Beef mince');
+
+  expect(
+    screen.getByLabelText('Beef mince, charged on actual weight, est. £24.00'),
+  ).toBeOnTheScreen();
+});
+
 it('returns from the details to the review in the queue', async () => {
   await openOrderReview({});
   await pressControl('Order details');
