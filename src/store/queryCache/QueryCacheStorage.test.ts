@@ -104,6 +104,20 @@ it('keeps the 200 newest queries', async () => {
   expect(cacheKeys).not.toContain('age-200');
 });
 
+it('ignores format version 2, whose records have no revision', async () => {
+  const { cache, storage } = createCache();
+  await storage.setMany({
+    'queryCache:2:first:0:getBusinessDetails(undefined)': JSON.stringify({
+      fulfilledTimeStamp: Date.now(),
+    }),
+    'queryCache:2:first:1:getBusinessDetails(undefined)': JSON.stringify({
+      name: 'Harbour Foods',
+    }),
+  });
+
+  expect(await cache.readQueries('first')).toEqual({});
+});
+
 it('deletes other memberships and format versions, and no unrelated key', async () => {
   const { cache, storage } = createCache();
   await cache.writeQuery('kept', CACHE_KEY, createQuery());

@@ -3,8 +3,8 @@ import { CACHE_RETENTION_SECONDS } from '../../api/baseApi';
 import type { KeyValueStorage } from '../../device/KeyValueStorage';
 
 const KEY_PREFIX = 'queryCache:';
-/** Increment when a response changes incompatibly; entries of other versions are deleted. */
-const FORMAT_VERSION = 2;
+/** Increment when a response gains or changes a required field; entries of other versions are deleted. */
+const FORMAT_VERSION = 3;
 /** Android cannot read a row over 2 MB, and a UTF-16 code unit takes up to 3 bytes. */
 const MAX_CHUNK_LENGTH = 600_000;
 const MAX_ENTRY_COUNT = 200;
