@@ -8,6 +8,7 @@ import {
 import { createTestSchedule } from '../../../test/factories/scheduleFactories';
 import type { FakeApi } from '../../../test/fakeApi/createFakeApi';
 import { FakeApiError } from '../../../test/fakeApi/FakeApiServer';
+import type { FakeDevice } from '../../../test/fakeDevice/createFakeDevice';
 import { openBusinessDetails } from '../../../test/openBusinessDetails';
 import { openCustomers } from '../../../test/openCustomers';
 import { openDeliveryDays } from '../../../test/openDeliveryDays';
@@ -41,6 +42,11 @@ function changeOnServer(
     }
     return { ...record, keptDates: [] };
   });
+}
+
+async function triggerRefetch(form: { api: FakeApi; device: FakeDevice }) {
+  await setOnline(form.api, form.device, false);
+  await setOnline(form.api, form.device, true);
 }
 
 async function openCustomerForm(label: string) {
@@ -139,13 +145,27 @@ it.each<[string, string, () => Promise<OpenForm>]>([
 it('saves without a conflict when the refetch comes before the first edit', async () => {
   const form = await openCustomerForm('Edit customer');
   changeOnServer(form, CUSTOMER_ROUTE);
-  await setOnline(form.api, form.device, false);
-  await setOnline(form.api, form.device, true);
+  await triggerRefetch(form);
   await enterText('Notes', 'Mine');
 
   await pressControl('Save customer');
 
   expect(await screen.findByText('Customer saved')).toBeOnTheScreen();
+});
+
+it('reports a later conflict when Reload found the record already refetched', async () => {
+  const form = await openCustomerForm('Edit customer');
+  changeOnServer(form, CUSTOMER_ROUTE);
+  await pressControl('Save customer');
+  await triggerRefetch(form);
+  await pressControl('Reload');
+  await enterText('Notes', 'Mine');
+  form.record.revision = 'revision-3';
+  await triggerRefetch(form);
+
+  await pressControl('Save customer');
+
+  expect(screen.getByText(CONFLICT_MESSAGE)).toBeOnTheScreen();
 });
 
 describe('when a colleague saves during an edit', () => {
@@ -167,9 +187,7 @@ describe('when a colleague saves during an edit', () => {
   }
 
   it('reports the conflict even after a background refetch', async () => {
-    const { api, device } = await editOutdatedCustomer();
-    await setOnline(api, device, false);
-    await setOnline(api, device, true);
+    await triggerRefetch(await editOutdatedCustomer());
 
     await pressControl('Save customer');
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useDialogs } from '../../design-system';
 import {
@@ -41,16 +41,22 @@ export function useRecordSubmission<Values extends FieldValues, Output>(
   const dialogs = useDialogs();
   const { isDirty } = form.formState;
   const [baseRevision, setBaseRevision] = useState(latestRevision);
-  const [isReloading, setIsReloading] = useState(false);
+  const sentRevision = useRef<string>(undefined);
+  // After Reload, a refetch may replace this revision even though the form has edits.
+  const [rejectedRevision, setRejectedRevision] = useState<string>();
   const submission = useFormSubmission(
     form,
-    values => sendValues(values, baseRevision),
+    values => {
+      sentRevision.current = baseRevision;
+      return sendValues(values, baseRevision);
+    },
     fieldError,
   );
 
-  if (baseRevision !== latestRevision && (!isDirty || isReloading)) {
+  const canAdvance = !isDirty || baseRevision === rejectedRevision;
+  if (canAdvance && baseRevision !== latestRevision) {
     setBaseRevision(latestRevision);
-    setIsReloading(false);
+    setRejectedRevision(undefined);
   }
 
   function requestEditsChoice(): Promise<'keep' | 'discard' | undefined> {
@@ -74,7 +80,7 @@ export function useRecordSubmission<Values extends FieldValues, Output>(
       form.reset(undefined, CLEAR_EDITS);
     }
     submission.clearError();
-    setIsReloading(true);
+    setRejectedRevision(sentRevision.current);
     dispatch(dataInvalidated());
   }
 
