@@ -19,6 +19,8 @@ export interface EditorProps {
   id: string | undefined;
   onSaved: (id: string) => void;
   onDeleted: () => void;
+  /** Undefined for an existing item. */
+  onCancel: (() => void) | undefined;
 }
 
 interface EditorLayoutProps {
@@ -57,6 +59,7 @@ export function EditorLayout({
           id={id === NEW_ITEM_ID ? undefined : id}
           onSaved={savedId => selectId(isWide ? savedId : null)}
           onDeleted={closeDeletedItem}
+          onCancel={id === NEW_ITEM_ID ? () => selectId(null) : undefined}
         />
       )}
       placeholder={placeholder}

@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { ActionBar, Banner, Button, useIsShort } from '../../design-system';
+import {
+  ActionBar,
+  Banner,
+  Button,
+  useIsShort,
+  useIsWide,
+} from '../../design-system';
 import { ErrorBanner } from '../ErrorBanner';
 
 interface FormFooterProps {
@@ -11,6 +17,8 @@ interface FormFooterProps {
   onSubmit: () => Promise<void>;
   /** Offered after a conflict. */
   onReload?: () => unknown;
+  /** Offered in a wide window, where a detail pane has no Back button. */
+  onCancel?: () => unknown;
   secondaryButton?: ReactNode;
 }
 
@@ -22,10 +30,12 @@ export function FormFooter({
   isSaving,
   onSubmit,
   onReload,
+  onCancel,
   secondaryButton,
 }: FormFooterProps): ReactNode {
   // Above the keyboard of a short window, the banner would cover the invalid field.
   const isShort = useIsShort();
+  const isWide = useIsWide();
   return (
     <>
       {hasFieldErrors && !error && !isShort && (
@@ -33,6 +43,9 @@ export function FormFooter({
       )}
       <ErrorBanner error={error} onRetry={onSubmit} onReload={onReload} />
       <ActionBar>
+        {isWide && onCancel && (
+          <Button label="Cancel" variant="neutral" onPress={onCancel} />
+        )}
         {secondaryButton}
         <Button
           label={submitLabel}

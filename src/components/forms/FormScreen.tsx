@@ -19,6 +19,8 @@ interface FormScreenProps<Values extends FieldValues, Output, Result> {
   saveValues: (values: Output, revision: string | undefined) => Promise<Result>;
   /** Closes the form, without the question about unsaved changes. */
   onSaved: (result: Result) => void;
+  /** Closes the detail pane of a new record. */
+  onCancel?: () => unknown;
   /** A rejection with this code is shown beside its field instead. */
   fieldError?: FieldErrorMapping<Values>;
   secondaryButton?: ReactNode;
@@ -33,6 +35,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
   revision,
   saveValues,
   onSaved,
+  onCancel,
   fieldError,
   secondaryButton,
   children,
@@ -63,6 +66,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
           isSaving={isSubmitting}
           onSubmit={submitForm}
           onReload={reloadRecord}
+          onCancel={onCancel}
           secondaryButton={secondaryButton}
         />
       }

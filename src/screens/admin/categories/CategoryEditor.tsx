@@ -30,6 +30,7 @@ export function CategoryEditor(props: EditorProps): ReactNode {
           revision={category?.revision}
           saveValues={editor.saveCategory}
           onSaved={editor.handleSaved}
+          onCancel={props.onCancel}
           submitLabel="Save category"
           fieldError={{ code: 'NAME_TAKEN', name: 'name' }}
         >

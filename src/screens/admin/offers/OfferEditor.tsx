@@ -40,6 +40,7 @@ export function OfferEditor(props: EditorProps): ReactNode {
           revision={offer?.revision}
           saveValues={editor.saveOffer}
           onSaved={editor.handleSaved}
+          onCancel={props.onCancel}
           submitLabel="Save offer"
         >
           {product && <OfferPreview product={product} values={values} />}

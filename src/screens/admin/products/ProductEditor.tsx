@@ -39,6 +39,7 @@ export function ProductEditor(props: EditorProps): ReactNode {
           revision={product?.revision}
           saveValues={editor.saveProduct}
           onSaved={editor.handleSaved}
+          onCancel={props.onCancel}
           fieldError={{ code: 'SKU_TAKEN', name: 'sku' }}
           submitLabel="Save product"
         >

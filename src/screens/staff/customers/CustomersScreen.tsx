@@ -20,7 +20,10 @@ export function CustomersScreen(): ReactNode {
       }
       renderDetail={id =>
         id === NEW_CUSTOMER_ID ? (
-          <NewCustomerForm onCreated={selection.selectId} />
+          <NewCustomerForm
+            onCreated={selection.selectId}
+            onCancel={() => selection.selectId(null)}
+          />
         ) : (
           <CustomerDetail
             customerId={id}

@@ -37,8 +37,10 @@ function findMostUsedPriceList(
 
 export function NewCustomerForm({
   onCreated,
+  onCancel,
 }: {
   onCreated: (customerId: string) => void;
+  onCancel: () => void;
 }): ReactNode {
   const showToast = useToast();
   const [createCustomer] = useCreateCustomerMutation();
@@ -70,6 +72,7 @@ export function NewCustomerForm({
         showToast(`${customer.name} added`);
         onCreated(customer.id);
       }}
+      onCancel={onCancel}
     >
       <FormProvider {...form}>
         <RequiredCustomerFields />
