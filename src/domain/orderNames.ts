@@ -1,4 +1,4 @@
-import { normalizeText } from './textSearch';
+import { normalizeText } from '../design-system/normalizeText';
 
 interface Destination {
   customerName: string;

@@ -1,4 +1,5 @@
 import UFuzzy from '@leeoniya/ufuzzy';
+import { normalizeText } from '../design-system/normalizeText';
 
 const MIN_TYPO_TERM_LENGTH = 3;
 
@@ -21,15 +22,6 @@ const typoMatcher = new UFuzzy({
   toLower: text => text.toLowerCase(),
   compare: () => 0,
 });
-
-/** Removes case, accents and quotation marks, which iOS types as curly ones. */
-export function normalizeText(text: string): string {
-  return UFuzzy.latinize(text.toLowerCase())
-    .replace(/['‘’"“”]/g, '')
-    .replace(/[^ -~]/g, character =>
-      character.normalize('NFD').replace(/[\u0300-\u036f]/g, ''),
-    );
-}
 
 /** Matches the indexes of the texts that contain `term` or, when none does, `term` with one typo. */
 function createMatcher(

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +7,7 @@ import { Divider } from '../components/Card';
 import { ChoiceRow } from '../components/ChoiceRows';
 import { Text } from '../components/Text';
 import { SearchField } from '../fields/SearchField';
+import { normalizeText } from '../normalizeText';
 import { spacing } from '../tokens/layout';
 import { Dialog } from './Dialog';
 
@@ -32,12 +34,19 @@ interface OptionDialogProps<Value> {
   onClose: () => void;
 }
 
-/** Removes quotation marks, because iOS types curly ones. */
-function normalizeText(text: string): string {
-  return text
-    .trim()
-    .toLowerCase()
-    .replace(/['‘’"“”]/g, '');
+const getOptionText = weakMapMemoize(
+  ({ label, description = '' }: Option<unknown>) =>
+    normalizeText(`${label} ${description}`),
+);
+
+function filterOptions<Value>(
+  options: readonly Option<Value>[],
+  searchText: string,
+): readonly Option<Value>[] {
+  const term = normalizeText(searchText).trim();
+  return term === ''
+    ? options
+    : options.filter(option => getOptionText(option).includes(term));
 }
 
 export function OptionDialog<Value>({
@@ -52,12 +61,7 @@ export function OptionDialog<Value>({
 }: OptionDialogProps<Value>): ReactNode {
   const [searchText, setSearchText] = useState('');
   const matches =
-    searchOptions?.(searchText) ??
-    options.filter(({ label, description = '' }) =>
-      normalizeText(`${label} ${description}`).includes(
-        normalizeText(searchText),
-      ),
-    );
+    searchOptions?.(searchText) ?? filterOptions(options, searchText);
   const rowHeight = options.some(option => option.description || option.leading)
     ? 69
     : 57;
