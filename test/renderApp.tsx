@@ -84,3 +84,9 @@ export async function setOnline(
   await act(() => device.connectivity.setOnline(isOnline));
   await advanceTime(50);
 }
+
+/** Disconnects and reconnects, on which the visible screen refetches its queries. */
+export async function triggerRefetch(api: FakeApi, device: FakeDevice) {
+  await setOnline(api, device, false);
+  await setOnline(api, device, true);
+}

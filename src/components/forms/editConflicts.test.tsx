@@ -8,7 +8,6 @@ import {
 import { createTestSchedule } from '../../../test/factories/scheduleFactories';
 import type { FakeApi } from '../../../test/fakeApi/createFakeApi';
 import { FakeApiError } from '../../../test/fakeApi/FakeApiServer';
-import type { FakeDevice } from '../../../test/fakeDevice/createFakeDevice';
 import { openBusinessDetails } from '../../../test/openBusinessDetails';
 import { openCustomers } from '../../../test/openCustomers';
 import { openDeliveryDays } from '../../../test/openDeliveryDays';
@@ -16,7 +15,7 @@ import {
   enterText,
   launchSignedIn,
   pressControl,
-  setOnline,
+  triggerRefetch,
 } from '../../../test/renderApp';
 import { openRun } from '../../../test/runPlanActions';
 
@@ -42,11 +41,6 @@ function changeOnServer(
     }
     return { ...record, keptDates: [] };
   });
-}
-
-async function triggerRefetch(form: { api: FakeApi; device: FakeDevice }) {
-  await setOnline(form.api, form.device, false);
-  await setOnline(form.api, form.device, true);
 }
 
 async function openCustomerForm(label: string) {
@@ -145,7 +139,7 @@ it.each<[string, string, () => Promise<OpenForm>]>([
 it('saves without a conflict when the refetch comes before the first edit', async () => {
   const form = await openCustomerForm('Edit customer');
   changeOnServer(form, CUSTOMER_ROUTE);
-  await triggerRefetch(form);
+  await triggerRefetch(form.api, form.device);
   await enterText('Notes', 'Mine');
 
   await pressControl('Save customer');
@@ -157,11 +151,11 @@ it('reports a later conflict when Reload found the record already refetched', as
   const form = await openCustomerForm('Edit customer');
   changeOnServer(form, CUSTOMER_ROUTE);
   await pressControl('Save customer');
-  await triggerRefetch(form);
+  await triggerRefetch(form.api, form.device);
   await pressControl('Reload');
   await enterText('Notes', 'Mine');
   form.record.revision = 'revision-3';
-  await triggerRefetch(form);
+  await triggerRefetch(form.api, form.device);
 
   await pressControl('Save customer');
 
@@ -187,7 +181,8 @@ describe('when a colleague saves during an edit', () => {
   }
 
   it('reports the conflict even after a background refetch', async () => {
-    await triggerRefetch(await editOutdatedCustomer());
+    const { api, device } = await editOutdatedCustomer();
+    await triggerRefetch(api, device);
 
     await pressControl('Save customer');
 

@@ -6,13 +6,12 @@ import {
 } from '../../../../test/factories/productAdminFactories';
 import type { FakeApi } from '../../../../test/fakeApi/createFakeApi';
 import { FakeApiError } from '../../../../test/fakeApi/FakeApiServer';
-import type { FakeDevice } from '../../../../test/fakeDevice/createFakeDevice';
 import {
   enterText,
   launchSignedIn,
   pressControl,
   resizeWindow,
-  setOnline,
+  triggerRefetch,
   TABLET_SIZE,
 } from '../../../../test/renderApp';
 import type { DeviceServices } from '../../../device/DeviceServices';
@@ -31,11 +30,6 @@ async function openForm(controlLabel: string | RegExp, product = MILK) {
 async function submitUpdate(api: FakeApi) {
   await pressControl('Save product');
   return api.getRequests('PUT /products/:id').at(-1)?.body;
-}
-
-async function triggerRefetch(api: FakeApi, device: FakeDevice) {
-  await setOnline(api, device, false);
-  await setOnline(api, device, true);
 }
 
 function setPickedPhoto({ pickers }: DeviceServices, sizeBytes: number) {

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { createWeighedLine } from '../../../../test/factories/orderFactories';
-import { enterText, pressControl, setOnline } from '../../../../test/renderApp';
+import {
+  enterText,
+  pressControl,
+  setOnline,
+  triggerRefetch,
+} from '../../../../test/renderApp';
 import {
   enterWeight,
   openOrderReview,
@@ -149,8 +154,7 @@ describe('when a colleague changes the order', () => {
     const { api, device, orders } = await openMinceOrder();
     await enterWeight('Beef mince', '2.35');
     orders[0].version += 1;
-    await setOnline(api, device, false);
-    await setOnline(api, device, true);
+    await triggerRefetch(api, device);
 
     await pressControl('Approve');
 

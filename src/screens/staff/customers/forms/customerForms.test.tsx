@@ -8,7 +8,7 @@ import { openCustomers } from '../../../../../test/openCustomers';
 import {
   enterText,
   pressControl,
-  setOnline,
+  triggerRefetch,
 } from '../../../../../test/renderApp';
 
 async function fillNewCustomer(postcode = 'bs84hg') {
@@ -99,8 +99,7 @@ describe('a refetch while editing', () => {
     await openForm('Edit customer');
     await enterText('Notes', 'Closed on Mondays');
     customers[0].contactName = 'Alex Stone';
-    await setOnline(api, device, false);
-    await setOnline(api, device, true);
+    await triggerRefetch(api, device);
   }
 
   it('updates only the untouched fields', async () => {
