@@ -18,11 +18,11 @@ export interface LineAmounts {
   isEstimate: boolean;
 }
 
-export function roundToPence(amount: Big): number {
+function roundToPence(amount: Big): number {
   return amount.round(0, Big.roundHalfUp).toNumber();
 }
 
-export function calculateVat(netMinor: number, vatRate: number): number {
+function calculateVat(netMinor: number, vatRate: number): number {
   return roundToPence(Big(netMinor).times(vatRate).div(100));
 }
 
