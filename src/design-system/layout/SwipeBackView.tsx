@@ -89,7 +89,6 @@ export function SwipeBackView({
     transform: [{ translateX: offset.get() }],
   }));
 
-  // The detector is a native view, so a zIndex on its child would not order it among its siblings.
   return (
     <View style={style}>
       <GestureDetector gesture={gesture}>
