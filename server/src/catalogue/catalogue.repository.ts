@@ -2,8 +2,11 @@ import { Injectable } from '@nestjs/common';
 import { sql } from 'kysely';
 import type { SupplierContext } from '../common/actor.js';
 import { Database } from '../database/database.js';
-import { findJsonRows } from '../database/json-text.js';
-import { PriceRepository } from '../pricing/price.repository.js';
+import { aggregateAsJsonText } from '../database/json-text.js';
+import {
+  type PricedProduct,
+  PriceRepository,
+} from '../pricing/price.repository.js';
 import {
   type CatalogueCategory,
   catalogueProductSchema,
@@ -20,34 +23,37 @@ export class CatalogueRepository {
     private readonly prices: PriceRepository,
   ) {}
 
-  /** Returns the customer's products by name. */
-  findProductJsonRows(
+  /** Returns the customer's products by name, and the categories that they belong to. */
+  findProducts(
     context: SupplierContext,
     customerId: string,
-  ): Promise<string[]> {
-    return findJsonRows(
-      this.database.query,
-      this.selectProducts(context, customerId)
-        .selectAll()
-        .orderBy(sql`name collate natural_order`)
-        .orderBy(sql`sku collate natural_order`),
-      catalogueProductSchema.keyof().options,
-    );
+  ): Promise<{ productsJson: string; categoryIds: (string | null)[] }> {
+    const { query } = this.database;
+    const sortedProducts = query
+      .selectFrom(
+        this.prices.selectPricedProducts(context, customerId).as('product'),
+      )
+      .selectAll()
+      .orderBy(sql`name collate natural_order`)
+      .orderBy(sql`sku collate natural_order`);
+    return query
+      .selectFrom(sortedProducts.as('product'))
+      .select([
+        aggregateAsJsonText<PricedProduct>(
+          catalogueProductSchema.keyof().options,
+        ).as('productsJson'),
+        sql<
+          (string | null)[]
+        >`coalesce(array_agg(distinct category_id), '{}')`.as('categoryIds'),
+      ])
+      .executeTakeFirstOrThrow();
   }
 
-  /** Returns the categories that hold any of the customer's products. */
-  findCategories(
-    context: SupplierContext,
-    customerId: string,
-  ): Promise<CatalogueCategory[]> {
-    const usedCategoryIds = this.selectProducts(context, customerId).select(
-      'categoryId',
-    );
+  findCategories(supplierId: string): Promise<CatalogueCategory[]> {
     return this.database.query
       .selectFrom('categories')
       .select(['id', 'name', 'icon'])
-      .where('supplierId', '=', context.supplierId)
-      .where('id', 'in', usedCategoryIds)
+      .where('supplierId', '=', supplierId)
       .orderBy('position')
       .orderBy('name')
       .execute();
@@ -94,11 +100,5 @@ export class CatalogueRepository {
       .orderBy(eb => eb.fn.min('name'))
       .limit(MAX_USUAL_PRODUCT_COUNT)
       .execute();
-  }
-
-  private selectProducts(context: SupplierContext, customerId: string) {
-    return this.database.query.selectFrom(
-      this.prices.selectPricedProducts(context, customerId).as('product'),
-    );
   }
 }

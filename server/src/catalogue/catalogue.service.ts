@@ -4,7 +4,7 @@ import { NotFoundError, ValidationError } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
 import { addDays } from '../common/dates.js';
 import { ResponseCache } from '../common/response-cache.js';
-import { serializeInChunks } from '../database/json-text.js';
+import { serializeObject } from '../database/json-text.js';
 import { TradingTermsService } from '../ordering/trading-terms.service.js';
 import { PriceRepository } from '../pricing/price.repository.js';
 import type { ConditionalResponse } from '../common/conditional-response.js';
@@ -92,12 +92,20 @@ export class CatalogueService {
     actor: Actor,
     customerId: string,
     etag: string,
-  ): Promise<Iterable<string>> {
-    const categories = await this.catalogue.findCategories(actor, customerId);
-    return serializeInChunks<Catalogue, 'products'>(
-      { etag, categories },
+  ): Promise<string> {
+    const categories = await this.catalogue.findCategories(actor.supplierId);
+    const { productsJson, categoryIds } = await this.catalogue.findProducts(
+      actor,
+      customerId,
+    );
+    const usedCategoryIds = new Set(categoryIds);
+    return serializeObject<Catalogue, 'products'>(
+      {
+        etag,
+        categories: categories.filter(({ id }) => usedCategoryIds.has(id)),
+      },
       'products',
-      await this.catalogue.findProductJsonRows(actor, customerId),
+      productsJson,
     );
   }
 }

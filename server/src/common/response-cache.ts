@@ -1,24 +1,29 @@
-import { Readable } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
-import { pipeline } from 'node:stream/promises';
-import { createGzip } from 'node:zlib';
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
 import { LRUCache } from 'lru-cache';
+import pLimit from 'p-limit';
 import type { ConditionalResponse } from './conditional-response.js';
+
+const compress = promisify(gzip);
 
 /** Takes half the CPU time of the default level, for a body about 15% larger. */
 const GZIP_LEVEL = 2;
+/** Each chunk of output costs a round trip to the thread pool. */
+const GZIP_CHUNK_BYTES = 64 * 1024;
+/** A build of 5,000 products holds about 10 MiB. */
+export const MAX_CONCURRENT_BUILD_COUNT = 4;
 
 interface CacheableResource {
   /** Must read the database as the caller, and change whenever the body can. */
   getEtag: () => Promise<string>;
-  /** Returns the body in chunks, because one string would be copied whole several times. */
-  buildJson: (etag: string) => Promise<Iterable<string>>;
+  buildJson: (etag: string) => Promise<string>;
 }
 
 /** Compressed JSON bodies by ETag. An entry is never stale, so instances need no coordination. */
 export class ResponseCache {
   private readonly gzippedBodyByEtag: LRUCache<string, Buffer>;
   private readonly pendingBuildByEtag = new Map<string, Promise<unknown>>();
+  private readonly limitBuilds = pLimit(MAX_CONCURRENT_BUILD_COUNT);
 
   constructor(maxBytes: number) {
     this.gzippedBodyByEtag = new LRUCache({
@@ -50,7 +55,7 @@ export class ResponseCache {
     resource: CacheableResource,
     etag: string,
   ): Promise<Buffer> {
-    const build = this.buildGzippedBody(resource, etag);
+    const build = this.limitBuilds(() => this.buildGzippedBody(resource, etag));
     this.pendingBuildByEtag.set(etag, build);
     return build.finally(() => this.pendingBuildByEtag.delete(etag));
   }
@@ -59,11 +64,10 @@ export class ResponseCache {
     resource: CacheableResource,
     etag: string,
   ): Promise<Buffer> {
-    const gzippedBody = await pipeline(
-      Readable.from(await resource.buildJson(etag)),
-      createGzip({ level: GZIP_LEVEL }),
-      buffer,
-    );
+    const gzippedBody = await compress(await resource.buildJson(etag), {
+      level: GZIP_LEVEL,
+      chunkSize: GZIP_CHUNK_BYTES,
+    });
     // After a concurrent change the body may not match `etag`, so it must not be shared.
     if (etag === (await resource.getEtag())) {
       this.gzippedBodyByEtag.set(etag, gzippedBody);

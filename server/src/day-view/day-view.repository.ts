@@ -5,13 +5,14 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { categoryIconColumn } from '../categories/category-icon.js';
 import { selectCatalogueRevision } from '../database/catalogue-revision.js';
 import { Database } from '../database/database.js';
-import { findJsonRows } from '../database/json-text.js';
+import { aggregateAsJsonText, findJsonRows } from '../database/json-text.js';
 import type { DB } from '../database/tables.generated.js';
 import { OrderQueryRepository } from '../orders/order-query.repository.js';
 import {
   type DayLine,
   type DayOrder,
   type DayView,
+  type ProductTotal,
   productTotalSchema,
 } from './day-view.dto.js';
 
@@ -82,15 +83,19 @@ export class DayViewRepository {
     return hash('sha256', JSON.stringify([supplierId, inputs]), 'base64url');
   }
 
-  findProductTotalJsonRows(
+  async findProductTotalsJson(
     supplierId: string,
     date: string,
-  ): Promise<string[]> {
-    return findJsonRows(
-      this.database.query,
-      this.selectProductTotals(supplierId, date),
-      productTotalSchema.keyof().options,
-    );
+  ): Promise<string> {
+    const { json } = await this.database.query
+      .selectFrom(this.selectProductTotals(supplierId, date).as('total'))
+      .select(
+        aggregateAsJsonText<ProductTotal>(
+          productTotalSchema.keyof().options,
+        ).as('json'),
+      )
+      .executeTakeFirstOrThrow();
+    return json;
   }
 
   /** Sorted by customer, with cancelled orders last. */

@@ -6,7 +6,7 @@ import { Clock } from '../common/clock.js';
 import type { ConditionalResponse } from '../common/conditional-response.js';
 import { toZonedInstant } from '../common/dates.js';
 import { ResponseCache } from '../common/response-cache.js';
-import { serializeInChunks } from '../database/json-text.js';
+import { serializeObject } from '../database/json-text.js';
 import type { PdfFile } from '../pdf/pdf-file.js';
 import {
   type DayOrderList,
@@ -48,13 +48,13 @@ export class DayViewService {
         getEtag: async () =>
           `W/"${FORMAT_VERSION}-${await this.days.findDayHash(supplierId, date)}"`,
         buildJson: async etag =>
-          serializeInChunks<DayView, 'products'>(
+          serializeObject<DayView, 'products'>(
             summarySchema.parse({
               etag,
               ...(await this.days.findSummary(supplierId, date)),
             }),
             'products',
-            await this.days.findProductTotalJsonRows(supplierId, date),
+            await this.days.findProductTotalsJson(supplierId, date),
           ),
       },
       ifNoneMatch,
@@ -99,7 +99,7 @@ export class DayViewService {
       date,
       groupBy,
       printedAt: toZonedInstant(this.clock.getNow(), timezone),
-      productTotalJsonRows: await this.days.findProductTotalJsonRows(
+      productTotalsJson: await this.days.findProductTotalsJson(
         supplierId,
         date,
       ),

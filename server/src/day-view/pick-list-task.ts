@@ -10,12 +10,12 @@ import {
 
 export interface PickListTask extends Omit<PickList, 'lines' | 'table'> {
   lineJsonRows: string[];
-  productTotalJsonRows: string[];
+  productTotalsJson: string;
 }
 
 export function renderPickList({
   lineJsonRows,
-  productTotalJsonRows,
+  productTotalsJson,
   ...pickList
 }: PickListTask): Promise<Buffer> {
   // Emptying the array lets its text be collected while the pages render.
@@ -24,10 +24,7 @@ export function renderPickList({
     .map(json => JSON.parse(json));
   const table =
     pickList.groupBy === 'product'
-      ? createProductTable(
-          productTotalJsonRows.map(json => JSON.parse(json)),
-          lines,
-        )
+      ? createProductTable(JSON.parse(productTotalsJson), lines)
       : createCustomerTable(lines);
   return drawPdf(describePickList({ ...pickList, lines, table }));
 }

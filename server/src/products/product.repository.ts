@@ -4,7 +4,7 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { categoryIconColumn } from '../categories/category-icon.js';
 import { Database } from '../database/database.js';
 import { matchAnyId } from '../database/expressions.js';
-import { findJsonRows } from '../database/json-text.js';
+import { aggregateAsJsonText } from '../database/json-text.js';
 import type { ProductInput } from './product-input.js';
 import {
   type CustomerPrice,
@@ -24,17 +24,22 @@ export class ProductRepository {
   }
 
   /** Returns all of the supplier's products by name. */
-  findSummaryJsonRows(supplierId: string): Promise<string[]> {
-    return findJsonRows(
-      this.database.query,
-      this.selectSummaries(supplierId)
-        .orderBy(sql`lower(products.name)`)
-        .orderBy('sku'),
-      productSummarySchema.keyof().options,
-    );
+  async findSummariesJson(supplierId: string): Promise<string> {
+    const sortedSummaries = this.selectSummaries(supplierId)
+      .orderBy(sql`lower(products.name)`)
+      .orderBy('sku');
+    const { json } = await this.database.query
+      .selectFrom(sortedSummaries.as('summary'))
+      .select(
+        aggregateAsJsonText<ProductSummary>(
+          productSummarySchema.keyof().options,
+        ).as('json'),
+      )
+      .executeTakeFirstOrThrow();
+    return json;
   }
 
-  /** Returns a hash of what `findSummaryJsonRows` returns, without transferring the rows. */
+  /** Returns a hash of what `findSummariesJson` returns, without transferring the rows. */
   async findSummariesHash(supplierId: string): Promise<string> {
     const { hash } = await this.database.query
       .selectFrom(this.selectSummaries(supplierId).as('summary'))

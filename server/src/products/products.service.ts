@@ -6,7 +6,7 @@ import { ResponseCache } from '../common/response-cache.js';
 import { addRevision, assertRevision } from '../common/revision.js';
 import { mapConstraintViolation } from '../database/constraint-errors.js';
 import { Database } from '../database/database.js';
-import { serializeInChunks } from '../database/json-text.js';
+import { serializeObject } from '../database/json-text.js';
 import { assertRowsExist, lockRow } from '../database/supplier-rows.js';
 import { PriceListsService } from '../price-lists/price-lists.service.js';
 import { createPhotoFile } from './photo-processing.js';
@@ -61,10 +61,10 @@ export class ProductsService {
         getEtag: async () =>
           `W/"${supplierId}-${await this.products.findSummariesHash(supplierId)}"`,
         buildJson: async etag =>
-          serializeInChunks<ProductCollection, 'items'>(
+          serializeObject<ProductCollection, 'items'>(
             { etag },
             'items',
-            await this.products.findSummaryJsonRows(supplierId),
+            await this.products.findSummariesJson(supplierId),
           ),
       },
       ifNoneMatch,
