@@ -3,31 +3,28 @@
 import { type Expression, type Kysely, type RawBuilder, sql } from 'kysely';
 import type { DB } from './tables.generated.js';
 
-/** Selects a record of the current row that has exactly the properties `keys`. */
-function selectRecord(keys: readonly string[]): RawBuilder<unknown> {
-  // A raw alias escapes CamelCasePlugin, which would convert an identifier to snake case.
-  const columns = keys.map(key => sql`${sql.ref(key)} as "${sql.raw(key)}"`);
-  return sql`(select element from (select ${sql.join(columns)}) as element)`;
-}
-
 /** Aggregates rows into the text of a JSON array, in the order of the subquery that they come from. */
 export function aggregateAsJsonText<Row>(
   keys: readonly (keyof Row & string)[],
 ): RawBuilder<string> {
-  return sql`coalesce(json_agg(${selectRecord(keys)}), '[]')::text`;
+  // A raw alias escapes CamelCasePlugin, which would convert an identifier to snake case.
+  const columns = keys.map(key => sql`${sql.ref(key)} as "${sql.raw(key)}"`);
+  return sql`coalesce(
+    json_agg((select element from (select ${sql.join(columns)}) as element)),
+    '[]')::text`;
 }
 
 /**
- * Returns the JSON text of each row of `rowQuery`. It suits results of many megabytes, which the
- * driver would buffer several times over as one value.
+ * Returns the JSON text of a tuple of `keys` for each row of `rowQuery`. It suits results of many
+ * megabytes, which the driver would buffer several times over as one value.
  */
-export async function findJsonRows<Row>(
+export async function findJsonTuples<Row>(
   executor: Kysely<DB>,
   rowQuery: Expression<Row>,
   keys: readonly (keyof Row & string)[],
 ): Promise<string[]> {
   const { rows } = await sql<{ json: string }>`
-    select row_to_json(${selectRecord(keys)})::text as json
+    select json_build_array(${sql.join(keys.map(key => sql.ref(key)))})::text as json
     from ${rowQuery} as source`.execute(executor);
   return rows.map(row => row.json);
 }

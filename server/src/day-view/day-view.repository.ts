@@ -5,7 +5,7 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { categoryIconColumn } from '../categories/category-icon.js';
 import { selectCatalogueRevision } from '../database/catalogue-revision.js';
 import { Database } from '../database/database.js';
-import { aggregateAsJsonText, findJsonRows } from '../database/json-text.js';
+import { aggregateAsJsonText, findJsonTuples } from '../database/json-text.js';
 import type { DB } from '../database/tables.generated.js';
 import { OrderQueryRepository } from '../orders/order-query.repository.js';
 import {
@@ -15,38 +15,9 @@ import {
   type ProductTotal,
   productTotalSchema,
 } from './day-view.dto.js';
+import { PICK_LIST_LINE_KEYS } from './pick-list-line.js';
 
 type DaySummary = Omit<DayView, 'etag' | 'products'>;
-
-interface DayLineRow extends DayLine {
-  productId: string;
-  name: string;
-  sku: string;
-  packSize: string;
-  orderNote: string;
-}
-
-const PICK_LIST_LINE_KEYS = [
-  'orderNumber',
-  'orderStatus',
-  'orderNote',
-  'customerName',
-  'siteName',
-  'productId',
-  'name',
-  'note',
-  'sku',
-  'unit',
-  'packSize',
-  'soldByWeight',
-  'actualWeightKg',
-  'quantity',
-] as const;
-
-export type PickListLine = Pick<
-  DayLineRow,
-  (typeof PICK_LIST_LINE_KEYS)[number]
->;
 
 const lineQuantity = sql<number>`coalesce(approved_qty, ordered_qty)`;
 
@@ -130,11 +101,8 @@ export class DayViewRepository {
     return lineCount;
   }
 
-  findPickListLineJsonRows(
-    supplierId: string,
-    date: string,
-  ): Promise<string[]> {
-    return findJsonRows(
+  findPickListLineTuples(supplierId: string, date: string): Promise<string[]> {
+    return findJsonTuples(
       this.database.query,
       this.selectSortedLines(supplierId, date),
       PICK_LIST_LINE_KEYS,

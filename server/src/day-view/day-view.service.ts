@@ -103,7 +103,7 @@ export class DayViewService {
         supplierId,
         date,
       ),
-      lineJsonRows: await this.days.findPickListLineJsonRows(supplierId, date),
+      lineTuples: await this.days.findPickListLineTuples(supplierId, date),
     };
     const content = await this.tasks.runTask<Uint8Array>(
       PICK_LIST_MODULE_URL,

@@ -1,6 +1,7 @@
 // Runs in BulkTaskRunner's worker threads.
+import { parseTuples } from '../common/json-tuples.js';
 import drawPdf from '../pdf/worker/draw-pdf.js';
-import type { PickListLine } from './day-view.repository.js';
+import { PICK_LIST_LINE_KEYS, type PickListLine } from './pick-list-line.js';
 import {
   createCustomerTable,
   createProductTable,
@@ -9,19 +10,20 @@ import {
 } from './pick-list.js';
 
 export interface PickListTask extends Omit<PickList, 'lines' | 'table'> {
-  lineJsonRows: string[];
+  lineTuples: string[];
   productTotalsJson: string;
 }
 
 export function renderPickList({
-  lineJsonRows,
+  lineTuples,
   productTotalsJson,
   ...pickList
 }: PickListTask): Promise<Buffer> {
   // Emptying the array lets its text be collected while the pages render.
-  const lines: PickListLine[] = lineJsonRows
-    .splice(0)
-    .map(json => JSON.parse(json));
+  const lines = parseTuples<PickListLine>(
+    lineTuples.splice(0),
+    PICK_LIST_LINE_KEYS,
+  );
   const table =
     pickList.groupBy === 'product'
       ? createProductTable(JSON.parse(productTotalsJson), lines)

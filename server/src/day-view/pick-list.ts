@@ -12,7 +12,7 @@ import type {
   PdfTableBlock,
 } from '../pdf/pdf-description.js';
 import type { PickListQuery, ProductTotal } from './day-view.dto.js';
-import type { PickListLine } from './day-view.repository.js';
+import type { PickListLine } from './pick-list-line.js';
 
 export interface PickList extends PickListQuery {
   supplierName: string;

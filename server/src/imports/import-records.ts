@@ -60,10 +60,10 @@ export type ImportRecords<Kind extends keyof typeof TABLES_BY_KIND> = {
   [Table in (typeof TABLES_BY_KIND)[Kind][number]]: ImportRecord<Table>[];
 };
 
-/** The JSON text of each record, which the event loop passes to a worker unparsed. */
+/** A tuple of COLUMNS_BY_TABLE for each record, which the event loop passes to a worker unparsed. */
 export interface StoredTable {
   table: ImportTable;
-  jsonRows: string[];
+  jsonTuples: string[];
 }
 
 /** The JSON text of an array with a tuple of COLUMNS_BY_TABLE for each record. */

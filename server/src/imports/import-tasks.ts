@@ -1,6 +1,7 @@
 // Runs in BulkTaskRunner's worker threads.
 import 'zod/compile';
 import { ApiError, type ErrorResponse } from '../common/api-error.js';
+import { parseTuples, serializeTuples } from '../common/json-tuples.js';
 import {
   type ChangedTable,
   COLUMNS_BY_TABLE,
@@ -52,22 +53,11 @@ export interface ImportPlan {
 }
 
 function parseTables(tables: StoredTable[]): ImportRecords<ImportKind> {
-  const entries = tables.map(({ table, jsonRows }) => [
+  const entries = tables.map(({ table, jsonTuples }) => [
     table,
-    jsonRows.map(json => JSON.parse(json)),
+    parseTuples<Record<string, unknown>>(jsonTuples, COLUMNS_BY_TABLE[table]),
   ]);
   return Object.fromEntries(entries);
-}
-
-/** Tuples halve the size of the text, which is copied several times on its way to PostgreSQL. */
-function serializeAsTuples(
-  table: ImportTable,
-  records: Record<string, unknown>[],
-): string {
-  const columns = COLUMNS_BY_TABLE[table];
-  return JSON.stringify(
-    records.map(record => columns.map(column => record[column])),
-  );
 }
 
 export async function parseFile({
@@ -108,7 +98,7 @@ export function planImport(request: PlanRequest): ImportPlan {
     changedRecords,
   ).map(([table, records]) => ({
     table: table as ImportTable,
-    json: serializeAsTuples(table as ImportTable, records),
+    json: serializeTuples(records, COLUMNS_BY_TABLE[table as ImportTable]),
   }));
   return { report, changedTables };
 }

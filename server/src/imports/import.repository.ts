@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { type Insertable, type RawBuilder, sql } from 'kysely';
 import { acquireExclusiveLock } from '../database/advisory-locks.js';
 import { Database } from '../database/database.js';
-import { findJsonRows } from '../database/json-text.js';
+import { findJsonTuples } from '../database/json-text.js';
 import type { ImportFiles } from '../database/tables.generated.js';
 import {
   type ChangedTable,
@@ -92,12 +92,12 @@ export class ImportRepository {
         table === 'priceListItems'
           ? sql`and price_list_id = ${priceListId}`
           : sql``;
-      const jsonRows = await findJsonRows<Record<string, unknown>>(
+      const jsonTuples = await findJsonTuples<Record<string, unknown>>(
         this.database.query,
         sql`(select * from ${sql.table(table)} where supplier_id = ${supplierId} ${priceListFilter})`,
         COLUMNS_BY_TABLE[table],
       );
-      tables.push({ table, jsonRows });
+      tables.push({ table, jsonTuples });
     }
     return tables;
   }
