@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useSearchTerm } from '../../hooks/useSearchTerm';
 
 export interface TabSearch {
   /** Null while the search field is closed. */
@@ -11,6 +11,6 @@ export interface TabSearch {
 
 export function useTabSearch(): TabSearch {
   const [text, setText] = useState<string | null>(null);
-  const term = useDebouncedValue(text?.trim() || undefined);
+  const term = useSearchTerm(text ?? '');
   return { text, setText, term };
 }

@@ -22,7 +22,7 @@ import {
   Touchable,
 } from '../../../design-system';
 import { formatUnitPrice } from '../../../domain/money';
-import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { useSearchTerm } from '../../../hooks/useSearchTerm';
 import { useToday } from '../../../hooks/useSupplierTime';
 import {
   describeCustomers,
@@ -99,7 +99,7 @@ export function OfferList({
   const today = useToday();
   const [status, setStatus] = useState<OfferStatus>('current');
   const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim()) || undefined;
+  const search = useSearchTerm(searchText);
   const query = usePagedOffers({ status, search });
 
   return (

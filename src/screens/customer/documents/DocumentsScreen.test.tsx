@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   createTestDeliveryNote,
   createTestInvoice,
@@ -60,6 +60,17 @@ it('shows the empty state of a search without matches', async () => {
   await advanceTime(500);
 
   expect(await screen.findByText('No matching documents')).toBeOnTheScreen();
+});
+
+it('lists all documents as soon as the search closes', async () => {
+  await openDocuments();
+  await pressControl('Search documents');
+  await enterText('Invoice, order or PO number', '9999');
+  await advanceTime(500);
+
+  await fireEvent.press(screen.getByLabelText('Close search'));
+
+  expect(screen.getByLabelText(INVOICE_ROW)).toBeOnTheScreen();
 });
 
 it('keeps the PDF beside the list on a tablet when a filter hides its row', async () => {
