@@ -3,8 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useColors } from '../theme';
 
+/** Each gradient starts at its edge. */
+const GRADIENT_VECTORS = {
+  left: { x1: '0', y1: '0', x2: '1', y2: '0' },
+  right: { x1: '1', y1: '0', x2: '0', y2: '0' },
+  bottom: { x1: '0', y1: '1', x2: '0', y2: '0' },
+};
+
 interface EdgeFadeProps {
-  edge: 'left' | 'right';
+  edge: keyof typeof GRADIENT_VECTORS;
+  /** Measured inwards from `edge`. */
   width: number;
 }
 
@@ -12,9 +20,9 @@ interface EdgeFadeProps {
 export function EdgeFade({ edge, width }: EdgeFadeProps): ReactNode {
   const { background } = useColors();
   const gradientId = useId();
-  const [x1, x2] = edge === 'left' ? ['0', '1'] : ['1', '0'];
+  const size = edge === 'bottom' ? { height: width } : { width };
   return (
-    <View aria-hidden style={[styles.fade, styles[edge], { width }]}>
+    <View aria-hidden style={[styles.fade, styles[edge], size]}>
       <Svg
         width="100%"
         height="100%"
@@ -22,7 +30,7 @@ export function EdgeFade({ edge, width }: EdgeFadeProps): ReactNode {
         preserveAspectRatio="none"
       >
         <Defs>
-          <LinearGradient id={gradientId} x1={x1} y1="0" x2={x2} y2="0">
+          <LinearGradient id={gradientId} {...GRADIENT_VECTORS[edge]}>
             <Stop offset={0} stopColor={background} />
             <Stop offset={1} stopColor={background} stopOpacity={0} />
           </LinearGradient>
@@ -34,7 +42,8 @@ export function EdgeFade({ edge, width }: EdgeFadeProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  fade: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'none' },
-  left: { left: 0 },
-  right: { right: 0 },
+  fade: { position: 'absolute', pointerEvents: 'none' },
+  left: { left: 0, top: 0, bottom: 0 },
+  right: { right: 0, top: 0, bottom: 0 },
+  bottom: { bottom: 0, left: 0, right: 0 },
 });

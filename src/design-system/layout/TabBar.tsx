@@ -2,6 +2,7 @@ import { memo, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { EdgeFade } from '../components/EdgeFade';
 import { Icon, type IconComponent } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
@@ -16,6 +17,8 @@ import { useIsWide } from './useIsWide';
 const REGULAR_HEIGHT = 64;
 const COMPACT_HEIGHT = 50;
 const MIN_LABELLED_TAB_WIDTH = 64;
+/** Content is hidden from this distance below the top of the bar. */
+const UNDERLAY_OFFSET = REGULAR_HEIGHT / 2;
 
 export interface TabBarItem {
   key: string;
@@ -122,7 +125,12 @@ export function TabBar({
         { paddingBottom: Math.max(insets.bottom, spacing.md) },
       ]}
     >
-      <View style={[styles.underlay, isWide && styles.wideUnderlay]} />
+      {isWide && (
+        <View style={styles.fadeArea}>
+          <EdgeFade edge="bottom" width={UNDERLAY_OFFSET} />
+        </View>
+      )}
+      <View style={styles.underlay} />
       <FloatingBar
         style={[styles.bar, isCompact && styles.compactBar, { height }]}
       >
@@ -168,10 +176,16 @@ const useStyles = createStylesHook(colors => ({
     left: 0,
     right: 0,
     bottom: 0,
-    top: REGULAR_HEIGHT / 2,
+    top: UNDERLAY_OFFSET,
     backgroundColor: colors.background,
   },
-  wideUnderlay: { top: -spacing.xs },
+  fadeArea: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    top: 0,
+    height: UNDERLAY_OFFSET,
+  },
   bar: {
     width: '100%',
     maxWidth: 520,
