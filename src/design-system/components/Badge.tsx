@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useColors } from '../theme';
-import { getToneColors, type Tone } from '../tokens/colors';
+import { getOverlayToneColors, type Tone } from '../tokens/colors';
 import { radius, spacing } from '../tokens/layout';
 import { Row } from './Flex';
 import { Icon, type IconComponent } from './Icon';
@@ -19,10 +19,8 @@ export function Badge({
   icon,
 }: BadgeProps): ReactNode {
   const colors = useColors();
-  const { foreground, background } = getToneColors(tone);
-  // A selected row has the brand tint, so a badge of that tone is translucent to stand out on it.
-  const backgroundColor =
-    tone === 'brand' ? colors.brandOverlay : colors[background];
+  const { foreground, background } = getOverlayToneColors(tone);
+  const backgroundColor = colors[background];
   // The outer row stops a column parent from stretching the badge.
   return (
     <Row>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsLargeText } from '../layout/useIsLargeText';
 import { useColors } from '../theme';
-import { getToneColors, type Tone } from '../tokens/colors';
+import { getOverlayToneColors, type Tone } from '../tokens/colors';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../tokens/layout';
 import { Row } from './Flex';
 import { Icon, type IconComponent } from './Icon';
@@ -32,7 +32,7 @@ export function Banner({
   const colors = useColors();
   const isLargeText = useIsLargeText();
   const isStacked = isLargeText && message.length > MAX_INLINE_MESSAGE_LENGTH;
-  const { foreground, background } = getToneColors(tone);
+  const { foreground, background } = getOverlayToneColors(tone);
   useErrorAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <Row

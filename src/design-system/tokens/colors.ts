@@ -109,12 +109,21 @@ export type Tone =
   | 'blue'
   | 'purple';
 
-/** Returns a text colour and the tinted background on which it has AA contrast. */
-export function getToneColors(tone: Tone): {
+interface ToneColors {
   foreground: ColorName;
   background: ColorName;
-} {
+}
+
+/** Returns a text colour and the tinted background on which it has AA contrast. */
+export function getToneColors(tone: Tone): ToneColors {
   return tone === 'neutral'
     ? { foreground: 'textSecondary', background: 'muted' }
     : { foreground: tone, background: `${tone}Tint` };
+}
+
+/** Like `getToneColors`, but brand is translucent, so that it shows on a selected row or a panel. */
+export function getOverlayToneColors(tone: Tone): ToneColors {
+  return tone === 'brand'
+    ? { foreground: 'brand', background: 'brandOverlay' }
+    : getToneColors(tone);
 }
