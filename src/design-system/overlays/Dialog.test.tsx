@@ -37,3 +37,17 @@ it('scrolls its actions with the content above the keyboard of a short window', 
 
   expect(content.getByLabelText('Save')).toBeOnTheScreen();
 });
+
+it('hides its content while a nested dialog is open', async () => {
+  await render(
+    <Dialog title="New run" onClose={jest.fn()}>
+      <Dialog title="Driver" onClose={jest.fn()}>
+        <Text>Options</Text>
+      </Dialog>
+    </Dialog>,
+    { wrapper: ModalStack },
+  );
+
+  expect(screen.getByText('New run')).not.toBeVisible();
+  expect(screen.getByText('Options')).toBeOnTheScreen();
+});

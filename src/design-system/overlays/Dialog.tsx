@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { Modal, ScrollView, View, type ViewProps } from 'react-native';
 import {
   KeyboardAvoidingView,
   useKeyboardState,
@@ -14,13 +14,24 @@ import { useIsShort } from '../layout/useIsShort';
 import { createStylesHook } from '../theme';
 import { radius, spacing } from '../tokens/layout';
 import { motion } from '../tokens/motion';
-import { ModalStack, useIsTopModal } from './ModalStack';
+import { ModalStack, useHasOpenModal, useIsTopModal } from './ModalStack';
 
 // Replaces Modal's own animation, during which iOS can drop a presentation or a dismissal.
 const fadeInAnimation = {
   animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
   animationDuration: motion.transitionDurationMs,
 };
+
+/** Transparent under a nested dialog, around which its edges would otherwise show. */
+function DialogCard({ style, children }: ViewProps): ReactNode {
+  const styles = useStyles();
+  const isCovered = useHasOpenModal();
+  return (
+    <View style={[styles.card, isCovered && styles.coveredCard, style]}>
+      {children}
+    </View>
+  );
+}
 
 interface DialogProps {
   title: string;
@@ -65,9 +76,8 @@ export function Dialog({
     </ButtonSizeContext>
   ) : null;
   const card = (
-    <View
+    <DialogCard
       style={[
-        styles.card,
         isShort && styles.wideCard,
         {
           marginTop: insets.top + spacing.md,
@@ -101,7 +111,7 @@ export function Dialog({
         <View style={[styles.content, styles.shrink]}>{children}</View>
       )}
       {areActionsPinned && actionBlock}
-    </View>
+    </DialogCard>
   );
 
   return (
@@ -142,6 +152,7 @@ const useStyles = createStylesHook(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  coveredCard: { opacity: 0 },
   // Fewer lines wrap, so more of the content fits a short window.
   wideCard: { maxWidth: 600 },
   header: { padding: spacing.lg, paddingBottom: spacing.sm },

@@ -39,3 +39,8 @@ export function useIsTopModal(): boolean {
   }, [id, setIds]);
   return id === topId;
 }
+
+/** Whether the nearest ModalStack has a modal open. */
+export function useHasOpenModal(): boolean {
+  return useContext(ModalStackContext)?.topId !== undefined;
+}
