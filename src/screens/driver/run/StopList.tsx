@@ -15,6 +15,7 @@ import {
   useListStatusReport,
 } from '../../../design-system';
 import { useAge } from '../../../hooks/useSupplierTime';
+import { useAppSelector } from '../../../store/storeHooks';
 import { CurrentStopCard } from './CurrentStopCard';
 import { FinishedRunCard } from './FinishedRunCard';
 import { StopRow } from './StopRow';
@@ -37,7 +38,9 @@ interface StopListProps {
 export function StopList({ driverRuns, selection }: StopListProps): ReactNode {
   const { query, runs, run, selectRun } = driverRuns;
   const [isScrolled, setIsScrolled] = useState(false);
-  useListStatusReport(runs || query.error ? Boolean(run) : undefined);
+  const queueStatus = useAppSelector(state => state.deliveryQueue.status);
+  const hasFailed = Boolean(query.error) || queueStatus === 'unreadable';
+  useListStatusReport(runs || hasFailed ? Boolean(run) : undefined);
 
   function switchRun(runId: string): void {
     selectRun(runId);

@@ -12,8 +12,10 @@ import {
   advanceTime,
   enterText,
   pressControl,
+  resizeWindow,
   restartApp,
   setOnline,
+  TABLET_SIZE,
 } from '../../../../test/renderApp';
 import { POLLING_INTERVAL_MS } from '../../../hooks/useLivePolling';
 
@@ -176,4 +178,19 @@ describe('after changes by staff', () => {
 
     expect(await screen.findByText('Stop 1 of 2')).toBeOnTheScreen();
   });
+});
+
+it('has no detail pane in a wide window when the storage is unreadable', async () => {
+  const { api, device } = await launchDriver(2);
+  jest
+    .spyOn(device.storage, 'getMany')
+    .mockRejectedValue(new Error('Read failure'));
+
+  await restartApp(api, device);
+  await resizeWindow(TABLET_SIZE);
+
+  expect(
+    await screen.findByText('Can’t read this device’s storage'),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('Choose a stop')).toBeNull();
 });

@@ -8,6 +8,17 @@ import type { ScreenProps } from '../../../navigation/routeParams';
 import { RunDetail } from './detail/RunDetail';
 import { RunPlanList } from './plan/RunPlanList';
 
+const SELECTION_PLACEHOLDER = {
+  icon: Route,
+  title: 'Choose a run',
+  message: 'Its stops and the driver’s progress appear here.',
+};
+const NO_RUNS_PLACEHOLDER = {
+  icon: Route,
+  title: 'No runs yet',
+  message: 'Plan a run, and its stops appear here.',
+};
+
 export function RunsScreen({ route }: ScreenProps<'Runs'>): ReactNode {
   const today = useToday();
   const [date, setDate] = useState(route.params?.date ?? today);
@@ -37,11 +48,11 @@ export function RunsScreen({ route }: ScreenProps<'Runs'>): ReactNode {
           onDeleted={() => selection.selectId(null)}
         />
       )}
-      placeholder={{
-        icon: Route,
-        title: 'Choose a run',
-        message: 'Its stops and the driver’s progress appear here.',
-      }}
+      placeholder={
+        query.currentData?.runs.length === 0
+          ? NO_RUNS_PLACEHOLDER
+          : SELECTION_PLACEHOLDER
+      }
     />
   );
 }

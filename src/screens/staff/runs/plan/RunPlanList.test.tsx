@@ -8,6 +8,8 @@ import {
   advanceTime,
   enterText,
   pressControl,
+  resizeWindow,
+  TABLET_SIZE,
 } from '../../../../../test/renderApp';
 import { openRunPlan } from '../../../../../test/runPlanActions';
 import { POLLING_INTERVAL_MS } from '../../../../hooks/useLivePolling';
@@ -16,6 +18,14 @@ it('shows the empty state of a date without orders', async () => {
   await openRunPlan({ runs: [] });
 
   expect(await screen.findByText('Nothing to deliver')).toBeOnTheScreen();
+});
+
+it('says in the detail pane that a date with orders has no runs', async () => {
+  await openRunPlan({ runs: [], unassignedOrders: [createTestRunOrder(1)] });
+
+  await resizeWindow(TABLET_SIZE);
+
+  expect(await screen.findByText('No runs yet')).toBeOnTheScreen();
 });
 
 it('creates a named run with a driver', async () => {
