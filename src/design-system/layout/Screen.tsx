@@ -134,7 +134,7 @@ const useStyles = createStylesHook(colors => ({
     overflow: 'hidden',
     paddingTop: spacing.lg,
     borderRadius: radius.bar,
-    backgroundColor: colors.muted,
+    backgroundColor: colors.panel,
   },
   pinned: { zIndex: 1, paddingHorizontal: spacing.lg },
   // Hides the content that would show between and below the footer's bars.
@@ -146,6 +146,6 @@ const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.background,
     pointerEvents: 'none',
   },
-  panelUnderlay: { backgroundColor: colors.muted },
+  panelUnderlay: { backgroundColor: colors.panel },
   footer: { position: 'absolute', left: spacing.md, right: spacing.md },
 }));
