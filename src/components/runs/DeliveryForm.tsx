@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { DriverLine } from '../../api/api.generated';
 import {
   ActionBar,
@@ -20,6 +19,9 @@ import { DeliveryLineRow } from './DeliveryLineRow';
 import { ProofRow } from './ProofRow';
 import { SkipDialog } from './SkipDialog';
 import { useDeliveryDraft } from './useDeliveryDraft';
+
+/** The largest scale at which both labels fit on one line in a 320-point window. */
+const MAX_BUTTON_FONT_SCALE = 1.3;
 
 interface DeliveryFormProps {
   header: ReactNode;
@@ -84,19 +86,19 @@ export function DeliveryForm({
       ) : null}
       {blockingAction ?? (
         <ActionBar>
-          <View style={styles.skipButton}>
-            <Button
-              label="Can’t deliver"
-              variant="secondary"
-              size={buttonSize}
-              disabled={isSaving}
-              onPress={() => setIsSkipping(true)}
-            />
-          </View>
+          <Button
+            label="Can’t deliver"
+            variant="secondary"
+            size={buttonSize}
+            maxFontSizeMultiplier={MAX_BUTTON_FONT_SCALE}
+            disabled={isSaving}
+            onPress={() => setIsSkipping(true)}
+          />
           <Button
             label="Complete"
             icon={isNarrow ? undefined : Check}
             size={buttonSize}
+            maxFontSizeMultiplier={MAX_BUTTON_FONT_SCALE}
             disabled={!hasLines}
             isLoading={isSaving && !isSkipping}
             onPress={completeStop}
@@ -157,6 +159,3 @@ export function DeliveryForm({
     </Screen>
   );
 }
-
-// At a large font scale the two-word label wraps, so that Complete does not.
-const styles = StyleSheet.create({ skipButton: { maxWidth: '48%' } });

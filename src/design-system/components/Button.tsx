@@ -38,6 +38,7 @@ export interface ButtonProps {
   disabled?: boolean;
   /** Shares the width of a row. */
   fill?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 function ButtonContent({
@@ -50,6 +51,7 @@ function ButtonContent({
   isLoading,
   disabled,
   fill,
+  maxFontSizeMultiplier = 1.5,
 }: ButtonProps): ReactNode {
   const colors = useColors();
   const defaultSize = useContext(ButtonSizeContext);
@@ -100,7 +102,7 @@ function ButtonContent({
         variant={size === 'small' ? 'label' : 'heading'}
         color={foreground}
         align="center"
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={[styles.label, isLabelHidden && styles.hidden]}
       >
         {label}
