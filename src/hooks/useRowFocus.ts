@@ -1,10 +1,12 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type RefObject, useCallback, useRef } from 'react';
 import { KeyboardController } from 'react-native-keyboard-controller';
-import { useIsShort } from '../design-system';
+import { useIsLargeText, useIsShort } from '../design-system';
 
 /** Keeps the end of the previous row in view. A short window has no room for it. */
 const ROW_TOP_OFFSET = 72;
+/** With large text, a footer with a banner can cover the list below this fraction of its height. */
+const UNCOVERED_HEIGHT_RATIO = 0.4;
 
 /**
  * The id of an optional input outside the list. It has the focus during a long scroll, which
@@ -29,13 +31,27 @@ export function useRowFocus<Item>(): RowFocus<Item> {
   const inputById = useRef(new Map<string, FocusableInput | null>());
   const requestedId = useRef('');
   const isShort = useIsShort();
+  const isLargeText = useIsLargeText();
+
+  function getViewOffset(index: number): number {
+    const list = listRef.current;
+    const topOffset = isShort ? 0 : -ROW_TOP_OFFSET;
+    if (!isLargeText || !list) {
+      return topOffset;
+    }
+    // With large text the input is at the bottom of its row, which must end above the footer.
+    const rowHeight = list.getLayout(index)?.height ?? 0;
+    const uncoveredHeight =
+      list.getWindowSize().height * UNCOVERED_HEIGHT_RATIO;
+    return Math.max(topOffset, rowHeight - uncoveredHeight);
+  }
 
   function scrollToRow(index: number): Promise<void> | undefined {
     return listRef.current?.scrollToIndex({
       index,
       // An animation would pass over other rows and recycle the target on the way.
       animated: false,
-      viewOffset: isShort ? 0 : -ROW_TOP_OFFSET,
+      viewOffset: getViewOffset(index),
     });
   }
 

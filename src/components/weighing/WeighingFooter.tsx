@@ -14,6 +14,15 @@ import type { WeightEntry } from './useWeightEntry';
 import type { WeightField } from './weightFields';
 import { WeightInputProxy } from './WeightInput';
 
+/** With large text, a longer name makes the banner tall enough to cover the field. */
+const MAX_NAME_LENGTH = 20;
+
+function truncateName(name: string): string {
+  return name.length > MAX_NAME_LENGTH
+    ? `${name.slice(0, MAX_NAME_LENGTH).trimEnd()}…`
+    : name;
+}
+
 function RejectionBanner({
   field,
   entry,
@@ -21,29 +30,28 @@ function RejectionBanner({
   field: WeightField;
   entry: WeightEntry;
 }): ReactNode {
+  const isLargeText = useIsLargeText();
+  const name = isLargeText ? truncateName(field.name) : field.name;
   if (field.status === 'missing') {
     const otherCount =
       entry.fields.filter(({ status }) => status === 'missing').length - 1;
     const others = otherCount > 0 ? ` and ${otherCount} more` : '';
     return (
-      <Banner
-        tone="danger"
-        message={`Enter a weight for ${field.name}${others}.`}
-      />
+      <Banner tone="danger" message={`Enter a weight for ${name}${others}.`} />
     );
   }
   if (field.weightKg === null) {
     return (
       <Banner
         tone="danger"
-        message={`${field.name}: enter a weight above 0 with up to 3 decimal places.`}
+        message={`${name}: enter a weight above 0 with up to 3 decimal places.`}
       />
     );
   }
   return (
     <Banner
       icon={TriangleAlert}
-      message={`${formatWeight(field.weightKg)} for ${field.name}? The estimate is ${formatWeight(field.estimateKg)}.`}
+      message={`${formatWeight(field.weightKg)} for ${name}? The estimate is ${formatWeight(field.estimateKg)}.`}
       action={{ label: 'Confirm', onPress: () => entry.confirmWeight(field) }}
     />
   );

@@ -2,7 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { createWeighedLine } from '../../../../test/factories/orderFactories';
 import {
   enterText,
+  PHONE_SIZE,
   pressControl,
+  resizeWindow,
   setOnline,
   triggerRefetch,
 } from '../../../../test/renderApp';
@@ -80,6 +82,18 @@ it('explains a weight that is not a number', async () => {
   await submitWeight('Beef mince', '2..3');
 
   expect(screen.getByText(/enter a weight above 0/)).toBeOnTheScreen();
+});
+
+it('truncates a long name in the banner at a large font scale', async () => {
+  const name = 'Gloucester Old Spot sausages with leek and sage';
+  await openOrderReview({ lines: [createWeighedLine({ name })] });
+  await resizeWindow(PHONE_SIZE, 1.6);
+
+  await submitWeight(name, '23.5');
+
+  expect(
+    screen.getByText('23.5 kg for Gloucester Old Spot…? The estimate is 2 kg.'),
+  ).toBeOnTheScreen();
 });
 
 describe('a weight more than 30% from the estimate', () => {
