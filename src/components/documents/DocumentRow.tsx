@@ -1,6 +1,12 @@
 import type { ReactNode } from 'react';
 import type { DocumentSummary, OrderDocument } from '../../api/api.generated';
-import { Column, IconTile, ListRow, Text } from '../../design-system';
+import {
+  Column,
+  IconTile,
+  ListRow,
+  Text,
+  useIsNarrow,
+} from '../../design-system';
 import { formatDate } from '../../domain/dates';
 import { formatMoney } from '../../domain/money';
 import { useToday } from '../../hooks/useSupplierTime';
@@ -20,11 +26,13 @@ export function DocumentRow({
   ...rowProps
 }: DocumentRowProps): ReactNode {
   const today = useToday();
+  const isNarrow = useIsNarrow();
   const { label, icon, tone } = DOCUMENT_KINDS[kind];
-  const subtitle =
-    issueDate && !isDateHidden
-      ? `${reference} · ${formatDate(issueDate, today)}`
-      : reference;
+  const isDateShown = issueDate !== undefined && !isDateHidden;
+  const isIconShown = !isNarrow || !isDateShown;
+  const subtitle = isDateShown
+    ? `${reference} · ${formatDate(issueDate, today)}`
+    : reference;
   const totalText = totalMinor === null ? undefined : formatMoney(totalMinor);
   const dueText =
     kind === 'invoice' && dueDate
@@ -32,7 +40,7 @@ export function DocumentRow({
       : undefined;
   return (
     <ListRow
-      leading={<IconTile icon={icon} tone={tone} />}
+      leading={isIconShown && <IconTile icon={icon} tone={tone} />}
       title={label}
       subtitle={subtitle}
       accessibilityDetails={[totalText, dueText]}

@@ -25,15 +25,17 @@ function CutoffCountdown({ cutoffAt }: { cutoffAt: string }): ReactNode {
   const countdown = useSupplierTime(now =>
     hasPassed(cutoffAt, now) ? undefined : formatCountdown(cutoffAt, now),
   );
+  // A narrow card then wraps before the date, not before the time.
+  const cutoffText = formatInstant(cutoffAt, today).replace(', ', ',\u00a0');
   return (
     <Column align="flex-end" style={styles.countdown}>
       <Text
         variant="caption"
         color="onGradientSecondary"
         align="right"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={1.2}
       >
-        {`${countdown ? 'Order by' : 'Cut-off'} ${formatInstant(cutoffAt, today)}`}
+        {`${countdown ? 'Order by' : 'Cut-off'} ${cutoffText}`}
       </Text>
       <Row
         gap="xs"

@@ -118,7 +118,7 @@ function BasketLineRowContent({
     >
       {isEstimate ? (
         <Row gap="xs">
-          <Icon icon={Scale} color="warning" size={13} />
+          {!isCompact && <Icon icon={Scale} color="warning" size={13} />}
           <Text variant="small" color="warning" fill>
             {pricing}
           </Text>

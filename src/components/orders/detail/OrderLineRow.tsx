@@ -2,7 +2,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
 import type { OrderLine } from '../../../api/api.generated';
-import { Badge, StackableRow, Text } from '../../../design-system';
+import { Badge, StackableRow, Text, useIsNarrow } from '../../../design-system';
 import { formatMoney } from '../../../domain/money';
 import { ProductThumbnail } from '../../ProductThumbnail';
 import { BatchBadge } from '../../review/BatchBadge';
@@ -14,9 +14,10 @@ interface OrderLineRowProps {
 }
 
 export function OrderLineRow({ line, allLines }: OrderLineRowProps): ReactNode {
+  const isNarrow = useIsNarrow();
   return (
     <StackableRow
-      leading={<ProductThumbnail product={line} />}
+      leading={!isNarrow && <ProductThumbnail product={line} />}
       title={line.name}
       subtitle={describeCharge(line)}
       trailing={

@@ -11,6 +11,7 @@ import {
   SummaryCard,
   SwitchRow,
   Text,
+  useIsNarrow,
 } from '../../../design-system';
 import { useActiveContext } from '../../../hooks/useActiveContext';
 import { NOTICE_OPTIONS } from './noticeOptions';
@@ -18,6 +19,7 @@ import { useNoticeChoices } from './useNoticeChoices';
 
 export function EmailNoticesScreen(): ReactNode {
   const { user, membership } = useActiveContext();
+  const isNarrow = useIsNarrow();
   const query = useGetNoticePreferencesQuery();
   const { choices, error, saveChoice } = useNoticeChoices();
   return (
@@ -45,7 +47,7 @@ export function EmailNoticesScreen(): ReactNode {
               {NOTICE_OPTIONS.map(({ kind, title, subtitle, icon, tone }) => (
                 <SwitchRow
                   key={kind}
-                  leading={<IconTile icon={icon} tone={tone} />}
+                  leading={!isNarrow && <IconTile icon={icon} tone={tone} />}
                   title={title}
                   subtitle={subtitle}
                   value={choices[kind] ?? !disabledKinds.includes(kind)}

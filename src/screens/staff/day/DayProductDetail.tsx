@@ -5,7 +5,13 @@ import { generatedApi } from '../../../api/api.generated';
 import { ErrorBanner } from '../../../components/ErrorBanner';
 import { QueryList } from '../../../components/QueryList';
 import { WeighingFooter } from '../../../components/weighing/WeighingFooter';
-import { Button, EmptyState, Header, Screen } from '../../../design-system';
+import {
+  Button,
+  EmptyState,
+  Header,
+  Screen,
+  useIsNarrow,
+} from '../../../design-system';
 import { formatRelativeDate } from '../../../domain/dates';
 import { formatCount, formatWeight } from '../../../domain/quantities';
 import { useToday } from '../../../hooks/useSupplierTime';
@@ -53,6 +59,7 @@ function ProductWeightsFooter({
 /** Who ordered one product for a date. The lines of closed orders can be weighed in a row. */
 export function DayProductDetail(props: ProductWeightsOptions): ReactNode {
   const today = useToday();
+  const isNarrow = useIsNarrow();
   const state = useProductWeights(props);
   const { product, weights } = state;
   const { currentData: dayView } =
@@ -64,7 +71,7 @@ export function DayProductDetail(props: ProductWeightsOptions): ReactNode {
   const isWeighable = weights.fields.length > 0;
   const subtitle = [
     formatRelativeDate(props.date, today),
-    product && formatCount(product.lines.length, 'order'),
+    !isNarrow && product && formatCount(product.lines.length, 'order'),
   ]
     .filter(Boolean)
     .join(' · ');
@@ -82,7 +89,7 @@ export function DayProductDetail(props: ProductWeightsOptions): ReactNode {
     <Screen
       header={
         <Header
-          title={product?.name ?? 'Product'}
+          title={product?.name ?? totals[0]?.name ?? 'Product'}
           subtitle={subtitle}
           trailing={saveButton}
         />
