@@ -32,17 +32,21 @@ function HorizontalEmptyState({
   return (
     <Row justify="center" gap="lg" padding="xs" style={styles.container}>
       <SunriseIllustration icon={icon} scale={0.5} />
-      <Column fill gap="xs" style={styles.limitedWidth}>
+      <Column gap="xs" style={[styles.inlineText, styles.limitedWidth]}>
         <Text role="heading" variant="heading">
           {title}
         </Text>
-        <Text variant="caption">{message}</Text>
-        <Row wrap style={styles.inlineActions}>
-          {action && <Button size="small" {...action} />}
-          {secondaryAction && (
-            <Button size="small" variant="link" {...secondaryAction} />
-          )}
-        </Row>
+        <Text variant="caption">{joinLastTwoWords(message)}</Text>
+        {action && (
+          <Row wrap style={styles.inlineActions}>
+            <Column style={styles.inlineAction}>
+              <Button size="small" {...action} />
+            </Column>
+            {secondaryAction && (
+              <Button size="small" variant="link" {...secondaryAction} />
+            )}
+          </Row>
+        )}
       </Column>
     </Row>
   );
@@ -87,6 +91,8 @@ const styles = StyleSheet.create({
   container: { flexGrow: 1 },
   text: { width: '100%' },
   limitedWidth: { maxWidth: 340 },
+  inlineText: { flexShrink: 1 },
   inlineActions: { marginTop: spacing.xs },
+  inlineAction: { minWidth: 104, flexShrink: 1 },
   action: { minWidth: 160, maxWidth: '100%' },
 });
