@@ -14,14 +14,14 @@ export type SummaryAction = ButtonProps & { compactLabel?: string };
 interface ListSummaryProps {
   /** Replaces `children` in a short window. */
   compactText: { title: string; caption: string };
-  actions: SummaryAction[];
+  actions?: SummaryAction[];
   children: ReactNode;
 }
 
 /** The SummaryCard above a list. It is one row in a short window, so that the list starts in view. */
 export function ListSummary({
   compactText,
-  actions,
+  actions = [],
   children,
 }: ListSummaryProps): ReactNode {
   const isShort = useIsShort();
@@ -44,7 +44,7 @@ export function ListSummary({
     return (
       <SummaryCard>
         {children}
-        <Row wrap>{buttons}</Row>
+        {buttons.length > 0 && <Row wrap>{buttons}</Row>}
       </SummaryCard>
     );
   }

@@ -1,8 +1,18 @@
 import type { ReactNode } from 'react';
 import type { WeekdayRule } from '../../../api/api.generated';
-import { Button, Column, SummaryCard, Text } from '../../../design-system';
+import { Column, ListSummary, Text } from '../../../design-system';
 import { formatWeekdays } from '../../../domain/weekdays';
 import { formatCutoffRule, hasUniformCutoff } from './cutoffRules';
+
+const CHANGE_ACTION = {
+  label: 'Change days and cut-offs',
+  compactLabel: 'Change',
+};
+const CHOOSE_ACTION = {
+  label: 'Choose delivery days',
+  compactLabel: 'Choose days',
+  variant: 'gold',
+} as const;
 
 function describeCutoffs(rules: WeekdayRule[]): string {
   if (rules.length === 0) {
@@ -21,27 +31,28 @@ export function PatternSummary({
   onChange: () => void;
 }): ReactNode {
   const hasPattern = rules.length > 0;
+  const title = hasPattern
+    ? formatWeekdays(rules.map(rule => rule.weekday))
+    : 'No days yet';
+  const caption = describeCutoffs(rules);
   return (
-    <SummaryCard>
+    <ListSummary
+      compactText={{ title, caption }}
+      actions={[
+        { ...(hasPattern ? CHANGE_ACTION : CHOOSE_ACTION), onPress: onChange },
+      ]}
+    >
       <Column>
         <Text variant="labelMedium" color="onGradientSecondary">
           Your usual week
         </Text>
         <Text variant="display" color="onGradient" maxFontSizeMultiplier={1.3}>
-          {hasPattern
-            ? formatWeekdays(rules.map(rule => rule.weekday))
-            : 'No days yet'}
+          {title}
         </Text>
         <Text variant="labelMedium" color="onGradientSecondary">
-          {describeCutoffs(rules)}
+          {caption}
         </Text>
       </Column>
-      <Button
-        label={hasPattern ? 'Change days and cut-offs' : 'Choose delivery days'}
-        variant={hasPattern ? 'onGradient' : 'gold'}
-        size="small"
-        onPress={onChange}
-      />
-    </SummaryCard>
+    </ListSummary>
   );
 }

@@ -6,10 +6,11 @@ import { SyncBadge } from '../../../components/runs/SyncBadge';
 import { useDriverRuns } from '../../../components/runs/useDriverRuns';
 import { TabHeader } from '../../../components/TabHeader';
 import {
+  Column,
   EmptyState,
+  ListSummary,
   Screen,
   ScreenList,
-  SummaryCard,
   Text,
 } from '../../../design-system';
 import { formatDate } from '../../../domain/dates';
@@ -39,18 +40,23 @@ function LoadSummary({
   stops: TrackedStop[];
 }): ReactNode {
   const productCount = stops.reduce((sum, stop) => sum + stop.lines.length, 0);
+  const title = run.doneCount > 0 ? 'Still on the van' : 'Last stop first';
+  const runText = `${run.name} · ${formatDate(run.date)}`;
+  const countText = `${formatCount(productCount, 'product')} for ${formatCount(stops.length, 'stop')}`;
   return (
-    <SummaryCard accessible gap="xs">
-      <Text variant="labelMedium" color="onGradientSecondary">
-        {`${run.name} · ${formatDate(run.date)}`}
-      </Text>
-      <Text variant="display" color="onGradient">
-        {run.doneCount > 0 ? 'Still on the van' : 'Last stop first'}
-      </Text>
-      <Text variant="bodyStrong" color="gold">
-        {`${formatCount(productCount, 'product')} for ${formatCount(stops.length, 'stop')}`}
-      </Text>
-    </SummaryCard>
+    <ListSummary compactText={{ title, caption: `${runText} · ${countText}` }}>
+      <Column accessible gap="xs">
+        <Text variant="labelMedium" color="onGradientSecondary">
+          {runText}
+        </Text>
+        <Text variant="display" color="onGradient">
+          {title}
+        </Text>
+        <Text variant="bodyStrong" color="gold">
+          {countText}
+        </Text>
+      </Column>
+    </ListSummary>
   );
 }
 

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import type { ProductTotal } from '../../../api/api.generated';
 import { BATCH_REFERENCE_FIELD } from '../../../components/review/BatchBadge';
 import {
-  Button,
   Column,
+  ListSummary,
   Row,
-  SummaryCard,
+  type SummaryAction,
   Text,
   useDialogs,
 } from '../../../design-system';
@@ -24,8 +24,37 @@ export function formatTotalWeight(
   return `${isEstimate ? 'est. ' : ''}${formatWeight(weightKg)}`;
 }
 
+/** Undefined for loose goods, whose quantity is already a weight. */
+function formatProductWeight(total: ProductTotal): string | undefined {
+  return total.weightKg === null || isLooseGoods(total)
+    ? undefined
+    : formatTotalWeight(total.weightKg, total.isWeightEstimate);
+}
+
+function UnitTotal({ total }: { total: ProductTotal }): ReactNode {
+  const weightText = formatProductWeight(total);
+  return (
+    <Column>
+      <Text
+        variant="caption"
+        color="onGradientSecondary"
+      >{`${total.sku} · ${formatCount(total.customerCount, 'customer')}`}</Text>
+      <Row wrap justify="space-between" align="baseline">
+        <Text variant="display" color="onGradient">
+          {formatCount(total.quantity, total.unit)}
+        </Text>
+        {weightText ? (
+          <Text variant="heading" color="onGradient">
+            {weightText}
+          </Text>
+        ) : null}
+      </Row>
+    </Column>
+  );
+}
+
 interface ProductSummaryProps {
-  /** One for each unit in which the product was ordered. */
+  /** One for each unit in which the product was ordered; never empty. */
   totals: ProductTotal[];
   state: ProductWeightsState;
 }
@@ -48,39 +77,29 @@ export function ProductSummary({
     });
   }
 
+  const batchAction: SummaryAction = {
+    label: state.batchReference
+      ? `Batch ${state.batchReference}`
+      : 'Add batch reference',
+    icon: Tag,
+    onPress: editBatchReference,
+  };
+  const quantities = totals.map(total =>
+    formatCount(total.quantity, total.unit),
+  );
+  const weights = totals.flatMap(total => formatProductWeight(total) ?? []);
+
   return (
-    <SummaryCard>
+    <ListSummary
+      compactText={{
+        title: quantities.join(', '),
+        caption: [totals[0].sku, ...weights].join(' · '),
+      }}
+      actions={state.weights.fields.length > 0 ? [batchAction] : []}
+    >
       {totals.map(total => (
-        <Column key={total.unit}>
-          <Text
-            variant="caption"
-            color="onGradientSecondary"
-          >{`${total.sku} · ${formatCount(total.customerCount, 'customer')}`}</Text>
-          <Row wrap justify="space-between" align="baseline">
-            <Text variant="display" color="onGradient">
-              {formatCount(total.quantity, total.unit)}
-            </Text>
-            {total.weightKg !== null && !isLooseGoods(total) && (
-              <Text variant="heading" color="onGradient">
-                {formatTotalWeight(total.weightKg, total.isWeightEstimate)}
-              </Text>
-            )}
-          </Row>
-        </Column>
+        <UnitTotal key={total.unit} total={total} />
       ))}
-      {state.weights.fields.length > 0 && (
-        <Button
-          label={
-            state.batchReference
-              ? `Batch ${state.batchReference}`
-              : 'Add batch reference'
-          }
-          icon={Tag}
-          variant="onGradient"
-          size="small"
-          onPress={editBatchReference}
-        />
-      )}
-    </SummaryCard>
+    </ListSummary>
   );
 }

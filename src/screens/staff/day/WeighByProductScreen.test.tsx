@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { createWeighedLine } from '../../../../test/factories/orderFactories';
-import { enterText, pressControl } from '../../../../test/renderApp';
+import {
+  enterText,
+  LANDSCAPE_SIZE,
+  pressControl,
+  resizeWindow,
+} from '../../../../test/renderApp';
 import {
   enterWeight,
   launchAsStaff,
@@ -96,4 +101,12 @@ it('keeps the typed weights after a conflict', async () => {
   expect(screen.getByLabelText('Weight for order 1001')).toHaveDisplayValue(
     '2.35',
   );
+});
+
+it('shows the SKU and the total weight on one line in a short window', async () => {
+  await openMince();
+
+  await resizeWindow(LANDSCAPE_SIZE);
+
+  expect(screen.getByText('ME-001 · est. 4 kg')).toBeOnTheScreen();
 });
