@@ -98,7 +98,7 @@ export function AuthLayout({
           <Masthead />
         </Column>
         <Column
-          gap={isSideBySide ? 'md' : 'lg'}
+          gap={isSideBySide ? 'sm' : 'lg'}
           padding={isSideBySide ? 'lg' : 'xl'}
           style={[
             styles.panel,
@@ -154,5 +154,5 @@ const useStyles = createStylesHook(colors => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
-  sidePanel: { width: 420, borderRadius: radius.bar },
+  sidePanel: { width: 420, marginBottom: spacing.md, borderRadius: radius.bar },
 }));

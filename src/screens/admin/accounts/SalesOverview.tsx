@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import type { SalesReport } from '../../../api/api.generated';
 import {
   Card,
@@ -7,6 +8,7 @@ import {
   Row,
   SummaryCard,
   Text,
+  useIsShort,
   ValueRow,
 } from '../../../design-system';
 import { formatDate } from '../../../domain/dates';
@@ -16,6 +18,7 @@ import { useToday } from '../../../hooks/useSupplierTime';
 import { SalesChart } from './SalesChart';
 
 export function SalesOverview({ report }: { report: SalesReport }): ReactNode {
+  const isShort = useIsShort();
   const today = useToday();
   const [selectedDate, setSelectedDate] = useState<string>();
   const { days, netMinor, vatMinor, creditedNetMinor } = report;
@@ -25,28 +28,32 @@ export function SalesOverview({ report }: { report: SalesReport }): ReactNode {
   const selectedDay = days.find(day => day.date === selectedDate) ?? bestDay;
   return (
     <>
-      <SummaryCard>
-        <Column>
-          <Text variant="caption" color="onGradientSecondary">
-            Net sales
-          </Text>
-          <Text variant="display" color="onGradient">
-            {formatMoney(netMinor)}
-          </Text>
+      <SummaryCard style={isShort && styles.sideBySide}>
+        <Column gap="md" style={isShort && styles.sideFigures}>
+          <Column>
+            <Text variant="caption" color="onGradientSecondary">
+              Net sales
+            </Text>
+            <Text variant="display" color="onGradient">
+              {formatMoney(netMinor)}
+            </Text>
+          </Column>
+          <Row wrap align="baseline">
+            <Text variant="caption" color="onGradientSecondary">
+              {formatDate(selectedDay.date, today)}
+            </Text>
+            <Text variant="heading" color="onGradient">
+              {formatMoney(selectedDay.netMinor)}
+            </Text>
+          </Row>
         </Column>
-        <Row wrap align="baseline">
-          <Text variant="caption" color="onGradientSecondary">
-            {formatDate(selectedDay.date, today)}
-          </Text>
-          <Text variant="heading" color="onGradient">
-            {formatMoney(selectedDay.netMinor)}
-          </Text>
-        </Row>
-        <SalesChart
-          days={days}
-          selectedIndex={days.indexOf(selectedDay)}
-          onSelect={index => setSelectedDate(days[index].date)}
-        />
+        <Column fill={isShort}>
+          <SalesChart
+            days={days}
+            selectedIndex={days.indexOf(selectedDay)}
+            onSelect={index => setSelectedDate(days[index].date)}
+          />
+        </Column>
       </SummaryCard>
       <Card gap="sm">
         <ValueRow
@@ -70,3 +77,9 @@ export function SalesOverview({ report }: { report: SalesReport }): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row' },
+  // A fixed width, so that selecting a day does not resize the chart.
+  sideFigures: { width: '30%', justifyContent: 'space-between' },
+});

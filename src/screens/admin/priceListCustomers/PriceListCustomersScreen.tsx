@@ -52,7 +52,7 @@ export function PriceListCustomersScreen({
   const { group, customers, checkedIds, moveCustomers } = assignment;
   const [searchText, setSearchText] = useState('');
   const [isChoosingList, setIsChoosingList] = useState(false);
-  const buttonSize = useIsNarrow() ? 'small' : 'regular';
+  const buttonSize = useIsNarrow() ? 'small' : undefined;
   const matches =
     customers && createTextSearch(customers, ({ name }) => name)(searchText);
   const checkedLabel = formatCount(checkedIds.length, 'customer');

@@ -20,6 +20,7 @@ import {
   ScreenScroll,
   SummaryCard,
   Text,
+  useIsShort,
 } from '../../../design-system';
 import { formatDeadline } from '../../../domain/cutoff';
 import { formatRelativeDate } from '../../../domain/dates';
@@ -34,8 +35,10 @@ export function OrderPlacedScreen({
   const { order } = route.params;
   const navigation = useNavigation();
   const styles = useStyles();
+  const isShort = useIsShort();
   const today = useToday();
   const { supplier } = useActiveContext().membership;
+  const textAlign = isShort ? undefined : 'center';
 
   function showOrder(): void {
     navigation.dispatch(
@@ -61,12 +64,12 @@ export function OrderPlacedScreen({
         <SummaryCard
           align="center"
           justify="center"
-          padding="xl"
-          style={styles.summary}
+          padding={isShort ? 'sm' : 'xl'}
+          style={[styles.summary, isShort && styles.compactSummary]}
         >
-          <Column padding="md" style={styles.outerCircle}>
-            <Column padding="lg" style={styles.innerCircle}>
-              <Icon icon={Check} color="night" size={40} />
+          <Column padding={isShort ? 'sm' : 'md'} style={styles.outerCircle}>
+            <Column padding={isShort ? 'sm' : 'lg'} style={styles.innerCircle}>
+              <Icon icon={Check} color="night" size={isShort ? 32 : 40} />
             </Column>
           </Column>
           <Column gap="xs">
@@ -74,11 +77,11 @@ export function OrderPlacedScreen({
               role="heading"
               variant="display"
               color="onGradient"
-              align="center"
+              align={textAlign}
             >
               Order placed
             </Text>
-            <Text color="onGradientSecondary" align="center">
+            <Text color="onGradientSecondary" align={textAlign}>
               Order {order.number} · {supplier.name}
             </Text>
           </Column>
@@ -119,6 +122,7 @@ export function OrderPlacedScreen({
 
 const useStyles = createStylesHook(colors => ({
   summary: { flexGrow: 1, maxHeight: 420 },
+  compactSummary: { flexDirection: 'row' },
   outerCircle: {
     borderRadius: radius.full,
     backgroundColor: colors.onGradientTint,

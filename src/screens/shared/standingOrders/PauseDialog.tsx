@@ -1,11 +1,20 @@
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   type StandingOrder,
   usePauseStandingOrderMutation,
 } from '../../../api/api.generated';
 import { DateField } from '../../../components/DateField';
 import { ErrorBanner } from '../../../components/ErrorBanner';
-import { Banner, Button, Dialog, Text, useToast } from '../../../design-system';
+import {
+  Banner,
+  Button,
+  Column,
+  Dialog,
+  Text,
+  useIsShort,
+  useToast,
+} from '../../../design-system';
 import { addDays } from '../../../domain/dates';
 import { useToday } from '../../../hooks/useSupplierTime';
 import { describePlacedOrders } from './standingOrderStatus';
@@ -22,6 +31,7 @@ export function PauseDialog({
   onClose,
 }: PauseDialogProps): ReactNode {
   const today = useToday();
+  const isShort = useIsShort();
   const showToast = useToast();
   const [pauseStandingOrder, { isLoading, error }] =
     usePauseStandingOrderMutation();
@@ -64,18 +74,28 @@ export function PauseDialog({
         Nothing is ordered for these dates. It starts again by itself
         afterwards.
       </Text>
-      <DateField
-        label="First day"
-        value={startsOn}
-        onChange={setStartsOn}
-        isDateEnabled={date => date >= today}
-      />
-      <DateField
-        label="Last day"
-        value={endsOn}
-        onChange={setEndsOn}
-        isDateEnabled={date => date >= startsOn}
-      />
+      <Column gap="md" style={isShort && styles.sideBySide}>
+        <Column fill={isShort}>
+          <DateField
+            label="First day"
+            value={startsOn}
+            onChange={setStartsOn}
+            isDateEnabled={date => date >= today}
+          />
+        </Column>
+        <Column fill={isShort}>
+          <DateField
+            label="Last day"
+            value={endsOn}
+            onChange={setEndsOn}
+            isDateEnabled={date => date >= startsOn}
+          />
+        </Column>
+      </Column>
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row' },
+});
