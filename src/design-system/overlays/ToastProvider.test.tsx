@@ -1,5 +1,6 @@
 import { act, renderHook, screen } from '@testing-library/react-native';
-import { advanceTime } from '../../../test/renderApp';
+import { Dimensions } from 'react-native';
+import { advanceTime, resizeWindow } from '../../../test/renderApp';
 import { TOAST_DURATION_MS, ToastProvider, useToast } from './ToastProvider';
 
 async function renderToasts() {
@@ -35,4 +36,14 @@ it('shows a replacement for its full duration', async () => {
   await advanceTime(TOAST_DURATION_MS - 1);
 
   expect(screen.getByText('Lemons added')).toBeOnTheScreen();
+});
+
+it('keeps its bottom offset when the window becomes taller', async () => {
+  const { width, height } = Dimensions.get('window');
+  const showToast = await renderToasts();
+  await showToast('Saved');
+
+  await resizeWindow({ width, height: height + 360 });
+
+  expect(screen.getByRole('alert')).toHaveStyle({ bottom: 170 });
 });

@@ -3,9 +3,10 @@ import {
   type ReactNode,
   useCallback,
   useContext,
+  useEffect,
   useState,
 } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Dimensions, StyleSheet } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { ToastContainer } from 'react-native-root-toast';
 import { Text } from '../components/Text';
@@ -73,6 +74,15 @@ export function ToastProvider({
   const showToast = useCallback((message: string) => {
     AccessibilityInfo.announceForAccessibility(message);
     setToast(current => ({ id: (current?.id ?? 0) + 1, message }));
+  }, []);
+
+  // The library treats height that the window gains under a mounted toast as a keyboard.
+  useEffect(() => {
+    function remountToast(): void {
+      setToast(current => current && { ...current, id: current.id + 1 });
+    }
+    const subscription = Dimensions.addEventListener('change', remountToast);
+    return () => subscription.remove();
   }, []);
 
   // A replaced toast also calls onHidden, which must not remove its successor.
