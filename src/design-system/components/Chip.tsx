@@ -1,9 +1,15 @@
-import type { ReactNode } from 'react';
+import { type ComponentRef, type ReactNode, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useIsWide } from '../layout/useIsWide';
 import { createStylesHook } from '../theme';
 import type { ColorName } from '../tokens/colors';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../tokens/layout';
+import {
+  ChipScrollContext,
+  useChipRowScroll,
+  useChipScroll,
+} from './chipScroll';
 import { EdgeFade } from './EdgeFade';
 import { Row } from './Flex';
 import { Icon, type IconComponent } from './Icon';
@@ -29,12 +35,14 @@ function ChipContent({
   role = 'radio',
 }: ChipProps): ReactNode {
   const styles = useStyles();
+  const handleLayout = useChipScroll(isSelected);
   return (
     <Touchable
       role={role}
       aria-checked={isSelected}
       label={label}
       onPress={onPress}
+      onLayout={handleLayout}
       style={styles.target}
     >
       <Row style={[styles.chip, isSelected && styles.selected]}>
@@ -59,9 +67,17 @@ export const Chip = memoizeControl(ChipContent);
 export function ChipRow({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const isWide = useIsWide();
+  const isMotionReduced = useReducedMotion();
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const { scrollToChip, scrollViewProps } = useChipRowScroll(offset =>
+    scrollViewRef.current?.scrollTo({ x: offset, animated: !isMotionReduced }),
+  );
   return (
     <View style={styles.row}>
       <ScrollView
+        ref={scrollViewRef}
+        {...scrollViewProps}
+        scrollEventThrottle={16}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
@@ -70,7 +86,7 @@ export function ChipRow({ children }: { children: ReactNode }): ReactNode {
           isWide && styles.fadedContent,
         ]}
       >
-        {children}
+        <ChipScrollContext value={scrollToChip}>{children}</ChipScrollContext>
       </ScrollView>
       {isWide && (
         <>
