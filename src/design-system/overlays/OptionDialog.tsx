@@ -11,7 +11,8 @@ import { normalizeText } from '../normalizeText';
 import { spacing } from '../tokens/layout';
 import { Dialog } from './Dialog';
 
-const MAX_VISIBLE_OPTION_COUNT = 7;
+/** The half row shows that the list scrolls. */
+const MAX_VISIBLE_OPTION_COUNT = 7.5;
 
 export interface Option<Value> {
   value: Value;
@@ -49,6 +50,13 @@ function filterOptions<Value>(
     : options.filter(option => getOptionText(option).includes(term));
 }
 
+function estimateRowHeight(options: readonly Option<unknown>[]): number {
+  if (options.some(option => option.leading)) {
+    return 69;
+  }
+  return options.some(option => option.description) ? 65 : 57;
+}
+
 export function OptionDialog<Value>({
   title,
   options,
@@ -62,9 +70,7 @@ export function OptionDialog<Value>({
   const [searchText, setSearchText] = useState('');
   const matches =
     searchOptions?.(searchText) ?? filterOptions(options, searchText);
-  const rowHeight = options.some(option => option.description || option.leading)
-    ? 69
-    : 57;
+  const rowHeight = estimateRowHeight(options);
   const listHeight =
     Math.min(Math.max(options.length, 1), MAX_VISIBLE_OPTION_COUNT) * rowHeight;
 
