@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsLargeText } from '../layout/useIsLargeText';
-import { spacing } from '../tokens/layout';
+import { MIN_TOUCH_SIZE, spacing } from '../tokens/layout';
 import { Row } from './Flex';
 import { Text } from './Text';
 
@@ -13,7 +13,7 @@ export function SectionTitle({
   trailing?: ReactNode;
 }): ReactNode {
   return (
-    <Row style={styles.title}>
+    <Row style={[styles.title, Boolean(trailing) && styles.titleWithTrailing]}>
       <Text role="heading" variant="heading" fill>
         {title}
       </Text>
@@ -61,6 +61,11 @@ export function ValueRow({ label, value, isTotal }: ValueRowProps): ReactNode {
 
 const styles = StyleSheet.create({
   title: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs },
+  // The negative margin offsets a button's height, so that all titles have the same spacing.
+  titleWithTrailing: {
+    minHeight: MIN_TOUCH_SIZE + spacing.xs,
+    marginVertical: -11,
+  },
   label: { maxWidth: '60%' },
   value: { flexShrink: 1 },
 });
