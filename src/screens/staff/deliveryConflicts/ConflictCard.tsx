@@ -49,12 +49,15 @@ function describeNextStep({
 interface ConflictCardProps {
   conflict: DeliveryConflict;
   disabled: boolean;
+  /** The resolution of this conflict whose request is in flight. */
+  pendingResolution: Resolution | undefined;
   onSettle: (resolution: Resolution) => Promise<void>;
 }
 
 export function ConflictCard({
   conflict,
   disabled,
+  pendingResolution,
   onSettle,
 }: ConflictCardProps): ReactNode {
   const navigation = useNavigation();
@@ -100,6 +103,7 @@ export function ConflictCard({
             variant="neutral"
             size="small"
             disabled={disabled}
+            isLoading={pendingResolution === 'dismissed'}
             onPress={() => onSettle('dismissed')}
             fill
           />
@@ -109,6 +113,7 @@ export function ConflictCard({
               accessibilityLabel={`Accept the record of order ${order.number}`}
               size="small"
               disabled={disabled}
+              isLoading={pendingResolution === 'accepted'}
               onPress={() => onSettle('accepted')}
               fill
             />

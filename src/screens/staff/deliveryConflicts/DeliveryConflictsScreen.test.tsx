@@ -60,6 +60,16 @@ it.each([
   },
 );
 
+it('marks Accept as busy while its request is in flight', async () => {
+  const api = await openConflict();
+  api.setHandler(SETTLE_ROUTE, () => new Promise(() => {}));
+
+  await pressControl(/^Accept the record/);
+  await pressControl('Accept and invoice');
+
+  expect(screen.getByLabelText(/^Accept the record/)).toBeBusy();
+});
+
 it('explains how to charge for a cancelled order instead of offering Accept', async () => {
   await openConflict({
     reason: 'order_cancelled',

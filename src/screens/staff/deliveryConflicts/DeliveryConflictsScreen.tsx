@@ -36,7 +36,7 @@ export function DeliveryConflictsScreen(): ReactNode {
   const dialogs = useDialogs();
   const showToast = useToast();
   const query = useListDeliveryConflictsQuery();
-  const [sendResolution, { error, isLoading, reset }] =
+  const [sendResolution, { error, isLoading, originalArgs, reset }] =
     useSettleDeliveryConflictMutation();
 
   async function settleConflict(
@@ -54,6 +54,14 @@ export function DeliveryConflictsScreen(): ReactNode {
         );
       }
     }
+  }
+
+  function getPendingResolution({
+    id,
+  }: DeliveryConflict): Resolution | undefined {
+    return isLoading && originalArgs?.id === id
+      ? originalArgs.settleConflictRequest.resolution
+      : undefined;
   }
 
   function reloadConflicts(): void {
@@ -77,6 +85,7 @@ export function DeliveryConflictsScreen(): ReactNode {
           <ConflictCard
             conflict={conflict}
             disabled={isLoading}
+            pendingResolution={getPendingResolution(conflict)}
             onSettle={resolution => settleConflict(conflict, resolution)}
           />
         )}
