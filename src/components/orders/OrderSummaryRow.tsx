@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { OrderSummary } from '../../api/api.generated';
 import { type ListRowProps, StackableRow, Text } from '../../design-system';
 import { formatAmount } from '../../domain/money';
@@ -40,6 +41,25 @@ export function formatOrderTotal({
   return formatAmount(netMinor + vatMinor, isEstimate);
 }
 
+interface OrderTotalProps {
+  order: OrderFacts;
+  variant: 'heading' | 'label';
+}
+
+/** The total of a cancelled order is struck through. */
+export function OrderTotal({ order, variant }: OrderTotalProps): ReactNode {
+  const isCancelled = order.status === 'cancelled';
+  return (
+    <Text
+      variant={variant}
+      color={isCancelled ? 'textSecondary' : 'brand'}
+      style={isCancelled && styles.cancelledTotal}
+    >
+      {formatOrderTotal(order)}
+    </Text>
+  );
+}
+
 /** One order in a staff list; `title` is its site or its date. */
 export function OrderSummaryRow({
   order,
@@ -57,9 +77,7 @@ export function OrderSummaryRow({
       trailing={
         <>
           <OrderStatusChip status={order.status} />
-          <Text variant="label" color="brand">
-            {formatOrderTotal(order)}
-          </Text>
+          <OrderTotal order={order} variant="label" />
         </>
       }
       {...rowProps}
@@ -72,3 +90,7 @@ export function OrderSummaryRow({
     </StackableRow>
   );
 }
+
+const styles = StyleSheet.create({
+  cancelledTotal: { textDecorationLine: 'line-through' },
+});

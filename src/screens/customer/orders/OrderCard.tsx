@@ -11,7 +11,7 @@ import {
 } from '../../../components/orders/orderStatuses';
 import {
   describeOrder,
-  formatOrderTotal,
+  OrderTotal,
 } from '../../../components/orders/OrderSummaryRow';
 import { useCutoffLock } from '../../../components/orders/useCutoffLock';
 import {
@@ -78,13 +78,7 @@ export function OrderCard({
             <Text variant="caption" fill>
               {describeOrder(order)}
             </Text>
-            <Text
-              variant="heading"
-              color={isCancelled ? 'textSecondary' : 'brand'}
-              style={isCancelled && styles.cancelledTotal}
-            >
-              {formatOrderTotal(order)}
-            </Text>
+            <OrderTotal order={order} variant="heading" />
           </Row>
         </Column>
         {!isCancelled && (
@@ -134,5 +128,4 @@ function DashedDivider(): ReactNode {
 
 const styles = StyleSheet.create({
   section: { paddingHorizontal: 14, paddingVertical: spacing.md },
-  cancelledTotal: { textDecorationLine: 'line-through' },
 });

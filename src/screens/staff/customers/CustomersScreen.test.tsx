@@ -105,6 +105,27 @@ describe('the detail', () => {
     );
   });
 
+  it("strikes through a cancelled order's total", async () => {
+    const { api } = await openCustomers();
+    api.data.orders.push(createTestOrder({ status: 'cancelled' }));
+    await pressControl(/^The Anchor/);
+
+    await pressControl('Orders');
+
+    expect(await screen.findByText(/^£/)).toHaveStyle({
+      textDecorationLine: 'line-through',
+    });
+  });
+
+  it('disables Edit until the customer has loaded', async () => {
+    const { api } = await openCustomers();
+    api.setHandler('GET /customers/:id', () => new Promise(() => {}));
+
+    await pressControl(/^The Anchor/);
+
+    expect(screen.getByLabelText('Edit customer')).toBeDisabled();
+  });
+
   it("requests only the customer's documents", async () => {
     const { api } = await openCustomers();
     api.setHandler('GET /documents', () => ({ items: [] }));

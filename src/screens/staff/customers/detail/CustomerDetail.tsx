@@ -45,6 +45,7 @@ export function CustomerDetail({
             <IconButton
               icon={Pencil}
               label="Edit customer"
+              disabled={!query.currentData}
               onPress={() =>
                 navigation.navigate('CustomerEdit', { customerId })
               }
