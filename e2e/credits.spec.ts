@@ -32,7 +32,7 @@ test('a reported problem becomes a credit note that the customer opens', async (
   await pressButton(staffPage, 'Answer');
   await pressButton(staffPage, /^The Anchor.*Waiting$/);
   await pressButton(staffPage, /^Credit £/);
-  await fillField(staffPage, /^Note on the credit note/, 'Left on the van');
+  await fillField(staffPage, /^Message to print on it/, 'Left on the van');
   await pressButton(staffPage, 'Issue credit note');
   await expectText(staffPage, 'Credit note issued');
   await staffPage.close();

@@ -6,7 +6,7 @@ export function describeCreditPrompt(totalMinor: number): NotePromptText {
     title: `Credit ${formatMoney(totalMinor)}?`,
     message:
       'The customer gets a credit note, which can’t be changed afterwards.',
-    fieldLabel: 'Note on the credit note',
+    fieldLabel: 'Message to print on it',
     submitLabel: 'Issue credit note',
   };
 }

@@ -35,14 +35,15 @@ import { BatchBadge } from './BatchBadge';
 import { LineNote } from './LineNote';
 import { getQuantityDifference, type ReviewLine } from './reviewLines';
 
-/** Returns "Ordered 2 × 1 kg · £8.00 / kg" or "Ordered 12 bottles · £1.68". */
+/** Returns "Ordered 2 × 1 kg · £8.00 / kg" or "Ordered 12 bottles · £1.68 each". */
 function describeLine(line: ReviewLine): string {
   const quantity =
     line.soldByWeight && !isLooseGoods(line)
       ? `${formatQuantity(line.orderedQty)} × ${formatWeight(line.nominalWeightKg ?? 1)}`
       : formatCount(line.orderedQty, line.unit);
   const origin = line.orderedQty > 0 ? `Ordered ${quantity}` : 'Added';
-  return `${origin} · ${formatUnitPrice(line)}`;
+  const priceSuffix = line.soldByWeight ? '' : ' each';
+  return `${origin} · ${formatUnitPrice(line)}${priceSuffix}`;
 }
 
 function DifferenceBadge({ line }: { line: ReviewLine }): ReactNode {

@@ -104,7 +104,7 @@ export function useOrderActions(
     },
     standingOrder: {
       label: 'Make this a standing order',
-      description: 'Have these products ordered every week',
+      description: 'Get these products every week',
       icon: CalendarSync,
       disabled: !isOnline,
       onPress: () => startStandingOrder(order),

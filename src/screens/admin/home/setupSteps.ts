@@ -39,7 +39,7 @@ export const SETUP_STEPS: SetupStep[] = [
   {
     statusKey: 'hasUsers',
     title: 'Invite your users',
-    subtitle: 'Customers and drivers get a code by email',
+    subtitle: 'They each get a code by email',
     action: createNavigateAction('Users'),
   },
 ];

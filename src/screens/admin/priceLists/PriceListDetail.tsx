@@ -78,7 +78,7 @@ export function PriceListDetail({
   const unpricedCount = priceList?.unpricedProductCount ?? 0;
   const unpricedLabel =
     unpricedCount > 0
-      ? `Unpriced · ${formatQuantity(unpricedCount)}`
+      ? `Unpriced ${formatQuantity(unpricedCount)}`
       : 'Unpriced';
 
   function showProduct({ sku }: ProductSummary): void {

@@ -54,7 +54,7 @@ export function AllergenFields({ form }: { form: ProductForm }): ReactNode {
   return (
     <FormCard
       title="Allergens"
-      description="The 14 that UK law names"
+      description="The 14 listed in UK law"
       icon={Wheat}
       tone="purple"
     >

@@ -36,7 +36,7 @@ export function InvitationCodeScreen({
       <ErrorBanner error={error} onRetry={submitForm} />
       <Button label="Continue" isLoading={isSubmitting} onPress={submitForm} />
       <Text variant="caption" align="center">
-        A code lasts 7 days. Your supplier can send you a new one.
+        A code lasts 7 days. Your supplier can resend it.
       </Text>
     </AuthLayout>
   );

@@ -22,7 +22,9 @@ import type { TrackedStop } from '../../../store/deliveryQueue/trackedRuns';
 function LoadLineRow({ line }: { line: DriverLine }): ReactNode {
   const { name, packSize, unit, approvedQty, actualWeightKg } = line;
   const weight =
-    actualWeightKg && !isLooseGoods(line) && formatWeight(actualWeightKg);
+    actualWeightKg &&
+    !isLooseGoods(line) &&
+    `${formatWeight(actualWeightKg)} in total`;
   return (
     <Column accessible>
       <StackableRow

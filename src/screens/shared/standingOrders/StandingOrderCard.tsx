@@ -35,7 +35,7 @@ export function StandingOrderCard({
   const timing =
     describePause(standingOrder, today) ??
     (nextDeliveryDate
-      ? `Next order: for ${formatDate(nextDeliveryDate, today)}`
+      ? `Next order is for ${formatDate(nextDeliveryDate, today)}`
       : 'No delivery date open');
   return (
     <Touchable

@@ -34,7 +34,7 @@ function EmptyQueue({ isSearching }: { isSearching: boolean }): ReactNode {
     <EmptyState
       icon={ClipboardCheck}
       title="Nothing to review"
-      message="Orders arrive here when their cut-off passes."
+      message="After the cut-off, orders arrive here to be weighed and approved."
       action={{
         label: 'See the day',
         onPress: () => navigation.navigate('Tabs', { screen: 'Day' }),

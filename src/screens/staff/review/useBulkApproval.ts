@@ -44,7 +44,7 @@ export function useBulkApproval(
     return dialogs.requestConfirmation({
       title: `Approve ${formatCount(readyCount, 'order')}?`,
       message:
-        'Each gets a delivery note for its saved quantities and weights. Orders that still need a weight stay here.',
+        'An approved order gets a delivery note for its saved quantities and weights. Orders that still need a weight stay here.',
       confirmLabel: `Approve ${formatCount(readyCount, 'order')}`,
     });
   }

@@ -73,7 +73,7 @@ function TradingTermsForm({ customer }: { customer: Customer }): ReactNode {
         icon={CalendarDays}
         tone="green"
         title="Delivery days"
-        description={supplierWeekdays && `Your week: ${supplierWeekdays}`}
+        description={supplierWeekdays && `Your usual week: ${supplierWeekdays}`}
       >
         <FormSwitchRow
           form={form}
