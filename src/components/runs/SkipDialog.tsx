@@ -63,7 +63,7 @@ export function SkipDialog({
           ) : null}
           <Button
             label="Mark as not delivered"
-            variant="danger"
+            variant="dangerFilled"
             isLoading={isSubmitting}
             onPress={submitReason}
           />

@@ -13,6 +13,8 @@ const COLORS_BY_VARIANT = {
   secondary: { background: 'brandTint', foreground: 'brand' },
   neutral: { background: 'muted', foreground: 'text' },
   danger: { background: 'dangerTint', foreground: 'danger' },
+  /** Confirms a destructive action in a dialog, where `danger` would match an error banner. */
+  dangerFilled: { background: 'danger', foreground: 'onPrimary' },
   link: { background: 'transparent', foreground: 'brand' },
   dangerLink: { background: 'transparent', foreground: 'danger' },
   gold: { background: 'gold', foreground: 'night' },

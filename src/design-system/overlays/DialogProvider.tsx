@@ -125,7 +125,7 @@ function createDialogs(
         {
           value: true,
           label: confirmLabel,
-          variant: isDestructive ? 'danger' : 'primary',
+          variant: isDestructive ? 'dangerFilled' : 'primary',
         },
         { value: false, label: cancelLabel, variant: 'neutral' },
       ];

@@ -58,7 +58,7 @@ export function PromptDialog({
           )}
           <Button
             label={submitLabel}
-            variant={isDestructive ? 'danger' : 'primary'}
+            variant={isDestructive ? 'dangerFilled' : 'primary'}
             isLoading={isSubmitting}
             onPress={submitText}
           />
