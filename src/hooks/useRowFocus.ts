@@ -1,5 +1,12 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { type RefObject, useCallback, useRef } from 'react';
+import {
+  type RefObject,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useRef,
+} from 'react';
+import { useWindowDimensions } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { useIsLargeText, useIsShort } from '../design-system';
 
@@ -14,22 +21,28 @@ const UNCOVERED_HEIGHT_RATIO = 0.4;
  */
 export const PROXY_INPUT_ID = 'proxy';
 
-export interface FocusableInput {
+interface FocusableInput {
   focus: () => void;
+  isFocused: () => boolean;
+}
+
+interface RowTarget {
+  id: string;
+  rowIndex: number;
 }
 
 export interface RowFocus<Item> {
   listRef: RefObject<FlashListRef<Item> | null>;
   /** For an input's ref callback; returns its cleanup. */
   registerInput: (id: string, input: FocusableInput | null) => () => void;
-  focusRow: (row: { id: string; rowIndex: number }) => Promise<void>;
+  focusRow: (row: RowTarget) => Promise<void>;
 }
 
 /** Moves the focus between the inputs of a virtualised list, which mounts only rows near the viewport. */
 export function useRowFocus<Item>(): RowFocus<Item> {
   const listRef = useRef<FlashListRef<Item>>(null);
   const inputById = useRef(new Map<string, FocusableInput | null>());
-  const requestedId = useRef('');
+  const requestedRow = useRef<RowTarget>({ id: '', rowIndex: 0 });
   const isShort = useIsShort();
   const isLargeText = useIsLargeText();
 
@@ -60,6 +73,16 @@ export function useRowFocus<Item>(): RowFocus<Item> {
     return !range || (index >= range.startIndex && index <= range.endIndex);
   }
 
+  // A rotation could otherwise leave the input behind the footer that asks for it.
+  const revealFocusedRow = useEffectEvent(() => {
+    const { id, rowIndex } = requestedRow.current;
+    if (inputById.current.get(id)?.isFocused()) {
+      scrollToRow(rowIndex);
+    }
+  });
+  const windowHeight = useWindowDimensions().height;
+  useEffect(() => revealFocusedRow(), [windowHeight]);
+
   const registerInput = useCallback(
     (id: string, input: FocusableInput | null) => {
       inputById.current.set(id, input);
@@ -74,7 +97,7 @@ export function useRowFocus<Item>(): RowFocus<Item> {
     listRef,
     registerInput,
     async focusRow({ id, rowIndex }) {
-      requestedId.current = id;
+      requestedRow.current = { id, rowIndex };
       if (!isRowVisible(rowIndex)) {
         inputById.current.get(PROXY_INPUT_ID)?.focus();
         await scrollToRow(rowIndex);
@@ -82,7 +105,7 @@ export function useRowFocus<Item>(): RowFocus<Item> {
         // The list scrolls an input clear of the footer only while the on-screen keyboard is open.
         scrollToRow(rowIndex);
       }
-      inputById.current.get(requestedId.current)?.focus();
+      inputById.current.get(requestedRow.current.id)?.focus();
     },
   };
 }
