@@ -3,7 +3,7 @@ import { enterText } from '../../../test/renderApp';
 import { ModalStack } from './ModalStack';
 import { OptionDialog } from './OptionDialog';
 
-const OTHER_LABELS = Array.from({ length: 7 }, (_, index) => `Hotel ${index}`);
+const OTHER_LABELS = Array.from({ length: 9 }, (_, index) => `Hotel ${index}`);
 
 it.each([
   ['accents', 'cafe lumiere', 'Café Lumière'],

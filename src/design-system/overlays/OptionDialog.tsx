@@ -13,6 +13,7 @@ import { Dialog } from './Dialog';
 
 /** The half row shows that the list scrolls. */
 const MAX_VISIBLE_OPTION_COUNT = 7.5;
+const MIN_SEARCHABLE_OPTION_COUNT = 10;
 
 export interface Option<Value> {
   value: Value;
@@ -95,7 +96,7 @@ export function OptionDialog<Value>({
       isScrollable={false}
       actions={isMultiple && <Button label="Done" onPress={onClose} />}
     >
-      {options.length > MAX_VISIBLE_OPTION_COUNT && (
+      {options.length >= MIN_SEARCHABLE_OPTION_COUNT && (
         <SearchField
           placeholder="Search"
           value={searchText}

@@ -159,6 +159,7 @@ export function PriceListDetail({
         renderItem={renderRow}
         header={
           priceList &&
+          products?.length !== 0 &&
           filter.searchText === '' && (
             <PriceListSummaryCard
               priceList={priceList}
