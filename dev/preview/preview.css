@@ -38,7 +38,7 @@ body,
 
 /* A phone detaches an inactive tab. In a browser it lies behind the active one, and takes focus. */
 #root div[style*='z-index: -1'] {
-  content-visibility: hidden;
+  visibility: hidden;
 }
 
 /* simulateFontScale.ts sets the attribute and the variables. */
