@@ -159,7 +159,6 @@ export function PriceListDetail({
         renderItem={renderRow}
         header={
           priceList &&
-          products?.length !== 0 &&
           filter.searchText === '' && (
             <PriceListSummaryCard
               priceList={priceList}

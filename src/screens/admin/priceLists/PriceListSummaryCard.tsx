@@ -27,7 +27,10 @@ export function PriceListSummaryCard({
   const { id, name, customerCount, pricedProductCount, unpricedProductCount } =
     priceList;
   const productCount = pricedProductCount + unpricedProductCount;
-  const title = `${formatQuantity(pricedProductCount)} of ${formatQuantity(productCount)}`;
+  const title =
+    productCount === 0
+      ? 'None'
+      : `${formatQuantity(pricedProductCount)} of ${formatQuantity(productCount)}`;
   const actions: SummaryAction[] = [
     {
       label: 'Raise or lower',
@@ -50,7 +53,7 @@ export function PriceListSummaryCard({
   ];
   return (
     <ListSummary
-      compactText={{ title, caption: 'products priced' }}
+      compactText={{ title, caption: 'with a price' }}
       actions={actions}
     >
       <Column accessible>
